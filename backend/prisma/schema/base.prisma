@@ -1,0 +1,13 @@
+generator client {
+  provider            = "prisma-client"
+  output              = "../../src/generated/prisma"
+  engineType          = "client"
+  moduleFormat        = "esm"
+  importFileExtension = ""
+}
+
+datasource db {
+  provider = "postgresql"
+  // Never dialled: the server hands Prisma a driver adapter. The CLI only needs it to resolve.
+  url      = "postgresql://localhost/unused"
+}

@@ -1,0 +1,34 @@
+import { accountRoutes } from "./account"
+import { alertRoutes } from "./alerts"
+import { availabilityRoutes } from "./availability"
+import { bookingRoutes } from "./bookings"
+import { chatRoutes } from "./chat"
+import { homeRoutes } from "./home"
+import { meRoutes } from "./me"
+import { memberRoutes } from "./members"
+import { offerRoutes } from "./offers"
+import { orgRoutes } from "./orgs"
+import { payrollRoutes } from "./payroll"
+import type { Route } from "./route"
+import { shiftRoutes } from "./shifts"
+import { signInRoutes } from "./signIn"
+import { timesheetRoutes } from "./timesheets"
+
+/** Every route, by area. For the server and tests: the apps import only the areas they use. */
+export const ROUTE_AREAS: Record<string, Record<string, Route>> = {
+  "Sign-in": signInRoutes,
+  Account: { ...meRoutes, ...accountRoutes },
+  Organisations: orgRoutes,
+  Team: memberRoutes,
+  Home: homeRoutes,
+  Shifts: shiftRoutes,
+  Offers: offerRoutes,
+  Bookings: bookingRoutes,
+  Timesheets: timesheetRoutes,
+  Availability: availabilityRoutes,
+  Alerts: alertRoutes,
+  Messages: chatRoutes,
+  Payroll: payrollRoutes,
+}
+
+export const ALL_ROUTES: Route[] = Object.values(ROUTE_AREAS).flatMap(Object.values)

@@ -1,0 +1,98 @@
+import { z } from "zod"
+
+import { readJoinCode } from "../rules/joinCode"
+import { currencyCode, timeZoneName } from "../rules/region"
+import { nothing, pageOf, pageQuery, typedLine } from "./common"
+import { membership, personName } from "./me"
+import { defineRoute } from "./route"
+
+export const orgFields = z.object({
+  name: typedLine("The name", 100).min(1, "Enter the organisation's name"),
+  timezone: typedLine("The time zone", 64)
+    .overwrite((text) => timeZoneName(text) ?? text)
+    .refine((text) => timeZoneName(text) !== null, "Choose a time zone, such as Europe/London"),
+  currency: typedLine("The currency", 16)
+    .toUpperCase()
+    .refine((text) => currencyCode(text) !== null, "Choose a currency, such as GBP"),
+})
+
+export const organisation = z.object({
+  id: z.string(),
+  name: z.string(),
+  joinCode: z.string(),
+  timezone: z.string(),
+  currency: z.string(),
+})
+export type Organisation = z.output<typeof organisation>
+
+/** A job role as the phone app knows it. */
+export const jobRole = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  name: z.string(),
+  defaultPayRate: z.number(),
+  archived: z.boolean(),
+})
+export type JobRole = z.output<typeof jobRole>
+
+export const joinCode = typedLine("The join code", 64)
+  .overwrite(readJoinCode)
+  .min(1, "Enter the join code from your manager")
+
+export const orgRoutes = {
+  createOrg: defineRoute({
+    method: "POST",
+    path: "/orgs",
+    summary: "Create an organisation, with the caller as its manager",
+    access: "signedIn",
+    creates: true,
+    body: orgFields,
+    reply: organisation,
+  }),
+  readOrg: defineRoute({
+    method: "GET",
+    path: "/orgs/:id",
+    summary: "The organisation, with its join code",
+    access: { action: "org.manage", on: "org" },
+    reply: organisation,
+  }),
+  replaceJoinCode: defineRoute({
+    method: "POST",
+    path: "/orgs/:id/join-code",
+    summary: "Replace the join code; the old one stops working",
+    access: { action: "org.manage", on: "org" },
+    creates: true,
+    reply: organisation,
+  }),
+  listJobRoles: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/job-roles",
+    summary: "Job roles by name, archived ones included",
+    access: { action: "team.manage", on: "org" },
+    query: pageQuery,
+    reply: pageOf(jobRole),
+  }),
+  previewJoin: defineRoute({
+    method: "POST",
+    path: "/join/preview",
+    summary: "The name of the organisation that a join code opens",
+    access: "signedIn",
+    body: z.object({ joinCode }),
+    reply: z.object({ orgName: z.string() }),
+  }),
+  join: defineRoute({
+    method: "POST",
+    path: "/join",
+    summary: "Join as staff; `name` also sets the caller's name",
+    access: "signedIn",
+    body: z.object({ joinCode, name: personName.optional() }),
+    reply: membership,
+  }),
+  leave: defineRoute({
+    method: "POST",
+    path: "/orgs/:id/leave",
+    summary: "Leave, freeing future bookings",
+    access: { action: "org.leave", on: "org" },
+    reply: nothing,
+  }),
+}
