@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from "react"
+
+import { XStack, YStack } from "tamagui"
+
+import { CheckMark } from "./CheckMark"
+import { Copy } from "./Copy"
+import { ROW } from "./rowStyle"
+import { Tappable } from "./Tappable"
+
+interface CheckRowProps {
+  label: string
+  checked: boolean
+  onChange: (checked: boolean) => void
+  hint?: string
+  disabled?: boolean
+  trailing?: ReactNode
+}
+
+export function CheckRow({
+  label,
+  checked,
+  onChange,
+  hint,
+  disabled = false,
+  trailing,
+}: CheckRowProps): ReactElement {
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      style={[ROW, disabled && { opacity: 0.6 }]}
+    >
+      <CheckMark checked={checked} />
+      <XStack flex={1} flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$xs">
+        <YStack flexShrink={1}>
+          <Copy size="large">{label}</Copy>
+          {hint ? <Copy tone="quiet">{hint}</Copy> : null}
+        </YStack>
+        {trailing}
+      </XStack>
+    </Tappable>
+  )
+}

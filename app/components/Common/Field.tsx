@@ -1,0 +1,64 @@
+import { type ReactElement, type Ref, useId } from "react"
+import { Platform, TextInput, type TextInputProps, type TextStyle } from "react-native"
+
+import { YStack } from "tamagui"
+
+import { COLOURS, FONTS, RADIUS, SPACE, textLength, TOUCH_TARGET } from "@/tamagui.config"
+
+import { Copy } from "./Copy"
+import { FieldError } from "./FieldError"
+
+export const INPUT_STYLE: TextStyle = {
+  minHeight: TOUCH_TARGET,
+  paddingHorizontal: SPACE.md,
+  paddingVertical: SPACE.sm,
+  borderWidth: 1,
+  borderRadius: RADIUS.sm,
+  borderColor: COLOURS.fieldBorder,
+  backgroundColor: COLOURS.page,
+  color: COLOURS.ink,
+  fontFamily: FONTS.body,
+  fontSize: textLength(16),
+}
+
+export interface FieldProps extends TextInputProps {
+  label: string
+  hint?: string
+  error?: string
+  ref?: Ref<TextInput>
+}
+
+export function Field({ label, hint, error, style, ...input }: FieldProps): ReactElement {
+  const noteId = useId()
+  const note = error ?? hint
+  const describedBy =
+    Platform.OS === "web"
+      ? { "aria-invalid": Boolean(error), "aria-describedby": note ? noteId : undefined }
+      : { accessibilityHint: note }
+  return (
+    <YStack gap={6}>
+      <Copy bold size="large">
+        {label}
+      </Copy>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={COLOURS.quiet}
+        {...describedBy}
+        {...input}
+        style={[
+          INPUT_STYLE,
+          input.multiline && { minHeight: 2 * TOUCH_TARGET, textAlignVertical: "top" },
+          input.editable === false && { backgroundColor: COLOURS.sunken },
+          Boolean(error) && { borderColor: COLOURS.danger, borderWidth: 2 },
+          style,
+        ]}
+      />
+      <FieldError id={noteId} message={error} />
+      {hint && !error ? (
+        <Copy id={noteId} tone="quiet">
+          {hint}
+        </Copy>
+      ) : null}
+    </YStack>
+  )
+}

@@ -1,0 +1,14 @@
+import { createContext } from "react"
+
+/** What the navigator tells the page that it shows, so that pages need not navigate. */
+export interface PageChrome {
+  title: string
+  /** Absent when there is nowhere to go back to. */
+  onBack?: () => void
+  /** True above a tab bar, which keeps clear of the home bar itself. */
+  aboveTabBar?: boolean
+}
+
+export const PageChromeContext = createContext<PageChrome>({ title: "" })
+
+export const OfflineContext = createContext(false)

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from "react"
+
+import { XStack } from "tamagui"
+
+import { BackButton } from "./BackButton"
+import { HeaderBar } from "./HeaderBar"
+import { Heading } from "./Heading"
+
+interface PageHeaderProps {
+  title: string
+  action?: ReactNode
+  tabs?: ReactNode
+}
+
+export function PageHeader({ title, action, tabs }: PageHeaderProps): ReactElement {
+  return (
+    <HeaderBar corners="md">
+      <XStack minHeight={56} alignItems="center" gap="$xs" paddingVertical="$xs">
+        <BackButton />
+        <Heading level={1} size="large" tone="inverse" flex={1} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Heading>
+        {action}
+      </XStack>
+      {tabs}
+    </HeaderBar>
+  )
+}

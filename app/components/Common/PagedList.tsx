@@ -1,0 +1,86 @@
+import { type ReactElement, type ReactNode, useMemo } from "react"
+import { FlatList, View } from "react-native"
+
+import { SPACE } from "@/tamagui.config"
+
+import { FailureNotice } from "./FailureNotice"
+import { FailureState } from "./FailureState"
+import { COLUMN, KEYBOARD_SCROLLABLE } from "./layout"
+import { Loading } from "./Loading"
+import { type QueryState, refreshError, showableData } from "./queryState"
+import { StateMessage, type StateMessageProps } from "./StateMessage"
+import { usePullToRefresh } from "./usePullToRefresh"
+
+interface PagedQueryState<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
+  hasNextPage: boolean
+  isFetchingNextPage: boolean
+  fetchNextPage: () => unknown
+}
+
+interface PagedListProps<Item> {
+  query: PagedQueryState<Item>
+  renderItem: (item: Item, index: number, items: Item[]) => ReactElement
+  keyOf: (item: Item) => string
+  empty: StateMessageProps
+  header?: ReactNode
+  footer?: ReactNode
+  gap?: number
+  /** What else a pull refreshes, such as the header's data. */
+  onRefresh?: () => unknown
+}
+
+export function PagedList<Item>({
+  query,
+  renderItem,
+  keyOf,
+  empty,
+  header,
+  footer,
+  gap = SPACE.md,
+  onRefresh,
+}: PagedListProps<Item>): ReactElement {
+  const data = showableData(query)
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data])
+  const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]))
+  const retry = (): void => void query.refetch()
+
+  let absent = <Loading />
+  if (data) absent = <StateMessage {...empty} />
+  else if (query.error && !query.isFetching) {
+    absent = <FailureState error={query.error} onRetry={retry} />
+  }
+  const staleBecause = data && refreshError(query)
+
+  return (
+    <FlatList
+      {...KEYBOARD_SCROLLABLE}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View style={{ paddingBottom: gap }}>{renderItem(item, index, items)}</View>
+      )}
+      ListHeaderComponent={
+        <View style={{ gap: SPACE.lg, paddingBottom: header || staleBecause ? SPACE.md : 0 }}>
+          <FailureNotice error={staleBecause} onRetry={retry} />
+          {header}
+        </View>
+      }
+      ListEmptyComponent={absent}
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && <Loading />}
+          {footer}
+        </>
+      }
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage && !query.error) query.fetchNextPage()
+      }}
+      onEndReachedThreshold={2}
+      initialNumToRender={12}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[COLUMN, { flexGrow: 1 }]}
+    />
+  )
+}

@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from "react"
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native"
+
+import X from "lucide-react-native/icons/x"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { XStack, YStack } from "tamagui"
+
+import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+
+import { Heading } from "./Heading"
+import { IconButton } from "./IconButton"
+import { AboveKeyboard } from "./keyboard"
+import { KEYBOARD_SCROLLABLE } from "./layout"
+
+interface SheetProps {
+  open: boolean
+  title: string
+  onClose: () => void
+  children: ReactNode
+  footer?: ReactNode
+}
+
+/** Closes by its button, a tap outside, Escape or Android's back. */
+export function Sheet({ open, title, onClose, children, footer }: SheetProps): ReactElement | null {
+  const insets = useSafeAreaInsets()
+  if (!open) return null
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={Platform.OS === "web" ? "none" : "fade"}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim}>
+        <AboveKeyboard>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={{ flex: 1, minHeight: insets.top + SPACE.xl, outlineWidth: 0 }}
+          />
+          <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
+            <View style={styles.handle} />
+            <XStack alignItems="center" paddingLeft="$lg" paddingRight="$xs">
+              <Heading size="large" flex={1} maxFontSizeMultiplier={1.5}>
+                {title}
+              </Heading>
+              <IconButton icon={X} label="Close" colour="ink" onPress={onClose} />
+            </XStack>
+            <ScrollView
+              {...KEYBOARD_SCROLLABLE}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer ? (
+              <YStack gap="$sm" padding="$lg" paddingTop="$xs">
+                {footer}
+              </YStack>
+            ) : null}
+          </View>
+        </AboveKeyboard>
+      </View>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: COLOURS.scrim },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 560,
+    alignSelf: "center",
+    backgroundColor: COLOURS.page,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginVertical: SPACE.sm,
+    borderRadius: RADIUS.full,
+    backgroundColor: COLOURS.chip,
+  },
+  content: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.lg },
+})

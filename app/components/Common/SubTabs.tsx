@@ -1,0 +1,50 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { COLOURS, SPACE } from "@/tamagui.config"
+
+import { Copy } from "./Copy"
+import { Tappable } from "./Tappable"
+
+interface SubTabsProps<Value extends string> {
+  options: readonly { value: Value; label: string }[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+export function SubTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SubTabsProps<Value>): ReactElement {
+  return (
+    <View
+      role="tablist"
+      style={{ flexDirection: "row", flexWrap: "wrap", paddingHorizontal: SPACE.sm }}
+    >
+      {options.map((option) => {
+        const selected = option.value === value
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={{
+              flexGrow: 1,
+              alignItems: "center",
+              justifyContent: "center",
+              paddingHorizontal: SPACE.sm,
+              borderBottomWidth: 3,
+              borderBottomColor: selected ? COLOURS.onBarActive : "transparent",
+            }}
+          >
+            <Copy bold color={selected ? "$onBarActive" : "$onBar"}>
+              {option.label}
+            </Copy>
+          </Tappable>
+        )
+      })}
+    </View>
+  )
+}

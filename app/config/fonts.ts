@@ -1,0 +1,6 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular"
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold"
+import { Montserrat_700Bold } from "@expo-google-fonts/montserrat/700Bold"
+
+/** Each weight comes by its own path: a package's index would bundle all of its files. */
+export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Montserrat_700Bold }

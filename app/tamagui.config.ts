@@ -1,0 +1,106 @@
+import { Platform } from "react-native"
+
+import { createFont, createTamagui, createTokens } from "tamagui"
+
+export const COLOURS = {
+  bar: "#26567B",
+  barPressed: "#17344A",
+  onBar: "#FFFFFF",
+  onBarActive: "#9DD4EF",
+  primary: "#3373A4",
+  link: "#376E89",
+  payPanel: "#DEF1FA",
+  attention: "#D9E9F5",
+  ink: "#1E1F1F",
+  quiet: "#676868",
+  fieldBorder: "#7F8080",
+  page: "#FFFFFF",
+  card: "#FBFBFB",
+  sunken: "#F0F0F0",
+  chip: "#E0E1E1",
+  divider: "#E0E1E1",
+  scrim: "rgba(13, 29, 41, 0.55)",
+  danger: "#8D5757",
+  dangerGround: "#FBE9E9",
+  morning: "#F1D5A1",
+  afternoon: "#F3BDBD",
+  night: "#8CBCE1",
+  openRow: "#D3F2D3",
+  waitingRow: "#FAF1E0",
+  greenGround: "#92DE92",
+  greenInk: "#3A593A",
+  yellowGround: "#EDC781",
+  yellowInk: "#5D4A27",
+  redGround: "#EB9191",
+  redInk: "#2F1D1D",
+  blueGround: "#8CBCE1",
+  blueInk: "#24495B",
+  greyGround: "#E0E1E1",
+  greyInk: "#1E1F1F",
+} as const
+
+export type Colour = keyof typeof COLOURS
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const
+export const RADIUS = { sm: 8, md: 10, lg: 16, xl: 20, xxl: 24, full: 9999 } as const
+export const CARD_SHADOW = "0px 4px 4px rgba(30, 31, 31, 0.25)"
+export const TOUCH_TARGET = 44
+/** Keeps lines readable when the app is opened on a tablet or a desktop. */
+export const CONTENT_WIDTH = 720
+
+const onWeb = Platform.OS === "web"
+
+/** A family must carry the name that its file is loaded under, in config/fonts. */
+function family(name: string): string {
+  return onWeb ? `${name}, system-ui, sans-serif` : name
+}
+
+export const FONTS = {
+  body: family("Inter_400Regular"),
+  strong: family("Inter_600SemiBold"),
+  heading: family("Montserrat_700Bold"),
+} as const
+
+/**
+ * A length that follows the reader's text size. Phones scale text by themselves; a browser does so
+ * only for rem, which React Native's types do not know.
+ */
+export function textLength(points: number): number {
+  return onWeb ? (`${points / 16}rem` as unknown as number) : points
+}
+
+type Steps = Record<"sm" | "md" | "lg" | "true", number>
+
+function steps(sm: number, md: number, lg: number): Steps {
+  return { sm: textLength(sm), md: textLength(md), lg: textLength(lg), true: textLength(md) }
+}
+
+const bodySizes = { size: steps(12, 14, 16), lineHeight: steps(16, 20, 22) }
+
+export const tamaguiConfig = createTamagui({
+  tokens: createTokens({
+    color: COLOURS,
+    space: { ...SPACE, true: SPACE.lg },
+    size: { touch: TOUCH_TARGET, true: TOUCH_TARGET },
+    radius: { ...RADIUS, true: RADIUS.md },
+    zIndex: { true: 0 },
+  }),
+  themes: { light: { background: COLOURS.page, color: COLOURS.ink } },
+  fonts: {
+    body: createFont({ family: FONTS.body, ...bodySizes }),
+    strong: createFont({ family: FONTS.strong, ...bodySizes }),
+    heading: createFont({
+      family: FONTS.heading,
+      size: steps(16, 20, 26),
+      lineHeight: steps(22, 26, 32),
+    }),
+  },
+  settings: { defaultFont: "body", defaultPosition: "relative", styleCompat: "react-native" },
+})
+
+type ThemeConfig = typeof tamaguiConfig
+
+declare module "tamagui" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui is typed by merging
+  interface TamaguiCustomConfig extends ThemeConfig {}
+}
