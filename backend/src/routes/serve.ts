@@ -1,0 +1,77 @@
+import { createHash, randomUUID } from "node:crypto"
+import { promisify } from "node:util"
+
+import express, { type Request, type RequestHandler } from "express"
+
+import type { Context } from "../context"
+import { authorise, pathId } from "../middleware/authorise"
+import { MAX_BODY_KB } from "../middleware/errors"
+import { addressOf, PER_ADDRESS, PER_TOKEN, spend } from "../middleware/limits"
+import { validate } from "../middleware/validate"
+import { invalid, Refusal } from "../refusal"
+import { type Caller, identify } from "../services/caller.service"
+import { hashToken } from "../services/session.service"
+import type { Endpoint } from "./handle"
+
+const MAX_KEY_LENGTH = 255
+
+// No route trusts a cookie, so a body is read as JSON whatever type the client gave it.
+const readJson = promisify(express.json({ limit: `${MAX_BODY_KB}kb`, type: () => true }))
+
+async function authenticate(ctx: Context, req: Request): Promise<Caller> {
+  const token = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? "")?.[1] ?? ""
+  const caller = await identify(ctx, hashToken(token)).catch(async (error: unknown) => {
+    if (error instanceof Refusal) await spend(ctx, PER_ADDRESS, addressOf(req))
+    throw error
+  })
+  await spend(ctx, PER_TOKEN, caller.sessionId)
+  return caller
+}
+
+function readIdempotencyKey(req: Request): string | undefined {
+  const key = req.get("Idempotency-Key")
+  if (key && key.length > MAX_KEY_LENGTH) {
+    throw invalid("invalid", `Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters`)
+  }
+  return key || undefined
+}
+
+/** A version 8 UUID that depends only on `parts`. */
+function idFrom(parts: unknown[]): string {
+  const hex = createHash("sha256").update(JSON.stringify(parts)).digest("hex")
+  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5")
+}
+
+/** Authenticates, authorises and validates, in that order, then runs the endpoint. */
+export function serve(ctx: Context, { route, run }: Endpoint): RequestHandler {
+  const { access } = route
+  return async (req, res) => {
+    res.setHeader("Cache-Control", "no-store")
+    if (access === "public") await spend(ctx, PER_ADDRESS, addressOf(req))
+    const caller = access === "public" ? undefined : await authenticate(ctx, req)
+
+    const params: Record<string, string> = {}
+    for (const [name, value] of Object.entries(req.params)) {
+      params[name] = name === "id" || name.endsWith("Id") ? pathId(value) : String(value)
+    }
+    const membership =
+      caller && typeof access === "object"
+        ? await authorise(ctx.db, caller, access, pathId(params.id))
+        : undefined
+
+    if (route.body) await readJson(req, res)
+    const body = route.body && validate(route.body, req.body ?? {})
+    const query = route.query && validate(route.query, req.query)
+    const idempotencyKey = readIdempotencyKey(req)
+    const newId = idempotencyKey
+      ? idFrom([caller?.userId, route.path, params, body, idempotencyKey])
+      : randomUUID()
+
+    const orgId = membership?.orgId
+    const call = { ctx, caller, membership, orgId, params, query, body, newId, idempotencyKey }
+    const answer = await run({ ...call, req, res })
+    if (route.download) return
+    res.setHeader("Content-Type", "application/json; charset=utf-8")
+    res.end(JSON.stringify(route.reply.parse(answer ?? {})))
+  }
+}

@@ -1,0 +1,54 @@
+import type { z } from "zod"
+
+import type { me, meRoutes } from "@core/contract/me"
+import { searchKey } from "@core/rules/text"
+
+import type { Context } from "../context"
+import type { Tx } from "../database/client"
+import { announce } from "../realtime/signals"
+import { signedOut } from "../refusal"
+import { type Caller, identify } from "./caller.service"
+import { transact } from "./transaction"
+
+type ProfileChange = z.output<typeof meRoutes.editMe.body>
+
+export function describeCaller({ user, memberships }: Caller): z.input<typeof me> {
+  return { user, memberships: memberships.filter(({ listed }) => listed) }
+}
+
+export async function saveProfile(tx: Tx, userId: string, change: ProfileChange): Promise<void> {
+  if (Object.keys(change).length === 0) return
+  const { name, phone, notificationsOn } = change
+  const { count } = await tx.user.updateMany({
+    where: { id: userId, deletedAt: null },
+    data: { name, phone: phone === "" ? null : phone, notificationsOn },
+  })
+  if (count === 0) throw signedOut()
+  await announce(tx, { topics: ["me"], userIds: [userId] })
+  if (notificationsOn === false) {
+    await tx.notification.updateMany({
+      where: { userId, emailDueAt: { not: null } },
+      data: { emailDueAt: null },
+    })
+  }
+  if (name === undefined && phone === undefined) return
+
+  if (name)
+    await tx.membership.updateMany({ where: { userId }, data: { nameKey: searchKey(name) } })
+  for (const { orgId } of await tx.membership.findMany({ where: { userId, leftAt: null } })) {
+    await announce(tx, { topics: ["members", "shifts", "timesheets"], managersOf: orgId })
+  }
+}
+
+export async function editProfile(
+  ctx: Context,
+  caller: Caller,
+  change: ProfileChange,
+): Promise<z.input<typeof me>> {
+  await transact(ctx, (tx) => saveProfile(tx, caller.userId, change))
+  return describeCaller(await identify(ctx, caller.tokenHash))
+}
+
+export async function savePushToken(db: Tx, sessionId: string, pushToken: string): Promise<void> {
+  await db.session.updateMany({ where: { id: sessionId }, data: { pushToken } })
+}
