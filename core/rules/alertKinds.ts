@@ -23,6 +23,7 @@ export const ALERT_KINDS = {
   decline: { side: "manager", ref: "shift", emailed: false },
   submit: { side: "manager", ref: "timesheet", emailed: false },
   joined: { side: "manager", ref: "user", emailed: false },
+  left: { side: "manager", ref: "org", emailed: false },
   message: { side: "both", ref: "conversation", emailed: false },
   membership: { side: "both", ref: "org", emailed: false },
 } as const satisfies Record<string, AlertKind>

@@ -1,3 +1,18 @@
-import type { Endpoint } from "./handle"
+import { memberRoutes } from "@core/contract/members"
 
-export const memberEndpoints: Endpoint[] = []
+import { editMember, giveJobRoles } from "../services/memberChanges.service"
+import { listMembers, readMember } from "../services/members.service"
+import { type Endpoint, handle } from "./handle"
+
+export const memberEndpoints: Endpoint[] = [
+  handle(memberRoutes.listMembers, ({ ctx, orgId, query }) => listMembers(ctx.db, orgId, query)),
+  handle(memberRoutes.readMember, ({ ctx, orgId, params }) =>
+    readMember(ctx.db, orgId, params.userId),
+  ),
+  handle(memberRoutes.editMember, ({ ctx, caller, orgId, params, body }) =>
+    editMember(ctx, { orgId, actorId: caller.userId }, params.userId, body),
+  ),
+  handle(memberRoutes.giveJobRoles, ({ ctx, caller, orgId, body }) =>
+    giveJobRoles(ctx, { orgId, actorId: caller.userId }, body),
+  ),
+]

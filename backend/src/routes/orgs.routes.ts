@@ -1,3 +1,20 @@
-import type { Endpoint } from "./handle"
+import { orgRoutes } from "@core/contract/orgs"
 
-export const orgEndpoints: Endpoint[] = []
+import { leave } from "../services/departure.service"
+import { findByJoinCode, join } from "../services/joining.service"
+import { createOrg, listJobRoles, readOrg, replaceJoinCode } from "../services/orgs.service"
+import { type Endpoint, handle } from "./handle"
+
+export const orgEndpoints: Endpoint[] = [
+  handle(orgRoutes.createOrg, ({ ctx, caller, newId, body }) =>
+    createOrg(ctx, caller.userId, newId, body),
+  ),
+  handle(orgRoutes.readOrg, ({ ctx, orgId }) => readOrg(ctx.db, orgId)),
+  handle(orgRoutes.replaceJoinCode, ({ ctx, orgId, newId }) => replaceJoinCode(ctx, orgId, newId)),
+  handle(orgRoutes.listJobRoles, ({ ctx, orgId, query }) => listJobRoles(ctx.db, orgId, query)),
+  handle(orgRoutes.previewJoin, ({ ctx, caller, body }) =>
+    findByJoinCode(ctx, caller, body.joinCode),
+  ),
+  handle(orgRoutes.join, ({ ctx, caller, body }) => join(ctx, caller, body)),
+  handle(orgRoutes.leave, ({ ctx, caller, orgId }) => leave(ctx, caller, orgId)),
+]

@@ -16,6 +16,14 @@ export function describeCaller({ user, memberships }: Caller): z.input<typeof me
   return { user, memberships: memberships.filter(({ listed }) => listed) }
 }
 
+/** Holds the account until the transaction ends, so that it cannot be deleted meanwhile. */
+export async function lockAccount(tx: Tx, userId: string): Promise<{ name: string }> {
+  const [account] = await tx.$queryRaw<{ name: string }[]>`
+    SELECT name FROM "User" WHERE id = ${userId}::uuid AND "deletedAt" IS NULL FOR NO KEY UPDATE`
+  if (!account) throw signedOut()
+  return account
+}
+
 export async function saveProfile(tx: Tx, userId: string, change: ProfileChange): Promise<void> {
   if (Object.keys(change).length === 0) return
   const { name, phone, notificationsOn } = change

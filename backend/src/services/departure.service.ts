@@ -1,0 +1,96 @@
+import { TOPICS } from "@core/contract/socket"
+import { shownName } from "@core/rules/text"
+
+import type { Context } from "../context"
+import type { Tx } from "../database/client"
+import { announce } from "../realtime/signals"
+import { conflict } from "../refusal"
+import { raiseAlerts } from "./alerts.service"
+import type { Caller } from "./caller.service"
+import { closeChats } from "./chatRelease.service"
+import { releaseWork } from "./release.service"
+import { transact } from "./transaction"
+
+interface Departure {
+  orgId: string
+  userId: string
+  actorId: string
+  why: "deactivated" | "left" | "deleted"
+}
+
+/** Makes changes to one organisation's team take turns, so that each sees the one before. */
+export async function lockTeam(tx: Tx, orgId: string): Promise<void> {
+  await tx.$executeRaw`SELECT FROM "Organisation" WHERE id = ${orgId}::uuid FOR NO KEY UPDATE`
+}
+
+/** Call it under `lockTeam`, after a change that may have taken a manager away. */
+export async function assertManagerRemains(tx: Tx, orgId: string): Promise<void> {
+  if (await tx.membership.findFirst({ where: { orgId, role: "manager", active: true } })) return
+  throw conflict("last_manager", "An organisation needs a manager. Make someone else one first.")
+}
+
+/** Has the person's open apps read everything again, and their managers' apps the team. */
+export async function announceMembership(tx: Tx, orgId: string, userId: string): Promise<void> {
+  await announce(tx, { topics: [...TOPICS], userIds: [userId] })
+  await announce(tx, { topics: ["members", "timesheets"], managersOf: orgId })
+}
+
+/** Everything that follows when a membership stops being active. */
+export async function windDown(tx: Tx, now: Date, departure: Departure): Promise<void> {
+  await releaseWork(tx, now, departure)
+  await closeChats(tx, now, departure)
+}
+
+async function depart(tx: Tx, now: Date, departure: Departure): Promise<void> {
+  const { orgId, userId } = departure
+  await tx.membership.update({
+    where: { orgId_userId: { orgId, userId } },
+    data: { active: false, leftAt: now, jobRoles: [], nameKey: "" },
+  })
+  await windDown(tx, now, departure)
+  await announceMembership(tx, orgId, userId)
+}
+
+export function leave(ctx: Context, { userId, user }: Caller, orgId: string): Promise<void> {
+  return transact(ctx, async (tx, now) => {
+    await lockTeam(tx, orgId)
+    // Someone deactivated a moment ago must not become a leaver, who may rejoin by code.
+    const held = await tx.membership.findFirst({ where: { orgId, userId, active: true } })
+    if (!held) return
+    await depart(tx, now, { orgId, userId, actorId: userId, why: "left" })
+    if (held.role === "manager") await assertManagerRemains(tx, orgId)
+    await raiseAlerts(tx, now, {
+      orgId,
+      to: "managers",
+      type: "left",
+      refId: orgId,
+      actorId: userId,
+      text: `${shownName(user.name)} left the organisation`,
+    })
+  })
+}
+
+/** For a deleted account, which even a last manager may have. */
+export async function leaveEverywhere(tx: Tx, now: Date, userId: string): Promise<void> {
+  const held = await tx.membership.findMany({
+    where: { userId, leftAt: null },
+    orderBy: { orgId: "asc" },
+  })
+  for (const { orgId } of held) {
+    await lockTeam(tx, orgId)
+    await depart(tx, now, { orgId, userId, actorId: userId, why: "deleted" })
+  }
+}
+
+export function soleManagerOf(
+  db: Tx,
+  userId: string,
+): Promise<{ orgId: string; orgName: string; otherMembers: number }[]> {
+  return db.$queryRaw`
+    SELECT o.id AS "orgId", o.name AS "orgName", others.members AS "otherMembers"
+    FROM "Membership" m JOIN "Organisation" o ON o.id = m."orgId", LATERAL (
+      SELECT count(*)::int AS members, count(*) FILTER (WHERE role = 'manager') AS managers
+      FROM "Membership" WHERE "orgId" = o.id AND active AND "userId" <> m."userId") others
+    WHERE m."userId" = ${userId}::uuid AND m.active AND m.role = 'manager' AND others.managers = 0
+    ORDER BY o.name`
+}
