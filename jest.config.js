@@ -1,0 +1,30 @@
+const { existsSync } = require("node:fs")
+
+function nodeProject(displayName, folder) {
+  return {
+    displayName,
+    testEnvironment: "node",
+    roots: [`<rootDir>/${folder}`],
+    testMatch: ["**/*.test.ts"],
+    transform: { "\\.ts$": "<rootDir>/test/jest/esbuildTransform.js" },
+    resolver: "<rootDir>/test/jest/resolver.js",
+    moduleNameMapper: {
+      "^(@prisma/client/runtime/.*)\\.mjs$": "$1.js",
+      "^@core/(.*)$": "<rootDir>/core/$1",
+    },
+  }
+}
+
+module.exports = {
+  // Generous, since it only bounds a hang: no test measures speed.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: "1500MB",
+  projects: [
+    nodeProject("core", "core"),
+    nodeProject("backend", "backend/src"),
+    nodeProject("faults", "test/faults"),
+    ...(existsSync(`${__dirname}/test/app/jestProjects.js`)
+      ? require("./test/app/jestProjects")
+      : []),
+  ],
+}

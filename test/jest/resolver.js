@@ -1,0 +1,29 @@
+// Node can require() an ES module and Jest cannot, so those packages are bundled as CommonJS.
+const { existsSync, renameSync } = require("node:fs")
+const { join } = require("node:path")
+const { buildSync } = require("esbuild")
+
+const { packages } = require("../../package-lock.json")
+
+const ES_MODULE_ONLY = ["file-type", "node-pg-migrate"]
+
+module.exports = (request, options) => {
+  if (!ES_MODULE_ONLY.includes(request)) return options.defaultResolver(request, options)
+  const root = join(__dirname, "..", "..")
+  const { version } = packages[`node_modules/${request}`]
+  const bundle = join(root, "node_modules", ".cache", "commonjs", `${request}-${version}.cjs`)
+  if (!existsSync(bundle)) {
+    const outfile = `${bundle}.${process.pid}`
+    buildSync({
+      entryPoints: [request],
+      absWorkingDir: root,
+      bundle: true,
+      platform: "node",
+      external: ["pg"],
+      logLevel: "error",
+      outfile,
+    })
+    renameSync(outfile, bundle)
+  }
+  return bundle
+}
