@@ -1,3 +1,5 @@
+import type { ErrorDetail } from "@core/contract/errors"
+
 export type FailureKind =
   /** Our server answered with a reason. */
   | "refused"
@@ -7,7 +9,7 @@ export type FailureKind =
   | "server"
   /** Something else answered, such as a Wi-Fi sign-in page. */
   | "portal"
-  /** The reply belongs to a session that has ended. */
+  /** Nobody wants the reply any more: the call was cancelled, or its session has ended. */
   | "stale"
 
 export interface Failure {
@@ -17,7 +19,7 @@ export interface Failure {
   status?: number
   code?: string
   /** The whole `error` object of the reply. */
-  details?: Record<string, unknown>
+  details?: ErrorDetail
   retryAfterSeconds?: number
 }
 
@@ -26,7 +28,7 @@ const MESSAGES: Record<Exclude<FailureKind, "refused">, string> = {
   offline: "The server cannot be reached. Check your connection and try again.",
   server: "The server has a problem. Try again in a moment.",
   portal: "This network is blocking the app. Sign in to the Wi-Fi, or use mobile data.",
-  stale: "You have signed out.",
+  stale: "That was cancelled.",
 }
 
 export function failureOf(kind: keyof typeof MESSAGES): Failure {

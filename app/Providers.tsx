@@ -1,0 +1,76 @@
+import { type ReactElement, type ReactNode, useEffect } from "react"
+import { Platform } from "react-native"
+
+import { useFonts } from "expo-font"
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
+import { Provider } from "react-redux"
+import { TamaguiProvider } from "tamagui"
+
+import { ErrorBoundary } from "@/components/Common/ErrorBoundary"
+import { KeyboardRoot } from "@/components/Common/keyboard"
+import { OfflineContext } from "@/components/Common/PageChrome"
+import { Toasts } from "@/components/Common/Toasts"
+import { FONT_FILES } from "@/config/fonts"
+import { api } from "@/services/api/api"
+import { useReadMeQuery } from "@/services/api/meApi"
+import { GatewaysContext } from "@/services/hooks/useGateways"
+import { useIsOffline } from "@/services/hooks/useIsOffline"
+import { useAppSelector } from "@/store/hooks"
+import { selectUserId } from "@/store/sessionSlice"
+import type { Runtime } from "@/store/types"
+import { tamaguiConfig } from "@/tamagui.config"
+
+/** Holds the one subscription that keeps the profile and memberships current. */
+function KeepMeCurrent(): null {
+  useReadMeQuery({})
+  return null
+}
+
+interface SessionScopeProps {
+  children: ReactNode
+}
+
+function SessionScope({ children }: SessionScopeProps): ReactElement {
+  const userId = useAppSelector(selectUserId)
+  return (
+    <OfflineContext value={useIsOffline()}>
+      {userId !== null && <KeepMeCurrent key={userId} />}
+      {children}
+    </OfflineContext>
+  )
+}
+
+interface ProvidersProps {
+  runtime: Runtime
+  /** Called once there is something to show. */
+  onReady?: () => void
+  children: ReactNode
+}
+
+/** What the phone app and the web app both stand on. */
+export function Providers({ runtime, onReady, children }: ProvidersProps): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES)
+  // A browser swaps fonts in as they arrive; a phone measures text once.
+  const ready = fontsLoaded || fontError !== null || Platform.OS === "web"
+  useEffect(() => {
+    if (ready) onReady?.()
+  }, [ready, onReady])
+  if (!ready) return null
+
+  return (
+    <Provider store={runtime.store}>
+      <GatewaysContext value={runtime.gateways}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <TamaguiProvider config={tamaguiConfig} defaultTheme="light">
+            <KeyboardRoot>
+              <ErrorBoundary onReset={() => runtime.store.dispatch(api.util.resetApiState())}>
+                <SessionScope>{children}</SessionScope>
+              </ErrorBoundary>
+              <Toasts />
+            </KeyboardRoot>
+          </TamaguiProvider>
+        </SafeAreaProvider>
+      </GatewaysContext>
+    </Provider>
+  )
+}

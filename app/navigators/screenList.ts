@@ -1,0 +1,26 @@
+import type { ComponentType } from "react"
+
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+import type { Standing } from "@core/rules/permissions"
+
+import type { RootParams } from "@/screens/ScreenProps"
+
+/** Who is looking. A `newcomer` is signed in but belongs to no organisation. */
+export type Audience = "signedOut" | "newcomer" | Standing
+
+export interface ScreenEntry<Props = never> {
+  /** Its address, such as `shifts/:shiftId`. */
+  path: string
+  title: string
+  /** For anyone else the screen does not exist, and its address leads home. */
+  audiences: readonly Audience[]
+  component: ComponentType<Props>
+}
+
+export type ScreenList<Params> = {
+  [Name in keyof Params & keyof RootParams]: ScreenEntry<NativeStackScreenProps<RootParams, Name>>
+}
+
+export const SIGNED_IN: readonly Audience[] = ["newcomer", "staff", "manager", "former"]
+export const MEMBERS: readonly Audience[] = ["staff", "manager", "former"]

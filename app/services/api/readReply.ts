@@ -1,0 +1,35 @@
+import type { ApiResponse } from "apisauce"
+
+import { errorReply } from "@core/contract/errors"
+
+import { type Failure, failureOf } from "./failure"
+
+export type Outcome<Data> = { data: Data; error?: undefined } | { error: Failure; data?: undefined }
+
+/** Tells our server's answers apart from silence, and from whatever else answered in its place. */
+export function readReply<Data>(reply: ApiResponse<unknown>): Outcome<Data> {
+  const { status, data } = reply
+  if (reply.problem === "TIMEOUT_ERROR") return { error: failureOf("timeout") }
+  if (reply.problem === "CANCEL_ERROR") return { error: failureOf("stale") }
+  if (!status) return { error: failureOf("offline") }
+
+  if (reply.ok) {
+    const isOurs = status === 204 || (typeof data === "object" && data !== null)
+    return isOurs ? { data: data as Data } : { error: failureOf("portal") }
+  }
+
+  const refusal = errorReply.safeParse(data).data?.error
+  const isServerFault = status >= 500 && status !== 511
+  if (!refusal) return { error: { ...failureOf(isServerFault ? "server" : "portal"), status } }
+  return {
+    error: {
+      kind: isServerFault ? "server" : "refused",
+      status,
+      code: refusal.code,
+      message: refusal.message,
+      details: refusal,
+      retryAfterSeconds:
+        refusal.retryAfterSeconds ?? (Number(reply.headers?.["retry-after"]) || undefined),
+    },
+  }
+}

@@ -1,0 +1,21 @@
+import type { HttpGateway } from "./http"
+import type { LifecycleGateway } from "./lifecycle"
+import type { LinksGateway } from "./links"
+import type { NetworkGateway } from "./network"
+import type { PushGateway } from "./push"
+import type { SocketGateway } from "./socket"
+import type { StorageGateway } from "./storage"
+import type { TokenGateway } from "./token"
+
+/** Everything that the app needs of the device. It is handed in at start-up, real or fake. */
+export interface Gateways {
+  http: HttpGateway
+  lifecycle: LifecycleGateway
+  links: LinksGateway
+  network: NetworkGateway
+  push: PushGateway
+  randomId: () => string
+  socket: SocketGateway
+  storage: StorageGateway
+  token: TokenGateway
+}

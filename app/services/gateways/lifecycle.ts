@@ -1,0 +1,20 @@
+import { AppState } from "react-native"
+
+import { createListeners, type Stop } from "./listeners"
+
+export interface LifecycleGateway {
+  /** False in the background, but not under a passing system dialog. */
+  isActive(): boolean
+  onChange(listener: (active: boolean) => void): Stop
+}
+
+export function createLifecycle(): LifecycleGateway {
+  const listeners = createListeners<boolean>()
+  let active = AppState.currentState !== "background"
+  AppState.addEventListener("change", (state) => {
+    if (active === (state !== "background")) return
+    active = !active
+    listeners.emit(active)
+  })
+  return { isActive: () => active, onChange: listeners.add }
+}

@@ -1,0 +1,21 @@
+import Toast from "react-native-toast-message"
+
+import type { Alert } from "@core/contract/alerts"
+
+import { createListeners } from "./listeners"
+import type { PushGateway } from "./push"
+
+/** A browser shows alerts as toasts. They are opened from the bell. */
+export function createPush(localToken: () => string): PushGateway {
+  const received = createListeners<Alert>()
+  return {
+    register: async () => localToken(),
+    onReceive: received.add,
+    onOpen: () => () => undefined,
+    show: async (alert) => {
+      Toast.show({ type: "card", text1: alert.text, props: { kind: "info" } })
+      received.emit(alert)
+    },
+    clear: async () => Toast.hide(),
+  }
+}

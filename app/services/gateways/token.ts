@@ -1,0 +1,24 @@
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItem,
+  setItem,
+} from "expo-secure-store"
+
+export interface TokenGateway {
+  /** Throws while the keychain is locked. */
+  read(): string | null
+  write(token: string): void
+  clear(): Promise<void>
+}
+
+const KEY = "session-token"
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
+export function createTokenStore(): TokenGateway {
+  return {
+    read: () => getItem(KEY, OPTIONS),
+    write: (token) => setItem(KEY, token, OPTIONS),
+    clear: () => deleteItemAsync(KEY, OPTIONS),
+  }
+}

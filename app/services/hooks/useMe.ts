@@ -1,0 +1,10 @@
+import type { Me } from "@core/contract/me"
+
+import { useAppSelector } from "@/store/hooks"
+import { selectMe } from "@/store/workspaceSlice"
+
+export function useMe(): Me {
+  const me = useAppSelector(selectMe)
+  if (!me) throw new Error("useMe is for screens that are shown only once signed in")
+  return me
+}

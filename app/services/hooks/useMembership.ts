@@ -1,0 +1,11 @@
+import type { Membership } from "@core/contract/me"
+
+import { useAppSelector } from "@/store/hooks"
+import { selectMembership } from "@/store/workspaceSlice"
+
+/** The membership of the organisation that is showing. */
+export function useMembership(): Membership {
+  const membership = useAppSelector(selectMembership)
+  if (!membership) throw new Error("useMembership is for screens inside an organisation")
+  return membership
+}
