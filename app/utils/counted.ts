@@ -1,4 +1,0 @@
-/** "1 person", "2 people", "2,000 people". */
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString("en")} ${count === 1 ? one : many}`
-}
