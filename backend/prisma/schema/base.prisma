@@ -2,7 +2,7 @@ generator client {
   provider            = "prisma-client"
   output              = "../../src/generated/prisma"
   engineType          = "client"
-  moduleFormat        = "esm"
+  moduleFormat        = "cjs"
   importFileExtension = ""
 }
 
