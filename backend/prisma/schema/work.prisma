@@ -58,6 +58,15 @@ enum OfferStatus {
   withdrawn
 }
 
+enum OfferClosure {
+  filled
+  ended
+  cancelled
+  passedOver
+  takenOff
+  ineligible
+}
+
 model Offer {
   id          String      @id @default(uuid(7)) @db.Uuid
   orgId       String      @db.Uuid
@@ -66,6 +75,10 @@ model Offer {
   status      OfferStatus @default(pending)
   sentAt      DateTime    @db.Timestamptz(3)
   respondedAt DateTime?   @db.Timestamptz(3)
+  /// Why it is notSelected or withdrawn, which decides whether it can come back to life.
+  closedBy OfferClosure?
+  /// Set on a decline when the shift's terms have since changed, so that it may be offered again.
+  outdated Boolean @default(false)
 
   shift Shift @relation(fields: [shiftId], references: [id])
   user  User  @relation(fields: [userId], references: [id])
@@ -85,6 +98,9 @@ model Booking {
   checkInAt   DateTime? @db.Timestamptz(3)
   /// True while its sheet is submitted or approved, so that hours due are found by index.
   hoursIn     Boolean   @default(false)
+  /// Follows the shift's rate until the work begins.
+  payRate Int
+  remindersSent Int @default(0)
   createdAt   DateTime  @db.Timestamptz(3)
   cancelledAt DateTime? @db.Timestamptz(3)
 
@@ -92,7 +108,7 @@ model Booking {
   user      User       @relation(fields: [userId], references: [id])
   timesheet Timesheet?
 
-  @@index([shiftId])
+  @@index([shiftId, userId])
   @@index([userId, startsAt, id])
   @@index([userId, hoursIn, endsAt])
 }
@@ -119,6 +135,8 @@ model Timesheet {
   note         String          @default("")
   status       TimesheetStatus
   version      Int             @default(1)
+  /// Identifies the request that last submitted it, so that a late repeat changes nothing.
+  submitKey String? @db.Uuid
   returnReason String?
   submittedAt  DateTime?       @db.Timestamptz(3)
   reviewedBy   String?         @db.Uuid
