@@ -155,6 +155,15 @@ CREATE TABLE "RateWindow" (
 );
 
 -- CreateTable
+CREATE TABLE "CodeLedger" (
+    "addressKey" TEXT NOT NULL,
+    "state" TEXT NOT NULL,
+    "emptyAfter" TIMESTAMPTZ(3) NOT NULL,
+
+    CONSTRAINT "CodeLedger_pkey" PRIMARY KEY ("addressKey")
+);
+
+-- CreateTable
 CREATE TABLE "Shift" (
     "id" UUID NOT NULL,
     "orgId" UUID NOT NULL,
