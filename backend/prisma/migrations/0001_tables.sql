@@ -2,6 +2,9 @@
 CREATE SCHEMA IF NOT EXISTS "public";
 
 -- CreateEnum
+CREATE TYPE "MessageKind" AS ENUM ('text', 'attachment', 'location');
+
+-- CreateEnum
 CREATE TYPE "Role" AS ENUM ('staff', 'manager');
 
 -- CreateEnum
@@ -14,6 +17,9 @@ CREATE TYPE "ShiftStatus" AS ENUM ('draft', 'offered', 'filled', 'cancelled', 'c
 CREATE TYPE "OfferStatus" AS ENUM ('pending', 'accepted', 'available', 'declined', 'confirmed', 'notSelected', 'withdrawn');
 
 -- CreateEnum
+CREATE TYPE "OfferClosure" AS ENUM ('filled', 'ended', 'cancelled', 'passedOver', 'takenOff', 'ineligible');
+
+-- CreateEnum
 CREATE TYPE "TimesheetStatus" AS ENUM ('draft', 'submitted', 'approved', 'returned');
 
 -- CreateTable
@@ -21,8 +27,11 @@ CREATE TABLE "Conversation" (
     "id" UUID NOT NULL,
     "orgId" UUID NOT NULL,
     "title" TEXT NOT NULL,
+    "staffId" UUID,
     "lastSeq" INTEGER NOT NULL DEFAULT 0,
+    "revision" INTEGER NOT NULL DEFAULT 0,
     "createdAt" TIMESTAMPTZ(3) NOT NULL,
+    "activeAt" TIMESTAMPTZ(3) NOT NULL,
 
     CONSTRAINT "Conversation_pkey" PRIMARY KEY ("id")
 );
@@ -32,6 +41,7 @@ CREATE TABLE "ConversationMember" (
     "conversationId" UUID NOT NULL,
     "userId" UUID NOT NULL,
     "readSeq" INTEGER NOT NULL DEFAULT 0,
+    "openUntil" TIMESTAMPTZ(3),
 
     CONSTRAINT "ConversationMember_pkey" PRIMARY KEY ("conversationId","userId")
 );
@@ -43,10 +53,26 @@ CREATE TABLE "Message" (
     "seq" INTEGER NOT NULL,
     "senderId" UUID NOT NULL,
     "clientId" TEXT NOT NULL,
+    "kind" "MessageKind" NOT NULL DEFAULT 'text',
     "text" TEXT,
+    "uploadPath" TEXT,
     "sentAt" TIMESTAMPTZ(3) NOT NULL,
 
     CONSTRAINT "Message_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "LiveShare" (
+    "messageId" UUID NOT NULL,
+    "conversationId" UUID NOT NULL,
+    "userId" UUID NOT NULL,
+    "sessionId" UUID NOT NULL,
+    "lat" DOUBLE PRECISION NOT NULL,
+    "lng" DOUBLE PRECISION NOT NULL,
+    "updatedAt" TIMESTAMPTZ(3) NOT NULL,
+    "expiresAt" TIMESTAMPTZ(3) NOT NULL,
+
+    CONSTRAINT "LiveShare_pkey" PRIMARY KEY ("messageId")
 );
 
 -- CreateTable
@@ -55,7 +81,11 @@ CREATE TABLE "Upload" (
     "userId" UUID NOT NULL,
     "name" TEXT NOT NULL,
     "sizeBytes" INTEGER NOT NULL,
+    "imageType" TEXT,
+    "width" INTEGER,
+    "height" INTEGER,
     "createdAt" TIMESTAMPTZ(3) NOT NULL,
+    "discardAt" TIMESTAMPTZ(3),
 
     CONSTRAINT "Upload_pkey" PRIMARY KEY ("path")
 );
@@ -201,6 +231,8 @@ CREATE TABLE "Offer" (
     "status" "OfferStatus" NOT NULL DEFAULT 'pending',
     "sentAt" TIMESTAMPTZ(3) NOT NULL,
     "respondedAt" TIMESTAMPTZ(3),
+    "closedBy" "OfferClosure",
+    "outdated" BOOLEAN NOT NULL DEFAULT false,
 
     CONSTRAINT "Offer_pkey" PRIMARY KEY ("id")
 );
@@ -215,6 +247,8 @@ CREATE TABLE "Booking" (
     "endsAt" TIMESTAMPTZ(3) NOT NULL,
     "checkInAt" TIMESTAMPTZ(3),
     "hoursIn" BOOLEAN NOT NULL DEFAULT false,
+    "payRate" INTEGER NOT NULL,
+    "remindersSent" INTEGER NOT NULL DEFAULT 0,
     "createdAt" TIMESTAMPTZ(3) NOT NULL,
     "cancelledAt" TIMESTAMPTZ(3),
 
@@ -236,6 +270,7 @@ CREATE TABLE "Timesheet" (
     "note" TEXT NOT NULL DEFAULT '',
     "status" "TimesheetStatus" NOT NULL,
     "version" INTEGER NOT NULL DEFAULT 1,
+    "submitKey" UUID,
     "returnReason" TEXT,
     "submittedAt" TIMESTAMPTZ(3),
     "reviewedBy" UUID,
@@ -264,13 +299,25 @@ CREATE TABLE "AvailabilityException" (
 );
 
 -- CreateIndex
+CREATE UNIQUE INDEX "Conversation_orgId_staffId_key" ON "Conversation"("orgId", "staffId");
+
+-- CreateIndex
 CREATE INDEX "ConversationMember_userId_idx" ON "ConversationMember"("userId");
 
 -- CreateIndex
 CREATE UNIQUE INDEX "Message_conversationId_seq_key" ON "Message"("conversationId", "seq");
 
 -- CreateIndex
-CREATE UNIQUE INDEX "Message_senderId_clientId_key" ON "Message"("senderId", "clientId");
+CREATE UNIQUE INDEX "Message_senderId_conversationId_clientId_key" ON "Message"("senderId", "conversationId", "clientId");
+
+-- CreateIndex
+CREATE INDEX "LiveShare_sessionId_idx" ON "LiveShare"("sessionId");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "LiveShare_conversationId_userId_key" ON "LiveShare"("conversationId", "userId");
+
+-- CreateIndex
+CREATE INDEX "Upload_userId_createdAt_idx" ON "Upload"("userId", "createdAt");
 
 -- CreateIndex
 CREATE UNIQUE INDEX "User_email_key" ON "User"("email");
@@ -321,7 +368,7 @@ CREATE INDEX "Offer_userId_status_idx" ON "Offer"("userId", "status");
 CREATE UNIQUE INDEX "Offer_shiftId_userId_key" ON "Offer"("shiftId", "userId");
 
 -- CreateIndex
-CREATE INDEX "Booking_shiftId_idx" ON "Booking"("shiftId");
+CREATE INDEX "Booking_shiftId_userId_idx" ON "Booking"("shiftId", "userId");
 
 -- CreateIndex
 CREATE INDEX "Booking_userId_startsAt_id_idx" ON "Booking"("userId", "startsAt", "id");
@@ -355,6 +402,15 @@ ALTER TABLE "Message" ADD CONSTRAINT "Message_conversationId_fkey" FOREIGN KEY (
 
 -- AddForeignKey
 ALTER TABLE "Message" ADD CONSTRAINT "Message_senderId_fkey" FOREIGN KEY ("senderId") REFERENCES "User"("id") ON DELETE RESTRICT ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "Message" ADD CONSTRAINT "Message_uploadPath_fkey" FOREIGN KEY ("uploadPath") REFERENCES "Upload"("path") ON DELETE SET NULL ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "LiveShare" ADD CONSTRAINT "LiveShare_messageId_fkey" FOREIGN KEY ("messageId") REFERENCES "Message"("id") ON DELETE RESTRICT ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "LiveShare" ADD CONSTRAINT "LiveShare_conversationId_userId_fkey" FOREIGN KEY ("conversationId", "userId") REFERENCES "ConversationMember"("conversationId", "userId") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Upload" ADD CONSTRAINT "Upload_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE RESTRICT ON UPDATE CASCADE;
