@@ -2,49 +2,97 @@ model Conversation {
   id        String   @id @default(uuid(7)) @db.Uuid
   orgId     String   @db.Uuid
   title     String
+  /// Set on a person's line to the managers. Its title is worked out on reading, from their name.
+  staffId   String?  @db.Uuid
   lastSeq   Int      @default(0)
+  /// Goes up when earlier messages change.
+  revision  Int      @default(0)
   createdAt DateTime @db.Timestamptz(3)
+  activeAt  DateTime @db.Timestamptz(3)
 
   org      Organisation         @relation(fields: [orgId], references: [id])
   members  ConversationMember[]
   messages Message[]
+
+  @@unique([orgId, staffId])
 }
 
 model ConversationMember {
-  conversationId String @db.Uuid
-  userId         String @db.Uuid
-  /// The last message that they have read. `lastSeq - readSeq` is their unread count.
-  readSeq        Int    @default(0)
+  conversationId String    @db.Uuid
+  userId         String    @db.Uuid
+  /// `lastSeq - readSeq` is their unread count, so each message of their own adds one here too.
+  readSeq        Int       @default(0)
+  /// Until then the thread is on their screen, and a new message raises no alert.
+  openUntil      DateTime? @db.Timestamptz(3)
 
   conversation Conversation @relation(fields: [conversationId], references: [id])
   user         User         @relation(fields: [userId], references: [id])
+  share        LiveShare?
 
   @@id([conversationId, userId])
   @@index([userId])
 }
 
+enum MessageKind {
+  text
+  attachment
+  location
+}
+
 model Message {
-  id             String   @id @default(uuid(7)) @db.Uuid
-  conversationId String   @db.Uuid
+  id             String      @id @default(uuid(7)) @db.Uuid
+  conversationId String      @db.Uuid
   seq            Int
-  senderId       String   @db.Uuid
+  senderId       String      @db.Uuid
   clientId       String
+  kind           MessageKind @default(text)
   text           String?
-  sentAt         DateTime @db.Timestamptz(3)
+  uploadPath     String?
+  sentAt         DateTime    @db.Timestamptz(3)
 
   conversation Conversation @relation(fields: [conversationId], references: [id])
   sender       User         @relation(fields: [senderId], references: [id])
+  upload       Upload?      @relation(fields: [uploadPath], references: [path])
+  share        LiveShare?
 
   @@unique([conversationId, seq])
-  @@unique([senderId, clientId])
+  @@unique([senderId, conversationId, clientId])
+}
+
+/// The latest point of a running live location. Deleting the row is what ends the share.
+model LiveShare {
+  messageId      String   @id @db.Uuid
+  conversationId String   @db.Uuid
+  userId         String   @db.Uuid
+  /// The device that shares. A key in the guards migration deletes the row with that session.
+  sessionId      String   @db.Uuid
+  lat            Float
+  lng            Float
+  updatedAt      DateTime @db.Timestamptz(3)
+  expiresAt      DateTime @db.Timestamptz(3)
+
+  message Message            @relation(fields: [messageId], references: [id])
+  member  ConversationMember @relation(fields: [conversationId, userId], references: [conversationId, userId], onDelete: Cascade)
+
+  @@unique([conversationId, userId])
+  @@index([sessionId])
 }
 
 model Upload {
-  path      String   @id
-  userId    String   @db.Uuid
+  path      String    @id
+  userId    String    @db.Uuid
   name      String
   sizeBytes Int
-  createdAt DateTime @db.Timestamptz(3)
+  /// The media type and size of a real raster image. Null for any other file.
+  imageType String?
+  width     Int?
+  height    Int?
+  createdAt DateTime  @db.Timestamptz(3)
+  /// When the sweep removes it. Null once it is attached.
+  discardAt DateTime? @db.Timestamptz(3)
 
-  user User @relation(fields: [userId], references: [id])
+  user     User      @relation(fields: [userId], references: [id])
+  messages Message[]
+
+  @@index([userId, createdAt])
 }

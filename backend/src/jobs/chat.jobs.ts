@@ -1,3 +1,9 @@
+import { eraseExpiredShares } from "../services/shares.service"
+import { sweepUploads } from "../services/uploads.service"
 import type { Job } from "./schedule"
 
-export const chatJobs: Job[] = []
+export const chatJobs: Job[] = [
+  { name: "expired-shares", everyMs: 5000, run: eraseExpiredShares },
+  { name: "discarded-uploads", everyMs: 5000, run: sweepUploads },
+  { name: "cut-off-uploads", everyMs: 3_600_000, run: ({ files }) => files.sweepIncoming() },
+]

@@ -3,22 +3,44 @@ import type { z } from "zod"
 import type { chatClientFrames } from "@core/contract/chat"
 
 import type { Context } from "../context"
-import { notFound } from "../refusal"
+import { authorise } from "../middleware/authorise"
 import type { Caller } from "../services/caller.service"
+import { currentMemberIds } from "../services/conversations.service"
+import { markRead, readMessage } from "../services/messages.service"
+import { sendMessage } from "../services/sending.service"
 import type { Hub, OutgoingFrame } from "./hub"
 import type { Signal } from "./signals"
 
+const AS_MEMBER = { action: "chat.use", on: "conversation" } as const
+
 export async function handleChatFrame(
-  _ctx: Context,
-  _caller: Caller,
-  _frame: z.output<(typeof chatClientFrames)[number]>,
-  _reply: (frame: OutgoingFrame) => void,
+  ctx: Context,
+  caller: Caller,
+  frame: z.output<(typeof chatClientFrames)[number]>,
+  reply: (frame: OutgoingFrame) => void,
 ): Promise<void> {
-  throw notFound()
+  const { orgId } = await authorise(ctx.db, caller, AS_MEMBER, frame.conversationId)
+  if (frame.type === "conversation.read") return markRead(ctx, caller.userId, frame)
+
+  // A first send is acknowledged by its delivery. A repeat is acknowledged to this socket alone.
+  const { id, repeated } = await sendMessage(ctx, caller, orgId, frame)
+  const message = repeated && (await readMessage(ctx, id))
+  if (message) reply({ type: "message.new", message })
 }
 
+/** Sends the message, or its location, as it is now to those who are members now. */
 export async function deliverChatSignal(
-  _ctx: Context,
-  _hub: Hub,
-  _signal: Extract<Signal, { messageId: string }>,
-): Promise<void> {}
+  ctx: Context,
+  hub: Hub,
+  { kind, messageId }: Extract<Signal, { messageId: string }>,
+): Promise<void> {
+  const message = await readMessage(ctx, messageId)
+  if (!message) return
+  const { conversationId, liveLocation } = message
+  hub.send(
+    await currentMemberIds(ctx.db, conversationId),
+    kind === "message"
+      ? { type: "message.new", message }
+      : { type: "location.update", conversationId, messageId, liveLocation },
+  )
+}
