@@ -9,7 +9,6 @@ function nodeProject(displayName, folder) {
     transform: { "\\.ts$": "<rootDir>/test/jest/esbuildTransform.js" },
     resolver: "<rootDir>/test/jest/resolver.js",
     moduleNameMapper: {
-      "^(@prisma/client/runtime/.*)\\.mjs$": "$1.js",
       "^@core/(.*)$": "<rootDir>/core/$1",
     },
   }
@@ -23,6 +22,7 @@ module.exports = {
     nodeProject("core", "core"),
     nodeProject("backend", "backend/src"),
     nodeProject("faults", "test/faults"),
+    nodeProject("package", "test/package"),
     ...(existsSync(`${__dirname}/test/app/jestProjects.js`)
       ? require("./test/app/jestProjects")
       : []),

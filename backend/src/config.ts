@@ -1,5 +1,6 @@
 import { isIPv6 } from "node:net"
 import { join, resolve } from "node:path"
+
 import { z } from "zod"
 
 import { keptSecret, prepareDataFolder } from "./dataFolder"

@@ -2,6 +2,7 @@
 const { createHash } = require("node:crypto")
 const { readFileSync } = require("node:fs")
 const { pathToFileURL } = require("node:url")
+
 const esbuild = require("esbuild")
 
 const recipe = esbuild.version + readFileSync(__filename, "utf8")

@@ -1,6 +1,7 @@
 // Node can require() an ES module and Jest cannot, so those packages are bundled as CommonJS.
 const { existsSync, renameSync } = require("node:fs")
 const { join } = require("node:path")
+
 const { buildSync } = require("esbuild")
 
 const { packages } = require("../../package-lock.json")

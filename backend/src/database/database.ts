@@ -1,9 +1,10 @@
+import type { Config } from "../config"
+import { stampFolder } from "../dataFolder"
 import { createClient, type Db } from "./client"
 import type { WhenInUse } from "./embedded"
 import { type Engine, inTransaction } from "./engine"
 import { applyMigrations } from "./migrate"
 import { openPostgres } from "./postgres"
-import type { Config } from "../config"
 
 export interface Database extends Engine {
   db: Db
@@ -31,9 +32,8 @@ export async function toDatabase(engine: Engine): Promise<Database> {
   return { ...engine, db, close: () => db.$disconnect().finally(() => engine.close()) }
 }
 
-export async function openDatabase(
-  config: Location,
-  whenInUse: WhenInUse = "refuse",
-): Promise<Database> {
-  return toDatabase(await openEngine(config, whenInUse))
+export async function openDatabase(config: Location): Promise<Database> {
+  const engine = await openEngine(config, "refuse")
+  if (!config.databaseUrl) stampFolder(config.dataDir)
+  return toDatabase(engine)
 }

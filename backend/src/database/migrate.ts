@@ -1,8 +1,8 @@
 import { PG_MIGRATE_LOCK_ID, runner } from "node-pg-migrate"
 import type { ClientBase } from "pg"
 
-import { migrationNames, refuseUnknownMigrations } from "./migrationNames"
 import { MIGRATIONS_DIR } from "../paths"
+import { migrationNames, refuseUnknownMigrations } from "./migrationNames"
 
 export const MIGRATIONS_TABLE = "applied_migrations"
 

@@ -1,4 +1,5 @@
 import type { Socket } from "node:net"
+
 import {
   Client,
   type ClientConfig,
@@ -10,8 +11,8 @@ import {
   type QueryResult,
 } from "pg"
 
-import { CONNECTION_LOST } from "./errors"
 import { reasonOf } from "../operatorError"
+import { CONNECTION_LOST } from "./errors"
 
 const MAX_STATEMENTS = 400
 /** A longer list of values is a bulk write or an `IN` list, whose text seldom comes again. */

@@ -1,9 +1,13 @@
 import { setTimeout as sleep } from "node:timers/promises"
+
 import { Client, escapeIdentifier } from "pg"
 
+import { OperatorError, reasonOf } from "../operatorError"
 import type { Engine } from "./engine"
 import { createPool, socketOf } from "./pool"
-import { OperatorError, reasonOf } from "../operatorError"
+
+/** How a running server shows in pg_stat_activity. */
+export const APPLICATION_NAME = "shift-timesheet"
 
 const POOL_SIZE = 10
 const OLDEST_MAJOR = 15
@@ -13,8 +17,12 @@ const QUEUE_TIMEOUT_MS = 10_000
 const SILENCE_MS = 10_000
 const RELISTEN_MS = 250
 
-async function connect(connectionString: string): Promise<Client> {
-  const client = new Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS })
+async function connect(connectionString: string, application_name?: string): Promise<Client> {
+  const client = new Client({
+    connectionString,
+    application_name,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  })
   client.on("error", () => {})
   await client.connect()
   return client
@@ -53,7 +61,7 @@ async function keepListening(
   let stopped = false
 
   async function subscribe(): Promise<Client> {
-    const client = await connect(url)
+    const client = await connect(url, APPLICATION_NAME)
     const socket = socketOf(client)
     // A cut network ends no connection, so a quiet one is asked to answer, and dropped if it won't.
     let asked = false
@@ -94,6 +102,7 @@ export async function openPostgres(url: string): Promise<Engine> {
   await refuseUnfitServer(url)
   const pool = createPool({
     connectionString: url,
+    application_name: APPLICATION_NAME,
     max: POOL_SIZE,
     connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
     connectMs: CONNECT_TIMEOUT_MS,

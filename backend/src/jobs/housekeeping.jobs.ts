@@ -1,5 +1,5 @@
-import type { Job } from "./schedule"
 import type { Context } from "../context"
+import type { Job } from "./schedule"
 
 const MINUTE_MS = 60_000
 const ALERT_LIFE_MS = 90 * 24 * 60 * MINUTE_MS

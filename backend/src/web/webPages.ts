@@ -1,11 +1,13 @@
+import type { ServerResponse } from "node:http"
 import { extname, join } from "node:path"
-import { type ErrorRequestHandler, type Response, Router } from "express"
+
+import { type ErrorRequestHandler, Router } from "express"
 import expressStaticGzip from "express-static-gzip"
 
 /** Expo puts a hash of a file's content in its name, so that name never changes meaning. */
 const HASHED = /[.-][0-9a-f]{32}[.@]/
 
-function setCacheHeaders(response: Pick<Response, "setHeader">, path: string): void {
+function setCacheHeaders(response: ServerResponse, path: string): void {
   const cache = HASHED.test(path) ? "public, max-age=31536000, immutable" : "no-cache"
   response.setHeader("Cache-Control", cache)
 }
@@ -20,7 +22,7 @@ function site(folder: string): Router {
   })
   return Router().use((request, response, next) => {
     if (!extname(request.path)) request.url = "/index.html"
-    files(request, response, (error) => (error ? next(error) : response.sendStatus(404)))
+    files(request, response, (error?: unknown) => (error ? next(error) : response.sendStatus(404)))
   })
 }
 

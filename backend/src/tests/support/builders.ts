@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto"
 
-import { DAY } from "./fakes"
-import { httpClient, ok } from "./http"
-import { socketClient } from "./socket"
 import type { Db } from "../../database/client"
 import type { Clock } from "../../gateways/clock.gateway"
 import { openSession } from "../../services/session.service"
+import { DAY } from "./fakes"
+import { httpClient, ok } from "./http"
+import { socketClient } from "./socket"
 
 /** A running server, in this process or another, and a way into its database. */
 export interface Site {

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from "node:crypto"
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs"
 import { dirname, join } from "node:path"
+
 import { Client } from "pg"
 
 import { dependencies } from "../../../../package.json"

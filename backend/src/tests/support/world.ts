@@ -2,15 +2,15 @@ import { mkdtempSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
 
+import { type Environment, readConfig } from "../../config"
+import { allJobs } from "../../jobs/allJobs"
+import { createLog } from "../../log"
+import { type Overrides, type RunningServer, startServer } from "../../server"
 import { builders } from "./builders"
 import { emptyPostgres, memoryDatabase, POSTGRES_URL } from "./databases"
 import { fakeClock, fakeMail } from "./fakes"
 import { httpClient } from "./http"
 import { socketClient } from "./socket"
-import { type Environment, readConfig } from "../../config"
-import { allJobs } from "../../jobs/allJobs"
-import { createLog } from "../../log"
-import { type Overrides, type RunningServer, startServer } from "../../server"
 
 export interface WorldOptions {
   /** Settings, by their environment names. With SMTP_URL, mail is really sent there. */

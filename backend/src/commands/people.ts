@@ -1,0 +1,36 @@
+import { type Environment, readConfig, readSettings } from "../config"
+import type { Context } from "../context"
+import { toDatabase } from "../database/database"
+import { withExistingData } from "../database/existing"
+import { migrationNames } from "../database/migrationNames"
+import { openContext } from "../openContext"
+import { OperatorError } from "../operatorError"
+import { clearSignInWait } from "../services/signInWait.service"
+import { appointManager } from "../services/successor.service"
+
+function withContext<T>(env: Environment, work: (ctx: Context) => Promise<T>): Promise<T> {
+  return withExistingData(readSettings(env), async (engine, migrations) => {
+    // Upgrading here could change the tables under an older server that is still running.
+    if (migrations.length < migrationNames().length) {
+      throw new OperatorError(
+        "The data is from an older release. Start this one once to upgrade it.",
+      )
+    }
+    const ctx = await openContext(readConfig(env), await toDatabase(engine))
+    return work(ctx).finally(() => ctx.mail.close())
+  })
+}
+
+export async function clearWait(env: Environment, email: string): Promise<string> {
+  await withContext(env, (ctx) => clearSignInWait(ctx, email))
+  return `${email} can ask for a new code now.`
+}
+
+export async function appoint(
+  env: Environment,
+  organisation: string,
+  email: string,
+): Promise<string> {
+  const name = await withContext(env, (ctx) => appointManager(ctx, organisation, email))
+  return `${email} is now a manager of ${name}.`
+}
