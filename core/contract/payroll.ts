@@ -1,17 +1,21 @@
 import { z } from "zod"
 
-import { pageOf, pageQuery, recordId, typedLine } from "./common"
+import { SHIFT_STATUSES } from "../rules/work"
+import { nothing, pageOf, pageQuery, recordId, typedLine } from "./common"
 import { jobRole, organisation, orgFields } from "./orgs"
 import { defineRoute } from "./route"
+import { hourlyRate } from "./workFields"
 
-const MAX_RATE = 100_000_000
-
-const rate = z.int().min(0, "A rate cannot be negative").max(MAX_RATE, "That rate is too high")
+export const orgSettings = organisation.extend({
+  /** True once there is a shift. */
+  currencyFixed: z.boolean(),
+})
+export type OrgSettings = z.output<typeof orgSettings>
 
 export const jobRoleFields = z.object({
   name: typedLine("The name", 60).min(1, "Enter the role's name"),
-  defaultPayRate: rate,
-  chargeRate: rate.nullable().optional(),
+  defaultPayRate: hourlyRate,
+  chargeRate: hourlyRate.nullable().optional(),
 })
 
 export const ratedRole = jobRole.extend({ chargeRate: z.number().nullable() })
@@ -40,7 +44,7 @@ const job = z.object({
 })
 
 export const scheduledJob = job.extend({
-  status: z.enum(["draft", "offered", "filled", "cancelled", "completed"]),
+  status: z.enum(SHIFT_STATUSES),
   places: z.number(),
   booked: z.array(z.object({ userId: z.string(), name: z.string() })),
 })
@@ -96,9 +100,20 @@ export type RangeTotals = z.output<typeof rangeTotals>
 export const csvDialect = z.enum(["comma", "semicolon"])
 export type CsvDialect = z.output<typeof csvDialect>
 
+export function hoursFilename({ from, to }: DateRange): string {
+  return `hours-${from}-to-${to}.csv`
+}
+
 const onOrg = { action: "payroll.manage", on: "org" } as const
 
 export const payrollRoutes = {
+  readSettings: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/settings",
+    summary: "The organisation, and whether its currency can still change",
+    access: { action: "org.manage", on: "org" },
+    reply: orgSettings,
+  }),
   editOrg: defineRoute({
     method: "PATCH",
     path: "/orgs/:id",
@@ -137,7 +152,7 @@ export const payrollRoutes = {
     path: "/shifts/:id/charge-rate",
     summary: "Fill in a shift's missing charge rate",
     access: { action: "payroll.manage", on: "shift" },
-    body: z.object({ chargeRate: rate }),
+    body: z.object({ chargeRate: hourlyRate }),
     reply: z.object({ id: z.string(), chargeRate: z.number() }),
   }),
   listSchedule: defineRoute({
@@ -178,7 +193,7 @@ export const payrollRoutes = {
     summary: "Approved hours, a row per sheet; the semicolon dialect has decimal commas",
     access: onOrg,
     query: dateRange.safeExtend({ dialect: csvDialect.default("comma") }),
-    reply: z.string(),
+    reply: nothing,
     download: "text/csv",
   }),
 }

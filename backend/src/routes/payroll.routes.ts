@@ -1,10 +1,26 @@
-import { payrollRoutes } from "@core/contract/payroll"
+import { hoursFilename, payrollRoutes } from "@core/contract/payroll"
 
+import { type Limit, spend } from "../middleware/limits"
 import { createJobRole, editJobRole, fillChargeRate } from "../services/jobRoles.service"
 import { listJobRoles } from "../services/orgs.service"
+import { editOrg, readSettings } from "../services/orgSettings.service"
+import { listPayroll, listProfit, readRangeTotals } from "../services/payroll/figures.service"
+import { hoursFile } from "../services/payroll/hoursFile.service"
+import { listSchedule } from "../services/payroll/schedule.service"
 import { type Endpoint, handle } from "./handle"
+import { sendDownload } from "./sendDownload"
+
+const EXPORTS: Limit = {
+  name: "exports",
+  points: 50,
+  seconds: 60,
+  scaled: true,
+  message: "Too many exports.",
+}
 
 export const payrollEndpoints: Endpoint[] = [
+  handle(payrollRoutes.readSettings, ({ ctx, orgId }) => readSettings(ctx.db, orgId)),
+  handle(payrollRoutes.editOrg, ({ ctx, orgId, body }) => editOrg(ctx, orgId, body)),
   handle(payrollRoutes.listRates, ({ ctx, orgId, query }) => listJobRoles(ctx.db, orgId, query)),
   handle(payrollRoutes.createJobRole, ({ ctx, orgId, newId, body }) =>
     createJobRole(ctx, orgId, newId, body),
@@ -15,4 +31,15 @@ export const payrollEndpoints: Endpoint[] = [
   handle(payrollRoutes.fillChargeRate, ({ ctx, orgId, params, body }) =>
     fillChargeRate(ctx, orgId, params.id, body.chargeRate),
   ),
+  handle(payrollRoutes.listSchedule, ({ ctx, orgId, query }) => listSchedule(ctx, orgId, query)),
+  handle(payrollRoutes.listProfit, ({ ctx, orgId, query }) => listProfit(ctx, orgId, query)),
+  handle(payrollRoutes.listPayroll, ({ ctx, orgId, query }) => listPayroll(ctx.db, orgId, query)),
+  handle(payrollRoutes.readRangeTotals, ({ ctx, orgId, query }) =>
+    readRangeTotals(ctx, orgId, query),
+  ),
+  handle(payrollRoutes.exportHours, async ({ ctx, caller, membership, query, res }) => {
+    await spend(ctx, EXPORTS, caller.userId)
+    const { orgId, currency } = membership
+    await sendDownload(res, hoursFilename(query), hoursFile(ctx.db, { ...query, orgId, currency }))
+  }),
 ]
