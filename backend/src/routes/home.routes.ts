@@ -1,3 +1,15 @@
-import type { Endpoint } from "./handle"
+import { homeRoutes } from "@core/contract/home"
 
-export const homeEndpoints: Endpoint[] = []
+import { readManagerHome, readStaffHome } from "../services/home.service"
+import { listToday } from "../services/today.service"
+import { type Endpoint, handle } from "./handle"
+
+export const homeEndpoints: Endpoint[] = [
+  handle(homeRoutes.readStaffHome, ({ ctx, caller, orgId }) =>
+    readStaffHome(ctx, { orgId, userId: caller.userId }),
+  ),
+  handle(homeRoutes.readManagerHome, ({ ctx, caller, orgId }) =>
+    readManagerHome(ctx, { orgId, userId: caller.userId }),
+  ),
+  handle(homeRoutes.listToday, ({ ctx, membership, query }) => listToday(ctx, membership, query)),
+]
