@@ -1,3 +1,10 @@
+import { sweepLedgers } from "../services/codeLedger.service"
+import { sweepSessions } from "../services/session.service"
 import type { Job } from "./schedule"
 
-export const signInJobs: Job[] = []
+const HOUR_MS = 3_600_000
+
+export const signInJobs: Job[] = [
+  { name: "sweep codes", everyMs: HOUR_MS, run: sweepLedgers },
+  { name: "sweep tokens", everyMs: HOUR_MS, run: sweepSessions },
+]

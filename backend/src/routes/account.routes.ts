@@ -1,3 +1,50 @@
-import type { Endpoint } from "./handle"
+import { accountRoutes as routes } from "@core/contract/account"
 
-export const accountEndpoints: Endpoint[] = []
+import { spendCodeRequest } from "../middleware/codeLimit"
+import {
+  deleteAccount,
+  deleteByProof,
+  previewDeletion,
+  proveDeletion,
+} from "../services/accountDeletion.service"
+import {
+  changeAddress,
+  proveOldAddress,
+  sendNewAddressCode,
+  sendOldAddressCode,
+} from "../services/addressChange.service"
+import { identify } from "../services/caller.service"
+import { sendCode } from "../services/codes.service"
+import { listDevices, signOutDevice, signOutOthers } from "../services/devices.service"
+import { describeCaller } from "../services/me.service"
+import { type Endpoint, handle } from "./handle"
+
+export const accountEndpoints: Endpoint[] = [
+  handle(routes.listDevices, ({ ctx, caller, query }) => listDevices(ctx, caller, query)),
+  handle(routes.signOutDevice, ({ ctx, caller, params }) => signOutDevice(ctx, caller, params.id)),
+  handle(routes.signOutOtherDevices, ({ ctx, caller }) => signOutOthers(ctx, caller)),
+
+  handle(routes.sendOldAddressCode, ({ ctx, caller }) => sendOldAddressCode(ctx, caller)),
+  handle(routes.proveOldAddress, ({ ctx, caller, body, idempotencyKey }) =>
+    proveOldAddress(ctx, caller, { ...body, idempotencyKey }),
+  ),
+  handle(routes.sendNewAddressCode, async ({ ctx, req, caller, body }) => {
+    await spendCodeRequest(ctx, req)
+    return sendNewAddressCode(ctx, caller, body)
+  }),
+  handle(routes.changeAddress, async ({ ctx, caller, body, idempotencyKey }) => {
+    await changeAddress(ctx, caller, { ...body, idempotencyKey })
+    return describeCaller(await identify(ctx, caller.tokenHash))
+  }),
+
+  handle(routes.previewDeletion, ({ ctx, caller }) => previewDeletion(ctx, caller.userId)),
+  handle(routes.deleteMe, ({ ctx, caller }) => deleteAccount(ctx, caller.userId)),
+  handle(routes.sendDeletionCode, async ({ ctx, req, body }) => {
+    await spendCodeRequest(ctx, req)
+    return sendCode(ctx, { purpose: "deleteAccount", email: body.email })
+  }),
+  handle(routes.proveDeletion, async ({ ctx, body, idempotencyKey }) => ({
+    account: await proveDeletion(ctx, { ...body, idempotencyKey }),
+  })),
+  handle(routes.deleteByProof, ({ ctx, body }) => deleteByProof(ctx, body.proof)),
+]

@@ -1,3 +1,19 @@
-import type { Endpoint } from "./handle"
+import { signInRoutes as routes } from "@core/contract/signIn"
 
-export const signInEndpoints: Endpoint[] = []
+import { spendCodeRequest } from "../middleware/codeLimit"
+import { sendCode } from "../services/codes.service"
+import { endToken } from "../services/session.service"
+import { signIn } from "../services/signIn.service"
+import { type Endpoint, handle } from "./handle"
+
+export const signInEndpoints: Endpoint[] = [
+  handle(routes.sendSignInCode, async ({ ctx, req, body }) => {
+    await spendCodeRequest(ctx, req)
+    return sendCode(ctx, { purpose: "signIn", email: body.email })
+  }),
+  handle(routes.verifySignInCode, ({ ctx, body, idempotencyKey }) =>
+    signIn(ctx, body, idempotencyKey),
+  ),
+  handle(routes.signOut, ({ ctx, caller }) => endToken(ctx, caller.tokenHash)),
+  handle(routes.finishSignOut, ({ ctx, body }) => endToken(ctx, body.tokenDigest.toLowerCase())),
+]

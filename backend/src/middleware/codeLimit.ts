@@ -1,0 +1,17 @@
+import type { Request } from "express"
+
+import type { Context } from "../context"
+import { addressOf, type Limit, spend } from "./limits"
+
+/** Room for a venue of 150 to ask four times each, and little for mailing strangers. */
+const CODES_PER_NETWORK: Limit = {
+  name: "codes",
+  points: 600,
+  seconds: 600,
+  scaled: true,
+  message: "Too many codes were asked for from this network.",
+}
+
+export function spendCodeRequest(ctx: Context, req: Request): Promise<void> {
+  return spend(ctx, CODES_PER_NETWORK, addressOf(req))
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from "node:crypto"
+
+import type { z } from "zod"
+
+import type { signInRoutes } from "@core/contract/signIn"
+
+import type { Context } from "../context"
+import { Prisma } from "../database/client"
+import { type Caller, identify } from "./caller.service"
+import type { Effect } from "./codeLedger.service"
+import { codeExpired, redeemCode } from "./codes.service"
+import { hashToken, newToken, replaceToken } from "./session.service"
+
+type SignInRequest = z.output<typeof signInRoutes.verifySignInCode.body>
+
+interface NewSession {
+  id: string
+  tokenHash: string
+  deviceName: string
+}
+
+/**
+ * Finds or makes the account and opens its session. The idle update locks an existing account, so
+ * that a deletion or a change of address comes wholly before this or wholly after it.
+ */
+function admit(email: string, { id, tokenHash, deviceName }: NewSession, now: Date): Effect {
+  return Prisma.sql`
+    account AS (
+      INSERT INTO "User" AS u (id, email, "createdAt")
+      SELECT ${randomUUID()}::uuid, ${email}, ${now}::timestamptz FROM written
+      ON CONFLICT (email) DO UPDATE SET name = u.name RETURNING *),
+    opened AS (
+      INSERT INTO "Session" (id, "userId", "tokenHash", "deviceName", "createdAt", "lastUsedAt")
+      SELECT ${id}::uuid, id, ${tokenHash}, ${deviceName}, ${now}::timestamptz, ${now}::timestamptz
+      FROM account),
+    effect AS (
+      SELECT json_build_object(
+        'id', id, 'email', email, 'name', name, 'phone', phone,
+        'notificationsOn', "notificationsOn", 'createdAt', "createdAt",
+        'pushTokens', ARRAY(
+          SELECT DISTINCT "pushToken" FROM "Session"
+          WHERE "userId" = account.id AND "pushToken" IS NOT NULL))::text AS result
+      FROM account)`
+}
+
+export async function signIn(
+  ctx: Context,
+  { email, code, deviceName }: SignInRequest,
+  idempotencyKey?: string,
+): Promise<{ token: string; user: Caller["user"] }> {
+  const token = newToken()
+  const session = { tokenHash: hashToken(token), deviceName: deviceName || "Unnamed device" }
+  const { grantId, result } = await redeemCode(
+    ctx,
+    { email, purpose: "signIn" },
+    { code, idempotencyKey },
+    (id) => admit(email, { ...session, id }, ctx.clock.now()),
+  )
+  if (result) {
+    const user = JSON.parse(result) as Omit<Caller["user"], "createdAt"> & { createdAt: string }
+    return { token, user: { ...user, createdAt: new Date(user.createdAt) } }
+  }
+  if (!(await replaceToken(ctx, grantId, session.tokenHash))) throw codeExpired()
+  return { token, user: (await identify(ctx, session.tokenHash)).user }
+}
