@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from "react"
+import { type ReactElement, type ReactNode, useCallback, useEffect } from "react"
 import { Platform } from "react-native"
 
 import { useFonts } from "expo-font"
@@ -6,16 +6,18 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { Provider } from "react-redux"
 import { TamaguiProvider } from "tamagui"
 
+import { TOPICS } from "@core/contract/socket"
+
 import { ErrorBoundary } from "@/components/Common/ErrorBoundary"
 import { KeyboardRoot } from "@/components/Common/keyboard"
-import { OfflineContext } from "@/components/Common/PageChrome"
+import { OfflineContext, RefreshAllContext } from "@/components/Common/PageChrome"
 import { Toasts } from "@/components/Common/Toasts"
 import { FONT_FILES } from "@/config/fonts"
 import { api } from "@/services/api/api"
 import { useReadMeQuery } from "@/services/api/meApi"
 import { GatewaysContext } from "@/services/hooks/useGateways"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
-import { useAppSelector } from "@/store/hooks"
+import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { selectUserId } from "@/store/sessionSlice"
 import type { Runtime } from "@/store/types"
 import { tamaguiConfig } from "@/tamagui.config"
@@ -32,10 +34,15 @@ interface SessionScopeProps {
 
 function SessionScope({ children }: SessionScopeProps): ReactElement {
   const userId = useAppSelector(selectUserId)
+  const dispatch = useAppDispatch()
+  const refreshAll = useCallback(
+    () => void dispatch(api.util.invalidateTags([...TOPICS])),
+    [dispatch],
+  )
   return (
     <OfflineContext value={useIsOffline()}>
       {userId !== null && <KeepMeCurrent key={userId} />}
-      {children}
+      <RefreshAllContext value={refreshAll}>{children}</RefreshAllContext>
     </OfflineContext>
   )
 }

@@ -12,3 +12,6 @@ export interface PageChrome {
 export const PageChromeContext = createContext<PageChrome>({ title: "" })
 
 export const OfflineContext = createContext(false)
+
+/** Reads everything on show again, so that a pull also renews the badges and the header. */
+export const RefreshAllContext = createContext<() => void>(() => undefined)

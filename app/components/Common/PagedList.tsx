@@ -25,8 +25,6 @@ interface PagedListProps<Item> {
   header?: ReactNode
   footer?: ReactNode
   gap?: number
-  /** What else a pull refreshes, such as the header's data. */
-  onRefresh?: () => unknown
 }
 
 export function PagedList<Item>({
@@ -37,11 +35,10 @@ export function PagedList<Item>({
   header,
   footer,
   gap = SPACE.md,
-  onRefresh,
 }: PagedListProps<Item>): ReactElement {
   const data = showableData(query)
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data])
-  const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]))
+  const refreshControl = usePullToRefresh(() => query.refetch())
   const retry = (): void => void query.refetch()
 
   let absent = <Loading />

@@ -1,0 +1,79 @@
+import type { ExpoConfig } from "expo/config"
+
+import { version } from "./package.json"
+
+const NAVY = "#26567B"
+const APP_ID = process.env.APP_ID ?? "com.example.shifttimesheet"
+const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY
+/** scripts/build-web sets this for the managers' web app, which is a second export. */
+const isConsole = process.env.WEB_TARGET === "console"
+
+const CAMERA_REASON = "The camera takes the photos that you send in messages."
+
+const config: ExpoConfig = {
+  name: "Shift Timesheet",
+  slug: "shift-timesheet",
+  scheme: "shifttimesheet",
+  version,
+  orientation: "default",
+  userInterfaceStyle: "light",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    // A backup would carry one person's cached shifts and messages to another device.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon-foreground.png",
+      monochromeImage: "./assets/icon-foreground.png",
+      backgroundColor: NAVY,
+    },
+    blockedPermissions: [
+      "android.permission.ACCESS_BACKGROUND_LOCATION",
+      "android.permission.RECORD_AUDIO",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png", themeColor: NAVY, lang: "en" },
+  experiments: { baseUrl: isConsole ? "/console" : undefined },
+  extra: { hasMapsKey: Boolean(MAPS_KEY) },
+  plugins: [
+    "expo-dev-client",
+    "expo-font",
+    "expo-sharing",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/icon-foreground.png", imageWidth: 220, backgroundColor: NAVY },
+    ],
+    ["expo-notifications", { icon: "./assets/icon-notification.png", color: NAVY }],
+    [
+      "expo-camera",
+      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "You choose the photos that you send in messages.",
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+      },
+    ],
+    [
+      // A share that the user starts keeps running with the screen off, on "while in use" alone.
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Your location is read only while you share it in a conversation.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey: MAPS_KEY, iosGoogleMapsApiKey: MAPS_KEY }],
+  ],
+}
+
+export default config

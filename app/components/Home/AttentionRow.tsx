@@ -1,0 +1,51 @@
+import type { ReactElement } from "react"
+
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import { YStack } from "tamagui"
+
+import { Copy } from "@/components/Common/Copy"
+import { Icon, type IconShape } from "@/components/Common/Icon"
+import { ROW } from "@/components/Common/rowStyle"
+import { Tappable } from "@/components/Common/Tappable"
+import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+
+interface AttentionRowProps {
+  icon: IconShape
+  title: string
+  detail?: string
+  urgent?: boolean
+  onPress: () => void
+}
+
+/** Something that waits on the reader, one tap from where it is done. */
+export function AttentionRow({
+  icon,
+  title,
+  detail,
+  urgent,
+  onPress,
+}: AttentionRowProps): ReactElement {
+  return (
+    <Tappable
+      onPress={onPress}
+      style={[
+        ROW,
+        {
+          padding: SPACE.md,
+          paddingVertical: 10,
+          borderRadius: RADIUS.md,
+          backgroundColor: urgent ? COLOURS.dangerGround : COLOURS.attention,
+        },
+      ]}
+    >
+      <YStack padding="$sm" borderRadius="$full" backgroundColor="$page">
+        <Icon of={icon} colour={urgent ? "danger" : "bar"} />
+      </YStack>
+      <YStack flex={1}>
+        <Copy bold>{title}</Copy>
+        {detail ? <Copy>{detail}</Copy> : null}
+      </YStack>
+      <Icon of={ChevronRight} colour="bar" />
+    </Tappable>
+  )
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react"
+
+import { XStack, YStack } from "tamagui"
+
+import { Copy } from "@/components/Common/Copy"
+import { Tappable } from "@/components/Common/Tappable"
+import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+
+interface MyWorkToggleProps {
+  on: boolean
+  onChange: (on: boolean) => void
+}
+
+export function MyWorkToggle({ on, onChange }: MyWorkToggleProps): ReactElement {
+  return (
+    <Tappable
+      role="switch"
+      label="My work"
+      aria-checked={on}
+      onPress={() => onChange(!on)}
+      style={{
+        flexDirection: "row",
+        alignItems: "center",
+        gap: SPACE.sm,
+        paddingHorizontal: SPACE.md,
+        borderRadius: RADIUS.full,
+        backgroundColor: COLOURS.barPressed,
+      }}
+    >
+      <Copy bold size="small" tone="inverse">
+        My work
+      </Copy>
+      <XStack
+        width={32}
+        padding={2}
+        borderRadius="$full"
+        justifyContent={on ? "flex-end" : "flex-start"}
+        backgroundColor={on ? "$onBarActive" : "$fieldBorder"}
+      >
+        <YStack
+          width={16}
+          height={16}
+          borderRadius="$full"
+          backgroundColor={on ? "$bar" : "$onBar"}
+        />
+      </XStack>
+    </Tappable>
+  )
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from "react"
+
+import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"
+import MapPin from "lucide-react-native/icons/map-pin"
+import { XStack } from "tamagui"
+
+import type { StaffHome } from "@core/contract/home"
+
+import { Card } from "@/components/Common/Card"
+import { Copy } from "@/components/Common/Copy"
+import { IconLine } from "@/components/Common/IconLine"
+import { Pill } from "@/components/Common/Pill"
+import { shiftWhen } from "@/utils/orgTime"
+
+interface NextShiftCardProps {
+  shift: NonNullable<StaffHome["nextShift"]>
+  now: number
+  today: string
+  onPress: () => void
+}
+
+export function NextShiftCard({ shift, now, today, onPress }: NextShiftCardProps): ReactElement {
+  const running = Date.parse(shift.startsAt) <= now
+  return (
+    <Card onPress={onPress}>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$sm">
+        <Copy bold size="large">
+          {shiftWhen(shift, today)}
+        </Copy>
+        <Pill label={running ? "On now" : "Booked"} tone={running ? "green" : "blue"} />
+      </XStack>
+      <IconLine icon={BriefcaseBusiness}>{shift.title}</IconLine>
+      <IconLine icon={MapPin}>{shift.address}</IconLine>
+    </Card>
+  )
+}

@@ -1,0 +1,117 @@
+import { type ReactElement, useState } from "react"
+
+import Clock from "lucide-react-native/icons/clock"
+import MapPin from "lucide-react-native/icons/map-pin"
+import Phone from "lucide-react-native/icons/phone"
+import Users from "lucide-react-native/icons/users"
+import { XStack, YStack } from "tamagui"
+
+import type { TodayJob } from "@core/contract/home"
+import { counted, shownName } from "@core/rules/text"
+
+import { Button } from "@/components/Common/Button"
+import { Card } from "@/components/Common/Card"
+import { Copy } from "@/components/Common/Copy"
+import { IconButton } from "@/components/Common/IconButton"
+import { IconLine } from "@/components/Common/IconLine"
+import { Initials } from "@/components/Common/Initials"
+import { Pill } from "@/components/Common/Pill"
+import { orgClock, shiftWhen } from "@/utils/orgTime"
+
+const NAMES_AT_FIRST = 5
+
+interface BookedRowProps {
+  person: TodayJob["booked"][number]
+  timezone: string
+  started: boolean
+  onCall: (phone: string) => void
+}
+
+function BookedRow({ person, timezone, started, onCall }: BookedRowProps): ReactElement {
+  const { phone, checkInAt } = person
+  const name = shownName(person.name)
+  return (
+    <XStack minHeight={48} alignItems="center" gap="$md">
+      <Initials name={name} size={32} />
+      <YStack flex={1}>
+        <Copy bold>{name}</Copy>
+        {checkInAt && (
+          <Copy size="small" color="$greenInk">
+            Checked in {orgClock(checkInAt, timezone)}
+          </Copy>
+        )}
+        {!checkInAt && started && (
+          <Copy size="small" tone="danger">
+            Not checked in
+          </Copy>
+        )}
+      </YStack>
+      {phone && <IconButton icon={Phone} label={`Call ${name}`} onPress={() => onCall(phone)} />}
+    </XStack>
+  )
+}
+
+function CoverPill({ job, ended }: { job: TodayJob; ended: boolean }): ReactElement {
+  if (ended) return <Pill tone="grey" label="Ended" />
+  if (job.openPlaces === 0) return <Pill tone="green" label="Filled" />
+  return <Pill tone="yellow" label={counted(job.openPlaces, "open place")} />
+}
+
+interface TodayJobCardProps {
+  job: TodayJob
+  now: number
+  today: string
+  onPress: () => void
+  onCall: (phone: string) => void
+}
+
+export function TodayJobCard({
+  job,
+  now,
+  today,
+  onPress,
+  onCall,
+}: TodayJobCardProps): ReactElement {
+  const [showsAll, setShowsAll] = useState(false)
+  const started = Date.parse(job.startsAt) <= now
+  const checkedIn = job.booked.filter((person) => person.checkInAt).length
+  // Whoever is missing comes first: they are the ones to call.
+  const people = [...job.booked].sort((a, b) => Number(!!a.checkInAt) - Number(!!b.checkInAt))
+  const names = (
+    <YStack borderTopWidth={1} borderColor="$divider" paddingTop="$sm" marginBottom={-8}>
+      {people.slice(0, showsAll ? undefined : NAMES_AT_FIRST).map((person) => (
+        <BookedRow
+          key={person.userId}
+          person={person}
+          timezone={job.timezone}
+          started={started}
+          onCall={onCall}
+        />
+      ))}
+      {people.length > NAMES_AT_FIRST && (
+        <Button
+          kind="link"
+          label={showsAll ? "Show fewer" : `Show all ${people.length}`}
+          onPress={() => setShowsAll(!showsAll)}
+        />
+      )}
+    </YStack>
+  )
+  return (
+    <Card onPress={onPress} footer={people.length > 0 ? names : undefined}>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$sm">
+        <Copy bold size="large">
+          {job.title}
+        </Copy>
+        <CoverPill job={job} ended={Date.parse(job.endsAt) <= now} />
+      </XStack>
+      <IconLine icon={Clock}>
+        {job.date === today ? `${job.start}–${job.end}` : shiftWhen(job, today)} · {job.jobRoleName}
+      </IconLine>
+      <IconLine icon={MapPin}>{job.address}</IconLine>
+      <IconLine icon={Users}>
+        {job.filled}/{job.places} booked{checkedIn > 0 ? ` · ${checkedIn} checked in` : ""}
+      </IconLine>
+    </Card>
+  )
+}

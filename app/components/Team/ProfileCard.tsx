@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from "react"
+
+import { XStack, YStack } from "tamagui"
+
+import type { Belonging } from "@core/rules/permissions"
+
+import { Heading } from "@/components/Common/Heading"
+import { Initials } from "@/components/Common/Initials"
+import { Pill } from "@/components/Common/Pill"
+import { RowGroup } from "@/components/Common/RowGroup"
+import { textLength } from "@/tamagui.config"
+import { standingLabel } from "@/utils/standingLabel"
+
+interface ProfileCardProps {
+  name: string
+  belonging: Belonging
+  /** The rows under the name. */
+  children: ReactNode
+}
+
+export function ProfileCard({ name, belonging, children }: ProfileCardProps): ReactElement {
+  return (
+    <RowGroup ground="sunken">
+      <XStack flexWrap="wrap" alignItems="center" gap="$lg" paddingVertical="$lg">
+        <Initials name={name} size={72} />
+        <YStack flexGrow={1} flexShrink={1} flexBasis={textLength(140)} gap={6}>
+          <Heading size="large">{name}</Heading>
+          <Pill label={standingLabel(belonging)} tone={belonging.active ? "blue" : "grey"} />
+        </YStack>
+      </XStack>
+      {children}
+    </RowGroup>
+  )
+}

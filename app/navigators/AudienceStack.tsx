@@ -1,0 +1,127 @@
+import {
+  type ComponentType,
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useMemo,
+  useState,
+} from "react"
+import { Platform } from "react-native"
+
+import {
+  CommonActions,
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+
+import type { RootParams } from "@/screens/ScreenProps"
+import { useAppDispatch, useAppSelector, useAppStore } from "@/store/hooks"
+import { destinationReached } from "@/store/workspaceSlice"
+import { COLOURS } from "@/tamagui.config"
+
+import { HomeTabs } from "./HomeTabs"
+import { hasTabs, homeState, linkConfig, stateAt } from "./links"
+import type { Audience } from "./screenList"
+import { ScreenChrome } from "./ScreenChrome"
+import { screensFor } from "./screens"
+
+const Stack = createNativeStackNavigator<RootParams>()
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLOURS.page } }
+
+/** What one stack leaves for the next. */
+export interface Journey {
+  /** Whether an earlier stack has already used the address that the app was opened at. */
+  started: boolean
+  /** An address that needed signing in first. */
+  wanted?: string
+}
+
+interface AudienceStackProps {
+  audience: Audience
+  journeyRef: RefObject<Journey>
+}
+
+/** One audience's screens, with a history of its own. */
+export function AudienceStack({ audience, journeyRef }: AudienceStackProps): ReactElement {
+  const store = useAppStore()
+  const dispatch = useAppDispatch()
+  const navigation = useNavigationContainerRef<RootParams>()
+  const [ready, setReady] = useState(false)
+  const screens = useMemo(() => screensFor(audience), [audience])
+
+  const [initialState] = useState(() => {
+    const journey = journeyRef.current
+    if (!journey.started) return undefined
+    const wanted = journey.wanted && stateAt(journey.wanted, audience, store.getState())
+    return wanted || homeState(audience, store.getState())
+  })
+
+  const linking = useMemo<LinkingOptions<RootParams>>(
+    () => ({
+      prefixes: ["shifttimesheet://"],
+      config: linkConfig(audience),
+      getStateFromPath: (path) => {
+        const home = homeState(audience, store.getState())
+        // This stack knows its own history entries, so any other was made before it began.
+        if (initialState && Platform.OS === "web") return home
+        const linked = stateAt(path, audience, store.getState())
+        if (!linked && audience === "signedOut") journeyRef.current.wanted = path
+        return linked ?? home
+      },
+    }),
+    [audience, initialState, journeyRef, store],
+  )
+
+  const destination = useAppSelector((state) => state.workspace.destination)
+  useEffect(() => {
+    if (!ready || !destination) return
+    dispatch(destinationReached())
+    const { screen, params } = destination
+    // Pushed, so that another record's alert never takes over a half-filled form.
+    navigation.dispatch(
+      screens.some(([name]) => name === screen)
+        ? StackActions.push(screen, params)
+        : CommonActions.navigate("Home", undefined, { pop: true }),
+    )
+  }, [destination, dispatch, navigation, ready, screens])
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{
+        formatter: (options) => [options?.title, "Shift Timesheet"].filter(Boolean).join(" · "),
+      }}
+      onReady={() => {
+        journeyRef.current.started = true
+        if (audience !== "signedOut") journeyRef.current.wanted = undefined
+        setReady(true)
+      }}
+    >
+      <Stack.Navigator
+        initialRouteName={homeState(audience, store.getState()).routes[0]?.name as keyof RootParams}
+        screenOptions={{ headerShown: false }}
+      >
+        {hasTabs(audience) && (
+          <Stack.Screen name="Home">{() => <HomeTabs side={audience} />}</Stack.Screen>
+        )}
+        {screens.map(([name, { title, component }]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof RootParams}
+            component={component as ComponentType}
+            options={{ title }}
+            layout={({ children }) => <ScreenChrome title={title}>{children}</ScreenChrome>}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

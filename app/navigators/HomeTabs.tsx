@@ -1,0 +1,59 @@
+import type { ReactElement } from "react"
+
+import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+
+import type { Standing } from "@core/rules/permissions"
+
+import { TabStrip } from "@/components/Home/TabStrip"
+import type { TabName } from "@/screens/ScreenProps"
+import { useHomeCounts } from "@/services/hooks/useHomeCounts"
+
+import { ScreenChrome } from "./ScreenChrome"
+import { TAB_SETS, TABS } from "./tabSets"
+
+const Tab = createBottomTabNavigator<Record<TabName, undefined>>()
+
+function LiveTabStrip({ state, navigation }: BottomTabBarProps): ReactElement {
+  const counts = useHomeCounts()
+  const tabs = state.routes.map((route, index) => {
+    const { title, icon, badge } = TABS[route.name as TabName]
+    const selected = index === state.index
+    return {
+      title,
+      icon,
+      selected,
+      count: badge ? counts[badge[0]] : 0,
+      countMeaning: badge?.[1],
+      onPress: (): void => {
+        navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true })
+        if (!selected) navigation.navigate(route.name)
+      },
+    }
+  })
+  return <TabStrip tabs={tabs} />
+}
+
+interface HomeTabsProps {
+  side: Standing
+}
+
+export function HomeTabs({ side }: HomeTabsProps): ReactElement {
+  return (
+    <Tab.Navigator
+      // One step per visit, as a browser keeps them, so that every kind of back agrees.
+      backBehavior="fullHistory"
+      detachInactiveScreens
+      tabBar={(props) => <LiveTabStrip {...props} />}
+      screenOptions={({ route }) => ({ headerShown: false, title: TABS[route.name].title })}
+      screenLayout={({ route, children }) => (
+        <ScreenChrome aboveTabBar title={TABS[route.name].title}>
+          {children}
+        </ScreenChrome>
+      )}
+    >
+      {TAB_SETS[side].map((name) => (
+        <Tab.Screen key={name} name={name} component={TABS[name].component} />
+      ))}
+    </Tab.Navigator>
+  )
+}

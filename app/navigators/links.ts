@@ -1,0 +1,54 @@
+import { getStateFromPath, type LinkingOptions, type PathConfigMap } from "@react-navigation/native"
+
+import type { Standing } from "@core/rules/permissions"
+
+import type { RootParams } from "@/screens/ScreenProps"
+import type { RootState } from "@/store/types"
+
+import type { Audience } from "./screenList"
+import { screensFor } from "./screens"
+import { signedOutStack } from "./signInScreens"
+import { TAB_SETS, TABS } from "./tabSets"
+
+export type StackState = NonNullable<ReturnType<typeof getStateFromPath>>
+
+export function hasTabs(audience: Audience): audience is Standing {
+  return audience in TAB_SETS
+}
+
+/** The addresses of this audience's screens, and of no one else's. */
+export function linkConfig(audience: Audience): NonNullable<LinkingOptions<RootParams>["config"]> {
+  const screens: Record<string, unknown> = Object.fromEntries(
+    screensFor(audience).map(([name, { path }]) => [name, path]),
+  )
+  if (hasTabs(audience)) {
+    const tabs = TAB_SETS[audience].map((name) => [name, TABS[name].path])
+    screens.Home = { screens: Object.fromEntries(tabs) }
+  }
+  return { screens: screens as PathConfigMap<RootParams> }
+}
+
+export function homeState(audience: Audience, state: RootState): StackState {
+  const signedInHome = hasTabs(audience) ? "Home" : "Join"
+  const names = audience === "signedOut" ? signedOutStack(state) : [signedInHome]
+  return { routes: names.map((name) => ({ name })) }
+}
+
+/** The screen at an address, on top of home so that back has somewhere to go. */
+export function stateAt(
+  path: string,
+  audience: Audience,
+  state: RootState,
+): StackState | undefined {
+  let linked: StackState | undefined
+  try {
+    linked = getStateFromPath(path, linkConfig(audience))
+  } catch {
+    // A malformed escape, such as a lone "%".
+    return undefined
+  }
+  const [screen] = linked?.routes ?? []
+  if (!screen) return undefined
+  const [bottom] = homeState(audience, state).routes
+  return !bottom || bottom.name === screen.name ? linked : { routes: [bottom, screen] }
+}

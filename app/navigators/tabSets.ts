@@ -1,0 +1,78 @@
+import type { ComponentType } from "react"
+
+import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
+import CircleUser from "lucide-react-native/icons/circle-user"
+import Clock from "lucide-react-native/icons/clock"
+import House from "lucide-react-native/icons/house"
+import MessageCircle from "lucide-react-native/icons/message-circle"
+import Sun from "lucide-react-native/icons/sun"
+
+import type { Standing } from "@core/rules/permissions"
+
+import type { IconShape } from "@/components/Common/Icon"
+import { ProfileScreen } from "@/screens/Account/ProfileScreen"
+import { TodayScreen } from "@/screens/Manager/TodayScreen"
+import type { TabName } from "@/screens/ScreenProps"
+import { AccessEndedScreen } from "@/screens/Staff/AccessEndedScreen"
+import type { HomeCounts } from "@/services/hooks/useHomeCounts"
+
+import { MESSAGE_TABS } from "./messageScreens"
+import { WORK_TABS } from "./workScreens"
+
+interface TabEntry {
+  path: string
+  title: string
+  icon: IconShape
+  component: ComponentType
+  /** The count on its icon, and the word that follows the count for a screen reader. */
+  badge?: [count: keyof HomeCounts, meaning: string]
+}
+
+export const TABS: Record<TabName, TabEntry> = {
+  Offers: {
+    path: "offers",
+    title: "Offers",
+    icon: BriefcaseBusiness,
+    component: WORK_TABS.Offers,
+    badge: ["offersToAnswer", "to answer"],
+  },
+  Rota: { path: "rota", title: "Rota", icon: CalendarDays, component: WORK_TABS.Rota },
+  MyTimesheets: {
+    path: "timesheets",
+    title: "Timesheets",
+    icon: Clock,
+    component: WORK_TABS.MyTimesheets,
+    badge: ["hoursToSend", "to send"],
+  },
+  Today: { path: "today", title: "Today", icon: Sun, component: TodayScreen },
+  Shifts: {
+    path: "shifts",
+    title: "Shifts",
+    icon: CalendarDays,
+    component: WORK_TABS.Shifts,
+    badge: ["openPlaces", "to fill"],
+  },
+  Review: {
+    path: "review",
+    title: "Timesheets",
+    icon: Clock,
+    component: WORK_TABS.Review,
+    badge: ["sheetsToReview", "to review"],
+  },
+  Messages: {
+    path: "messages",
+    title: "Messages",
+    icon: MessageCircle,
+    component: MESSAGE_TABS.Messages,
+    badge: ["unreadMessages", "unread"],
+  },
+  Profile: { path: "profile", title: "Profile", icon: CircleUser, component: ProfileScreen },
+  Access: { path: "home", title: "Home", icon: House, component: AccessEndedScreen },
+}
+
+export const TAB_SETS: Record<Standing, readonly TabName[]> = {
+  staff: ["Offers", "Rota", "MyTimesheets", "Messages", "Profile"],
+  manager: ["Today", "Shifts", "Review", "Messages", "Profile"],
+  former: ["Access", "MyTimesheets", "Profile"],
+}

@@ -1,0 +1,1 @@
+export { GreetingHeader as StaffHomeHeader } from "@/screens/Account/GreetingHeader"

@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from "react"
+
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native"
+
+import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
+
+interface UnsavedGuardProps {
+  when: boolean
+}
+
+/** Asks before any kind of back throws away what was typed. */
+export function UnsavedGuard({ when }: UnsavedGuardProps): ReactElement {
+  const navigation = useNavigation()
+  const [leaving, setLeaving] = useState<NavigationAction>()
+  usePreventRemove(when, ({ data }) => setLeaving(data.action))
+  return (
+    <ConfirmSheet
+      danger
+      open={leaving !== undefined}
+      title="Discard changes?"
+      message="What you changed here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onClose={() => setLeaving(undefined)}
+    />
+  )
+}

@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #26567b;
+        outline-offset: 1px;
+      }
+      header :focus-visible,
+      nav :focus-visible {
+        outline-color: #9dd4ef;
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Shift Timesheet needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
