@@ -9,6 +9,7 @@ import { wrongRole } from "../middleware/authorise"
 import { announce } from "../realtime/signals"
 import { conflict, notFound } from "../refusal"
 import { raiseAlerts } from "./alerts.service"
+import { syncManagersLines } from "./chatRelease.service"
 import { announceMembership, assertManagerRemains, lockTeam, windDown } from "./departure.service"
 import { type MemberRow, readMember } from "./members.service"
 import { transact } from "./transaction"
@@ -73,6 +74,7 @@ export function editMember(
 
     const [from, to] = [standingOf(before), standingOf(after)]
     if (from === "manager") await assertManagerRemains(tx, orgId)
+    if ((from === "manager") !== (to === "manager")) await syncManagersLines(tx, orgId)
     if (before.active && !after.active) {
       await windDown(tx, now, { orgId, userId, actorId, why: "deactivated" })
     }

@@ -5,6 +5,7 @@ import { searchKey } from "@core/rules/text"
 import type { Context } from "../context"
 import { OperatorError } from "../operatorError"
 import { raiseAlerts } from "./alerts.service"
+import { syncManagersLines } from "./chatRelease.service"
 import { announceMembership, lockTeam } from "./departure.service"
 import { lockAccount } from "./me.service"
 import { standingNews } from "./memberChanges.service"
@@ -44,6 +45,7 @@ export async function appointManager(
       create: { ...ids, ...manager, joinedAt: now },
       update: manager,
     })
+    await syncManagersLines(tx, org.id)
     await raiseAlerts(tx, now, {
       orgId: org.id,
       to: [user.id],
