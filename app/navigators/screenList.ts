@@ -9,17 +9,19 @@ import type { RootParams } from "@/screens/ScreenProps"
 /** Who is looking. A `newcomer` is signed in but belongs to no organisation. */
 export type Audience = "signedOut" | "newcomer" | Standing
 
-export interface ScreenEntry<Props = never> {
+export interface ScreenEntry<Screen = object> {
   /** Its address, such as `shifts/:shiftId`. */
   path: string
   title: string
   /** For anyone else the screen does not exist, and its address leads home. */
   audiences: readonly Audience[]
-  component: ComponentType<Props>
+  component: Screen
 }
 
 export type ScreenList<Params> = {
-  [Name in keyof Params & keyof RootParams]: ScreenEntry<NativeStackScreenProps<RootParams, Name>>
+  [Name in keyof Params & keyof RootParams]: ScreenEntry<
+    ComponentType<NativeStackScreenProps<RootParams, Name>>
+  >
 }
 
 export const SIGNED_IN: readonly Audience[] = ["newcomer", "staff", "manager", "former"]

@@ -24,6 +24,7 @@ const PILLS: Record<AlertType, { label: string; tone: PillTone }> = {
   decline: { label: "Declined", tone: "red" },
   submit: { label: "Submitted", tone: "yellow" },
   joined: { label: "Joined", tone: "blue" },
+  left: { label: "Left", tone: "grey" },
   message: { label: "Message", tone: "blue" },
   membership: { label: "Your role", tone: "blue" },
 }

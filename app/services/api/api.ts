@@ -6,6 +6,7 @@ import { TOPICS } from "@core/contract/socket"
 
 import { callRoute, type RouteArgs } from "./client"
 import type { Failure } from "./failure"
+import type { Outcome } from "./readReply"
 
 export const CACHE_RESTORED = "cache/restored"
 
@@ -21,7 +22,8 @@ export const unsavedEndpoints = new Set<string>()
 
 const routeQuery: RouteQuery = ({ route, args }, { dispatch, endpoint }, options) => {
   if (options?.saved === false) unsavedEndpoints.add(endpoint)
-  return dispatch(callRoute(route, args as RouteArgs<Route>))
+  // `never` keeps the store's type, which includes this API's, from depending on itself.
+  return dispatch(callRoute(route, args as RouteArgs<Route>) as never) as Promise<Outcome<unknown>>
 }
 
 /** Each area adds its endpoints from its own file. A cache tag is a topic of the socket. */
