@@ -44,7 +44,7 @@ model Shift {
   bookings Booking[]
 
   @@index([orgId, startsAt, id])
-  @@index([orgId, date, id])
+  @@index([orgId, date, startsAt, id])
   @@index([orgId, status, endsAt])
 }
 

@@ -1,3 +1,9 @@
 import type { Job } from "./schedule"
+import { mailAlerts } from "../services/alertMail.service"
+import { completeEndedShifts, sendReminders } from "../services/shiftEnds.service"
 
-export const workJobs: Job[] = []
+export const workJobs: Job[] = [
+  { name: "complete-shifts", everyMs: 30_000, run: completeEndedShifts },
+  { name: "reminders", everyMs: 30_000, run: sendReminders },
+  { name: "alert-mail", everyMs: 2000, run: mailAlerts },
+]

@@ -1,3 +1,13 @@
-import type { Endpoint } from "./handle"
+import { availabilityRoutes } from "@core/contract/availability"
 
-export const availabilityEndpoints: Endpoint[] = []
+import { type Endpoint, handle } from "./handle"
+import { editAvailability, readAvailability } from "../services/availability.service"
+
+export const availabilityEndpoints: Endpoint[] = [
+  handle(availabilityRoutes.readAvailability, ({ ctx, caller, membership }) =>
+    readAvailability(ctx.db, ctx.clock.now(), { ...membership, userId: caller.userId }),
+  ),
+  handle(availabilityRoutes.editAvailability, ({ ctx, caller, membership, body }) =>
+    editAvailability(ctx, { ...membership, userId: caller.userId }, body),
+  ),
+]

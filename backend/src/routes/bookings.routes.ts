@@ -1,3 +1,27 @@
-import type { Endpoint } from "./handle"
+import { bookingRoutes } from "@core/contract/bookings"
 
-export const bookingEndpoints: Endpoint[] = []
+import { type Endpoint, handle } from "./handle"
+import {
+  checkIn,
+  listBookings,
+  listHoursDue,
+  readBooking,
+  readOwnShift,
+} from "../services/bookings.service"
+import { actorOf } from "../services/work/actor"
+
+export const bookingEndpoints: Endpoint[] = [
+  handle(bookingRoutes.listBookings, ({ ctx, caller, query }) =>
+    listBookings(ctx, caller.userId, query),
+  ),
+  handle(bookingRoutes.listHoursDue, (call) => listHoursDue(call.ctx, actorOf(call), call.query)),
+  handle(bookingRoutes.readBooking, ({ ctx, caller, params }) =>
+    readBooking(ctx, caller.userId, params.id),
+  ),
+  handle(bookingRoutes.readOwnShift, ({ ctx, caller, params }) =>
+    readOwnShift(ctx, caller.userId, params.id),
+  ),
+  handle(bookingRoutes.checkIn, (call) =>
+    checkIn(call.ctx, actorOf(call), call.params.id, call.body.at),
+  ),
+]

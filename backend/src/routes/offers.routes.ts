@@ -1,3 +1,27 @@
-import type { Endpoint } from "./handle"
+import { offerRoutes } from "@core/contract/offers"
 
-export const offerEndpoints: Endpoint[] = []
+import { type Call, type Endpoint, handle } from "./handle"
+import { acceptOffer } from "../services/accept.service"
+import { declineOffer, markAvailable } from "../services/offerAnswers.service"
+import { listCandidates, listOwnOffers, trackOffers } from "../services/offerLists.service"
+import { sendOffers } from "../services/offerSend.service"
+import { actorOf } from "../services/work/actor"
+import type { Answer } from "../services/work/answers"
+
+function answerOf({ orgId, caller, params, body }: Call<typeof offerRoutes.acceptOffer>): Answer {
+  return { orgId, userId: caller.userId, offerId: params.id, shiftVersion: body.shiftVersion }
+}
+
+export const offerEndpoints: Endpoint[] = [
+  handle(offerRoutes.listCandidates, ({ ctx, params, query }) =>
+    listCandidates(ctx, params.id, query),
+  ),
+  handle(offerRoutes.sendOffers, (call) =>
+    sendOffers(call.ctx, actorOf(call), call.params.id, call.body.userIds),
+  ),
+  handle(offerRoutes.trackOffers, ({ ctx, params, query }) => trackOffers(ctx, params.id, query)),
+  handle(offerRoutes.listOwnOffers, (call) => listOwnOffers(call.ctx, actorOf(call), call.query)),
+  handle(offerRoutes.acceptOffer, (call) => acceptOffer(call.ctx, answerOf(call))),
+  handle(offerRoutes.markAvailable, (call) => markAvailable(call.ctx, answerOf(call))),
+  handle(offerRoutes.declineOffer, (call) => declineOffer(call.ctx, answerOf(call))),
+]

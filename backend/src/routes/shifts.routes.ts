@@ -1,3 +1,24 @@
-import type { Endpoint } from "./handle"
+import { shiftRoutes } from "@core/contract/shifts"
 
-export const shiftEndpoints: Endpoint[] = []
+import { type Endpoint, handle } from "./handle"
+import { editShift } from "../services/shiftEdit.service"
+import { createShift, listShifts } from "../services/shifts.service"
+import { cancelShift, confirmTeam, takeOffShift } from "../services/staffing.service"
+import { actorOf } from "../services/work/actor"
+import { readShift } from "../services/work/shiftRows"
+
+export const shiftEndpoints: Endpoint[] = [
+  handle(shiftRoutes.createShift, (call) =>
+    createShift(call.ctx, actorOf(call), call.newId, call.body),
+  ),
+  handle(shiftRoutes.listShifts, ({ ctx, orgId, query }) => listShifts(ctx, orgId, query)),
+  handle(shiftRoutes.readShift, ({ ctx, params }) => readShift(ctx.db, ctx.clock.now(), params.id)),
+  handle(shiftRoutes.editShift, ({ ctx, params, body }) => editShift(ctx, params.id, body)),
+  handle(shiftRoutes.cancelShift, ({ ctx, params, body }) =>
+    cancelShift(ctx, params.id, body.reason),
+  ),
+  handle(shiftRoutes.confirmTeam, ({ ctx, orgId, params, body }) =>
+    confirmTeam(ctx, orgId, params.id, body.userIds),
+  ),
+  handle(shiftRoutes.takeOffShift, ({ ctx, params, body }) => takeOffShift(ctx, params.id, body)),
+]

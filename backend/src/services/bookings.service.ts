@@ -1,0 +1,147 @@
+import type { z } from "zod"
+
+import type { booking, ownShift } from "@core/contract/bookings"
+import type { Page } from "@core/contract/common"
+import { DAY_MS, epochMs } from "@core/rules/time"
+
+import type { Context } from "../context"
+import { Prisma, type Tx } from "../database/client"
+import type { Booking } from "../generated/prisma/client"
+import { announce } from "../realtime/signals"
+import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
+import { transact } from "./transaction"
+import type { Actor } from "./work/actor"
+import { offerOn, selectOffers } from "./work/offerRows"
+import { selectSheets } from "./work/sheetRows"
+import { only, readShift, withShifts } from "./work/shiftRows"
+
+type BookingRow = z.input<typeof booking> & Booking
+
+/** One person's bookings `b`, each with its shift, offer and sheet: four queries for any number. */
+async function selectBookings(
+  db: Tx,
+  now: Date,
+  userId: string,
+  clauses: Prisma.Sql,
+): Promise<BookingRow[]> {
+  const rows = await db.$queryRaw<Booking[]>`
+    SELECT b.* FROM "Booking" b WHERE b."userId" = ${userId}::uuid AND ${clauses}`
+  const offers = await selectOffers(
+    db,
+    Prisma.sql`WHERE f."userId" = ${userId}::uuid
+      AND f."shiftId" = ANY (${rows.map(({ shiftId }) => shiftId)}::uuid[])`,
+  )
+  const sheets = await selectSheets(
+    db,
+    Prisma.sql`WHERE t."bookingId" = ANY (${rows.map(({ id }) => id)}::uuid[])`,
+  )
+  return (await withShifts(db, now, rows)).map((row) => ({
+    ...row,
+    checkInSynced: row.checkInAt !== null,
+    offer: only(offers.filter(({ shiftId }) => shiftId === row.shiftId)),
+    timesheet: sheets.find(({ bookingId }) => bookingId === row.id) ?? null,
+  }))
+}
+
+/** A date, or an instant. */
+type Bound = string | Date | undefined
+
+function within(from: Bound, to: Bound): Prisma.Sql {
+  const date = Prisma.sql`(SELECT date FROM "Shift" WHERE id = b."shiftId")`
+  // Wide enough for any zone and any shift's length, these let the index skip the rest.
+  const near = (bound: string | Date, days: number): Date =>
+    new Date(epochMs(bound) + days * DAY_MS)
+  const tests = [Prisma.sql`b."cancelledAt" IS NULL`]
+  if (from) {
+    tests.push(
+      Prisma.sql`b."startsAt" >= ${near(from, -1)}`,
+      from instanceof Date ? Prisma.sql`b."endsAt" > ${from}` : Prisma.sql`${date} >= ${from}`,
+    )
+  }
+  if (to instanceof Date) tests.push(Prisma.sql`b."startsAt" <= ${to}`)
+  else if (to) tests.push(Prisma.sql`b."startsAt" < ${near(to, 2)} AND ${date} <= ${to}`)
+  return Prisma.join(tests, " AND ")
+}
+
+export async function listBookings(
+  { db, clock }: Context,
+  userId: string,
+  { cursor, limit, from, to }: PageRequest & { from?: Bound; to?: Bound },
+): Promise<Page<BookingRow>> {
+  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
+  const rows = await selectBookings(
+    db,
+    clock.now(),
+    userId,
+    Prisma.sql`${within(from, to)}
+      ${after ? Prisma.sql`AND (b."startsAt", b.id) > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
+      ORDER BY b."startsAt", b.id LIMIT ${limit + 1}`,
+  )
+  return toPage(rows, limit, ({ startsAt, id }) => [startsAt, id])
+}
+
+export async function listHoursDue(
+  { db, clock }: Context,
+  { orgId, userId }: Actor,
+  { cursor, limit }: PageRequest,
+): Promise<Page<BookingRow>> {
+  const now = clock.now()
+  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
+  const rows = await selectBookings(
+    db,
+    now,
+    userId,
+    Prisma.sql`b."orgId" = ${orgId}::uuid AND NOT b."hoursIn" AND b."endsAt" <= ${now}
+      AND (b."cancelledAt" IS NULL OR (SELECT true FROM "Timesheet" WHERE "bookingId" = b.id))
+      ${after ? Prisma.sql`AND (b."endsAt", b.id) > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
+      ORDER BY b."endsAt", b.id LIMIT ${limit + 1}`,
+  )
+  return toPage(rows, limit, ({ endsAt, id }) => [endsAt, id])
+}
+
+export async function readBooking(
+  { db, clock }: Context,
+  userId: string,
+  id: string,
+): Promise<BookingRow> {
+  return only(await selectBookings(db, clock.now(), userId, Prisma.sql`b.id = ${id}::uuid`))
+}
+
+export async function readOwnShift(
+  { db, clock }: Context,
+  userId: string,
+  shiftId: string,
+): Promise<z.input<typeof ownShift>> {
+  const now = clock.now()
+  const [booking] = await selectBookings(
+    db,
+    now,
+    userId,
+    Prisma.sql`b."shiftId" = ${shiftId}::uuid ORDER BY b."cancelledAt" DESC NULLS FIRST LIMIT 1`,
+  )
+  return {
+    shift: booking?.shift ?? (await readShift(db, now, shiftId)),
+    offer: booking?.offer ?? (await offerOn(db, shiftId, userId)),
+    booking: booking ?? null,
+  }
+}
+
+/**
+ * Refuses nothing. A phone that was offline cannot know that the shift has since been moved or
+ * cancelled, nor that its clock is wrong, and a check-in changes no pay.
+ */
+export async function checkIn(
+  ctx: Context,
+  { orgId, userId }: Pick<Actor, "orgId" | "userId">,
+  id: string,
+  at: Date,
+): Promise<BookingRow> {
+  await transact(ctx, async (tx) => {
+    const changed = await tx.$executeRaw`
+      UPDATE "Booking" SET "checkInAt" = ${at}
+      WHERE id = ${id}::uuid AND ("checkInAt" IS NULL OR "checkInAt" > ${at})`
+    if (changed)
+      await announce(tx, { topics: ["bookings", "offers"], managersOf: orgId, userIds: [userId] })
+  })
+  return readBooking(ctx, userId, id)
+}

@@ -1,0 +1,88 @@
+import { canGiveUpBooking, offerObstacle } from "@core/rules/work"
+
+import type { Context } from "../context"
+import type { Tx } from "../database/client"
+import { wrongRole } from "../middleware/authorise"
+import { conflict, type Refusal } from "../refusal"
+import { transact } from "./transaction"
+import { type Answer, cameTooLate, refusalOfClash, refusalOfYes } from "./work/answers"
+import { offerOn, type OfferRow, type OwnOfferRow, recordAnswers } from "./work/offerRows"
+import { holdMembers } from "./work/people"
+import { alertAbout, announceAnswers, settleShift } from "./work/places"
+import { lockShift, only, readShift, shiftIdOf, type ShiftRow } from "./work/shiftRows"
+import { shiftLabel } from "./work/wording"
+
+interface Answering {
+  tx: Tx
+  now: Date
+  name: string
+  shift: ShiftRow
+  offer: OfferRow
+}
+
+/** `respond` returns a refusal, in place of throwing it, when what it wrote should be kept. */
+async function answer(
+  ctx: Context,
+  { orgId, userId, offerId }: Answer,
+  respond: (answering: Answering) => Promise<Refusal | void>,
+): Promise<OwnOfferRow> {
+  const shiftId = await shiftIdOf(ctx.db, "Offer", offerId)
+  const { refusal, reply } = await transact(ctx, async (tx, now) => {
+    const member = only(await holdMembers(tx, orgId, [userId]))
+    if (!member.active) throw wrongRole(member)
+    const shift = await lockShift(tx, now, shiftId)
+    const offer = await offerOn(tx, shiftId, userId)
+    return {
+      refusal: await respond({ tx, now, name: member.name, shift, offer }),
+      reply: { ...(await offerOn(tx, shiftId, userId)), shift: await readShift(tx, now, shiftId) },
+    }
+  })
+  if (refusal) throw refusal
+  return reply
+}
+
+export function markAvailable(ctx: Context, tap: Answer): Promise<OwnOfferRow> {
+  const { userId, shiftVersion } = tap
+  return answer(ctx, tap, async ({ tx, now, name, shift, offer }) => {
+    if (offer.bookingId) return undefined
+    const refusal =
+      refusalOfYes(offer, shift, now, { mode: "confirm", shiftVersion }) ??
+      (await refusalOfClash(tx, now, shift, userId))
+    if (refusal && !cameTooLate(refusal)) throw refusal
+    if (offer.status === "available") return undefined
+    await recordAnswers(tx, now, [offer.id], refusal ? "notSelected" : "available")
+    await announceAnswers(tx, shift, [userId])
+    if (refusal) return refusal
+    const text = `${name} is available for ${shiftLabel(shift)}`
+    return alertAbout(tx, now, shift, { to: "managers", type: "available", text, actorId: userId })
+  })
+}
+
+export function declineOffer(ctx: Context, tap: Answer): Promise<OwnOfferRow> {
+  return answer(ctx, tap, async ({ tx, now, name, shift, offer }) => {
+    const { bookingId, userId } = offer
+    const tellManagers = (text: string): Promise<void> =>
+      alertAbout(tx, now, shift, { to: "managers", type: "decline", text, actorId: userId })
+
+    if (bookingId) {
+      if (!canGiveUpBooking(shift, now)) {
+        throw conflict(
+          "too_late",
+          "A booked shift can be declined only more than 24 hours before it starts. Talk to your manager.",
+        )
+      }
+      await tx.booking.update({ where: { id: bookingId }, data: { cancelledAt: now } })
+      await recordAnswers(tx, now, [offer.id], "declined")
+      await tellManagers(`${name} declined ${shiftLabel(shift)}, and their place is open again`)
+      await settleShift(tx, now, shift.id)
+      return
+    }
+
+    // An offer closed for good needs no answer. One on a full shift does, as it could come back.
+    const obstacle = offerObstacle(offer, shift, now)
+    if (offer.status === "declined" || (obstacle && obstacle !== "shift_filled")) return
+    await recordAnswers(tx, now, [offer.id], "declined")
+    await tellManagers(`${name} declined ${shiftLabel(shift)}`)
+    await announceAnswers(tx, shift, [userId])
+  })
+}

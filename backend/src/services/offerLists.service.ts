@@ -1,0 +1,117 @@
+import type { z } from "zod"
+
+import type { Page } from "@core/contract/common"
+import type { Candidate, trackedOffer } from "@core/contract/offers"
+import { searchKey, shownName } from "@core/rules/text"
+import { weekdayOf } from "@core/rules/time"
+import { OFFER_STATUSES, type OfferStatus } from "@core/rules/work"
+
+import type { Context } from "../context"
+import { Prisma } from "../database/client"
+import { CAN_BE_RESENT } from "./offerSend.service"
+import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
+import type { Actor } from "./work/actor"
+import { OFFER_COLUMNS, OFFERS, type OwnOfferRow, selectOffers } from "./work/offerRows"
+import { clashWith } from "./work/places"
+import { readShift, type ShiftRow, withShifts } from "./work/shiftRows"
+
+/** The availability of the member `m`. A clash in another firm reads the same as a day off. */
+function availabilityFor(shift: ShiftRow): Prisma.Sql {
+  const worded = Prisma.sql`CASE WHEN available THEN 'available' ELSE 'unavailable' END`
+  return Prisma.sql`COALESCE(
+    (SELECT min(CASE WHEN clash."orgId" = m."orgId" THEN 'booked' ELSE 'unavailable' END)
+      FROM "Booking" clash WHERE m.active AND ${clashWith(Prisma.sql`m."userId"`, shift)}),
+    (SELECT ${worded} FROM "AvailabilityException"
+      WHERE m.active AND "userId" = m."userId" AND date = ${shift.date}),
+    (SELECT ${worded} FROM "Availability"
+      WHERE "userId" = m."userId" AND "orgId" = m."orgId" AND weekday = ${weekdayOf(shift.date)}),
+    'unknown')`
+}
+
+export async function listCandidates(
+  { db, clock }: Context,
+  shiftId: string,
+  { cursor, limit, search = "" }: PageRequest & { search?: string | undefined },
+): Promise<Page<Candidate> & { total: number }> {
+  const shift = await readShift(db, clock.now(), shiftId)
+  const after = readCursor(cursor, [cursorKey.text, cursorKey.id])
+  const words = searchKey(search).split(" ")
+  const rows = await db.$queryRaw<(Candidate & { nameKey: string })[]>`
+    SELECT m."userId", m."nameKey", (SELECT name FROM "User" WHERE id = m."userId") AS name,
+      ${availabilityFor(shift)} AS availability,
+      f.status AS "offerStatus", f.id IS NULL OR ${CAN_BE_RESENT} AS "canBeOffered"
+    FROM "Membership" m
+    LEFT JOIN "Offer" f ON f."shiftId" = ${shiftId}::uuid AND f."userId" = m."userId"
+    WHERE m."orgId" = ${shift.orgId}::uuid AND m.active AND ${shift.jobRoleId}::uuid = ANY (m."jobRoles")
+      ${
+        search
+          ? Prisma.sql`AND NOT EXISTS (
+        SELECT FROM unnest(${words}::text[]) word WHERE strpos(m."nameKey", word) = 0)`
+          : Prisma.empty
+      }
+      ${after ? Prisma.sql`AND (m."nameKey", m."userId") > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
+    ORDER BY m."nameKey", m."userId" LIMIT ${limit + 1}`
+  const total = await db.membership.count({
+    where: { orgId: shift.orgId, active: true, jobRoles: { has: shift.jobRoleId } },
+  })
+  const named = rows.map((row) => ({ ...row, name: shownName(row.name) }))
+  return { ...toPage(named, limit, ({ nameKey, userId }) => [nameKey, userId]), total }
+}
+
+type TrackedRow = z.input<typeof trackedOffer>
+
+const RANK = Prisma.sql`CASE f.status
+  WHEN 'accepted' THEN 0 WHEN 'confirmed' THEN 0 WHEN 'available' THEN 1 WHEN 'pending' THEN 2
+  WHEN 'declined' THEN 3 WHEN 'notSelected' THEN 4 ELSE 5 END`
+
+export async function trackOffers(
+  { db, clock }: Context,
+  shiftId: string,
+  { cursor, limit }: PageRequest,
+): Promise<Page<TrackedRow> & { counts: Record<OfferStatus, number> }> {
+  const shift = await readShift(db, clock.now(), shiftId)
+  const after = readCursor(cursor, [cursorKey.number, cursorKey.text, cursorKey.id])
+  const rows = await db.$queryRaw<(TrackedRow & { rank: number; nameKey: string })[]>`
+    SELECT ${OFFER_COLUMNS}, ${RANK} AS rank, m."nameKey", b."checkInAt",
+      (SELECT name FROM "User" WHERE id = f."userId") AS name,
+      (SELECT phone FROM "User" WHERE id = f."userId" AND m."leftAt" IS NULL) AS phone,
+      ${availabilityFor(shift)} AS availability,
+      (SELECT json_build_object('id', t.id, 'status', t.status)
+        FROM "Booking" worked JOIN "Timesheet" t ON t."bookingId" = worked.id
+        WHERE worked."shiftId" = f."shiftId" AND worked."userId" = f."userId" AND t.status <> 'draft'
+        ORDER BY t."submittedAt" DESC LIMIT 1) AS timesheet
+    FROM ${OFFERS} JOIN "Membership" m ON m."orgId" = f."orgId" AND m."userId" = f."userId"
+    WHERE f."shiftId" = ${shiftId}::uuid
+      ${after ? Prisma.sql`AND (${RANK}, m."nameKey", f.id) > (${after[0]}, ${after[1]}, ${after[2]}::uuid)` : Prisma.empty}
+    ORDER BY rank, m."nameKey", f.id LIMIT ${limit + 1}`
+  const groups = await db.offer.groupBy({ by: ["status"], where: { shiftId }, _count: true })
+  const counts = Object.fromEntries(
+    OFFER_STATUSES.map((status) => [
+      status,
+      groups.find((group) => group.status === status)?._count ?? 0,
+    ]),
+  ) as Record<OfferStatus, number>
+  const named = rows.map((row) => ({ ...row, name: shownName(row.name) }))
+  return { ...toPage(named, limit, ({ rank, nameKey, id }) => [rank, nameKey, id]), counts }
+}
+
+export async function listOwnOffers(
+  { db, clock }: Context,
+  { orgId, userId, membership }: Actor,
+  { cursor, limit, show }: PageRequest & { show: "open" | "declined" },
+): Promise<Page<OwnOfferRow>> {
+  if (!membership.active) return { items: [], nextCursor: null }
+  const now = clock.now()
+  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
+  const offers = await selectOffers(
+    db,
+    Prisma.sql`
+      JOIN "Shift" s ON s.id = f."shiftId"
+      WHERE f."userId" = ${userId}::uuid AND s."orgId" = ${orgId}::uuid
+        AND s.status = 'offered' AND s."endsAt" > ${now}
+        AND ${show === "open" ? Prisma.sql`f.status IN ('pending', 'available')` : Prisma.sql`f.status = 'declined'`}
+        ${after ? Prisma.sql`AND (s."startsAt", s.id) > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
+      ORDER BY s."startsAt", s.id LIMIT ${limit + 1}`,
+  )
+  return toPage(await withShifts(db, now, offers), limit, ({ shift }) => [shift.startsAt, shift.id])
+}

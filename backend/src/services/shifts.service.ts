@@ -1,0 +1,93 @@
+import type { Page } from "@core/contract/common"
+import type { ShiftFields, ShiftFilter } from "@core/contract/shifts"
+import type { Span } from "@core/rules/time"
+import { spanOn, type WallTimes } from "@core/rules/wallSpan"
+
+import type { Context } from "../context"
+import { Prisma, type Tx } from "../database/client"
+import type { JobRole } from "../generated/prisma/client"
+import { announce } from "../realtime/signals"
+import { invalid, notFound } from "../refusal"
+import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
+import { transact } from "./transaction"
+import type { Actor } from "./work/actor"
+import { only, readShift, selectShifts, type ShiftRow } from "./work/shiftRows"
+
+export function shiftSpan(date: string, times: WallTimes, zone: string): Span<Date> {
+  const { span, problem } = spanOn(date, times, zone)
+  if (problem) throw invalid(problem.code, problem.message, problem.field)
+  return span
+}
+
+/** Holds the role, so that its rates cannot change between being read and the commit. */
+export async function usableJobRole(tx: Tx, orgId: string, id: string): Promise<JobRole> {
+  const [role] = await tx.$queryRaw<JobRole[]>`
+    SELECT * FROM "JobRole" WHERE id = ${id}::uuid AND "orgId" = ${orgId}::uuid FOR SHARE`
+  if (!role) throw notFound()
+  if (role.archived) {
+    throw invalid(
+      "role_archived",
+      `The ${role.name} role is archived. Choose another.`,
+      "jobRoleId",
+    )
+  }
+  return role
+}
+
+export function createShift(
+  ctx: Context,
+  { orgId, userId }: Pick<Actor, "orgId" | "userId">,
+  id: string,
+  fields: ShiftFields,
+): Promise<ShiftRow> {
+  return transact(ctx, async (tx, now) => {
+    // A change of currency waits for this lock, and then finds that there is a shift.
+    const { timezone } = only(
+      await tx.$queryRaw<{ timezone: string }[]>`
+        SELECT timezone FROM "Organisation" WHERE id = ${orgId}::uuid FOR KEY SHARE`,
+    )
+    if (await tx.shift.count({ where: { id } })) return readShift(tx, now, id)
+    const role = await usableJobRole(tx, orgId, fields.jobRoleId)
+    const { startOccurrence: _start, endOccurrence: _end, ...stored } = fields
+    await tx.shift.createMany({
+      skipDuplicates: true,
+      data: {
+        ...stored,
+        ...shiftSpan(fields.date, fields, timezone),
+        id,
+        orgId,
+        timezone,
+        payRate: fields.payRate ?? role.defaultPayRate,
+        chargeRate: role.chargeRate,
+        createdBy: userId,
+        createdAt: now,
+      },
+    })
+    await announce(tx, { topics: ["shifts"], managersOf: orgId })
+    return readShift(tx, now, id)
+  })
+}
+
+export async function listShifts(
+  { db, clock }: Context,
+  orgId: string,
+  { cursor, limit, show }: PageRequest & { show: ShiftFilter },
+): Promise<Page<ShiftRow>> {
+  const now = clock.now()
+  const shown = {
+    upcoming: Prisma.sql`s.status IN ('offered', 'filled') AND s."endsAt" > ${now}`,
+    drafts: Prisma.sql`s.status = 'draft'`,
+    past: Prisma.sql`s.status <> 'draft' AND (s.status = 'cancelled' OR s."endsAt" <= ${now})`,
+  }[show]
+  const [beyond, order] = show === "past" ? ["<", "DESC"] : [">", "ASC"]
+  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
+  const rows = await selectShifts(
+    db,
+    now,
+    Prisma.sql`
+      WHERE s."orgId" = ${orgId}::uuid AND ${shown}
+        ${after ? Prisma.sql`AND (s."startsAt", s.id) ${Prisma.raw(beyond)} (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
+      ORDER BY s."startsAt" ${Prisma.raw(order)}, s.id ${Prisma.raw(order)} LIMIT ${limit + 1}`,
+  )
+  return toPage(rows, limit, ({ startsAt, id }) => [startsAt, id])
+}

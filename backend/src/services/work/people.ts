@@ -1,0 +1,34 @@
+import { shownName } from "@core/rules/text"
+
+import type { Tx } from "../../database/client"
+import { notFound } from "../../refusal"
+
+export interface HeldMember {
+  userId: string
+  name: string
+  active: boolean
+}
+
+/**
+ * Reads members as they are now and keeps them so until the transaction ends, which makes a
+ * deactivation or deletion either come first or see the booking. Holding the user as well makes
+ * one person's bookings on different shifts take turns, where they would otherwise deadlock.
+ */
+export async function holdMembers(tx: Tx, orgId: string, userIds: string[]): Promise<HeldMember[]> {
+  const members = await tx.$queryRaw<HeldMember[]>`
+    SELECT m."userId", u.name, m.active
+    FROM "User" u JOIN "Membership" m ON m."userId" = u.id
+    WHERE m."orgId" = ${orgId}::uuid AND u.id = ANY (${userIds}::uuid[])
+    ORDER BY u.id FOR NO KEY UPDATE OF u FOR SHARE OF m`
+  if (members.length < new Set(userIds).size) throw notFound()
+  return members.map((member) => ({ ...member, name: shownName(member.name) }))
+}
+
+const MAX_NAMED = 50
+
+/** "Ada, Bo and Cy". */
+export function nameList(people: { name: string }[]): string {
+  const names = people.slice(0, MAX_NAMED).map(({ name }) => shownName(name))
+  if (people.length > MAX_NAMED) names.push(`${people.length - MAX_NAMED} more`)
+  return new Intl.ListFormat("en-GB").format(names)
+}

@@ -1,0 +1,68 @@
+import type { z } from "zod"
+
+import type { bareTimesheet, timesheet } from "@core/contract/timesheets"
+import { payFor } from "@core/rules/money"
+import { judge } from "@core/rules/permissions"
+import { shownName } from "@core/rules/text"
+import { minutesBetween } from "@core/rules/time"
+
+import { Prisma, type Tx } from "../../database/client"
+import type { Actor } from "./actor"
+import { only, withShifts } from "./shiftRows"
+
+export type BareSheetRow = z.input<typeof bareTimesheet>
+export type SheetRow = z.input<typeof timesheet>
+
+/** The timesheets `t` that a WHERE clause and its ordering pick. */
+export async function selectSheets(db: Tx, clauses: Prisma.Sql): Promise<BareSheetRow[]> {
+  const rows = await db.$queryRaw<Omit<BareSheetRow, "pay" | "selfApproved">[]>`
+    SELECT t.*, b."shiftId", b."checkInAt",
+      (SELECT name FROM "User" WHERE id = t."userId") AS "userName",
+      (SELECT name FROM "User" WHERE id = t."reviewedBy") AS "reviewerName"
+    FROM "Timesheet" t JOIN "Booking" b ON b.id = t."bookingId" ${clauses}`
+  return rows.map((row) => ({
+    ...row,
+    userName: shownName(row.userName),
+    reviewerName: row.reviewerName === null ? null : shownName(row.reviewerName),
+    pay: payFor(row.paidMinutes, row.payRate),
+    selfApproved: row.status === "approved" && row.reviewedBy === row.userId,
+  }))
+}
+
+export async function readBareSheet(db: Tx, id: string): Promise<BareSheetRow> {
+  return only(await selectSheets(db, Prisma.sql`WHERE t.id = ${id}::uuid`))
+}
+
+export function isReviewer({ membership }: Actor): boolean {
+  return judge(membership, "hours.review", false) === "allowed"
+}
+
+/** Only an organisation's sole manager may review their own hours. */
+export async function isSoleManager(db: Tx, { orgId, userId }: Actor): Promise<boolean> {
+  const other = await db.membership.findFirst({
+    where: { orgId, role: "manager", active: true, userId: { not: userId } },
+    select: { userId: true },
+  })
+  return other === null
+}
+
+/** Adds each sheet's shift, and what `viewer` may do with it. */
+export async function sheetsFor(
+  db: Tx,
+  now: Date,
+  viewer: Actor,
+  sheets: BareSheetRow[],
+): Promise<SheetRow[]> {
+  const reviews = isReviewer(viewer)
+  const reviewsOwn = reviews && (await isSoleManager(db, viewer))
+  return (await withShifts(db, now, sheets)).map((sheet) => ({
+    ...sheet,
+    scheduledMinutes: minutesBetween(sheet.shift.startsAt, sheet.shift.endsAt),
+    canReview:
+      sheet.status === "submitted" && (sheet.userId === viewer.userId ? reviewsOwn : reviews),
+  }))
+}
+
+export async function sheetFor(db: Tx, now: Date, viewer: Actor, id: string): Promise<SheetRow> {
+  return only(await sheetsFor(db, now, viewer, [await readBareSheet(db, id)]))
+}
