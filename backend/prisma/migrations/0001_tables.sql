@@ -356,7 +356,7 @@ CREATE INDEX "Notification_createdAt_idx" ON "Notification"("createdAt");
 CREATE INDEX "Shift_orgId_startsAt_id_idx" ON "Shift"("orgId", "startsAt", "id");
 
 -- CreateIndex
-CREATE INDEX "Shift_orgId_date_id_idx" ON "Shift"("orgId", "date", "id");
+CREATE INDEX "Shift_orgId_date_startsAt_id_idx" ON "Shift"("orgId", "date", "startsAt", "id");
 
 -- CreateIndex
 CREATE INDEX "Shift_orgId_status_endsAt_idx" ON "Shift"("orgId", "status", "endsAt");
