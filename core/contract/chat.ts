@@ -49,13 +49,11 @@ const conversationHead = z.object({
   staffId: z.string().nullable(),
   lastSeq: z.number(),
   unread: z.number(),
-})
-
-export const conversation = conversationHead.extend({
-  memberIds: z.array(z.string()),
   /** Goes up when earlier messages change, so that a client knows to drop its copies. */
   revision: z.number(),
 })
+
+export const conversation = conversationHead.extend({ memberIds: z.array(z.string()) })
 export type Conversation = z.output<typeof conversation>
 
 export const conversationSummary = conversationHead.extend({

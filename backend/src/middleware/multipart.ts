@@ -32,7 +32,7 @@ export async function receiveFile(
   const read = multer({
     dest: folder,
     defParamCharset: "utf8",
-    limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+    limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 },
   }).single("file")
   try {
     await promisify(read)(req, res)
@@ -45,5 +45,7 @@ export async function receiveFile(
     throw path || syscall === "write" ? error : notOneFile()
   }
   if (!req.file) throw notOneFile()
-  return { file: req.file.path, name: req.file.originalname }
+  // React Native percent-encodes a part's file name, so the app sends the real one as a field.
+  const { name } = req.body as { name?: unknown }
+  return { file: req.file.path, name: typeof name === "string" ? name : req.file.originalname }
 }

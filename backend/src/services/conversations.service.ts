@@ -25,10 +25,11 @@ export function nameInChat(name: string | null): string {
 }
 
 const HEAD_COLUMNS = Prisma.sql`
-  c.id, c."orgId", c.title, c."staffId", c."lastSeq", c."lastSeq" - cm."readSeq" AS unread,
+  c.id, c."orgId", c.title, c."staffId", c."lastSeq", c.revision,
+  c."lastSeq" - cm."readSeq" AS unread,
   (SELECT ${NAME_UNLESS_DELETED} FROM "User" u WHERE u.id = c."staffId") AS "staffName"`
 
-type Head = Omit<Conversation, "memberIds" | "revision"> & { staffName: string | null }
+type Head = Omit<Conversation, "memberIds"> & { staffName: string | null }
 
 /** A line to the managers is named after whoever is at its other end. */
 function titleFor(userId: string, { title, staffId, staffName }: Head): string {
@@ -43,8 +44,8 @@ export async function currentMemberIds(db: Tx, conversationId: string): Promise<
 }
 
 export async function readConversation(db: Tx, userId: string, id: string): Promise<Conversation> {
-  const [row] = await db.$queryRaw<(Head & { revision: number })[]>`
-    SELECT ${HEAD_COLUMNS}, c.revision FROM ${CURRENT_MEMBERS}
+  const [row] = await db.$queryRaw<Head[]>`
+    SELECT ${HEAD_COLUMNS} FROM ${CURRENT_MEMBERS}
     WHERE c.id = ${id}::uuid AND cm."userId" = ${userId}::uuid`
   if (!row) throw notFound()
   return { ...row, title: titleFor(userId, row), memberIds: await currentMemberIds(db, id) }
