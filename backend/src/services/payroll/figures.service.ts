@@ -48,7 +48,7 @@ function jobsWithFigures(now: Date): Prisma.Sql {
         count(*) FILTER (WHERE t.status = 'submitted')::int AS submitted,
         count(*) FILTER (WHERE t.status = 'returned')::int AS returned
       FROM ${BOOKINGS_OF_SHIFT}
-        AND (b."cancelledAt" IS NULL OR t.status IN ('submitted', 'approved'))
+        AND (b."cancelledAt" IS NULL OR t.id IS NOT NULL)
       HAVING count(*) > 0) f`
 }
 

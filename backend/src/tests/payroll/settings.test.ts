@@ -1,0 +1,103 @@
+import type { Firm } from "../support/builders"
+import { ok } from "../support/http"
+import { describeOnPostgres, sharedWorld } from "../support/suite"
+import { reports, work } from "./steps"
+
+const world = sharedWorld()
+
+const edit = (firm: Firm, change: object) => firm.manager.patch(`/orgs/${firm.id}`, change)
+
+async function rates({ id, manager }: Firm) {
+  const [{ defaultPayRate, chargeRate }] = (await ok(manager.get(`/orgs/${id}/rates`))).items
+  return [defaultPayRate, chargeRate]
+}
+
+describe("an organisation's settings", () => {
+  test("a new name reaches a member's open app", async () => {
+    const firm = await world.firm()
+    const socket = await firm.staff[0].socket()
+    await ok(edit(firm, { name: "Quay Events" }))
+    await socket.next("data.changed", (frame) => frame.topics.includes("org"))
+    expect((await ok(firm.staff[0].get("/me"))).memberships[0].orgName).toBe("Quay Events")
+    socket.close()
+  })
+
+  test.each([{ name: " " }, { timezone: "Mars/Olympus" }, { currency: "pounds" }])(
+    "%j is refused",
+    async (change) => {
+      const { status, body } = await edit(await world.firm({ staff: 0 }), change)
+      expect([status, Object.keys(body.error.fields)]).toEqual([422, Object.keys(change)])
+    },
+  )
+
+  test("a new zone moves no shift into another pay period", async () => {
+    const firm = await world.firm()
+    await work(world, firm, firm.staff[0], {
+      shift: { date: "2027-03-07", start: "22:00", end: "23:30" },
+    })
+    await ok(edit(firm, { timezone: "Pacific/Auckland" }))
+    expect(await reports(firm, "from=2027-03-01&to=2027-03-07").rows()).toMatchObject([
+      { Date: "2027-03-07", Start: "2027-03-07 22:00", End: "2027-03-07 23:30" },
+    ])
+    expect(await reports(firm, "from=2027-03-08&to=2027-03-14").rows()).toEqual([])
+  })
+
+  test("the currency is fixed by the first shift, even a draft", async () => {
+    const firm = await world.firm({ staff: 0 })
+    const settings = () => ok(firm.manager.get(`/orgs/${firm.id}/settings`))
+    await ok(edit(firm, { currency: "eur" }))
+    expect(await settings()).toMatchObject({ currency: "EUR", currencyFixed: false })
+    await firm.shift()
+    expect((await edit(firm, { name: "Other", currency: "USD" })).body.error.code).toBe(
+      "currency_fixed",
+    )
+    expect(await settings()).toMatchObject({
+      name: firm.name,
+      currency: "EUR",
+      currencyFixed: true,
+    })
+    expect((await edit(firm, { name: "Other", currency: "EUR" })).status).toBe(200)
+  })
+
+  test("rates keep their figures in a currency with other decimals, or the change is refused", async () => {
+    const firm = await world.firm({ staff: 0 })
+    await ok(edit(firm, { currency: "KWD" }))
+    expect(await rates(firm)).toEqual([12_500, 20_000])
+
+    const { status, body } = await edit(firm, { currency: "JPY" })
+    expect([status, body.error.message]).toEqual([
+      409,
+      expect.stringContaining("Waiter has a rate of 12.500"),
+    ])
+    expect(await rates(firm)).toEqual([12_500, 20_000])
+
+    await ok(
+      firm.manager.patch(`/job-roles/${firm.jobRoleId}`, {
+        defaultPayRate: 1_200_000,
+        chargeRate: null,
+      }),
+    )
+    await ok(edit(firm, { currency: "JPY" }))
+    expect(await rates(firm)).toEqual([1200, null])
+  })
+})
+
+describeOnPostgres("a first shift and a new currency at the same moment", () => {
+  test("leave the shift's charge rate in the currency that stands", async () => {
+    for (let round = 0; round < 25; round++) {
+      const firm = await world.firm({ staff: 0 })
+      const [{ id }, { status }] = await Promise.all([
+        firm.shift(),
+        edit(firm, { currency: "KWD" }),
+      ])
+      const { chargeRate, org } = await world.db.shift.findUniqueOrThrow({
+        where: { id },
+        include: { org: true },
+      })
+      expect([
+        [200, "KWD", 20_000],
+        [409, "GBP", 2000],
+      ]).toContainEqual([status, org.currency, chargeRate])
+    }
+  })
+})
