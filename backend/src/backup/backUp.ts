@@ -23,7 +23,8 @@ import { dumpRows } from "./rows"
 
 /** Links where it can and copies where it cannot. A running server may sweep a file meanwhile. */
 function gatherUploads(uploadsDir: string, into: string): void {
-  for (const name of filesIn(uploadsDir)) {
+  const whole = filesIn(uploadsDir).filter((name) => dirname(name) !== "incoming")
+  for (const name of whole) {
     const [from, to] = [join(uploadsDir, name), join(into, name)]
     mkdirSync(dirname(to), { recursive: true })
     try {

@@ -19,7 +19,7 @@ import { openEngine } from "../database/database"
 import { inTransaction } from "../database/engine"
 import { appliedMigrations, applyMigrations } from "../database/migrate"
 import { refuseUnknownMigrations } from "../database/migrationNames"
-import { APPLICATION_NAME } from "../database/postgres"
+import { runningNodes } from "../database/nodes"
 import { flush, prepareDataFolder, secretPath, stampFolder, writeWhole } from "../dataFolder"
 import { OperatorError, reasonOf } from "../operatorError"
 import { BACKUP_FORMAT, describeContents, filesIn, type Manifest, manifestSchema } from "./archive"
@@ -60,12 +60,8 @@ async function unpack(file: string, into: string): Promise<Manifest & { secret: 
 
 /** Leaves the database with none of our tables, or refuses. */
 async function makeRoom(client: ClientBase, settings: Settings, replace: boolean): Promise<void> {
-  const servers = await client.query(
-    `SELECT 1 FROM pg_stat_activity
-     WHERE datname = current_database() AND application_name = $1 AND pid <> pg_backend_pid()`,
-    [APPLICATION_NAME],
-  )
-  if (servers.rowCount) throw new OperatorError("A server is using this database. Stop it first.")
+  if ((await runningNodes(client)).length > 0)
+    throw new OperatorError("A server is using this database. Stop it first.")
 
   const place = settings.databaseUrl ? "The database at DATABASE_URL" : settings.dataDir
   const isOurs = (await appliedMigrations(client)).length > 0

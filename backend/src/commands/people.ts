@@ -22,8 +22,8 @@ function withContext<T>(env: Environment, work: (ctx: Context) => Promise<T>): P
 }
 
 export async function clearWait(env: Environment, email: string): Promise<string> {
-  await withContext(env, (ctx) => clearSignInWait(ctx, email))
-  return `${email} can ask for a new code now.`
+  const hadWait = await withContext(env, (ctx) => clearSignInWait(ctx, email))
+  return hadWait ? `${email} can ask for a new code now.` : `${email} had no wait to clear.`
 }
 
 export async function appoint(

@@ -4,10 +4,8 @@ import { Client, escapeIdentifier } from "pg"
 
 import { OperatorError, reasonOf } from "../operatorError"
 import type { Engine } from "./engine"
+import { refuseOddNode } from "./nodes"
 import { createPool, socketOf } from "./pool"
-
-/** How a running server shows in pg_stat_activity. */
-export const APPLICATION_NAME = "shift-timesheet"
 
 const POOL_SIZE = 10
 const OLDEST_MAJOR = 15
@@ -28,16 +26,11 @@ async function connect(connectionString: string, application_name?: string): Pro
   return client
 }
 
-async function refuseUnfitServer(url: string): Promise<void> {
-  const client = await connect(url).catch((error: unknown) => {
-    throw new OperatorError(`The database at DATABASE_URL cannot be reached: ${reasonOf(error)}.`)
-  })
-  const { rows } = await client
-    .query(
-      `SELECT current_setting('server_version_num')::int / 10000 AS major,
+async function refuseUnfitServer(client: Client): Promise<void> {
+  const { rows } = await client.query(
+    `SELECT current_setting('server_version_num')::int / 10000 AS major,
               current_setting('server_encoding') AS encoding`,
-    )
-    .finally(() => client.end())
+  )
   const { major, encoding } = rows[0]
   if (major < OLDEST_MAJOR) {
     throw new OperatorError(
@@ -53,7 +46,7 @@ async function refuseUnfitServer(url: string): Promise<void> {
 
 /** Listens on a connection of its own, and opens another whenever that one is lost. */
 async function keepListening(
-  url: string,
+  open: () => Promise<Client>,
   channel: string,
   onPayload: (payload: string) => void,
   onRecovered: () => void,
@@ -61,7 +54,7 @@ async function keepListening(
   let stopped = false
 
   async function subscribe(): Promise<Client> {
-    const client = await connect(url, APPLICATION_NAME)
+    const client = await open()
     const socket = socketOf(client)
     // A cut network ends no connection, so a quiet one is asked to answer, and dropped if it won't.
     let asked = false
@@ -98,11 +91,22 @@ async function keepListening(
   }
 }
 
-export async function openPostgres(url: string): Promise<Engine> {
-  await refuseUnfitServer(url)
+/** A server gives its `nodeName`, and a command gives none. */
+export async function openPostgres(url: string, nodeName?: string): Promise<Engine> {
+  const open = (): Promise<Client> => connect(url, nodeName)
+  const first = await open().catch((error: unknown) => {
+    throw new OperatorError(`The database at DATABASE_URL cannot be reached: ${reasonOf(error)}.`)
+  })
+  try {
+    await refuseUnfitServer(first)
+    if (nodeName) await refuseOddNode(first, nodeName)
+  } finally {
+    await first.end()
+  }
+
   const pool = createPool({
     connectionString: url,
-    application_name: APPLICATION_NAME,
+    application_name: nodeName,
     max: POOL_SIZE,
     connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
     connectMs: CONNECT_TIMEOUT_MS,
@@ -114,7 +118,7 @@ export async function openPostgres(url: string): Promise<Engine> {
   return {
     pool,
     async session(work) {
-      const client = await connect(url)
+      const client = await open()
       try {
         await client.query("SET TIME ZONE 'UTC'")
         return await work(client)
@@ -123,7 +127,7 @@ export async function openPostgres(url: string): Promise<Engine> {
       }
     },
     async listen(channel, onPayload, onRecovered = () => {}) {
-      stops.push(await keepListening(url, channel, onPayload, onRecovered))
+      stops.push(await keepListening(open, channel, onPayload, onRecovered))
     },
     async close() {
       for (const stop of stops) stop()

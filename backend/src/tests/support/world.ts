@@ -18,6 +18,8 @@ export interface WorldOptions {
   now?: string | Date
   /** Whether the clock also moves by itself. */
   ticks?: boolean
+  /** Keeps the embedded database in DATA_DIR, whatever TEST_DATABASE_URL says. */
+  onDisk?: boolean
   overrides?: Overrides
 }
 
@@ -25,9 +27,10 @@ export interface WorldOptions {
  * The real routes and socket on a database of their own, with a fake clock and fake mail. Jobs run
  * only by hand. The database is in memory, or on TEST_DATABASE_URL when that is set.
  */
-export async function startWorld({ env = {}, now, ticks, overrides }: WorldOptions = {}) {
+export async function startWorld(options: WorldOptions = {}) {
+  const { env = {}, now, ticks, onDisk, overrides } = options
   const folder = mkdtempSync(join(tmpdir(), "world-"))
-  const postgres = POSTGRES_URL && !env.DATABASE_URL ? await emptyPostgres() : undefined
+  const postgres = POSTGRES_URL && !env.DATABASE_URL && !onDisk ? await emptyPostgres() : undefined
   const config = readConfig({
     PORT: "0",
     DATA_DIR: folder,
@@ -35,7 +38,7 @@ export async function startWorld({ env = {}, now, ticks, overrides }: WorldOptio
     RATE_LIMIT_SCALE: "1000",
     ...env,
   })
-  const database = config.databaseUrl ? undefined : await memoryDatabase()
+  const database = config.databaseUrl || onDisk ? undefined : await memoryDatabase()
   const clock = fakeClock(now, { ticks })
   const mail = fakeMail()
   /** Every log line, parsed. Errors are printed too, since they explain a 500. */
