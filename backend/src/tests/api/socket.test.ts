@@ -1,0 +1,115 @@
+import { CLOSE_SIGNED_OUT } from "@core/contract/socket"
+
+import { raiseAlerts } from "../../services/alerts.service"
+import { transact } from "../../services/transaction"
+import { ok } from "../support/http"
+import { sharedWorld } from "../support/suite"
+import { until } from "../support/until"
+
+const world = sharedWorld()
+const offerAlerts = (person) =>
+  world.db.notification.findMany({ where: { userId: person.id, type: "offer" } })
+
+describe("saying hello", () => {
+  it("closes a socket whose token is dead, as signed out", async () => {
+    const socket = await world.socket()
+    socket.send({ type: "hello", token: "dead" })
+    expect(await socket.closed).toBe(CLOSE_SIGNED_OUT)
+  })
+
+  it("must come first", async () => {
+    const socket = await world.socket()
+    socket.send({ type: "ping" })
+    expect((await socket.next("error")).error.code).toBe("hello_first")
+    expect(await socket.closed).not.toBe(CLOSE_SIGNED_OUT)
+  })
+
+  it("keeps a signed-in socket open after a bad frame", async () => {
+    const socket = await (await world.person()).socket()
+    socket.send("{")
+    socket.send({ type: "message.send", clientId: "mine" })
+    socket.send({ type: "ping" })
+    await socket.next("pong")
+    expect(socket.frames.filter(({ type }) => type === "error")).toMatchObject([
+      { error: { code: "bad_json" } },
+      { error: { code: "invalid" }, clientId: "mine" },
+    ])
+  })
+
+  it("closes a person's oldest socket when they open a twenty-first", async () => {
+    const ada = await world.person()
+    const sockets = []
+    for (let count = 0; count < 21; count++) sockets.push(await ada.socket())
+    expect(await sockets[0].closed).toBe(1008)
+    expect(sockets[1].ws.readyState).toBe(sockets[1].ws.OPEN)
+  })
+})
+
+describe("alerts", () => {
+  it("carry an offer to staff and its answer to the manager", async () => {
+    const firm = await world.firm()
+    const [ada] = firm.staff
+    const [hers, managers] = [await ada.socket(), await firm.manager.socket()]
+    const { shift, offerId } = await firm.offer()
+    const { notification } = await hers.next("notification.new")
+    expect(notification).toMatchObject({ type: "offer", orgId: firm.id, shiftId: shift.id })
+    await hers.next("data.changed", ({ topics }) => topics.includes("offers"))
+    expect((await ok(ada.get("/notifications"))).items[0]).toEqual(notification)
+
+    await ok(ada.post(`/offers/${offerId(ada)}/accept`))
+    expect((await managers.next("notification.new")).notification.type).toBe("accept")
+  })
+
+  it("are neither stored nor sent when their transaction fails", async () => {
+    const firm = await world.firm()
+    const [ada] = firm.staff
+    const socket = await ada.socket()
+    const raise = (tx, now, text) =>
+      raiseAlerts(tx, now, { orgId: firm.id, to: [ada.id], type: "offer", refId: firm.id, text })
+    const failing = transact(world.ctx, async (tx, now) => {
+      await raise(tx, now, "lost")
+      throw new Error("rolled back")
+    })
+    await expect(failing).rejects.toThrow("rolled back")
+    await transact(world.ctx, (tx, now) => raise(tx, now, "kept"))
+    expect((await socket.next("notification.new")).notification.text).toBe("kept")
+    expect(await offerAlerts(ada)).toHaveLength(1)
+  })
+
+  it("stay due for email until a socket proves that it received them", async () => {
+    const firm = await world.firm({ staff: 2 })
+    const [awake, asleep] = firm.staff
+    await awake.socket()
+    const deaf = await asleep.socket()
+    deaf.ws.pause()
+    await firm.offer()
+    await until(async () => (await offerAlerts(awake))[0].emailDueAt === null)
+    expect((await offerAlerts(asleep))[0].emailDueAt).not.toBeNull()
+    deaf.ws.terminate()
+  })
+
+  it("are listed but silent while the toggle is off", async () => {
+    const firm = await world.firm()
+    const [ada] = firm.staff
+    await ok(ada.patch("/me", { notificationsOn: false }))
+    const socket = await ada.socket()
+    await firm.offer()
+    await socket.next("data.changed", ({ topics }) => topics.join() === "alerts")
+    expect(socket.frames.map(({ type }) => type)).not.toContain("notification.new")
+    expect(await offerAlerts(ada)).toMatchObject([{ emailDueAt: null, read: false }])
+  })
+
+  it("are marked read only by their owner, one or all", async () => {
+    const firm = await world.firm()
+    const [ada] = firm.staff
+    await firm.offer()
+    const read = async () => (await ok(ada.get("/notifications"))).items.map((item) => item.read)
+    const ids = [(await offerAlerts(ada))[0].id]
+    await ok(firm.manager.post("/notifications/read", { ids }))
+    expect(await read()).toEqual([false, false])
+    await ok(ada.post("/notifications/read", { ids }))
+    expect(await read()).toEqual([true, false])
+    await ok(ada.post("/notifications/read"))
+    expect(await read()).toEqual([true, true])
+  })
+})
