@@ -1,12 +1,9 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect } from "react"
 import { Platform } from "react-native"
-
 import { useFonts } from "expo-font"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 import { Provider } from "react-redux"
 import { TamaguiProvider } from "tamagui"
-
-import { TOPICS } from "@core/contract/socket"
 
 import { ErrorBoundary } from "@/components/Common/ErrorBoundary"
 import { KeyboardRoot } from "@/components/Common/keyboard"
@@ -21,6 +18,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { selectUserId } from "@/store/sessionSlice"
 import type { Runtime } from "@/store/types"
 import { tamaguiConfig } from "@/tamagui.config"
+import { TOPICS } from "@core/contract/socket"
 
 /** Holds the one subscription that keeps the profile and memberships current. */
 function KeepMeCurrent(): null {

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import { hide as hideSplash } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 

@@ -1,5 +1,4 @@
 import { Platform } from "react-native"
-
 import { createFont, createTamagui, createTokens } from "tamagui"
 
 export const COLOURS = {

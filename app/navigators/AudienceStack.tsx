@@ -7,7 +7,6 @@ import {
   useState,
 } from "react"
 import { Platform } from "react-native"
-
 import {
   CommonActions,
   DefaultTheme,
@@ -25,8 +24,8 @@ import { COLOURS } from "@/tamagui.config"
 
 import { HomeTabs } from "./HomeTabs"
 import { hasTabs, homeState, linkConfig, stateAt } from "./links"
-import type { Audience } from "./screenList"
 import { ScreenChrome } from "./ScreenChrome"
+import type { Audience } from "./screenList"
 import { screensFor } from "./screens"
 
 const Stack = createNativeStackNavigator<RootParams>()

@@ -1,12 +1,10 @@
 import type { ReactElement } from "react"
-
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs"
-
-import type { Standing } from "@core/rules/permissions"
 
 import { TabStrip } from "@/components/Home/TabStrip"
 import type { TabName } from "@/screens/ScreenProps"
 import { useHomeCounts } from "@/services/hooks/useHomeCounts"
+import type { Standing } from "@core/rules/permissions"
 
 import { ScreenChrome } from "./ScreenChrome"
 import { TAB_SETS, TABS } from "./tabSets"

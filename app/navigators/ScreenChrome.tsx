@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useMemo } from "react"
-
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native"
 
 import { PageChromeContext } from "@/components/Common/PageChrome"

@@ -1,9 +1,8 @@
 import { getStateFromPath, type LinkingOptions, type PathConfigMap } from "@react-navigation/native"
 
-import type { Standing } from "@core/rules/permissions"
-
 import type { RootParams } from "@/screens/ScreenProps"
 import type { RootState } from "@/store/types"
+import type { Standing } from "@core/rules/permissions"
 
 import type { Audience } from "./screenList"
 import { screensFor } from "./screens"

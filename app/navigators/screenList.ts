@@ -1,10 +1,8 @@
 import type { ComponentType } from "react"
-
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
-import type { Standing } from "@core/rules/permissions"
-
 import type { RootParams } from "@/screens/ScreenProps"
+import type { Standing } from "@core/rules/permissions"
 
 /** Who is looking. A `newcomer` is signed in but belongs to no organisation. */
 export type Audience = "signedOut" | "newcomer" | Standing

@@ -1,5 +1,4 @@
 import type { ComponentType } from "react"
-
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"
 import CalendarDays from "lucide-react-native/icons/calendar-days"
 import CircleUser from "lucide-react-native/icons/circle-user"
@@ -8,14 +7,13 @@ import House from "lucide-react-native/icons/house"
 import MessageCircle from "lucide-react-native/icons/message-circle"
 import Sun from "lucide-react-native/icons/sun"
 
-import type { Standing } from "@core/rules/permissions"
-
 import type { IconShape } from "@/components/Common/Icon"
 import { ProfileScreen } from "@/screens/Account/ProfileScreen"
 import { TodayScreen } from "@/screens/Manager/TodayScreen"
 import type { TabName } from "@/screens/ScreenProps"
 import { AccessEndedScreen } from "@/screens/Staff/AccessEndedScreen"
 import type { HomeCounts } from "@/services/hooks/useHomeCounts"
+import type { Standing } from "@core/rules/permissions"
 
 import { MESSAGE_TABS } from "./messageScreens"
 import { WORK_TABS } from "./workScreens"

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react"
-
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native"
 
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"

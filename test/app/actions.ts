@@ -2,14 +2,24 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 type Name = string | RegExp
 
+/** Says what is on screen, in place of the whole tree of views. */
+function onTimeout(error: Error) {
+  const texts = screen.queryAllByText(/./).map((node) => node.children.join(""))
+  error.message = `${error.message.split("\n")[0]}\nOn screen: ${texts.join(" | ")}`
+  return error
+}
+
 /** Presses a control once it is on screen and enabled. Under an open sheet, the sheet's wins. */
 export async function press(name: Name, role = "button") {
-  const control = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1)!)
+  const control = await waitFor(
+    () => screen.getAllByRole(role, { name, disabled: false }).at(-1)!,
+    { onTimeout },
+  )
   fireEvent.press(control)
 }
 
 export async function type(label: Name, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text)
+  fireEvent.changeText(await screen.findByLabelText(label, {}, { onTimeout }), text)
 }
 
 export function openTab(title: string) {
@@ -17,7 +27,7 @@ export function openTab(title: string) {
 }
 
 export function see(text: Name) {
-  return screen.findByText(text)
+  return screen.findByText(text, {}, { onTimeout })
 }
 
 export function gone(text: Name) {

@@ -27,6 +27,7 @@ function phoneProject(platform) {
       "^lucide-react-native/icons/(.*)$":
         "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
     },
+    runtime: "<rootDir>/test/app/commonJsRuntime.js",
     globalSetup: "<rootDir>/test/app/standIn/start.js",
     globalTeardown: "<rootDir>/test/app/standIn/stop.js",
     setupFilesAfterEnv: ["<rootDir>/test/app/setUp.ts"],

@@ -1,6 +1,5 @@
-import type { Alert } from "@core/contract/alerts"
-
 import { createListeners } from "@/services/gateways/listeners"
+import type { Alert } from "@core/contract/alerts"
 
 export const LOCAL_PUSH_TOKEN = "local-push-token"
 

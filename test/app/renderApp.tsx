@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { Linking } from "react-native"
-
 import { cleanup, render } from "@testing-library/react-native"
 import NodeWebSocket from "ws"
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useContext } from "react"
-
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
+
+import type { Colour } from "@/tamagui.config"
 
 import { IconButton } from "./IconButton"
 import { PageChromeContext } from "./PageChrome"
-import type { Colour } from "@/tamagui.config"
 
 interface BackButtonProps {
   colour?: Colour

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import Check from "lucide-react-native/icons/check"
 import { YStack } from "tamagui"
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import { XStack, YStack } from "tamagui"
 
 import { Chip } from "./Chip"

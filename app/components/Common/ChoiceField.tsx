@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form"
 
 import { ChoiceChips, type ChoiceChipsProps } from "./ChoiceChips"

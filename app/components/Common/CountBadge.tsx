@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import { XStack } from "tamagui"
 
 import { Copy } from "./Copy"

@@ -1,5 +1,4 @@
 import { Component, type ReactNode } from "react"
-
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 
 import { Page } from "./Page"

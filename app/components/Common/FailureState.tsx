@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import WifiOff from "lucide-react-native/icons/wifi-off"
 

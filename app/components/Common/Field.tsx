@@ -1,6 +1,5 @@
 import { type ReactElement, type Ref, useId } from "react"
 import { Platform, TextInput, type TextInputProps, type TextStyle } from "react-native"
-
 import { YStack } from "tamagui"
 
 import { COLOURS, FONTS, RADIUS, SPACE, textLength, TOUCH_TARGET } from "@/tamagui.config"

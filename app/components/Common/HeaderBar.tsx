@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
-
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { COLOURS, CONTENT_WIDTH, RADIUS, SPACE } from "@/tamagui.config"

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import { type GetProps, styled, Text } from "tamagui"
 
 import { TEXT_TONES } from "./textTones"

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
-
 import type { LucideIcon } from "lucide-react-native"
 
 import { type Colour, COLOURS } from "@/tamagui.config"

@@ -1,11 +1,9 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
-
 import Svg, { Path, Rect } from "react-native-svg"
 
-import mark from "@assets/mark.json"
-
 import { COLOURS } from "@/tamagui.config"
+import mark from "@assets/mark.json"
 
 interface LogoProps {
   size?: number

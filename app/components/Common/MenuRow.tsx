@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
-
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { YStack } from "tamagui"
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import Info from "lucide-react-native/icons/info"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"

@@ -1,5 +1,4 @@
 import { type ReactElement, useContext } from "react"
-
 import WifiOff from "lucide-react-native/icons/wifi-off"
 import { XStack } from "tamagui"
 

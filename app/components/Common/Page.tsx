@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useContext } from "react"
 import { ScrollView, View } from "react-native"
-
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { COLOURS, SPACE } from "@/tamagui.config"

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from "react"
-
 import { XStack } from "tamagui"
 
 import { BackButton } from "./BackButton"

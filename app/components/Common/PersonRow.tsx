@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
-
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { XStack, YStack } from "tamagui"
 

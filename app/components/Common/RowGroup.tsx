@@ -1,5 +1,4 @@
 import { Children, type ReactElement, type ReactNode } from "react"
-
 import { YStack } from "tamagui"
 
 import type { Colour } from "@/tamagui.config"

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { TextInput } from "react-native"
-
 import Search from "lucide-react-native/icons/search"
 import X from "lucide-react-native/icons/x"
 import { YStack } from "tamagui"

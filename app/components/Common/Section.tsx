@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from "react"
-
 import { XStack, YStack } from "tamagui"
 
 import { Heading } from "./Heading"

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react"
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native"
-
 import X from "lucide-react-native/icons/x"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { XStack, YStack } from "tamagui"

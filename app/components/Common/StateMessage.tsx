@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import Inbox from "lucide-react-native/icons/inbox"
 import { XStack, YStack } from "tamagui"
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import Bell from "lucide-react-native/icons/bell"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import CircleX from "lucide-react-native/icons/circle-x"

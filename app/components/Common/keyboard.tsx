@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from "react"
-
 import { KeyboardAvoidingView, KeyboardProvider } from "react-native-keyboard-controller"
 
 export const KeyboardRoot = KeyboardProvider

@@ -1,14 +1,12 @@
 import type { ReactElement } from "react"
-
 import { XStack, YStack } from "tamagui"
-
-import type { Alert } from "@core/contract/alerts"
-import type { AlertType } from "@core/rules/alertKinds"
 
 import { Copy } from "@/components/Common/Copy"
 import { Pill, type PillTone } from "@/components/Common/Pill"
 import { Tappable } from "@/components/Common/Tappable"
 import { COLOURS, SPACE } from "@/tamagui.config"
+import type { Alert } from "@core/contract/alerts"
+import type { AlertType } from "@core/rules/alertKinds"
 
 const PILLS: Record<AlertType, { label: string; tone: PillTone }> = {
   offer: { label: "Offer", tone: "yellow" },

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { YStack } from "tamagui"
 

@@ -1,15 +1,13 @@
 import type { ReactElement } from "react"
-
 import Check from "lucide-react-native/icons/check"
 import { XStack, YStack } from "tamagui"
-
-import type { ManagerHome } from "@core/contract/home"
 
 import { Button } from "@/components/Common/Button"
 import { Card } from "@/components/Common/Card"
 import { Copy } from "@/components/Common/Copy"
 import { Heading } from "@/components/Common/Heading"
 import { Icon } from "@/components/Common/Icon"
+import type { ManagerHome } from "@core/contract/home"
 
 type Progress = NonNullable<ManagerHome["firstSteps"]>
 export type FirstStep = keyof Progress | "filled"

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from "react"
-
 import Bell from "lucide-react-native/icons/bell"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { XStack, YStack } from "tamagui"

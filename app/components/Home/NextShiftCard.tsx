@@ -1,16 +1,14 @@
 import type { ReactElement } from "react"
-
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { XStack } from "tamagui"
-
-import type { StaffHome } from "@core/contract/home"
 
 import { Card } from "@/components/Common/Card"
 import { Copy } from "@/components/Common/Copy"
 import { IconLine } from "@/components/Common/IconLine"
 import { Pill } from "@/components/Common/Pill"
 import { shiftWhen } from "@/utils/orgTime"
+import type { StaffHome } from "@core/contract/home"
 
 interface NextShiftCardProps {
   shift: NonNullable<StaffHome["nextShift"]>

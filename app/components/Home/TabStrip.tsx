@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
-
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Copy } from "@/components/Common/Copy"

@@ -1,13 +1,9 @@
 import { type ReactElement, useState } from "react"
-
 import Clock from "lucide-react-native/icons/clock"
 import MapPin from "lucide-react-native/icons/map-pin"
 import Phone from "lucide-react-native/icons/phone"
 import Users from "lucide-react-native/icons/users"
 import { XStack, YStack } from "tamagui"
-
-import type { TodayJob } from "@core/contract/home"
-import { counted, shownName } from "@core/rules/text"
 
 import { Button } from "@/components/Common/Button"
 import { Card } from "@/components/Common/Card"
@@ -17,6 +13,8 @@ import { IconLine } from "@/components/Common/IconLine"
 import { Initials } from "@/components/Common/Initials"
 import { Pill } from "@/components/Common/Pill"
 import { orgClock, shiftWhen } from "@/utils/orgTime"
+import type { TodayJob } from "@core/contract/home"
+import { counted, shownName } from "@core/rules/text"
 
 const NAMES_AT_FIRST = 5
 

@@ -1,11 +1,9 @@
 import type { ReactElement } from "react"
-
 import { XStack } from "tamagui"
-
-import type { JobRole } from "@core/contract/orgs"
 
 import { Chip } from "@/components/Common/Chip"
 import { Notice } from "@/components/Common/Notice"
+import type { JobRole } from "@core/contract/orgs"
 
 interface JobRoleChipsProps {
   roles: JobRole[]

@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from "react"
 
-import type { Member } from "@core/contract/members"
-import { shownName } from "@core/rules/text"
-
 import { CheckRow } from "@/components/Common/CheckRow"
 import { Copy } from "@/components/Common/Copy"
 import { PersonRow } from "@/components/Common/PersonRow"
 import { Pill } from "@/components/Common/Pill"
+import type { Member } from "@core/contract/members"
+import { shownName } from "@core/rules/text"
 
 function MemberPill({ member }: { member: Member }): ReactElement | null {
   if (!member.active) return <Pill tone="grey" label="Deactivated" />

@@ -1,8 +1,5 @@
 import type { ReactElement, ReactNode } from "react"
-
 import { XStack, YStack } from "tamagui"
-
-import type { Belonging } from "@core/rules/permissions"
 
 import { Heading } from "@/components/Common/Heading"
 import { Initials } from "@/components/Common/Initials"
@@ -10,6 +7,7 @@ import { Pill } from "@/components/Common/Pill"
 import { RowGroup } from "@/components/Common/RowGroup"
 import { textLength } from "@/tamagui.config"
 import { standingLabel } from "@/utils/standingLabel"
+import type { Belonging } from "@core/rules/permissions"
 
 interface ProfileCardProps {
   name: string

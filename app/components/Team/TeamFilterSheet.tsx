@@ -1,11 +1,10 @@
 import type { ReactElement } from "react"
 
-import type { MemberFilter } from "@core/contract/members"
-import type { JobRole } from "@core/contract/orgs"
-
 import { Button } from "@/components/Common/Button"
 import { ChoiceChips } from "@/components/Common/ChoiceChips"
 import { Sheet } from "@/components/Common/Sheet"
+import type { MemberFilter } from "@core/contract/members"
+import type { JobRole } from "@core/contract/orgs"
 
 export interface TeamFilter {
   show: MemberFilter

@@ -1,9 +1,6 @@
 import type { ReactElement } from "react"
-
 import Bell from "lucide-react-native/icons/bell"
 import CheckCheck from "lucide-react-native/icons/check-check"
-
-import type { Alert } from "@core/contract/alerts"
 
 import { FailureNotice } from "@/components/Common/FailureNotice"
 import { IconButton } from "@/components/Common/IconButton"
@@ -18,6 +15,7 @@ import { useOrgClock } from "@/services/hooks/useOrgClock"
 import { openAlert } from "@/services/live/openAlert"
 import { useAppDispatch } from "@/store/hooks"
 import { dayInWords, orgClock, orgDate } from "@/utils/orgTime"
+import type { Alert } from "@core/contract/alerts"
 
 export function AlertsScreen(): ReactElement {
   const dispatch = useAppDispatch()

@@ -1,10 +1,7 @@
 import type { ReactElement } from "react"
-
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
 import { z } from "zod"
-
-import { personName, phoneNumber } from "@core/contract/me"
 
 import { Button } from "@/components/Common/Button"
 import { FailureNotice } from "@/components/Common/FailureNotice"
@@ -15,6 +12,7 @@ import type { ScreenProps } from "@/screens/ScreenProps"
 import { UnsavedGuard } from "@/screens/UnsavedGuard"
 import { useEditMeMutation } from "@/services/api/meApi"
 import { useMe } from "@/services/hooks/useMe"
+import { personName, phoneNumber } from "@core/contract/me"
 
 const detailsForm = z.object({ name: personName, phone: phoneNumber })
 

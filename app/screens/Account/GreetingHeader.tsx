@@ -1,8 +1,5 @@
 import { type ReactElement, useState } from "react"
-
 import { useNavigation } from "@react-navigation/native"
-
-import { hasOwnWork, standingOf } from "@core/rules/permissions"
 
 import { HomeHeader } from "@/components/Home/HomeHeader"
 import { MyWorkToggle } from "@/components/Home/MyWorkToggle"
@@ -15,6 +12,7 @@ import { myWorkSwitched } from "@/store/workspaceSlice"
 import { firstNameOf } from "@/utils/names"
 import { dateInFull } from "@/utils/orgTime"
 import { standingLabel } from "@/utils/standingLabel"
+import { hasOwnWork, standingOf } from "@core/rules/permissions"
 
 import { OrganisationSheet } from "./OrganisationSheet"
 

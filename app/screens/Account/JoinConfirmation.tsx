@@ -1,11 +1,8 @@
 import type { ReactElement } from "react"
-
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
 import { YStack } from "tamagui"
 import { z } from "zod"
-
-import { type Membership, personName } from "@core/contract/me"
 
 import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
@@ -19,6 +16,7 @@ import { useMe } from "@/services/hooks/useMe"
 import { useAppDispatch } from "@/store/hooks"
 import type { AppThunk } from "@/store/types"
 import { meReceived, moved } from "@/store/workspaceSlice"
+import { type Membership, personName } from "@core/contract/me"
 
 const nameForm = z.object({ name: personName })
 

@@ -1,13 +1,10 @@
 import { type ReactElement, useState } from "react"
-
 import { zodResolver } from "@hookform/resolvers/zod"
 import Building from "lucide-react-native/icons/building"
 import LogOut from "lucide-react-native/icons/log-out"
 import Trash from "lucide-react-native/icons/trash"
 import { useForm } from "react-hook-form"
 import { YStack } from "tamagui"
-
-import { orgRoutes } from "@core/contract/orgs"
 
 import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
@@ -26,6 +23,7 @@ import { useMe } from "@/services/hooks/useMe"
 import { useAppDispatch } from "@/store/hooks"
 import { signOut } from "@/store/sessionThunks"
 import { FONTS, textLength } from "@/tamagui.config"
+import { orgRoutes } from "@core/contract/orgs"
 
 import { JoinConfirmation } from "./JoinConfirmation"
 

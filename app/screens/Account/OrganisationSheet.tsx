@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import { useNavigation } from "@react-navigation/native"
 import Check from "lucide-react-native/icons/check"
 import Plus from "lucide-react-native/icons/plus"

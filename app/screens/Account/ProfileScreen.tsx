@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react"
-
 import { useNavigation } from "@react-navigation/native"
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right"
 import Bell from "lucide-react-native/icons/bell"
@@ -14,9 +13,6 @@ import Phone from "lucide-react-native/icons/phone"
 import Smartphone from "lucide-react-native/icons/smartphone"
 import Trash from "lucide-react-native/icons/trash"
 import Users from "lucide-react-native/icons/users"
-
-import { hasOwnWork } from "@core/rules/permissions"
-import { shownName } from "@core/rules/text"
 
 import { FailureNotice } from "@/components/Common/FailureNotice"
 import { IconButton } from "@/components/Common/IconButton"
@@ -33,6 +29,8 @@ import { useMembership } from "@/services/hooks/useMembership"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { signOut } from "@/store/sessionThunks"
 import { myWorkSwitched, selectSide } from "@/store/workspaceSlice"
+import { hasOwnWork } from "@core/rules/permissions"
+import { shownName } from "@core/rules/text"
 
 import { LeaveSheet } from "./LeaveSheet"
 import { OrganisationSheet } from "./OrganisationSheet"

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from "react"
 
-import { counted } from "@core/rules/text"
-
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
 import { QueryView } from "@/components/Common/QueryView"
 import { showToast } from "@/components/Common/Toasts"
@@ -10,6 +8,7 @@ import { useGiveJobRolesMutation } from "@/services/api/teamApi"
 import { useHandOff } from "@/services/hooks/useHandOff"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useTeamJobRoles } from "@/services/hooks/useTeamJobRoles"
+import { counted } from "@core/rules/text"
 
 interface GiveRolesSheetProps {
   userIds: string[]

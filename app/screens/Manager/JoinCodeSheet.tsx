@@ -1,10 +1,7 @@
 import { type ReactElement, useState } from "react"
-
 import CopyIcon from "lucide-react-native/icons/copy"
 import Share from "lucide-react-native/icons/share"
 import { YStack } from "tamagui"
-
-import type { Organisation } from "@core/contract/orgs"
 
 import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
@@ -16,6 +13,7 @@ import { SERVER_URL } from "@/config/server"
 import { useReadOrgQuery, useReplaceJoinCodeMutation } from "@/services/api/teamApi"
 import { useGateways } from "@/services/hooks/useGateways"
 import { useMembership } from "@/services/hooks/useMembership"
+import type { Organisation } from "@core/contract/orgs"
 
 function invitation({ name, joinCode }: Organisation): string {
   return `Join ${name} on Shift Timesheet. Sign in at ${SERVER_URL} and enter the code ${joinCode}`

@@ -1,14 +1,10 @@
 import { type ReactElement, useState } from "react"
-
 import { useNavigation } from "@react-navigation/native"
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check"
 import Pencil from "lucide-react-native/icons/pencil"
 import UserCheck from "lucide-react-native/icons/user-check"
 import UserPlus from "lucide-react-native/icons/user-plus"
 import { YStack } from "tamagui"
-
-import { MAX_BADGE_COUNT } from "@core/contract/home"
-import { counted } from "@core/rules/text"
 
 import { Notice } from "@/components/Common/Notice"
 import { refreshError } from "@/components/Common/queryState"
@@ -22,6 +18,8 @@ import { useMembership } from "@/services/hooks/useMembership"
 import { useOpenTab } from "@/services/hooks/useOpenTab"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
 import { shiftWhen } from "@/utils/orgTime"
+import { MAX_BADGE_COUNT } from "@core/contract/home"
+import { counted } from "@core/rules/text"
 
 import { JoinCodeSheet } from "./JoinCodeSheet"
 

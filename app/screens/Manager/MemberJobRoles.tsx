@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from "react"
 
-import type { Member } from "@core/contract/members"
-
 import { Button } from "@/components/Common/Button"
 import { FailureNotice } from "@/components/Common/FailureNotice"
 import { QueryView } from "@/components/Common/QueryView"
@@ -13,6 +11,7 @@ import { teamApi, useEditMemberMutation } from "@/services/api/teamApi"
 import { useHandOff } from "@/services/hooks/useHandOff"
 import { useTeamJobRoles } from "@/services/hooks/useTeamJobRoles"
 import { useAppDispatch } from "@/store/hooks"
+import type { Member } from "@core/contract/members"
 
 function sameIds(a: string[], b: string[]): boolean {
   return a.length === b.length && a.every((id) => b.includes(id))

@@ -1,9 +1,6 @@
 import type { ReactElement } from "react"
-
 import Mail from "lucide-react-native/icons/mail"
 import Phone from "lucide-react-native/icons/phone"
-
-import { shownName } from "@core/rules/text"
 
 import { MenuRow } from "@/components/Common/MenuRow"
 import { Page } from "@/components/Common/Page"
@@ -13,6 +10,7 @@ import type { ScreenProps } from "@/screens/ScreenProps"
 import { useReadMemberQuery } from "@/services/api/teamApi"
 import { useHandOff } from "@/services/hooks/useHandOff"
 import { useMembership } from "@/services/hooks/useMembership"
+import { shownName } from "@core/rules/text"
 
 import { MemberJobRoles } from "./MemberJobRoles"
 import { MemberStanding } from "./MemberStanding"

@@ -1,13 +1,8 @@
 import { type ReactElement, useState } from "react"
-
 import ShieldCheck from "lucide-react-native/icons/shield-check"
 import ShieldOff from "lucide-react-native/icons/shield-off"
 import UserCheck from "lucide-react-native/icons/user-check"
 import UserX from "lucide-react-native/icons/user-x"
-
-import type { Member } from "@core/contract/members"
-import { type Standing, standingOf } from "@core/rules/permissions"
-import { shownName } from "@core/rules/text"
 
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
 import type { IconShape } from "@/components/Common/Icon"
@@ -17,6 +12,9 @@ import { Section } from "@/components/Common/Section"
 import { showToast } from "@/components/Common/Toasts"
 import { useEditMemberMutation } from "@/services/api/teamApi"
 import { useMe } from "@/services/hooks/useMe"
+import type { Member } from "@core/contract/members"
+import { type Standing, standingOf } from "@core/rules/permissions"
+import { shownName } from "@core/rules/text"
 
 interface Change {
   from: Standing[]

@@ -1,15 +1,10 @@
 import { type ReactElement, useCallback, useState } from "react"
-
 import ListChecks from "lucide-react-native/icons/list-checks"
 import SearchX from "lucide-react-native/icons/search-x"
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import UserCheck from "lucide-react-native/icons/user-check"
 import UserPlus from "lucide-react-native/icons/user-plus"
 import { XStack, YStack } from "tamagui"
-
-import { type Member, memberFilter } from "@core/contract/members"
-import type { JobRole } from "@core/contract/orgs"
-import { counted } from "@core/rules/text"
 
 import { Button } from "@/components/Common/Button"
 import { FailureNotice } from "@/components/Common/FailureNotice"
@@ -26,6 +21,9 @@ import { useMembership } from "@/services/hooks/useMembership"
 import { useSettledText } from "@/services/hooks/useSettledText"
 import { useTeamJobRoles } from "@/services/hooks/useTeamJobRoles"
 import { useTeamSelection } from "@/services/hooks/useTeamSelection"
+import { type Member, memberFilter } from "@core/contract/members"
+import type { JobRole } from "@core/contract/orgs"
+import { counted } from "@core/rules/text"
 
 import { GiveRolesSheet } from "./GiveRolesSheet"
 import { JoinCodeSheet } from "./JoinCodeSheet"

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useRef } from "react"
-
 import { useNavigation } from "@react-navigation/native"
 import Sun from "lucide-react-native/icons/sun"
 import Users from "lucide-react-native/icons/users"

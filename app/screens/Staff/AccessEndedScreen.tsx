@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import { useNavigation } from "@react-navigation/native"
 import DoorOpen from "lucide-react-native/icons/door-open"
 import UserX from "lucide-react-native/icons/user-x"

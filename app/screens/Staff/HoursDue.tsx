@@ -1,11 +1,8 @@
 import type { ReactElement } from "react"
-
 import { useNavigation } from "@react-navigation/native"
 import Clock from "lucide-react-native/icons/clock"
 import Undo2 from "lucide-react-native/icons/undo-2"
 import { YStack } from "tamagui"
-
-import type { StaffHome } from "@core/contract/home"
 
 import { Button } from "@/components/Common/Button"
 import { Section } from "@/components/Common/Section"
@@ -13,6 +10,7 @@ import { AttentionRow } from "@/components/Home/AttentionRow"
 import { useOpenTab } from "@/services/hooks/useOpenTab"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
 import { dayInWords } from "@/utils/orgTime"
+import type { StaffHome } from "@core/contract/home"
 
 /** Any more would push the offers off the screen. */
 const ROWS = 2

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from "react"
-
 import { useNavigation } from "@react-navigation/native"
 
 import { Heading } from "@/components/Common/Heading"

@@ -1,5 +1,9 @@
 import type { ApisauceInstance } from "apisauce"
 
+import type { Gateways } from "@/services/gateways/gateways"
+import { connectionLost, serverReached } from "@/store/connectionSlice"
+import { endSession, restoreSession } from "@/store/sessionThunks"
+import type { AppThunk } from "@/store/types"
 import {
   type BodyOf,
   fillPath,
@@ -8,11 +12,6 @@ import {
   type ReplyOf,
   type Route,
 } from "@core/contract/route"
-
-import type { Gateways } from "@/services/gateways/gateways"
-import { connectionLost, serverReached } from "@/store/connectionSlice"
-import { endSession, restoreSession } from "@/store/sessionThunks"
-import type { AppThunk } from "@/store/types"
 
 import { failureOf, isUnreachable } from "./failure"
 import { type Outcome, readReply } from "./readReply"

@@ -1,5 +1,4 @@
 import { Linking, Platform, Share } from "react-native"
-
 import { setStringAsync } from "expo-clipboard"
 
 /** Hands things to other apps. Each resolves to false where the device has nothing to take it. */

@@ -1,5 +1,4 @@
 import { Platform } from "react-native"
-
 import * as Notifications from "expo-notifications"
 
 import type { Alert } from "@core/contract/alerts"

@@ -1,7 +1,6 @@
-import type { Me } from "@core/contract/me"
-
 import { useAppSelector } from "@/store/hooks"
 import { selectMe } from "@/store/workspaceSlice"
+import type { Me } from "@core/contract/me"
 
 export function useMe(): Me {
   const me = useAppSelector(selectMe)

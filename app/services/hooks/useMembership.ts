@@ -1,7 +1,6 @@
-import type { Membership } from "@core/contract/me"
-
 import { useAppSelector } from "@/store/hooks"
 import { selectMembership } from "@/store/workspaceSlice"
+import type { Membership } from "@core/contract/me"
 
 /** The membership of the organisation that is showing. */
 export function useMembership(): Membership {

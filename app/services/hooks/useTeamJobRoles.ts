@@ -1,8 +1,7 @@
-import { MAX_JOB_ROLES } from "@core/contract/members"
-import type { JobRole } from "@core/contract/orgs"
-
 import type { QueryState } from "@/components/Common/queryState"
 import { useTeamJobRolesQuery } from "@/services/api/teamApi"
+import { MAX_JOB_ROLES } from "@core/contract/members"
+import type { JobRole } from "@core/contract/orgs"
 
 import { useMembership } from "./useMembership"
 

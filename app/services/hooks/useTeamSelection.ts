@@ -1,13 +1,12 @@
 import { useCallback, useState } from "react"
 
-import { MAX_PAGE_SIZE } from "@core/contract/common"
-import { MAX_PEOPLE_AT_ONCE, memberRoutes } from "@core/contract/members"
-import type { ReplyOf } from "@core/contract/route"
-
 import { callRoute, type RouteArgs } from "@/services/api/client"
 import type { Failure } from "@/services/api/failure"
 import type { Outcome } from "@/services/api/readReply"
 import { useAppDispatch } from "@/store/hooks"
+import { MAX_PAGE_SIZE } from "@core/contract/common"
+import { MAX_PEOPLE_AT_ONCE, memberRoutes } from "@core/contract/members"
+import type { ReplyOf } from "@core/contract/route"
 
 type ListRoute = typeof memberRoutes.listMembers
 

@@ -1,6 +1,3 @@
-import { meRoutes } from "@core/contract/me"
-import { type ServerFrame, type Topic, TOPICS } from "@core/contract/socket"
-
 import { api } from "@/services/api/api"
 import { callRoute } from "@/services/api/client"
 import { connectionLost, selectIsOffline, serverReached } from "@/store/connectionSlice"
@@ -8,6 +5,8 @@ import { selectToken } from "@/store/sessionSlice"
 import { restoreSession } from "@/store/sessionThunks"
 import type { Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
+import { meRoutes } from "@core/contract/me"
+import { type ServerFrame, type Topic, TOPICS } from "@core/contract/socket"
 
 const PROBE_EVERY_MS = 3000
 /** Two hundred people answering one offer cost a manager's app a few reads, not two hundred. */

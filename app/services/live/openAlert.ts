@@ -1,10 +1,9 @@
-import type { Alert } from "@core/contract/alerts"
-import { ALERT_KINDS } from "@core/rules/alertKinds"
-import { standingOf } from "@core/rules/permissions"
-
 import { alertsApi } from "@/services/api/alertsApi"
 import type { AppThunk } from "@/store/types"
 import { type Destination, membershipIn, moved } from "@/store/workspaceSlice"
+import type { Alert } from "@core/contract/alerts"
+import { ALERT_KINDS } from "@core/rules/alertKinds"
+import { standingOf } from "@core/rules/permissions"
 
 const HOME: Destination = { screen: "Home" }
 

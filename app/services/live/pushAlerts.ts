@@ -1,10 +1,9 @@
-import { meRoutes } from "@core/contract/me"
-
 import { api } from "@/services/api/api"
 import { callRoute } from "@/services/api/client"
 import { onSessionEnd } from "@/store/onSessionEnd"
 import type { RootState, Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
+import { meRoutes } from "@core/contract/me"
 
 import { openAlert } from "./openAlert"
 

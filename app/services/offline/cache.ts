@@ -1,12 +1,11 @@
-import type { Me } from "@core/contract/me"
-import { standingOf } from "@core/rules/permissions"
-
 import { api, CACHE_RESTORED } from "@/services/api/api"
 import { USER_KEY_PREFIX } from "@/services/gateways/storage"
 import { onSessionEnd } from "@/store/onSessionEnd"
 import type { Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
 import { membershipIn, selectMe, type Workspace, workspaceRestored } from "@/store/workspaceSlice"
+import type { Me } from "@core/contract/me"
+import { standingOf } from "@core/rules/permissions"
 
 import { savedQueries } from "./savedQueries"
 

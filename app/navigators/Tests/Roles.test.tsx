@@ -1,0 +1,172 @@
+import { gone, openTab, press, see } from "@test/app/actions"
+import { renderApp } from "@test/app/renderApp"
+import { standInWorld } from "@test/app/world"
+import { screen, waitFor } from "@testing-library/react-native"
+
+const world = standInWorld()
+
+const STAFF_TABS = ["Offers", "Rota", "Timesheets", "Messages", "Profile"]
+const MANAGER_TABS = ["Today", "Shifts", "Timesheets", "Messages", "Profile"]
+
+function expectTabs(titles: string[]) {
+  return waitFor(() => {
+    const labels = screen.getAllByRole("tab").map((tab) => tab.props.accessibilityLabel)
+    expect(labels.filter(Boolean).map((label) => label.split(",")[0])).toEqual(titles)
+  })
+}
+
+const backButton = () => screen.getByRole("button", { name: "Back" })
+const expectOn = (name: string) =>
+  screen.findByRole("tab", { name: new RegExp(`^${name}`), selected: true })
+
+test("staff get their five tabs, with a badge that follows the offers", async () => {
+  const firm = await world.firm()
+  renderApp({ as: firm.staff[0], live: true })
+  await expectTabs(STAFF_TABS)
+
+  await firm.offer()
+  expect(await screen.findByLabelText("Offers, 1 to answer")).toBeOnTheScreen()
+  expect(await screen.findByLabelText("Alerts, 1 unread")).toBeOnTheScreen()
+})
+
+test("managers get theirs, with a badge that follows the open places", async () => {
+  const firm = await world.firm()
+  renderApp({ as: firm.manager, live: true })
+  await expectTabs(MANAGER_TABS)
+  expect(screen.queryByRole("switch", { name: "My work" })).toBeNull()
+
+  await firm.offer({ places: 3 })
+  expect(await screen.findByLabelText("Shifts, 3 to fill")).toBeOnTheScreen()
+})
+
+test("back is disabled at first, then retraces every tab that was visited", async () => {
+  renderApp({ as: (await world.firm()).staff[0] })
+  await expectOn("Offers")
+  expect(backButton()).toBeDisabled()
+
+  for (const tab of ["Profile", "Messages", "Profile"]) await openTab(tab)
+  for (const tab of ["Messages", "Profile", "Offers"]) {
+    await press("Back")
+    await expectOn(tab)
+  }
+  expect(backButton()).toBeDisabled()
+})
+
+test("a link opens its screen over home, and the other role's link lands on home", async () => {
+  const firm = await world.firm()
+  const { kill } = renderApp({ as: firm.manager, at: "/team" })
+  await screen.findByLabelText("Search the team")
+  await press("Back")
+  await expectOn("Today")
+  kill()
+
+  const { phone } = renderApp({ as: firm.staff[0], at: "/team" })
+  await expectOn("Offers")
+  expect(phone.wire.requests.filter(({ line }) => line.includes("/members"))).toEqual([])
+})
+
+test("a promotion swaps the tabs of an open app and says so", async () => {
+  const firm = await world.firm()
+  const [ada] = firm.staff
+  renderApp({ as: ada, live: true })
+  await openTab("Profile")
+
+  await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { role: "manager" })
+  await expectTabs(MANAGER_TABS)
+  await see("You are now a manager")
+  expect(backButton()).toBeDisabled()
+
+  await press("Dismiss")
+  await gone("You are now a manager")
+})
+
+test("a demotion takes the team out of memory and off the disk", async () => {
+  const firm = await world.firm({ staff: ["Colleague Zed"] })
+  const bo = await firm.hire({ name: "Bo", role: "manager" })
+  const { phone, store } = renderApp({ as: bo, at: "/team", live: true })
+  const onDisk = () => JSON.stringify(phone.storage.keys().map(phone.storage.read))
+  await waitFor(() => expect(onDisk()).toContain("Colleague Zed"))
+
+  await firm.manager.patch(`/orgs/${firm.id}/members/${bo.id}`, { role: "staff" })
+  await see("You are now staff")
+  await expectTabs(STAFF_TABS)
+  expect(JSON.stringify(store.getState())).not.toContain("Colleague Zed")
+  expect(onDisk()).not.toContain("Colleague Zed")
+})
+
+test("someone deactivated is told, and keeps the way to hours already worked", async () => {
+  const firm = await world.firm()
+  const [ada] = firm.staff
+  await firm.book(ada)
+  await world.travel("2027-03-02T18:00:00Z")
+  renderApp({ as: ada, live: true })
+  await expectTabs(STAFF_TABS)
+
+  await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { active: false })
+  await see("Harbour Events has deactivated you")
+  await expectTabs(["Home", "Timesheets", "Profile"])
+  await see("Send your hours")
+
+  await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { active: true })
+  await see("Welcome back")
+})
+
+test("a manager with a job role switches to the staff tabs, and the app remembers", async () => {
+  const firm = await world.firm({ staff: 0 })
+  const { phone, kill } = renderApp({ as: await firm.hire({ role: "manager" }) })
+  await press("My work", "switch")
+  await expectTabs(STAFF_TABS)
+  kill()
+
+  renderApp({ phone })
+  await expectTabs(STAFF_TABS)
+  await press("My work", "switch")
+  await expectTabs(MANAGER_TABS)
+})
+
+describe("a manager in one firm who is staff in another", () => {
+  async function twoFirms() {
+    const own = await world.firm({ staff: 0 })
+    const other = await world.firm({ name: "Summit Bars", staff: 0 })
+    const both = own.manager
+    await both.post("/join", { joinCode: other.joinCode })
+    await other.manager.patch(`/orgs/${other.id}/members/${both.id}`, {
+      jobRoles: [other.jobRoleId],
+    })
+    return { own, other, both }
+  }
+
+  async function choose(orgName: string) {
+    await press(/Switch organisation/)
+    await press(new RegExp(orgName), "radio")
+  }
+
+  test("switches between them, and the app remembers", async () => {
+    const { phone, kill } = renderApp({ as: (await twoFirms()).both })
+    await choose("Harbour Events")
+    await expectTabs(MANAGER_TABS)
+    await choose("Summit Bars")
+    await expectTabs(STAFF_TABS)
+    kill()
+
+    renderApp({ phone })
+    expect(await screen.findByLabelText(/^Summit Bars, Staff/)).toBeOnTheScreen()
+  })
+
+  test("opens an alert in the firm that it came from, and marks it read", async () => {
+    const { other, both } = await twoFirms()
+    await other.offer({ title: "Rooftop party", notes: "Use the side door" })
+    renderApp({ as: both })
+    await choose("Harbour Events")
+    await press(/^Alerts/)
+    await press(/^Unread.*Rooftop party.*Summit Bars/)
+
+    await see("Use the side door")
+    await press("Back")
+    await screen.findByLabelText(/^Summit Bars, Staff/)
+    await waitFor(async () => {
+      const { items } = (await both.get("/notifications")).body
+      expect(items.find((alert: any) => alert.type === "offer").read).toBe(true)
+    })
+  })
+})

@@ -1,0 +1,53 @@
+import { press, see } from "@test/app/actions"
+import { LOCAL_PUSH_TOKEN } from "@test/app/localPush"
+import { renderApp } from "@test/app/renderApp"
+import { standInWorld } from "@test/app/world"
+import { act, screen, waitFor } from "@testing-library/react-native"
+
+const world = standInWorld()
+
+test("the device's push token reaches the server", async () => {
+  const [ada] = (await world.firm()).staff
+  renderApp({ as: ada })
+  await waitFor(async () =>
+    expect((await ada.get("/me")).body.user.pushTokens).toEqual([LOCAL_PUSH_TOKEN]),
+  )
+})
+
+test("an alert is displayed unless the switch is off, and a tap on it opens the shift", async () => {
+  const firm = await world.firm()
+  const [ada] = firm.staff
+  await firm.offer({ notes: "Use the side door" })
+  const [notification] = (await ada.get("/notifications")).body.items
+  const { phone, store } = renderApp({ as: ada, at: "/profile" })
+  await see("Notifications")
+
+  phone.socket.emit({ type: "notification.new", notification })
+  await press("Notifications", "switch")
+  await waitFor(() => expect(store.getState().workspace.me?.user.notificationsOn).toBe(false))
+  phone.socket.emit({ type: "notification.new", notification })
+  expect(phone.push.shown).toEqual([notification])
+
+  act(() => phone.push.open(notification))
+  await see("Use the side door")
+})
+
+test("the socket closes in the background, and what changed meanwhile shows on return", async () => {
+  const firm = await world.firm()
+  const { phone } = renderApp({ as: firm.staff[0] })
+  await see("No offers right now")
+  act(() => phone.lifecycle.set(false))
+  expect(phone.socket.token).toBeNull()
+
+  await firm.offer()
+  act(() => phone.lifecycle.set(true))
+  expect(await screen.findByLabelText("Offers, 1 to answer")).toBeOnTheScreen()
+})
+
+test("a session that is ended elsewhere signs the open app out", async () => {
+  const [ada] = (await world.firm()).staff
+  const { store } = renderApp({ as: ada, live: true })
+  await see("No offers right now")
+  await ada.post("/auth/sign-out")
+  await waitFor(() => expect(store.getState().session.endedBecause).toEqual(expect.any(String)))
+})

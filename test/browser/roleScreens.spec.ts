@@ -1,0 +1,147 @@
+import type { Page } from "@playwright/test"
+
+import type { World } from "../../backend/src/tests/support/world"
+import { expectNoOverflow, inspect, screenshot } from "./support/checks"
+import { expect, test } from "./support/fixtures"
+
+const NOW = "2027-03-03T17:10:00Z"
+
+/** A sample firm in the middle of its week. */
+async function busyFirm(world: World) {
+  const firm = await world.firm({
+    managerName: "Morgan Reyes",
+    staff: [
+      "Ada Okafor",
+      "Ben Lindqvist",
+      "Zoë Müller",
+      "Maria-Fernanda de Albuquerque Wolfeschlegel",
+    ],
+  })
+  const [ada, ben, zoe] = firm.staff as [any, any, any]
+  await firm.manager.post(`/orgs/${firm.id}/job-roles`, { name: "Bartender", defaultPayRate: 1400 })
+  await firm.manager.patch(`/orgs/${firm.id}/members/${firm.manager.id}`, {
+    jobRoles: [firm.jobRoleId],
+  })
+  await firm.hire({ name: "Nia Patel", jobRoles: [] })
+  await ada.patch("/me", { phone: "+44 7700 900123" })
+  await ben.patch("/me", { phone: "+44 7700 900456" })
+  await world.db.user.update({ where: { id: ada.id }, data: { email: "ada@example.com" } })
+
+  await firm.book(ada, { title: "Conference lunch" })
+  const worked = await firm.book(ben, { title: "Trade fair" })
+  await firm.book(ada, {
+    title: "Awards night",
+    date: "2027-03-04",
+    start: "18:00",
+    end: "23:30",
+    address: "The Old Market Hall, Bristol",
+  })
+  const tonight = await firm.offer(
+    { date: "2027-03-03", start: "17:00", end: "23:00", places: 3 },
+    [ben, zoe],
+  )
+  for (const person of [ben, zoe])
+    await person.post(`/offers/${tonight.offerId(person)}/accept`, {})
+  const wedding = await firm.offer({
+    title: "Garden wedding",
+    date: "2027-03-06",
+    start: "12:00",
+    end: "20:00",
+    places: 2,
+    mode: "confirm",
+  })
+  await zoe.post(`/offers/${wedding.offerId(zoe)}/available`, {})
+
+  world.clock.set(NOW)
+  await ben.post(`/bookings/${worked.bookingId}/timesheet`, {
+    start: "2027-03-02T09:00:00Z",
+    end: "2027-03-02T17:00:00Z",
+    breakMin: 30,
+  })
+  const { id } = await world.db.booking.findFirstOrThrow({
+    where: { shiftId: tonight.shift.id, userId: zoe.id },
+  })
+  await zoe.post(`/bookings/${id}/check-in`, { at: "2027-03-03T16:52:00Z" })
+  return { ...firm, ada }
+}
+
+/** Once `text` shows: axe and the fit at 390 and 320, then the fit at 320 with text at double size. */
+async function check(page: Page, name: string, text: string | RegExp) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible()
+  await inspect(page, name)
+  const size = page.viewportSize()!
+  const setTextSize = (value: string) =>
+    page.evaluate((to) => void (document.documentElement.style.fontSize = to), value)
+  await page.setViewportSize({ width: 320, height: 640 })
+  await setTextSize("200%")
+  await screenshot(page, `${name}-large`)
+  await expectNoOverflow(page)
+  await setTextSize("")
+  await page.setViewportSize(size)
+}
+
+const press = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true }).last().click()
+
+test("the staff screens are accessible and fit", async ({ world, open }) => {
+  const firm = await busyFirm(world)
+  const page = await open(firm.ada)
+  await expect(page.getByText("Garden wedding")).toBeVisible()
+  await check(page, "staff-home", "Awards night")
+  await press(page, /Switch organisation/)
+  await check(page, "organisations", "Your organisations")
+  await page.keyboard.press("Escape")
+  await press(page, /^Alerts/)
+  await check(page, "alerts", /^Offer$/)
+  await page.goto("/profile")
+  await check(page, "staff-profile", "Job roles")
+  await press(page, "Edit your details")
+  await check(page, "details", /Only managers see it/)
+
+  await page.goto("/offers")
+  await expect(page.getByText("Awards night")).toBeVisible()
+  await page.context().setOffline(true)
+  await check(page, "staff-offline", "Offline")
+  await page.context().setOffline(false)
+  await firm.manager.patch(`/orgs/${firm.id}/members/${firm.ada.id}`, { active: false })
+  await check(page, "deactivated", /has deactivated you/)
+})
+
+test("the manager screens are accessible and fit", async ({ world, open }) => {
+  const page = await open((await busyFirm(world)).manager)
+  await expect(page.getByText("Needs you")).toBeVisible()
+  await check(page, "manager-today", "Checked in 16:52")
+  await press(page, "Team")
+  await check(page, "team", "Nia Patel")
+  await press(page, "Invite staff")
+  await check(page, "join-code", "Copy code")
+  await press(page, "Close")
+  await press(page, "Filter")
+  await check(page, "team-filter", "Filter the team")
+  await press(page, "Done")
+  await press(page, "Select")
+  await page.getByRole("checkbox", { name: "Nia Patel" }).click()
+  await check(page, "team-select", "Give job roles (1)")
+  await press(page, "Cancel")
+  await press(page, /^Maria-Fernanda/)
+  await check(page, "member", "Bartender")
+  await press(page, "Deactivate")
+  await check(page, "member-deactivate", /Future bookings are freed/)
+})
+
+test("the first screens of a new firm and a newcomer are accessible and fit", async ({
+  world,
+  open,
+}) => {
+  const firm = await world.firm({ staff: 0, managerName: "Morgan Reyes" })
+  await check(await open(firm.manager), "first-steps", "Fill your first shift")
+
+  const page = await open(await world.person({ name: "", email: "ada@example.com" }))
+  await check(page, "join", "Join your team")
+  await page.getByLabel("Join code").fill(firm.joinCode)
+  await press(page, "Continue")
+  await page.getByLabel("Your name").fill("Ada Okafor")
+  await check(page, "join-confirm", "You are joining")
+  await press(page, "Join")
+  await check(page, "no-offers", "No offers right now")
+})
