@@ -1,17 +1,43 @@
+import { AddPeopleScreen } from "@/screens/Messages/AddPeopleScreen"
+import { ConversationMembersScreen } from "@/screens/Messages/ConversationMembersScreen"
+import { MessagesScreen } from "@/screens/Messages/MessagesScreen"
+import { NewConversationScreen } from "@/screens/Messages/NewConversationScreen"
+import { ThreadScreen } from "@/screens/Messages/ThreadScreen"
+
 import type { ScreenList } from "./screenList"
-import { Unbuilt } from "./Unbuilt"
 
 export type MessageParams = {
   Thread: { conversationId: string }
+  ConversationMembers: { conversationId: string }
+  AddPeople: { conversationId: string }
+  NewConversation: undefined
 }
 
 export const MESSAGE_SCREENS: ScreenList<MessageParams> = {
   Thread: {
     path: "messages/:conversationId",
-    title: "Messages",
+    title: "Conversation",
     audiences: ["staff", "manager"],
-    component: Unbuilt,
+    component: ThreadScreen,
+  },
+  ConversationMembers: {
+    path: "messages/:conversationId/members",
+    title: "Members",
+    audiences: ["staff", "manager"],
+    component: ConversationMembersScreen,
+  },
+  AddPeople: {
+    path: "messages/:conversationId/add",
+    title: "Add people",
+    audiences: ["staff", "manager"],
+    component: AddPeopleScreen,
+  },
+  NewConversation: {
+    path: "new-conversation",
+    title: "New conversation",
+    audiences: ["staff", "manager"],
+    component: NewConversationScreen,
   },
 }
 
-export const MESSAGE_TABS = { Messages: Unbuilt }
+export const MESSAGE_TABS = { Messages: MessagesScreen }

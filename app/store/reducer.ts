@@ -2,8 +2,21 @@ import { combineSlices } from "@reduxjs/toolkit"
 
 import { api } from "@/services/api/api"
 
+import { awaitedCodeSlice } from "./awaitedCodeSlice"
 import { connectionSlice } from "./connectionSlice"
+import { outboxSlice } from "./outboxSlice"
 import { sessionSlice } from "./sessionSlice"
+import { shareSlice } from "./shareSlice"
+import { threadsSlice } from "./threadsSlice"
 import { workspaceSlice } from "./workspaceSlice"
 
-export const reducer = combineSlices(api, connectionSlice, sessionSlice, workspaceSlice)
+export const reducer = combineSlices(
+  api,
+  awaitedCodeSlice,
+  connectionSlice,
+  sessionSlice,
+  outboxSlice,
+  shareSlice,
+  threadsSlice,
+  workspaceSlice,
+)

@@ -1,8 +1,23 @@
+import { liveShare } from "@/services/chat/liveShare"
+import { sender } from "@/services/chat/sender"
+import { threadUpdates } from "@/services/chat/threads"
 import { liveUpdates } from "@/services/live/liveUpdates"
 import { pushAlerts } from "@/services/live/pushAlerts"
 import { offlineCache } from "@/services/offline/cache"
+import { resumeSignIn, sessionUpkeep } from "@/services/session/sessionUpkeep"
+import { savedChats } from "@/services/offline/savedChats"
 
 import type { Service } from "./types"
 
 /** Started in this order, once the session is restored. The cache comes first. */
-export const SERVICES: Service[] = [offlineCache, liveUpdates, pushAlerts]
+export const SERVICES: Service[] = [
+  offlineCache,
+  resumeSignIn,
+  sessionUpkeep,
+  liveUpdates,
+  pushAlerts,
+  savedChats,
+  threadUpdates,
+  sender,
+  liveShare,
+]

@@ -74,7 +74,7 @@ const people = z
   .array(recordId)
   .max(MAX_CONVERSATION_SIZE, `A conversation can have at most ${MAX_CONVERSATION_SIZE} members`)
 
-export const newConversation = z.object({ title, memberIds: people })
+export const conversationTitle = z.object({ title })
 
 const uploadPath = z.string().regex(/^[\w-]{1,64}$/, "That is not the path of an upload")
 
@@ -134,7 +134,7 @@ export const chatRoutes = {
     path: "/orgs/:id/conversations",
     summary: "Start a conversation. Staff may name only managers",
     access: inOrganisation,
-    body: newConversation,
+    body: z.object({ title, memberIds: people }),
     reply: conversation,
     creates: true,
   }),

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 
 import { createListeners } from "@/services/gateways/listeners"
 
+import { fakeLocation, fakeMedia } from "./fakeDevices"
 import { fakeSocket } from "./fakeSocket"
 import { fakeWire } from "./fakeWire"
 import { localPush } from "./localPush"
@@ -54,6 +55,8 @@ export function fakeGateways() {
     http: wire.http,
     lifecycle: { ...foreground, isActive: foreground.isOn },
     links: { open: handOff(), copy: handOff(), share: handOff() },
+    location: fakeLocation(),
+    media: fakeMedia(),
     network: { ...link, isOnline: link.isOn },
     push: localPush(),
     randomId: randomUUID,

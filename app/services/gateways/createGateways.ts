@@ -1,9 +1,12 @@
 import { SOCKET_URL } from "@/config/server"
 
+import { deviceName } from "./deviceName"
 import type { Gateways } from "./gateways"
 import { createHttp } from "./http"
 import { createLifecycle } from "./lifecycle"
 import { createLinks } from "./links"
+import { createLocation } from "./location"
+import { createMedia } from "./media"
 import { createNetwork } from "./network"
 import { createPush } from "./push"
 import { randomId } from "./randomId"
@@ -22,9 +25,12 @@ function localPushToken(storage: StorageGateway): string {
 export function createGateways(): Gateways {
   const storage = createStorage()
   return {
+    deviceName,
     http: createHttp(),
     lifecycle: createLifecycle(),
     links: createLinks(),
+    location: createLocation(),
+    media: createMedia(),
     network: createNetwork(),
     push: createPush(() => localPushToken(storage)),
     randomId,

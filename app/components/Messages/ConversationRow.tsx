@@ -1,0 +1,67 @@
+import type { ReactElement } from "react"
+
+import { XStack, YStack } from "tamagui"
+
+import type { ConversationSummary } from "@core/contract/chat"
+
+import { Copy } from "@/components/Common/Copy"
+import { Initials } from "@/components/Common/Initials"
+import { Pill } from "@/components/Common/Pill"
+import { ROW } from "@/components/Common/rowStyle"
+import { Tappable } from "@/components/Common/Tappable"
+import { COLOURS, SPACE } from "@/tamagui.config"
+
+import { whenSent } from "./wording"
+
+interface ConversationRowProps {
+  conversation: ConversationSummary
+  userId: string
+  today: string
+  zone: string
+  onPress: () => void
+}
+
+export function ConversationRow({
+  conversation: { title, unread, lastMessage: last },
+  userId,
+  today,
+  zone,
+  onPress,
+}: ConversationRowProps): ReactElement {
+  const sender = last?.senderId === userId ? "You" : last?.senderName
+  const preview = last ? `${sender}: ${last.preview}` : "No messages yet"
+  const when = last && whenSent(last.sentAt, today, zone)
+  return (
+    <Tappable
+      label={[title, unread > 0 && `${unread} unread`, preview, when].filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={[
+        ROW,
+        { paddingVertical: SPACE.md, borderBottomWidth: 1, borderColor: COLOURS.divider },
+      ]}
+    >
+      <Initials name={title} />
+      <YStack flex={1} gap={2}>
+        <XStack
+          flexWrap="wrap"
+          alignItems="baseline"
+          justifyContent="space-between"
+          columnGap="$sm"
+        >
+          <Copy bold size="large" numberOfLines={2}>
+            {title}
+          </Copy>
+          <Copy size="small" tone="quiet">
+            {when}
+          </Copy>
+        </XStack>
+        <XStack gap="$sm">
+          <Copy flex={1} numberOfLines={2} tone={unread > 0 ? "ink" : "quiet"}>
+            {preview}
+          </Copy>
+          {unread > 0 && <Pill tone="yellow" label={unread > 99 ? "99+" : String(unread)} />}
+        </XStack>
+      </YStack>
+    </Tappable>
+  )
+}

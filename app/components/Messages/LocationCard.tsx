@@ -1,0 +1,76 @@
+import { type ComponentType, type ReactElement, useEffect, useState } from "react"
+import { View } from "react-native"
+
+import MapPin from "lucide-react-native/icons/map-pin"
+import MapPinOff from "lucide-react-native/icons/map-pin-off"
+import { XStack, YStack } from "tamagui"
+
+import type { LiveLocation, Point } from "@core/contract/chat"
+import { timeIn } from "@core/rules/time"
+
+import { Button } from "@/components/Common/Button"
+import { Copy } from "@/components/Common/Copy"
+import { IconLine } from "@/components/Common/IconLine"
+import { Pill } from "@/components/Common/Pill"
+import { RADIUS } from "@/tamagui.config"
+
+import { ageInWords } from "./wording"
+
+interface LocationCardProps {
+  location: LiveLocation
+  zone: string
+  Map: ComponentType<Point> | null
+  onOpenInMaps: (position: string) => void
+  /** Given for the sender alone. */
+  onStop?: () => void
+}
+
+export function LocationEnded(): ReactElement {
+  return <IconLine icon={MapPinOff}>Live location ended</IconLine>
+}
+
+export function LocationCard({
+  location: { lat, lng, updatedAt, expiresAt },
+  zone,
+  Map,
+  onOpenInMaps,
+  onStop,
+}: LocationCardProps): ReactElement {
+  const [now, setNow] = useState(() => Date.now())
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000)
+    return () => clearInterval(timer)
+  }, [])
+  if (now >= Date.parse(expiresAt)) return <LocationEnded />
+
+  const position = `${lat.toFixed(5)}, ${lng.toFixed(5)}`
+  return (
+    <YStack gap="$sm">
+      <Pill tone="green" icon={MapPin} label={`Live location until ${timeIn(expiresAt, zone)}`} />
+      {Map && (
+        <View
+          role="img"
+          aria-label="Map of the shared position"
+          style={{ height: 160, borderRadius: RADIUS.md, overflow: "hidden" }}
+        >
+          <Map lat={lat} lng={lng} />
+        </View>
+      )}
+      <YStack>
+        <Copy bold size="large" userSelect="text">
+          {position}
+        </Copy>
+        <Copy tone="quiet">Updated {ageInWords(now - Date.parse(updatedAt))}</Copy>
+      </YStack>
+      <XStack flexWrap="wrap" gap="$xs">
+        <Button
+          compact
+          kind="secondary"
+          label="Open in Maps"
+          onPress={() => onOpenInMaps(position)}
+        />
+        {onStop && <Button compact kind="link" label="Stop" onPress={onStop} />}
+      </XStack>
+    </YStack>
+  )
+}

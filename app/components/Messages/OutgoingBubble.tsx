@@ -1,0 +1,71 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import MapPin from "lucide-react-native/icons/map-pin"
+import { XStack } from "tamagui"
+
+import { Button } from "@/components/Common/Button"
+import { IconLine } from "@/components/Common/IconLine"
+import { isPhoto } from "@/services/chat/attachments"
+import type { Outgoing } from "@/store/outboxSlice"
+import { COLOURS, RADIUS } from "@/tamagui.config"
+
+import { Bubble } from "./Bubble"
+import { FileLine } from "./FileLine"
+
+interface OutgoingBubbleProps {
+  entry: Outgoing
+  offline: boolean
+  onRetry: () => void
+  onDiscard: () => void
+}
+
+function noteFor({ status, file, minutes, problem }: Outgoing, percent: number): string {
+  if (status === "failed") return `Not sent. ${problem ?? ""}`.trim()
+  if (status === "preparing" && file) return `Uploading ${percent}%`
+  return status === "preparing" && minutes ? "Finding your position…" : "Sending…"
+}
+
+export function OutgoingBubble({
+  entry,
+  offline,
+  onRetry,
+  onDiscard,
+}: OutgoingBubbleProps): ReactElement {
+  const { text, file, minutes, status, progress = 0 } = entry
+  const percent = Math.round(progress * 100)
+  const actions = {
+    failed: (
+      <XStack flexWrap="wrap" gap="$xs">
+        <Button compact kind="secondary" label="Retry" disabled={offline} onPress={onRetry} />
+        <Button compact kind="link" label="Discard" onPress={onDiscard} />
+      </XStack>
+    ),
+    preparing: file && (
+      <>
+        <View
+          role="progressbar"
+          aria-label={`Uploading ${file.name}`}
+          aria-valuenow={percent}
+          style={{ borderRadius: RADIUS.full, overflow: "hidden", backgroundColor: COLOURS.page }}
+        >
+          <View style={{ height: 6, width: `${percent}%`, backgroundColor: COLOURS.primary }} />
+        </View>
+        <Button compact kind="link" label="Cancel upload" onPress={onDiscard} />
+      </>
+    ),
+    sending: null,
+  }
+  const share = minutes && <IconLine icon={MapPin}>{`Live location, ${minutes} minutes`}</IconLine>
+  return (
+    <Bubble
+      own
+      text={text}
+      note={noteFor(entry, percent)}
+      failed={status === "failed"}
+      actions={actions[status]}
+    >
+      {file ? <FileLine {...file} thumbnail={isPhoto(file) ? file.uri : undefined} /> : share}
+    </Bubble>
+  )
+}

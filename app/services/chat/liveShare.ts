@@ -1,0 +1,113 @@
+import { chatRoutes, type Point } from "@core/contract/chat"
+
+import { callRoute } from "@/services/api/client"
+import { isRetryable } from "@/services/api/failure"
+import { shareErased, type ShareRef, shareStopped } from "@/store/shareSlice"
+import type { Service } from "@/store/types"
+import { stopAll, watch } from "@/store/watch"
+
+const SEND_EVERY_MS = 5000
+
+type Timer = ReturnType<typeof setTimeout> | undefined
+
+function paramsOf({ conversationId, messageId }: ShareRef): { id: string; messageId: string } {
+  return { id: conversationId, messageId }
+}
+
+/**
+ * Reads the device's position while a share runs, and at no other time. Points go by HTTP, because
+ * the socket is closed while the app is in the background.
+ */
+export const liveShare: Service = (store, { location, lifecycle, socket }) => {
+  let unsent: Point | undefined
+  let sentAt = -Infinity
+  let sendTimer: Timer
+  let endTimer: Timer
+  let eraseTimer: Timer
+  /** Starts and stops take turns, so that a quick stop cannot be overtaken by its start. */
+  let switching = Promise.resolve()
+
+  function stopIfOver(): void {
+    const { running } = store.getState().share
+    if (running && Date.now() >= running.endsAt) store.dispatch(shareStopped(running))
+  }
+
+  function switchReading(): Promise<void> {
+    switching = switching.then(async () => {
+      const { running } = store.getState().share
+      try {
+        await (running ? location.follow() : location.stop())
+      } catch {
+        if (running) store.dispatch(shareStopped({ ...running, brokeOff: true }))
+      }
+    })
+    return switching
+  }
+
+  function onShareChange(): void {
+    const { running } = store.getState().share
+    unsent = undefined
+    clearTimeout(sendTimer)
+    clearTimeout(endTimer)
+    if (running) {
+      const stop = (): unknown => store.dispatch(shareStopped(running))
+      endTimer = setTimeout(stop, running.endsAt - Date.now())
+    }
+    void switchReading()
+  }
+
+  async function sendLatest(): Promise<void> {
+    clearTimeout(sendTimer)
+    stopIfOver()
+    const { running } = store.getState().share
+    const point = unsent
+    if (!running || !point) return
+    const wait = SEND_EVERY_MS - Math.abs(Date.now() - sentAt)
+    sendTimer = setTimeout(() => void sendLatest(), wait > 0 ? wait : SEND_EVERY_MS)
+    if (wait > 0) return
+    sentAt = Date.now()
+    const { error } = await store.dispatch(
+      callRoute(chatRoutes.moveShare, { params: paramsOf(running), body: point }),
+    )
+    if (!error && unsent === point) unsent = undefined
+    if (error && !isRetryable(error)) store.dispatch(shareErased(running.messageId))
+  }
+
+  /** A stop that is made offline takes effect here at once, and on the server when it can. */
+  async function eraseStopped(): Promise<void> {
+    clearTimeout(eraseTimer)
+    const [ref] = store.getState().share.stopping
+    if (!ref) return
+    eraseTimer = setTimeout(() => void eraseStopped(), SEND_EVERY_MS)
+    const { error } = await store.dispatch(
+      callRoute(chatRoutes.stopShare, { params: paramsOf(ref) }),
+    )
+    if (!error || !isRetryable(error)) store.dispatch(shareErased(ref.messageId))
+  }
+
+  const stop = stopAll(
+    watch(store, ({ share }) => share.running, onShareChange),
+    watch(
+      store,
+      ({ share }) => share.stopping[0],
+      () => void eraseStopped(),
+    ),
+    location.onMove(async (point) => {
+      unsent = point
+      await sendLatest()
+      if (store.getState().share.running) return
+      unsent = undefined
+      await switchReading()
+    }),
+    lifecycle.onChange(stopIfOver),
+    socket.subscribe(({ type }) => {
+      if (type === "ready") void eraseStopped()
+    }),
+    () => [sendTimer, endTimer, eraseTimer].forEach(clearTimeout),
+  )
+  // After a restart, this resumes a share that has time left and ends the reading of any other.
+  stopIfOver()
+  onShareChange()
+  void eraseStopped()
+  return stop
+}

@@ -1,0 +1,24 @@
+import type { ComponentType } from "react"
+
+import type { Point } from "@core/contract/chat"
+
+import type { Stop } from "./listeners"
+
+export interface LocationGateway {
+  /** False when the user refuses, or the device's location services are off. */
+  ask(): Promise<boolean>
+  current(): Promise<Point>
+  /** Reports to `onMove` until `stop`, also with the screen off where the platform can. */
+  follow(): Promise<void>
+  stop(): Promise<void>
+  /** In the background the system keeps the app awake until the listener has finished. */
+  onMove(listener: (point: Point) => Promise<void>): Stop
+  /** Opens the app's page in the system's settings. A browser has no way to. */
+  openSettings: (() => void) | null
+  /** Null without a Google Maps key, and in a browser. */
+  Map: ComponentType<Point> | null
+}
+
+export function pointOf({ coords }: { coords: { latitude: number; longitude: number } }): Point {
+  return { lat: coords.latitude, lng: coords.longitude }
+}

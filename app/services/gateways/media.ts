@@ -1,0 +1,97 @@
+import { Directory, File, Paths } from "expo-file-system"
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
+import { shareAsync } from "expo-sharing"
+
+import { safeFileName } from "@core/rules/chat"
+
+import { API_URL } from "@/config/server"
+
+import {
+  type Download,
+  type LocalFile,
+  type MediaGateway,
+  PHOTO_QUALITY,
+  photoSize,
+  withExtension,
+} from "./mediaTypes"
+import { pickFile, pickPhoto } from "./pickers"
+import { askForCamera, Viewfinder } from "./Viewfinder"
+
+const DOWNLOADS = "Attachments"
+/** Where, in the app's cache, the libraries put the copies that they hand over. */
+const WORKING_FOLDERS = ["Camera", "DocumentPicker", "ImageManipulator", "ImagePicker"]
+/** A name on disk holds 255 bytes, and a character takes up to four. */
+const NAME_LENGTH_ON_DISK = 60
+
+function remove(entry: File | Directory): void {
+  try {
+    entry.delete()
+  } catch {
+    // It has gone already: the system clears the cache when it likes.
+  }
+}
+
+async function compress(photo: LocalFile): Promise<LocalFile> {
+  // A PNG stays one, since JPEG would turn its transparent parts black.
+  const isPng = photo.mimeType === "image/png"
+  const format = isPng ? SaveFormat.PNG : SaveFormat.JPEG
+  const context = ImageManipulator.manipulate(photo.uri)
+  const whole = await context.renderAsync()
+  const fitted = await context.resize(photoSize(whole)).renderAsync()
+  const { uri } = await fitted.saveAsync({ format, compress: PHOTO_QUALITY })
+  for (const held of [whole, fitted, context]) held.release()
+  return {
+    uri,
+    name: withExtension(photo.name, isPng ? "png" : "jpg"),
+    mimeType: `image/${format}`,
+    sizeBytes: new File(uri).size,
+  }
+}
+
+async function asForm({ uri, name, mimeType }: LocalFile): Promise<FormData> {
+  if (!new File(uri).exists) throw new Error("The file has gone")
+  const form = new FormData()
+  form.append("name", name)
+  // React Native streams a part that has a `uri` from the disk.
+  form.append("file", { uri, name: "file", type: mimeType } as unknown as Blob)
+  return form
+}
+
+async function download({ path, name, token, signal, onProgress }: Download): Promise<string> {
+  const folder = new Directory(Paths.cache, DOWNLOADS, path)
+  const copy = new File(folder, safeFileName(name, NAME_LENGTH_ON_DISK))
+  if (copy.exists) return copy.uri
+  folder.create({ intermediates: true, idempotent: true })
+  // Android leaves half a file behind after a failure, so only a whole one gets the real name.
+  const partial = new File(Paths.cache, DOWNLOADS, `${path}.part`)
+  await File.downloadFileAsync(`${API_URL}/uploads/${path}`, partial, {
+    headers: { Authorization: `Bearer ${token}` },
+    idempotent: true,
+    signal,
+    onProgress,
+  })
+  await partial.move(copy)
+  return copy.uri
+}
+
+export function createMedia(): MediaGateway {
+  const clear = (name: string): void => remove(new Directory(Paths.cache, name))
+  return {
+    pickPhoto,
+    pickFile: async () => {
+      const file = await pickFile()
+      return file && { ...file, sizeBytes: new File(file.uri).size }
+    },
+    askForCamera,
+    Viewfinder,
+    compress,
+    asForm,
+    discard: ({ uri }) => {
+      if (uri.startsWith(Paths.cache.uri)) remove(new File(uri))
+    },
+    download,
+    open: (uri, name) => shareAsync(uri, { dialogTitle: name }),
+    forgetDownloads: () => clear(DOWNLOADS),
+    wipe: () => [DOWNLOADS, ...WORKING_FOLDERS].forEach(clear),
+  }
+}

@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
+
+import type { Point } from "@core/contract/chat"
+
+import type { LocalFile } from "@/services/gateways/mediaTypes"
+
+import { signedOut } from "./sessionSlice"
+
+/** A message that the server has not yet acknowledged. */
+export interface Outgoing {
+  /** The same for every try, which is why a retry never posts twice. */
+  clientId: string
+  conversationId: string
+  text?: string
+  file?: LocalFile
+  /** The file's `path` on the server, once it is there. */
+  uploaded?: string
+  /** For a live location: how long it runs, and where it starts. */
+  minutes?: number
+  point?: Point
+  status: "preparing" | "sending" | "failed"
+  /** Of the upload, from 0 to 1. */
+  progress?: number
+  problem?: string
+}
+
+export const outboxSlice = createSlice({
+  name: "outbox",
+  initialState: [] as Outgoing[],
+  reducers: {
+    outboxRestored: (_, { payload }: PayloadAction<Outgoing[]>) => payload,
+    queued: (outbox, { payload }: PayloadAction<Outgoing>) => [...outbox, payload],
+    outgoingChanged: (
+      outbox,
+      { payload }: PayloadAction<Partial<Outgoing> & { clientId: string }>,
+    ) => {
+      const entry = outbox.find(({ clientId }) => clientId === payload.clientId)
+      if (entry) Object.assign(entry, payload)
+    },
+    unqueued: (outbox, { payload }: PayloadAction<string>) =>
+      outbox.filter(({ clientId }) => clientId !== payload),
+  },
+  extraReducers: (builder) => {
+    builder.addCase(signedOut, () => [])
+  },
+})
+
+export const { outboxRestored, queued, outgoingChanged, unqueued } = outboxSlice.actions
