@@ -1,7 +1,13 @@
+import { ChangeEmailScreen } from "@/screens/Account/ChangeEmailScreen"
+import { DeleteAccountScreen } from "@/screens/Account/DeleteAccountScreen"
+import { DeleteByCodeScreen } from "@/screens/Account/DeleteByCodeScreen"
+import { DevicesScreen } from "@/screens/Account/DevicesScreen"
+import { CodeScreen } from "@/screens/SignIn/CodeScreen"
+import { EmailScreen } from "@/screens/SignIn/EmailScreen"
+import { selectAwaitedCode } from "@/store/awaitedCodeSlice"
 import type { RootState } from "@/store/types"
 
 import { type ScreenList, SIGNED_IN } from "./screenList"
-import { Unbuilt } from "./Unbuilt"
 
 export type SignInParams = {
   Email: undefined
@@ -13,30 +19,40 @@ export type SignInParams = {
 }
 
 export const SIGN_IN_SCREENS: ScreenList<SignInParams> = {
-  Email: { path: "sign-in", title: "Sign in", audiences: ["signedOut"], component: Unbuilt },
-  Code: { path: "sign-in/code", title: "Enter code", audiences: ["signedOut"], component: Unbuilt },
-  Devices: { path: "profile/devices", title: "Devices", audiences: SIGNED_IN, component: Unbuilt },
+  Email: { path: "sign-in", title: "Sign in", audiences: ["signedOut"], component: EmailScreen },
+  Code: {
+    path: "sign-in/code",
+    title: "Enter code",
+    audiences: ["signedOut"],
+    component: CodeScreen,
+  },
+  Devices: {
+    path: "profile/devices",
+    title: "Devices",
+    audiences: SIGNED_IN,
+    component: DevicesScreen,
+  },
   ChangeEmail: {
     path: "profile/email",
     title: "Change email",
     audiences: SIGNED_IN,
-    component: Unbuilt,
+    component: ChangeEmailScreen,
   },
   DeleteAccount: {
     path: "profile/delete",
     title: "Delete account",
     audiences: SIGNED_IN,
-    component: Unbuilt,
+    component: DeleteAccountScreen,
   },
   DeleteAccountPublic: {
     path: "delete-account",
     title: "Delete account",
     audiences: ["signedOut", ...SIGNED_IN],
-    component: Unbuilt,
+    component: DeleteByCodeScreen,
   },
 }
 
 /** The stack that a signed-out start opens on, bottom first. */
-export function signedOutStack(_state: RootState): (keyof SignInParams)[] {
-  return ["Email"]
+export function signedOutStack(state: RootState): (keyof SignInParams)[] {
+  return selectAwaitedCode(state) ? ["Email", "Code"] : ["Email"]
 }

@@ -52,6 +52,7 @@ export function fakeGateways() {
   const handOff = () => jest.fn(async (_text: string) => true)
   return {
     wire,
+    deviceName: () => "Test phone",
     http: wire.http,
     lifecycle: { ...foreground, isActive: foreground.isOn },
     links: { open: handOff(), copy: handOff(), share: handOff() },

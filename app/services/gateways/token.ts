@@ -5,11 +5,15 @@ import {
   setItem,
 } from "expo-secure-store"
 
+import type { Stop } from "./listeners"
+
 export interface TokenGateway {
   /** Throws while the keychain is locked. */
   read(): string | null
   write(token: string): void
   clear(): Promise<void>
+  /** Where several running apps share the token, as browser tabs do: another has changed it. */
+  onChange?(listener: () => void): Stop
 }
 
 const KEY = "session-token"

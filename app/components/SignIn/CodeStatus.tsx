@@ -1,0 +1,68 @@
+import type { ReactElement } from "react"
+import { ActivityIndicator } from "react-native"
+
+import { XStack } from "tamagui"
+
+import { CODE_LIFE_SECONDS } from "@core/rules/codeLedger"
+
+import { Copy } from "@/components/Common/Copy"
+import { FieldError } from "@/components/Common/FieldError"
+import { Notice } from "@/components/Common/Notice"
+import { useAnnouncement } from "@/components/Common/useAnnouncement"
+import type { AwaitedCode } from "@/store/awaitedCodeSlice"
+import { COLOURS } from "@/tamagui.config"
+
+import { failureTitle } from "./failureTitle"
+import type { CodeNews } from "./useCodeEntry"
+
+const HELD_BACK = {
+  tooSoon: "We sent a code a moment ago, so we did not send another. Enter that one.",
+  tooMany: "This address has had too many codes in the last hour. Enter the newest one.",
+}
+const RESENT = "A new code is on its way."
+
+interface CodeStatusProps {
+  checking: boolean
+  news: CodeNews | null
+  heldBack: AwaitedCode["heldBack"]
+  onRetry: () => void
+}
+
+/** The one line or notice under the cells. */
+export function CodeStatus({ checking, news, heldBack, onRetry }: CodeStatusProps): ReactElement {
+  const info = heldBack ? HELD_BACK[heldBack] : news?.kind === "resent" ? RESENT : undefined
+  useAnnouncement(news?.kind === "resent" ? info : undefined)
+
+  if (checking) {
+    return (
+      <XStack role="status" gap="$sm" alignItems="center">
+        <ActivityIndicator aria-hidden size={16} color={COLOURS.primary} />
+        <Copy tone="quiet">Checking your code…</Copy>
+      </XStack>
+    )
+  }
+  if (news?.kind === "notSixDigits") {
+    return <FieldError message="Enter just the six digits from the email." />
+  }
+  if (news?.kind === "failed") {
+    const { failure, task } = news
+    if (failure.code === "wrong_code") return <FieldError message={failure.message} />
+    // After a failed resend, the button below is the retry.
+    const canRetry =
+      task === "verify" && (failure.kind !== "refused" || failure.code === "rate_limited")
+    return (
+      <Notice
+        tone="error"
+        title={failureTitle(failure)}
+        message={failure.message}
+        action={canRetry ? { label: "Try again", onPress: onRetry } : undefined}
+      />
+    )
+  }
+  if (info) return <Notice message={info} />
+  return (
+    <Copy tone="quiet">
+      It works for {CODE_LIFE_SECONDS / 60} minutes. If it has not come, look in your spam folder.
+    </Copy>
+  )
+}

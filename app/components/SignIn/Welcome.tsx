@@ -1,0 +1,28 @@
+import type { ReactElement } from "react"
+
+import { YStack } from "tamagui"
+
+import { Copy } from "@/components/Common/Copy"
+import { Heading } from "@/components/Common/Heading"
+import { Logo } from "@/components/Common/Logo"
+
+interface WelcomeProps {
+  title: string
+  intro: string
+}
+
+export function Welcome({ title, intro }: WelcomeProps): ReactElement {
+  return (
+    <YStack gap="$md" paddingTop="$lg">
+      <YStack alignItems="center" paddingBottom="$xs">
+        <Logo />
+      </YStack>
+      <Heading size="display" textAlign="center" maxFontSizeMultiplier={1.5}>
+        {title}
+      </Heading>
+      <Copy size="large" tone="quiet" textAlign="center">
+        {intro}
+      </Copy>
+    </YStack>
+  )
+}

@@ -1,0 +1,79 @@
+import { type ReactElement, useDeferredValue, useState } from "react"
+
+import { YStack } from "tamagui"
+
+import type { Member } from "@core/contract/members"
+import { shownName } from "@core/rules/text"
+
+import type { Stake } from "@/components/Account/DeletionSummary"
+import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
+import { Copy } from "@/components/Common/Copy"
+import { PersonRow } from "@/components/Common/PersonRow"
+import { QueryView } from "@/components/Common/QueryView"
+import { SearchField } from "@/components/Common/SearchField"
+import { Sheet } from "@/components/Common/Sheet"
+import { showToast } from "@/components/Common/Toasts"
+import { useEditMemberMutation, useTeamPagesInfiniteQuery } from "@/services/api/teamApi"
+
+const SHOWN = 20
+
+interface HandOverSheetProps {
+  stake: Stake
+  onClose: () => void
+}
+
+export function HandOverSheet({ stake, onClose }: HandOverSheetProps): ReactElement {
+  const { orgId: id, orgName } = stake
+  const [search, setSearch] = useState("")
+  const [chosen, setChosen] = useState<Member | null>(null)
+  const query = { show: "active", search: useDeferredValue(search), limit: SHOWN } as const
+  const team = useTeamPagesInfiniteQuery({ params: { id }, query })
+  const [editMember, promotion] = useEditMemberMutation()
+
+  async function promote({ userId, name }: Member): Promise<void> {
+    const { error } = await editMember({ params: { id, userId }, body: { role: "manager" } })
+    if (error) return
+    showToast(`${shownName(name)} is now a manager`)
+    onClose()
+  }
+
+  if (chosen) {
+    return (
+      <ConfirmSheet
+        open
+        title={`Make ${shownName(chosen.name)} a manager?`}
+        message={`They will be able to run shifts, approve hours and see everyone's pay at ${orgName}.`}
+        confirmLabel="Make manager"
+        busy={promotion.isLoading}
+        error={promotion.error}
+        onConfirm={() => void promote(chosen)}
+        onClose={() => setChosen(null)}
+      />
+    )
+  }
+  return (
+    <Sheet open title="Choose a new manager" onClose={onClose}>
+      <SearchField label="Search the team" value={search} onChangeText={setSearch} />
+      <QueryView query={team}>
+        {({ pages: [page] }) => {
+          const staff = page?.items.filter(({ role }) => role === "staff") ?? []
+          return (
+            <YStack>
+              {staff.map((member) => (
+                <PersonRow
+                  key={member.userId}
+                  name={shownName(member.name)}
+                  onPress={() => setChosen(member)}
+                >
+                  <Copy tone="quiet">{member.email}</Copy>
+                </PersonRow>
+              ))}
+              {staff.length === 0 && <Copy tone="quiet">Nobody matches that search.</Copy>}
+              {page?.nextCursor && <Copy tone="quiet">Search to find the others.</Copy>}
+            </YStack>
+          )
+        }}
+      </QueryView>
+    </Sheet>
+  )
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from "react"
+
+import { Notice } from "@/components/Common/Notice"
+import { AddressEntry } from "@/components/SignIn/AddressEntry"
+import { NarrowPage } from "@/components/SignIn/NarrowPage"
+import { Welcome } from "@/components/SignIn/Welcome"
+import { requestSignInCode } from "@/services/session/signInThunks"
+import { useAppDispatch, useAppSelector } from "@/store/hooks"
+
+export interface EmailPanelProps {
+  title?: string
+  intro?: string
+  initialEmail?: string
+  onSent?: () => void
+  children?: ReactNode
+}
+
+export function EmailPanel({
+  title = "Shift Timesheet",
+  intro = "Enter your email and we will send you a six-digit code. There is no password.",
+  initialEmail,
+  onSent,
+  children,
+}: EmailPanelProps): ReactElement {
+  const dispatch = useAppDispatch()
+  const endedBecause = useAppSelector((state) => state.session.endedBecause)
+  return (
+    <NarrowPage>
+      {endedBecause && <Notice message={endedBecause} />}
+      <Welcome title={title} intro={intro} />
+      <AddressEntry
+        initialEmail={initialEmail}
+        onSend={async (email) => {
+          const failure = await dispatch(requestSignInCode(email))
+          if (!failure) onSent?.()
+          return failure
+        }}
+      />
+      {children}
+    </NarrowPage>
+  )
+}

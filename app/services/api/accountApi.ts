@@ -1,0 +1,25 @@
+import { accountRoutes } from "@core/contract/account"
+
+import { api } from "./api"
+import { mutationEndpoint, pagedEndpoint, queryEndpoint } from "./endpoints"
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    devicePages: pagedEndpoint(build, accountRoutes.listDevices, ["devices"]),
+    signOutDevice: mutationEndpoint(build, accountRoutes.signOutDevice, ["devices"]),
+    signOutOtherDevices: mutationEndpoint(build, accountRoutes.signOutOtherDevices, ["devices"]),
+    previewDeletion: queryEndpoint(
+      build,
+      accountRoutes.previewDeletion,
+      ["me", "members", "bookings", "timesheets"],
+      { saved: false },
+    ),
+  }),
+})
+
+export const {
+  useDevicePagesInfiniteQuery,
+  useSignOutDeviceMutation,
+  useSignOutOtherDevicesMutation,
+  usePreviewDeletionQuery,
+} = accountApi
