@@ -27,12 +27,16 @@ export function standInOrigin() {
   return apiOrigin
 }
 
+/** It turns back into its handle when it is sent, so a person can be passed as an argument. */
+function remoteFunction(handle: { remoteFunction: number }) {
+  const call = (...args: unknown[]) => ask({ fn: handle.remoteFunction, args })
+  return Object.assign(call, { toJSON: () => handle })
+}
+
 async function ask(message: object): Promise<any> {
   const { text } = await exchange(process.env.STAND_IN_URL!, "POST", {}, JSON.stringify(message))
   const { value, error } = JSON.parse(text, (_, part) =>
-    part?.remoteFunction === undefined
-      ? part
-      : (...args: unknown[]) => ask({ fn: part.remoteFunction, args }),
+    part?.remoteFunction === undefined ? part : remoteFunction(part),
   )
   if (error) throw new Error(error)
   return value

@@ -24,9 +24,13 @@ function withHandles(_: string, value: any) {
   return typeof value === "function" ? { remoteFunction: functions.push(value) - 1 } : value
 }
 
+function withFunctions(_: string, value: any) {
+  return value?.remoteFunction === undefined ? value : functions[value.remoteFunction]
+}
+
 const server = createServer(async (request, response) => {
   try {
-    const value = await answer(JSON.parse(await text(request)))
+    const value = await answer(JSON.parse(await text(request), withFunctions))
     response.end(JSON.stringify({ value }, withHandles))
   } catch (error) {
     response.end(JSON.stringify({ error: String(error) }))
