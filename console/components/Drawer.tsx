@@ -1,0 +1,49 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import { Modal, Pressable, View } from "react-native"
+
+import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
+import { PageChromeContext } from "@/components/Common/PageChrome"
+import { COLOURS } from "@/tamagui.config"
+
+interface DrawerProps {
+  title: string
+  /** It holds typed text, so closing it asks first. */
+  dirty?: boolean
+  onClose: () => void
+  /** A `Page`, whose back button closes the drawer. */
+  children: ReactNode
+}
+
+/** One of the app's phone-shaped pages, beside the desktop page that opened it. */
+export function Drawer({ title, dirty = false, onClose, children }: DrawerProps): ReactElement {
+  const [asking, setAsking] = useState(false)
+  const close = (): void => (dirty ? setAsking(true) : onClose())
+
+  useEffect(() => {
+    if (!dirty) return undefined
+    const warn = (event: Event): void => event.preventDefault()
+    window.addEventListener("beforeunload", warn)
+    return () => window.removeEventListener("beforeunload", warn)
+  }, [dirty])
+
+  return (
+    <Modal transparent aria-label={title} onRequestClose={close}>
+      <View style={{ flex: 1, flexDirection: "row-reverse", backgroundColor: COLOURS.scrim }}>
+        <View style={{ width: 480, maxWidth: "100%" }}>
+          <PageChromeContext value={{ title, onBack: close }}>{children}</PageChromeContext>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={close} style={{ flex: 1, outlineWidth: 0 }} />
+      </View>
+      <ConfirmSheet
+        danger
+        open={asking}
+        title="Discard changes?"
+        message="What you typed has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onClose={() => setAsking(false)}
+      />
+    </Modal>
+  )
+}

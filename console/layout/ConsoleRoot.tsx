@@ -1,0 +1,65 @@
+import { type ReactElement, useEffect } from "react"
+
+import { OpeningScreen } from "@/screens/Account/OpeningScreen"
+import { SignInFlow } from "@/screens/SignIn/SignInFlow"
+import { useMe } from "@/services/hooks/useMe"
+import { useAppDispatch, useAppSelector } from "@/store/hooks"
+import { selectUserId } from "@/store/sessionSlice"
+import { organisationChosen, selectMe, selectMembership } from "@/store/workspaceSlice"
+import { can } from "@core/rules/permissions"
+
+import { amend, NEW_ORGANISATION, useAddress } from "../navigation/address"
+import { PAGES } from "../navigation/pages"
+import { ManagersOnlyPage } from "../pages/ManagersOnlyPage"
+import { NewOrganisationPage } from "../pages/Organisation/NewOrganisationPage"
+import { Desk } from "./Desk"
+
+/** The address names the organisation, so a bookmark never opens on another firm's figures. */
+function SignedIn(): ReactElement | null {
+  const dispatch = useAppDispatch()
+  const { memberships } = useMe()
+  const { page: path, params } = useAddress()
+  const chosenId = useAppSelector((state) => selectMembership(state)?.orgId)
+
+  const managed = memberships.filter((membership) => can(membership, "payroll.manage"))
+  const named = managed.find(({ orgId }) => orgId === (params.org ?? chosenId))
+  const orgId = (params.org ? named : (named ?? managed[0]))?.orgId
+  const isNew = path === NEW_ORGANISATION || memberships.length === 0
+  const page = PAGES.find((entry) => entry.path === path) ?? PAGES[0]
+  const settled =
+    isNew || !orgId || (chosenId === orgId && params.org === orgId && page.path === path)
+
+  useEffect(() => {
+    if (settled) return
+    dispatch(organisationChosen(orgId))
+    amend({ page: page.path, params: { org: orgId } })
+  }, [dispatch, orgId, page, settled])
+
+  if (!settled) return null
+  if (isNew || !orgId) {
+    return (
+      <Desk managed={managed} title={isNew ? "Create an organisation" : "For managers"}>
+        {isNew ? <NewOrganisationPage /> : <ManagersOnlyPage managed={managed} />}
+      </Desk>
+    )
+  }
+  return (
+    <Desk managed={managed} orgId={orgId} title={page.title}>
+      <page.component key={orgId} />
+    </Desk>
+  )
+}
+
+export function ConsoleRoot(): ReactElement {
+  const userId = useAppSelector(selectUserId)
+  const knowsMe = useAppSelector((state) => selectMe(state) !== null)
+  if (userId === null) {
+    return (
+      <SignInFlow
+        title="Shift Timesheet for managers"
+        intro="Sign in to set up your organisation, plan shifts and export hours."
+      />
+    )
+  }
+  return knowsMe ? <SignedIn key={userId} /> : <OpeningScreen />
+}

@@ -1,0 +1,128 @@
+import type { MouseEvent, ReactElement } from "react"
+import LogOut from "lucide-react-native/icons/log-out"
+import Plus from "lucide-react-native/icons/plus"
+import Smartphone from "lucide-react-native/icons/smartphone"
+import { XStack, YStack } from "tamagui"
+
+import { Copy } from "@/components/Common/Copy"
+import { Icon, type IconShape } from "@/components/Common/Icon"
+import { Logo } from "@/components/Common/Logo"
+import { useMe } from "@/services/hooks/useMe"
+import { useAppDispatch } from "@/store/hooks"
+import { signOut } from "@/store/sessionThunks"
+import type { Membership } from "@core/contract/me"
+
+import {
+  type Address,
+  go,
+  hrefOf,
+  NEW_ORGANISATION,
+  startAfresh,
+  useAddress,
+} from "../navigation/address"
+import { PAGES } from "../navigation/pages"
+
+interface SideMenuProps {
+  managed: Membership[]
+  orgId?: string
+  /** Called when one of its links has opened a page. */
+  onOpened: () => void
+}
+
+export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElement {
+  const dispatch = useAppDispatch()
+  const { user } = useMe()
+  const here = useAddress()
+  const org = managed.find((membership) => membership.orgId === orgId) ?? managed[0]
+
+  function link(title: string, icon: IconShape, to: Address): ReactElement {
+    const current = here.page === to.page && (to.page === NEW_ORGANISATION || orgId !== undefined)
+    const follow = (event: MouseEvent): void => {
+      if (event.metaKey || event.ctrlKey || event.shiftKey || event.altKey) return
+      event.preventDefault()
+      go(to)
+      onOpened()
+    }
+    return (
+      <li key={to.page}>
+        <a
+          className="menu-item"
+          href={hrefOf(to)}
+          aria-current={current ? "page" : undefined}
+          onClick={follow}
+        >
+          <Icon of={icon} colour={current ? "onBarActive" : "onBar"} />
+          {title}
+        </a>
+      </li>
+    )
+  }
+
+  function switchTo(id: string): void {
+    // A job role belongs to one organisation, so its filter stays behind.
+    go({ page: orgId ? here.page : "", params: { ...here.params, org: id, role: undefined } })
+  }
+
+  return (
+    <nav className="menu" aria-label="Menu">
+      <XStack alignItems="center" gap="$xs">
+        <Logo size={44} />
+        <YStack flex={1}>
+          <Copy fontFamily="$heading" fontSize="$sm" tone="inverse">
+            Shift Timesheet
+          </Copy>
+          {managed.length === 1 && <Copy tone="inverse">{org?.orgName}</Copy>}
+        </YStack>
+      </XStack>
+      {managed.length > 1 && (
+        <select
+          className="control"
+          aria-label="Switch organisation"
+          value={org?.orgId}
+          onChange={(event) => switchTo(event.target.value)}
+        >
+          {managed.map((membership) => (
+            <option key={membership.orgId} value={membership.orgId}>
+              {membership.orgName}
+            </option>
+          ))}
+        </select>
+      )}
+      {org && (
+        <ul>
+          {PAGES.map(({ path, title, icon, keeps = [] }) => {
+            const kept = Object.fromEntries(keeps.map((name) => [name, here.params[name]]))
+            return link(title, icon, { page: path, params: { org: org.orgId, ...kept } })
+          })}
+        </ul>
+      )}
+      <ul>
+        {link("New organisation", Plus, { page: NEW_ORGANISATION, params: {} })}
+        <li>
+          <a className="menu-item" href="/">
+            <Icon of={Smartphone} colour="onBar" />
+            Open the app
+          </a>
+        </li>
+        <li>
+          <button
+            type="button"
+            className="menu-item"
+            onClick={() => {
+              dispatch(signOut())
+              startAfresh()
+            }}
+          >
+            <Icon of={LogOut} colour="onBar" />
+            <YStack flex={1} paddingVertical="$xs">
+              Sign out
+              <Copy size="small" tone="inverse">
+                {user.email}
+              </Copy>
+            </YStack>
+          </button>
+        </li>
+      </ul>
+    </nav>
+  )
+}

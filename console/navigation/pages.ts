@@ -1,0 +1,40 @@
+import type { ComponentType } from "react"
+import Building from "lucide-react-native/icons/building"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
+import Download from "lucide-react-native/icons/download"
+import Tags from "lucide-react-native/icons/tags"
+import TrendingUp from "lucide-react-native/icons/trending-up"
+
+import type { IconShape } from "@/components/Common/Icon"
+
+import { OrganisationPage } from "../pages/Organisation/OrganisationPage"
+import { ExportPage } from "../pages/Reports/ExportPage"
+import { ProfitPage } from "../pages/Reports/ProfitPage"
+import { RolesPage } from "../pages/Roles/RolesPage"
+import { SchedulePage } from "../pages/Schedule/SchedulePage"
+
+export interface PageEntry {
+  path: string
+  title: string
+  icon: IconShape
+  component: ComponentType
+  /** The parts of the address that it takes over from the page before. */
+  keeps?: string[]
+}
+
+const RANGE = ["from", "to"]
+
+/** In the menu's order. The first is home. */
+export const PAGES: [PageEntry, ...PageEntry[]] = [
+  { path: "organisation", title: "Organisation", icon: Building, component: OrganisationPage },
+  { path: "roles", title: "Roles and rates", icon: Tags, component: RolesPage },
+  { path: "schedule", title: "Schedule", icon: CalendarDays, component: SchedulePage },
+  {
+    path: "profit",
+    title: "Profit per job",
+    icon: TrendingUp,
+    component: ProfitPage,
+    keeps: RANGE,
+  },
+  { path: "export", title: "Export", icon: Download, component: ExportPage, keeps: RANGE },
+]

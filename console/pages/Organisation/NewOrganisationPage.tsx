@@ -1,0 +1,77 @@
+import type { ReactElement } from "react"
+import { zodResolver } from "@hookform/resolvers/zod"
+import { FormProvider, useForm } from "react-hook-form"
+import { YStack } from "tamagui"
+
+import { Button } from "@/components/Common/Button"
+import { Notice } from "@/components/Common/Notice"
+import { TextField } from "@/components/Common/TextField"
+import { callRoute } from "@/services/api/client"
+import { useEditMeMutation } from "@/services/api/meApi"
+import { useMe } from "@/services/hooks/useMe"
+import { useAppDispatch } from "@/store/hooks"
+import { meReceived } from "@/store/workspaceSlice"
+import { meRoutes, personName } from "@core/contract/me"
+import { orgFields } from "@core/contract/orgs"
+
+import { FormRefusal } from "../../components/FormRefusal"
+import { amend, NEW_ORGANISATION } from "../../navigation/address"
+import { useCreateOrgMutation } from "../../services/payrollApi"
+import { showRefusal } from "../../services/showRefusal"
+import { OrgFields } from "./OrgFields"
+import { zoneOfThisComputer } from "./regions"
+
+const fields = orgFields.extend({ ownName: personName })
+
+export function NewOrganisationPage(): ReactElement {
+  const dispatch = useAppDispatch()
+  const { user, memberships } = useMe()
+  const [editMe] = useEditMeMutation()
+  const [createOrg] = useCreateOrgMutation()
+  const form = useForm({
+    resolver: zodResolver(fields),
+    defaultValues: { ownName: user.name, name: "", timezone: zoneOfThisComputer(), currency: "" },
+  })
+  const { errors, isSubmitting, defaultValues } = form.formState
+
+  const submit = form.handleSubmit(async ({ ownName, ...body }) => {
+    // Holds this page open when the new membership arrives before the reply does.
+    amend({ page: NEW_ORGANISATION })
+    try {
+      if (ownName !== user.name) await editMe({ body: { name: ownName } }).unwrap()
+      const { id } = await createOrg({ body }).unwrap()
+      const { data: me } = await dispatch(callRoute(meRoutes.readMe, {}))
+      if (me) dispatch(meReceived(me))
+      amend({ page: "", params: { org: id } })
+    } catch (error) {
+      showRefusal(form, error)
+    }
+  })
+  const submitOnce = (): void => void (isSubmitting || submit())
+
+  return (
+    <YStack gap="$lg" maxWidth={560}>
+      {memberships.length === 0 && (
+        <Notice
+          title="This web app is for managers"
+          message="If you have a join code from your manager, enter it in the app instead."
+          action={{ label: "Go to the app", onPress: () => window.location.assign("/") }}
+        />
+      )}
+      {!defaultValues?.ownName && (
+        <TextField
+          control={form.control}
+          name="ownName"
+          label="Your name"
+          autoComplete="name"
+          onSubmitEditing={submitOnce}
+        />
+      )}
+      <FormProvider {...form}>
+        <OrgFields onSubmit={submitOnce} />
+      </FormProvider>
+      <FormRefusal errors={errors} />
+      <Button compact label="Create organisation" busy={isSubmitting} onPress={submitOnce} />
+    </YStack>
+  )
+}

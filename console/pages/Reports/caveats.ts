@@ -1,0 +1,36 @@
+import type { Outstanding, RangeTotals } from "@core/contract/payroll"
+import { formatMoney } from "@core/rules/money"
+import { counted } from "@core/rules/text"
+
+const WAITING_FOR: Record<keyof Outstanding, string> = {
+  submitted: "to approve",
+  returned: "returned",
+  missing: "missing",
+  upcoming: "not worked yet",
+}
+
+/** Such as "2 to approve" and "1 missing". Empty when every sheet is approved. */
+export function outstandingParts(outstanding: Outstanding): string[] {
+  return (Object.keys(WAITING_FOR) as (keyof Outstanding)[])
+    .filter((kind) => outstanding[kind] > 0)
+    .map((kind) => `${outstanding[kind]} ${WAITING_FOR[kind]}`)
+}
+
+/** Why a range's approved hours may still grow. */
+export function hoursCaveats({ outstanding }: RangeTotals, rangeIsOver: boolean): string[] {
+  const count = Object.values(outstanding).reduce((sum, each) => sum + each, 0)
+  if (count === 0) return rangeIsOver ? [] : ["This range has not ended."]
+  const sheets = counted(count, "timesheet is", "timesheets are")
+  return [`${sheets} not counted: ${outstandingParts(outstanding).join(", ")}.`]
+}
+
+export function chargeCaveats(
+  { unratedJobs, unratedPay }: RangeTotals,
+  currency: string,
+): string[] {
+  if (unratedJobs === 0) return []
+  const jobs = counted(unratedJobs, "job has", "jobs have")
+  const pay = formatMoney(unratedPay, currency)
+  const leftOut = unratedPay > 0 ? `, so charge and margin leave out work that paid ${pay}` : ""
+  return [`${jobs} no charge rate${leftOut}.`]
+}

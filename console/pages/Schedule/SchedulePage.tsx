@@ -1,0 +1,140 @@
+import { type ReactElement, useEffect, useState } from "react"
+import ChevronLeft from "lucide-react-native/icons/chevron-left"
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import Plus from "lucide-react-native/icons/plus"
+import { XStack, YStack } from "tamagui"
+
+import { Button } from "@/components/Common/Button"
+import { Chip } from "@/components/Common/Chip"
+import { Heading } from "@/components/Common/Heading"
+import { IconButton } from "@/components/Common/IconButton"
+import { Notice } from "@/components/Common/Notice"
+import { QueryView } from "@/components/Common/QueryView"
+import { useMembership } from "@/services/hooks/useMembership"
+import { MAX_PAGE_SIZE } from "@core/contract/common"
+import type { DateRange } from "@core/contract/payroll"
+import { type Period, periodAround } from "@core/rules/periods"
+import { addDays, formatDate, formatDay, isDate, MONTH_NAMES } from "@core/rules/time"
+
+import { go, type Params, useAddress } from "../../navigation/address"
+import { useSchedulePagesInfiniteQuery } from "../../services/payrollApi"
+import { useRatedRoles } from "../../services/useRatedRoles"
+import { useToday } from "../../services/useToday"
+import { ScheduleGrid } from "./ScheduleGrid"
+import { ShiftDrawer, type ShiftStep } from "./ShiftDrawer"
+
+function titleOf(period: Period, { from, to }: DateRange): string {
+  if (period === "week") return `${formatDay(from)} – ${formatDate(to)}`
+  return `${MONTH_NAMES[Number(from.slice(5, 7)) - 1]} ${from.slice(0, 4)}`
+}
+
+export function SchedulePage(): ReactElement {
+  const { orgId } = useMembership()
+  const today = useToday()
+  const { page, params } = useAddress()
+  const show = (change: Params): void => go({ page, params: { ...params, ...change } })
+  const period: Period = params.view === "month" ? "month" : "week"
+  const range = periodAround(period, params.date && isDate(params.date) ? params.date : today)
+  const [step, setStep] = useState<ShiftStep>()
+
+  const roles = useRatedRoles().currentData?.items
+  const needsRole = roles?.every(({ archived }) => archived)
+  const openRoles = (): void => go({ page: "roles", params: { org: orgId } })
+  const add = (date?: string): void => (needsRole ? openRoles() : setStep({ panel: "form", date }))
+
+  const schedule = useSchedulePagesInfiniteQuery({
+    params: { id: orgId },
+    query: { ...range, jobRoleId: params.role || undefined, limit: MAX_PAGE_SIZE },
+  })
+  const { hasNextPage, isFetching, isError, fetchNextPage } = schedule
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage()
+  }, [fetchNextPage, hasNextPage, isError, isFetching])
+
+  return (
+    <>
+      <XStack flexWrap="wrap" alignItems="center" gap="$md">
+        <XStack flexGrow={1} flexShrink={1} flexWrap="wrap" alignItems="center">
+          <IconButton
+            icon={ChevronLeft}
+            label={`Previous ${period}`}
+            onPress={() => show({ date: addDays(range.from, -1) })}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={`Next ${period}`}
+            onPress={() => show({ date: addDays(range.to, 1) })}
+          />
+          <Heading aria-live="polite">{titleOf(period, range)}</Heading>
+          <Button compact kind="link" label="Today" onPress={() => show({ date: undefined })} />
+        </XStack>
+        <XStack role="radiogroup" aria-label="View" gap="$xs">
+          <Chip
+            role="radio"
+            label="Week"
+            selected={period === "week"}
+            onPress={() => show({ view: "week" })}
+          />
+          <Chip
+            role="radio"
+            label="Month"
+            selected={period === "month"}
+            onPress={() => show({ view: "month" })}
+          />
+        </XStack>
+        <YStack width={160}>
+          <select
+            className="control"
+            aria-label="Filter by role"
+            value={params.role ?? ""}
+            onChange={(event) => show({ role: event.target.value || undefined })}
+          >
+            <option value="">All roles</option>
+            {params.role && !roles?.some(({ id }) => id === params.role) && (
+              <option value={params.role}>{roles ? "Unknown role" : "One role"}</option>
+            )}
+            {roles?.map(({ id, name, archived }) => (
+              <option key={id} value={id}>
+                {archived ? `${name} (archived)` : name}
+              </option>
+            ))}
+          </select>
+        </YStack>
+        <Button compact icon={Plus} label="New shift" onPress={() => add()} />
+      </XStack>
+      {needsRole && (
+        <Notice
+          message="Every shift is for one job role, so add a role first."
+          action={{ label: "Add job roles", onPress: openRoles }}
+        />
+      )}
+      <QueryView query={schedule}>
+        {({ pages }) => {
+          const jobs = pages.flatMap(({ items }) => items)
+          return (
+            <>
+              {hasNextPage && (
+                <Notice tone="warning" message={`The rest of this ${period} has not loaded yet.`} />
+              )}
+              {jobs.length === 0 && !needsRole && (
+                <Notice
+                  message={`No shifts ${params.role ? "for that role " : ""}in this ${period}. Add one with New shift, or with the plus on a day.`}
+                />
+              )}
+              <ScheduleGrid
+                caption={`Shifts, ${titleOf(period, range)}`}
+                period={period}
+                range={range}
+                today={today}
+                jobs={jobs}
+                onOpen={({ id }) => setStep({ panel: "tracker", shiftId: id })}
+                onAdd={add}
+              />
+            </>
+          )
+        }}
+      </QueryView>
+      {step && <ShiftDrawer step={step} onStep={setStep} />}
+    </>
+  )
+}

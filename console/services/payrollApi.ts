@@ -1,0 +1,40 @@
+import { api } from "@/services/api/api"
+import { mutationEndpoint, pagedEndpoint, queryEndpoint } from "@/services/api/endpoints"
+import { orgRoutes } from "@core/contract/orgs"
+import { payrollRoutes } from "@core/contract/payroll"
+
+/** Payroll figures are never left on a desk computer's disk, nor shown from an old copy. */
+const UNSAVED = { saved: false }
+
+const JOBS = ["shifts", "bookings", "jobRoles", "members"] as const
+const HOURS = [...JOBS, "timesheets"] as const
+
+export const payrollApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    createOrg: mutationEndpoint(build, orgRoutes.createOrg, []),
+    orgSettings: queryEndpoint(build, payrollRoutes.readSettings, ["org", "shifts"], UNSAVED),
+    editOrg: mutationEndpoint(build, payrollRoutes.editOrg, ["org", "me", "jobRoles"]),
+    rates: queryEndpoint(build, payrollRoutes.listRates, ["jobRoles"], UNSAVED),
+    createJobRole: mutationEndpoint(build, payrollRoutes.createJobRole, ["jobRoles"]),
+    editJobRole: mutationEndpoint(build, payrollRoutes.editJobRole, ["jobRoles"]),
+    fillChargeRate: mutationEndpoint(build, payrollRoutes.fillChargeRate, ["shifts"]),
+    schedulePages: pagedEndpoint(build, payrollRoutes.listSchedule, JOBS, UNSAVED),
+    profitPages: pagedEndpoint(build, payrollRoutes.listProfit, HOURS, UNSAVED),
+    payrollPages: pagedEndpoint(build, payrollRoutes.listPayroll, HOURS, UNSAVED),
+    rangeTotals: queryEndpoint(build, payrollRoutes.readRangeTotals, HOURS, UNSAVED),
+  }),
+})
+
+export const {
+  useCreateOrgMutation,
+  useOrgSettingsQuery,
+  useEditOrgMutation,
+  useRatesQuery,
+  useCreateJobRoleMutation,
+  useEditJobRoleMutation,
+  useFillChargeRateMutation,
+  useSchedulePagesInfiniteQuery,
+  useProfitPagesInfiniteQuery,
+  usePayrollPagesInfiniteQuery,
+  useRangeTotalsQuery,
+} = payrollApi

@@ -1,0 +1,92 @@
+import { COLOURS, FONTS, RADIUS, SPACE, TOUCH_TARGET } from "@/tamagui.config"
+
+const LINE = `1px solid ${COLOURS.divider}`
+
+const FRAME = `
+.desk { display: flex; flex: 1; width: 100%; min-height: 0; color: ${COLOURS.ink};
+  font: 0.875rem/1.25rem ${FONTS.body}; }
+.menu { display: flex; flex: none; flex-direction: column; gap: ${SPACE.lg}px; width: 15rem;
+  box-sizing: border-box; padding: ${SPACE.md}px; overflow-y: auto; background: ${COLOURS.bar}; }
+.menu ul { display: flex; flex-direction: column; gap: ${SPACE.xs}px; margin: 0; padding: 0;
+  list-style: none; }
+.menu ul:last-child { margin-top: auto; }
+.menu-item { display: flex; align-items: center; gap: ${SPACE.md}px; width: 100%;
+  box-sizing: border-box; min-height: ${TOUCH_TARGET}px; padding: 0 ${SPACE.md}px; border: 0;
+  border-radius: ${RADIUS.md}px; background: none; color: ${COLOURS.onBar}; cursor: pointer;
+  font: inherit; font-family: ${FONTS.strong}; text-align: left; text-decoration: none; }
+.menu-item:hover, .menu-item[aria-current] { background: ${COLOURS.barPressed}; }
+.menu-item[aria-current] { color: ${COLOURS.onBarActive}; }
+.skip { position: absolute; z-index: 2; padding: ${SPACE.md}px; background: ${COLOURS.page};
+  color: ${COLOURS.link}; transform: translateY(-100%); }
+.skip:focus { transform: none; }
+.work { display: flex; flex: 1; flex-direction: column; min-width: 0; overflow-y: auto;
+  outline: none; }
+.work > * { flex: none; }
+.title-bar { display: flex; flex-wrap: wrap; align-items: center; gap: ${SPACE.xs}px;
+  min-height: ${TOUCH_TARGET}px; padding: ${SPACE.md}px ${SPACE.xl}px ${SPACE.md}px ${SPACE.sm}px;
+  border-bottom: ${LINE}; }
+.content { display: flex; flex-direction: column; gap: ${SPACE.lg}px; max-width: 90rem;
+  padding: ${SPACE.xl}px; }
+.content > * { flex: none; }
+.unseen { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%);
+  white-space: nowrap; }
+@media (max-width: 50rem) {
+  .desk { display: block; overflow-y: auto; }
+  .menu { width: auto; gap: ${SPACE.sm}px; }
+  .menu ul { flex-flow: row wrap; }
+  .content { padding: ${SPACE.lg}px; }
+}`
+
+const CONTROLS = `
+.control { box-sizing: border-box; width: 100%; min-height: ${TOUCH_TARGET}px;
+  padding: 0 ${SPACE.md}px; border: 1px solid ${COLOURS.fieldBorder};
+  border-radius: ${RADIUS.sm}px; background: ${COLOURS.page}; color: ${COLOURS.ink};
+  font: 1rem ${FONTS.body}; text-overflow: ellipsis; }
+.control:disabled { background: ${COLOURS.sunken}; opacity: 1; }
+.control[aria-invalid="true"] { border: 2px solid ${COLOURS.danger}; }`
+
+const TABLES = `
+.table-frame { position: relative; overflow-x: auto; border: ${LINE};
+  border-radius: ${RADIUS.md}px; }
+.table-frame table { width: 100%; border-collapse: collapse; font: inherit; }
+.table-frame th, .table-frame td { font-weight: normal; text-align: left; }
+.table-frame thead th { padding: ${SPACE.md}px; background: ${COLOURS.sunken};
+  font-family: ${FONTS.strong}; white-space: nowrap; }
+.rows tbody tr { border-top: ${LINE}; }
+.rows tbody tr:hover { background: ${COLOURS.card}; }
+.rows tbody :is(th, td) { height: ${TOUCH_TARGET}px; padding: ${SPACE.xs}px ${SPACE.md}px;
+  white-space: nowrap; }
+.rows tbody th { min-width: 9rem; font-family: ${FONTS.strong}; white-space: normal;
+  overflow-wrap: anywhere; }
+.table-frame .figure { font-variant-numeric: tabular-nums; text-align: right; }
+.aside { display: block; color: ${COLOURS.quiet}; font: 0.75rem/1rem ${FONTS.body}; }
+.summary { display: grid; gap: ${SPACE.md}px; }
+.totals { display: flex; flex-wrap: wrap; gap: ${SPACE.md}px; margin: 0; }
+.totals > div { flex: 1 1 10rem; padding: ${SPACE.md}px ${SPACE.lg}px;
+  border-radius: ${RADIUS.md}px; background: ${COLOURS.payPanel}; }
+.totals dd { margin: 0; color: ${COLOURS.bar}; font: 1.25rem/1.75rem ${FONTS.heading}; }`
+
+const CALENDAR = `
+.calendar { min-width: 56rem; table-layout: fixed; }
+.calendar td { height: 6rem; padding: ${SPACE.xs}px; border-top: ${LINE}; vertical-align: top; }
+.calendar.week td { height: 28rem; }
+.calendar td + td { border-left: ${LINE}; }
+.calendar td:empty { background: ${COLOURS.card}; }
+.day-number { padding: 2px ${SPACE.sm}px; border-radius: ${RADIUS.full}px;
+  font-family: ${FONTS.strong}; }
+.day-number[aria-current] { background: ${COLOURS.primary}; color: ${COLOURS.onBar}; }
+.day-add { display: grid; place-items: center; width: ${TOUCH_TARGET}px; height: ${TOUCH_TARGET}px;
+  margin: -${SPACE.xs}px -${SPACE.xs}px 0 0; border: 0; background: none; cursor: pointer; }
+.day-add:hover { background: ${COLOURS.attention}; }
+.job { display: flex; flex-direction: column; gap: 2px; width: 100%; margin-bottom: ${SPACE.xs}px;
+  padding: ${SPACE.sm}px; border: 1px solid transparent; border-radius: ${RADIUS.sm}px;
+  background: ${COLOURS.payPanel}; color: inherit; cursor: pointer;
+  font: 0.75rem/1rem ${FONTS.body}; text-align: left; overflow-wrap: anywhere; }
+.job:hover { border-color: ${COLOURS.primary}; }
+.job:active { opacity: 0.6; }
+.job.offered { background: ${COLOURS.waitingRow}; }
+.job.draft, .job.cancelled { background: ${COLOURS.sunken}; }
+.job b { font: 0.875rem/1.125rem ${FONTS.strong}; }`
+
+/** For the HTML that React Native has no part for: the menu, tables, and the browser's pickers. */
+export const STYLESHEET = [FRAME, CONTROLS, TABLES, CALENDAR].join("\n")
