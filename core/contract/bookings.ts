@@ -13,6 +13,8 @@ export const booking = z.object({
   orgId: z.string(),
   shiftId: z.string(),
   userId: z.string(),
+  startsAt: instant,
+  endsAt: instant,
   /** This person's rate, which stops following the shift's once the work has begun. */
   payRate: z.number(),
   checkInAt: instant.nullable(),

@@ -49,7 +49,8 @@ export interface OfferState {
   closedBy: OfferClosure | null
 }
 
-export interface BookingState {
+/** Its times are the shift's, and stay as they were once it is cancelled. */
+export interface BookingState extends Span {
   checkInAt: Instant | null
   cancelledAt: Instant | null
   timesheet: { status: TimesheetStatus } | null
@@ -64,7 +65,7 @@ export function hasEnded({ endsAt }: Span, now: Instant): boolean {
 }
 
 /** The status that a shift's times and bookings give it now, whatever was last stored. */
-export function shiftStatusAt(shift: ShiftState, now: Instant): ShiftStatus {
+export function shiftStatusAt(shift: Omit<ShiftState, "mode">, now: Instant): ShiftStatus {
   if (shift.status === "draft" || shift.status === "cancelled") return shift.status
   if (hasEnded(shift, now)) return "completed"
   return shift.filled >= shift.places ? "filled" : "offered"
@@ -131,10 +132,10 @@ export function offerActions(
 }
 
 /** Whether a booking can have hours: a cancelled one can, if its work may have begun. */
-export function mayHaveWorked(booking: BookingState, shift: Span): boolean {
+export function mayHaveWorked(booking: BookingState): boolean {
   const { cancelledAt, checkInAt, timesheet } = booking
   if (!cancelledAt || timesheet) return true
-  return hasStarted(shift, cancelledAt) && (checkInAt !== null || !hasEnded(shift, cancelledAt))
+  return hasStarted(booking, cancelledAt) && (checkInAt !== null || !hasEnded(booking, cancelledAt))
 }
 
 export function hoursAreIn(timesheet: BookingState["timesheet"]): boolean {
@@ -151,7 +152,7 @@ export function bookingActions(
   const isNear = epochMs(shift.startsAt) - epochMs(now) <= CHECK_IN_OPENS_MS
   return {
     checkIn: !cancelledAt && !checkInAt && isNear && !isOver,
-    submit: isOver && mayHaveWorked(booking, shift) && !hoursAreIn(timesheet),
+    submit: isOver && mayHaveWorked(booking) && !hoursAreIn(timesheet),
     recall: timesheet?.status === "submitted",
   }
 }

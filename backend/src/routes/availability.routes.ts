@@ -1,7 +1,7 @@
 import { availabilityRoutes } from "@core/contract/availability"
 
-import { type Endpoint, handle } from "./handle"
 import { editAvailability, readAvailability } from "../services/availability.service"
+import { type Endpoint, handle } from "./handle"
 
 export const availabilityEndpoints: Endpoint[] = [
   handle(availabilityRoutes.readAvailability, ({ ctx, caller, membership }) =>

@@ -1,6 +1,5 @@
 import { bookingRoutes } from "@core/contract/bookings"
 
-import { type Endpoint, handle } from "./handle"
 import {
   checkIn,
   listBookings,
@@ -9,6 +8,7 @@ import {
   readOwnShift,
 } from "../services/bookings.service"
 import { actorOf } from "../services/work/actor"
+import { type Endpoint, handle } from "./handle"
 
 export const bookingEndpoints: Endpoint[] = [
   handle(bookingRoutes.listBookings, ({ ctx, caller, query }) =>

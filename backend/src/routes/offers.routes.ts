@@ -1,12 +1,12 @@
 import { offerRoutes } from "@core/contract/offers"
 
-import { type Call, type Endpoint, handle } from "./handle"
 import { acceptOffer } from "../services/accept.service"
 import { declineOffer, markAvailable } from "../services/offerAnswers.service"
 import { listCandidates, listOwnOffers, trackOffers } from "../services/offerLists.service"
 import { sendOffers } from "../services/offerSend.service"
 import { actorOf } from "../services/work/actor"
 import type { Answer } from "../services/work/answers"
+import { type Call, type Endpoint, handle } from "./handle"
 
 function answerOf({ orgId, caller, params, body }: Call<typeof offerRoutes.acceptOffer>): Answer {
   return { orgId, userId: caller.userId, offerId: params.id, shiftVersion: body.shiftVersion }

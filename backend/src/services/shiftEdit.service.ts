@@ -49,6 +49,24 @@ async function checkChanges(tx: Tx, shift: ShiftRow, changes: Changes): Promise<
   }
 }
 
+/** Someone who has gone kept this booking only because it had begun. Put off, it no longer has. */
+async function dropFormerMembers(tx: Tx, now: Date, shiftId: string): Promise<void> {
+  const booked = await tx.$queryRaw<{ userId: string; active: boolean }[]>`
+    SELECT m."userId", m.active
+    FROM "Booking" b JOIN "Membership" m ON m."orgId" = b."orgId" AND m."userId" = b."userId"
+    WHERE b."shiftId" = ${shiftId}::uuid AND b."cancelledAt" IS NULL AND NOT b."hoursIn"
+    FOR SHARE OF m`
+  const userId = { in: booked.filter(({ active }) => !active).map((member) => member.userId) }
+  await tx.booking.updateMany({
+    where: { shiftId, userId, cancelledAt: null },
+    data: { cancelledAt: now },
+  })
+  await tx.offer.updateMany({
+    where: { shiftId, userId },
+    data: { status: "withdrawn", closedBy: "ineligible" },
+  })
+}
+
 async function moveBookings(tx: Tx, now: Date, before: ShiftRow, after: ShiftRow): Promise<void> {
   const busy = await tx.$queryRaw<{ userId: string; name: string }[]>`
     SELECT b."userId", u.name FROM "Booking" b JOIN "User" u ON u.id = b."userId"
@@ -73,6 +91,7 @@ async function moveBookings(tx: Tx, now: Date, before: ShiftRow, after: ShiftRow
 
 /** Passes the changes on to the people booked. Work that has begun keeps its rate. */
 async function updateBooked(tx: Tx, now: Date, before: ShiftRow, after: ShiftRow): Promise<void> {
+  if (hasStarted(before, now) && !hasStarted(after, now)) await dropFormerMembers(tx, now, after.id)
   if (timesDiffer(before, after)) await moveBookings(tx, now, before, after)
   const hasBegun = hasStarted(before, now) && hasStarted(after, now)
   const bookings = await tx.booking.findMany({

@@ -106,7 +106,7 @@ async function cancelBookings(
   for (const booking of bookings) {
     const aboutHours = booking.hoursIn
       ? " The hours that you submitted are kept."
-      : mayHaveWorked({ ...booking, cancelledAt: now }, shift)
+      : mayHaveWorked({ ...booking, cancelledAt: now })
         ? " If you worked any of it, open the shift after its end time to submit those hours."
         : ""
     await alertAbout(tx, now, shift, {

@@ -9,7 +9,7 @@ import { type BookingState, hasEnded, mayHaveWorked } from "@core/rules/work"
 import type { Context } from "../context"
 import type { Tx } from "../database/client"
 import type { Timesheet } from "../generated/prisma/client"
-import { conflict, invalid } from "../refusal"
+import { conflict, invalid, signedOut } from "../refusal"
 import { raiseAlerts } from "./alerts.service"
 import { transact } from "./transaction"
 import type { Actor } from "./work/actor"
@@ -43,7 +43,7 @@ function checkClaim(claim: Claim, booking: BookingState, shift: ShiftRow, now: D
       "Other hours are already submitted for this shift. Recall them to make a change.",
     )
   }
-  if (!mayHaveWorked(booking, shift)) {
+  if (!mayHaveWorked(booking)) {
     throw conflict("booking_cancelled", "This booking was cancelled, so it has no hours to submit")
   }
   if (!hasEnded(shift, now))
@@ -84,7 +84,8 @@ export async function submitTimesheet(
   const claim = claimOf(fields)
   const shiftId = await shiftIdOf(ctx.db, "Booking", bookingId)
   return transact(ctx, async (tx, now) => {
-    const { name } = only(await holdMembers(tx, orgId, [userId]))
+    const { name, deleted } = only(await holdMembers(tx, orgId, [userId]))
+    if (deleted) throw signedOut()
     const shift = await lockShift(tx, now, shiftId)
     const booking = await tx.booking.findUniqueOrThrow({
       where: { id: bookingId },

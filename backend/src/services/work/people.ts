@@ -7,6 +7,7 @@ export interface HeldMember {
   userId: string
   name: string
   active: boolean
+  deleted: boolean
 }
 
 /**
@@ -16,7 +17,7 @@ export interface HeldMember {
  */
 export async function holdMembers(tx: Tx, orgId: string, userIds: string[]): Promise<HeldMember[]> {
   const members = await tx.$queryRaw<HeldMember[]>`
-    SELECT m."userId", u.name, m.active
+    SELECT m."userId", u.name, m.active, u."deletedAt" IS NOT NULL AS deleted
     FROM "User" u JOIN "Membership" m ON m."userId" = u.id
     WHERE m."orgId" = ${orgId}::uuid AND u.id = ANY (${userIds}::uuid[])
     ORDER BY u.id FOR NO KEY UPDATE OF u FOR SHARE OF m`
