@@ -4,6 +4,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigat
 import { TabStrip } from "@/components/Home/TabStrip"
 import type { TabName } from "@/screens/ScreenProps"
 import { useHomeCounts } from "@/services/hooks/useHomeCounts"
+import { useWorkForOffline } from "@/services/offline/useWorkForOffline"
 import type { Standing } from "@core/rules/permissions"
 
 import { ScreenChrome } from "./ScreenChrome"
@@ -36,6 +37,7 @@ interface HomeTabsProps {
 }
 
 export function HomeTabs({ side }: HomeTabsProps): ReactElement {
+  useWorkForOffline(side)
   return (
     <Tab.Navigator
       // One step per visit, as a browser keeps them, so that every kind of back agrees.

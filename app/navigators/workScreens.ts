@@ -1,11 +1,24 @@
+import { ReviewScreen } from "@/screens/Manager/ReviewScreen"
+import { SendOfferScreen } from "@/screens/Manager/SendOfferScreen"
+import { ShiftFormScreen } from "@/screens/Manager/ShiftFormScreen"
+import { ShiftsScreen } from "@/screens/Manager/ShiftsScreen"
+import { TimesheetReviewScreen } from "@/screens/Manager/TimesheetReviewScreen"
+import { TrackerScreen } from "@/screens/Manager/TrackerScreen"
+import { AvailabilityScreen } from "@/screens/Staff/AvailabilityScreen"
+import { MyTimesheetsScreen } from "@/screens/Staff/MyTimesheetsScreen"
+import { OffersScreen } from "@/screens/Staff/OffersScreen"
+import { RotaScreen } from "@/screens/Staff/RotaScreen"
+import { ShiftDetailScreen } from "@/screens/Staff/ShiftDetailScreen"
+import { TimesheetFormScreen } from "@/screens/Staff/TimesheetFormScreen"
+
 import type { ScreenList } from "./screenList"
-import { Unbuilt } from "./Unbuilt"
 
 export type WorkParams = {
   ShiftDetail: { shiftId: string }
   TimesheetForm: { bookingId: string }
   Availability: undefined
   ShiftForm: { shiftId?: string } | undefined
+  SendOffer: { shiftId: string }
   Tracker: { shiftId: string }
   TimesheetReview: { timesheetId: string }
 }
@@ -15,44 +28,50 @@ export const WORK_SCREENS: ScreenList<WorkParams> = {
     path: "shift/:shiftId",
     title: "Shift",
     audiences: ["staff", "former"],
-    component: Unbuilt,
+    component: ShiftDetailScreen,
   },
   TimesheetForm: {
     path: "hours/:bookingId",
     title: "Timesheet",
     audiences: ["staff", "former"],
-    component: Unbuilt,
+    component: TimesheetFormScreen,
   },
   Availability: {
     path: "profile/availability",
     title: "Availability",
     audiences: ["staff", "manager"],
-    component: Unbuilt,
+    component: AvailabilityScreen,
   },
   ShiftForm: {
     path: "shifts/edit/:shiftId?",
-    title: "Shift",
+    title: "Shift form",
     audiences: ["manager"],
-    component: Unbuilt,
+    component: ShiftFormScreen,
+  },
+  SendOffer: {
+    path: "shifts/send/:shiftId",
+    title: "Send offer",
+    audiences: ["manager"],
+    component: SendOfferScreen,
   },
   Tracker: {
     path: "shifts/:shiftId",
-    title: "Tracker",
+    title: "Offer tracker",
     audiences: ["manager"],
-    component: Unbuilt,
+    component: TrackerScreen,
   },
   TimesheetReview: {
     path: "review/:timesheetId",
     title: "Review hours",
     audiences: ["manager"],
-    component: Unbuilt,
+    component: TimesheetReviewScreen,
   },
 }
 
 export const WORK_TABS = {
-  Offers: Unbuilt,
-  Rota: Unbuilt,
-  MyTimesheets: Unbuilt,
-  Shifts: Unbuilt,
-  Review: Unbuilt,
+  Offers: OffersScreen,
+  Rota: RotaScreen,
+  MyTimesheets: MyTimesheetsScreen,
+  Shifts: ShiftsScreen,
+  Review: ReviewScreen,
 }

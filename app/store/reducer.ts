@@ -3,6 +3,7 @@ import { combineSlices } from "@reduxjs/toolkit"
 import { api } from "@/services/api/api"
 
 import { awaitedCodeSlice } from "./awaitedCodeSlice"
+import { checkInsSlice } from "./checkInsSlice"
 import { connectionSlice } from "./connectionSlice"
 import { outboxSlice } from "./outboxSlice"
 import { sessionSlice } from "./sessionSlice"
@@ -12,6 +13,7 @@ import { workspaceSlice } from "./workspaceSlice"
 
 export const reducer = combineSlices(
   api,
+  checkInsSlice,
   awaitedCodeSlice,
   connectionSlice,
   sessionSlice,

@@ -4,6 +4,7 @@ import { threadUpdates } from "@/services/chat/threads"
 import { liveUpdates } from "@/services/live/liveUpdates"
 import { pushAlerts } from "@/services/live/pushAlerts"
 import { offlineCache } from "@/services/offline/cache"
+import { checkInQueue } from "@/services/offline/checkInQueue"
 import { resumeSignIn, sessionUpkeep } from "@/services/session/sessionUpkeep"
 import { savedChats } from "@/services/offline/savedChats"
 
@@ -15,6 +16,7 @@ export const SERVICES: Service[] = [
   resumeSignIn,
   sessionUpkeep,
   liveUpdates,
+  checkInQueue,
   pushAlerts,
   savedChats,
   threadUpdates,

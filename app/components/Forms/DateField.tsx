@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from "react"
+import { Keyboard } from "react-native"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
+import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form"
+import { YStack } from "tamagui"
+
+import { MonthCalendar } from "@/components/Calendar/MonthCalendar"
+import { Field } from "@/components/Common/Field"
+import { FieldError } from "@/components/Common/FieldError"
+import { IconButton } from "@/components/Common/IconButton"
+import { Sheet } from "@/components/Common/Sheet"
+import { TOUCH_TARGET } from "@/tamagui.config"
+import { monthOf } from "@/utils/dates"
+import { formatDate } from "@core/rules/time"
+import { readDate } from "@core/rules/typedTime"
+
+interface DateFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>
+  name: FieldPath<Values>
+  label: string
+  today: string
+}
+
+/** A date that is typed, or picked from a calendar. Its value is text, for `typedDate` to read. */
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  today,
+}: DateFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name })
+  const [openMonth, setOpenMonth] = useState<string>()
+  const date = readDate(value).value
+
+  return (
+    <YStack gap={6}>
+      <YStack>
+        <Field
+          ref={ref}
+          label={label}
+          value={value}
+          placeholder={`e.g. ${formatDate(today).slice(4)}`}
+          autoCorrect={false}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          style={{ paddingRight: TOUCH_TARGET }}
+        />
+        <YStack position="absolute" right={0} bottom={0}>
+          <IconButton
+            icon={CalendarDays}
+            label="Pick from a calendar"
+            onPress={() => {
+              Keyboard.dismiss()
+              setOpenMonth(monthOf(date ?? today))
+            }}
+          />
+        </YStack>
+      </YStack>
+      <FieldError message={fieldState.error?.message} />
+      {openMonth && (
+        <Sheet open title={label} onClose={() => setOpenMonth(undefined)}>
+          <MonthCalendar
+            month={openMonth}
+            today={today}
+            chosen={date ? [date] : []}
+            onMonthChange={setOpenMonth}
+            onChoose={(picked) => {
+              onChange(formatDate(picked))
+              setOpenMonth(undefined)
+            }}
+          />
+        </Sheet>
+      )}
+    </YStack>
+  )
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from "react"
+import Banknote from "lucide-react-native/icons/banknote"
+import Briefcase from "lucide-react-native/icons/briefcase"
+import Hourglass from "lucide-react-native/icons/hourglass"
+import MapPin from "lucide-react-native/icons/map-pin"
+
+import { Copy } from "@/components/Common/Copy"
+import { IconLine } from "@/components/Common/IconLine"
+import type { OwnOffer } from "@core/contract/offers"
+import { formatRate } from "@core/rules/money"
+import { counted } from "@core/rules/text"
+
+import { ShiftRow } from "./ShiftRow"
+import { OFFER_PILLS } from "./statuses"
+
+interface OfferCardProps {
+  offer: OwnOffer
+  day: string
+  buttons: ReactNode
+  onPress: () => void
+}
+
+export function OfferCard({ offer, day, buttons, onPress }: OfferCardProps): ReactElement {
+  const { shift, status } = offer
+  const isWaiting = status === "available"
+  const pendingGround = status === "pending" ? "openRow" : "card"
+  return (
+    <ShiftRow
+      shift={shift}
+      day={day}
+      pill={status === "pending" ? undefined : OFFER_PILLS[status]}
+      ground={isWaiting ? "waitingRow" : pendingGround}
+      footer={buttons}
+      onPress={onPress}
+    >
+      <IconLine icon={MapPin}>{shift.address}</IconLine>
+      <IconLine icon={Briefcase}>
+        {shift.jobRoleName} · {counted(shift.placesLeft, "place")} left
+      </IconLine>
+      <IconLine icon={Banknote}>
+        <Copy bold>{formatRate(shift.payRate, shift.currency)}</Copy>
+      </IconLine>
+      {isWaiting && <IconLine icon={Hourglass}>Your manager will pick the team</IconLine>}
+    </ShiftRow>
+  )
+}

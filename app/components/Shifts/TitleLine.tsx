@@ -1,0 +1,24 @@
+import type { ReactElement } from "react"
+import { XStack } from "tamagui"
+
+import { Copy } from "@/components/Common/Copy"
+import { Pill } from "@/components/Common/Pill"
+
+import type { StatusPill } from "./statuses"
+
+interface TitleLineProps {
+  title: string
+  pill?: StatusPill
+}
+
+/** A card's first line. The pill sits at the right, and drops under a title that needs the room. */
+export function TitleLine({ title, pill }: TitleLineProps): ReactElement {
+  return (
+    <XStack flexWrap="wrap" justifyContent="space-between" columnGap="$sm" rowGap="$xs">
+      <Copy bold size="large">
+        {title}
+      </Copy>
+      {pill && <Pill {...pill} />}
+    </XStack>
+  )
+}

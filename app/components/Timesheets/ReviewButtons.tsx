@@ -1,0 +1,44 @@
+import type { ReactElement } from "react"
+
+import { Button } from "@/components/Common/Button"
+import { Copy } from "@/components/Common/Copy"
+import { Columns } from "@/components/Forms/Columns"
+import type { Timesheet } from "@core/contract/timesheets"
+
+interface ReviewButtonsProps {
+  sheet: Timesheet
+  busy: boolean
+  disabled: boolean
+  onApprove: () => void
+  onReturn: () => void
+}
+
+export function ReviewButtons({
+  sheet,
+  busy,
+  disabled,
+  onApprove,
+  onReturn,
+}: ReviewButtonsProps): ReactElement {
+  if (!sheet.canReview) return <Copy tone="quiet">Another manager reviews your own hours.</Copy>
+  const about = `${sheet.userName}, ${sheet.shift.title}`
+  return (
+    <Columns>
+      <Button
+        kind="secondary"
+        label="Return"
+        accessibilityLabel={`Return: ${about}`}
+        disabled={disabled || busy}
+        onPress={onReturn}
+      />
+      <Button
+        kind="accept"
+        label="Approve"
+        accessibilityLabel={`Approve: ${about}`}
+        busy={busy}
+        disabled={disabled}
+        onPress={onApprove}
+      />
+    </Columns>
+  )
+}

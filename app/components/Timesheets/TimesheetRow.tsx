@@ -1,0 +1,65 @@
+import type { ReactElement } from "react"
+import FileClock from "lucide-react-native/icons/file-clock"
+import { XStack, YStack } from "tamagui"
+
+import { Card } from "@/components/Common/Card"
+import { Copy } from "@/components/Common/Copy"
+import { Icon } from "@/components/Common/Icon"
+import { HOURS_DUE_PILL, TIMESHEET_PILLS } from "@/components/Shifts/statuses"
+import { TitleLine } from "@/components/Shifts/TitleLine"
+import { clockTimes, shiftDay } from "@/utils/dates"
+import type { Shift } from "@core/contract/shifts"
+import type { BareTimesheet } from "@core/contract/timesheets"
+import { formatMoney } from "@core/rules/money"
+import { formatMinutes } from "@core/rules/time"
+
+import { claimedTimes } from "./sheetWords"
+
+interface TimesheetRowProps {
+  shift: Shift
+  /** Null while no hours have been sent. */
+  sheet: BareTimesheet | null
+  now: number
+  /** Leads with the person, for a manager. */
+  namesPerson?: boolean
+  onPress: () => void
+}
+
+export function TimesheetRow({
+  shift,
+  sheet,
+  now,
+  namesPerson = false,
+  onPress,
+}: TimesheetRowProps): ReactElement {
+  const pill = sheet ? TIMESHEET_PILLS[sheet.status] : HOURS_DUE_PILL
+  const times = sheet ? claimedTimes(sheet, shift) : clockTimes(shift, shift.timezone)
+  const person = namesPerson ? sheet?.userName : undefined
+  return (
+    <Card radius="xxl" onPress={onPress}>
+      <XStack gap="$md">
+        <YStack
+          alignSelf="flex-start"
+          padding="$md"
+          borderRadius="$lg"
+          backgroundColor="$attention"
+        >
+          <Icon of={FileClock} size={24} colour="bar" />
+        </YStack>
+        <YStack flex={1} gap={2}>
+          <TitleLine title={person ?? shift.title} pill={pill} />
+          {person ? <Copy>{shift.title}</Copy> : null}
+          <Copy>
+            {shiftDay(shift, now)}, {times}
+          </Copy>
+          {sheet && (
+            <Copy tone="quiet">
+              {formatMinutes(sheet.paidMinutes)} paid · {formatMoney(sheet.pay, shift.currency)}
+            </Copy>
+          )}
+          {sheet?.status === "returned" && <Copy tone="danger">{sheet.returnReason}</Copy>}
+        </YStack>
+      </XStack>
+    </Card>
+  )
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react"
+
+import type { ScreenProps } from "@/screens/ScreenProps"
+
+import { ShiftFormPanel } from "./ShiftFormPanel"
+
+export function ShiftFormScreen({ navigation, route }: ScreenProps<"ShiftForm">): ReactElement {
+  const shiftId = route.params?.shiftId
+  return (
+    <ShiftFormPanel
+      shiftId={shiftId}
+      onSaved={({ id }) => {
+        // A slow save can land after the manager has moved on.
+        if (!navigation.isFocused()) return
+        if (shiftId) navigation.popTo("Tracker", { shiftId })
+        else navigation.replace("SendOffer", { shiftId: id })
+      }}
+    />
+  )
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from "react"
+import Pencil from "lucide-react-native/icons/pencil"
+import { XStack, YStack } from "tamagui"
+
+import { Button } from "@/components/Common/Button"
+import { Copy } from "@/components/Common/Copy"
+import { Notice } from "@/components/Common/Notice"
+import { Section } from "@/components/Common/Section"
+import { CoverCard } from "@/components/Shifts/CoverCard"
+import { ShiftHeading } from "@/components/Shifts/ShiftHeading"
+import { OFFER_PILLS, shiftPill } from "@/components/Shifts/statuses"
+import type { Shift } from "@core/contract/shifts"
+import { managerActions, OFFER_STATUSES, type OfferStatus } from "@core/rules/work"
+
+import { CancelShiftSheet } from "./TrackerSheets"
+
+function tally(counts: Record<OfferStatus, number>): string {
+  return OFFER_STATUSES.filter((status) => counts[status] > 0)
+    .map((status) => `${counts[status]} ${OFFER_PILLS[status].label.toLowerCase()}`)
+    .join(" · ")
+}
+
+interface TrackerSummaryProps {
+  shift: Shift
+  now: number
+  counts: Record<OfferStatus, number> | undefined
+  onEdit: () => void
+  onSendOffer: () => void
+}
+
+/** The shift and what can be done to it, above the list of replies. */
+export function TrackerSummary({
+  shift,
+  now,
+  counts,
+  onEdit,
+  onSendOffer,
+}: TrackerSummaryProps): ReactElement {
+  const [cancelling, setCancelling] = useState(false)
+  const can = managerActions(shift, now)
+  const replies = counts && tally(counts)
+  return (
+    <>
+      <ShiftHeading shift={shift} now={now} pill={shiftPill(shift, now)} />
+      {shift.cancelReason ? <Notice message={`Cancelled: ${shift.cancelReason}`} /> : null}
+      <CoverCard
+        shift={shift}
+        footer={
+          (can.edit || can.cancel) && (
+            <XStack flexWrap="wrap" gap="$sm">
+              {can.edit && (
+                <Button compact kind="secondary" icon={Pencil} label="Edit" onPress={onEdit} />
+              )}
+              {can.cancel && (
+                <Button
+                  compact
+                  kind="danger"
+                  label="Cancel shift"
+                  onPress={() => setCancelling(true)}
+                />
+              )}
+            </XStack>
+          )
+        }
+      />
+      {replies ? (
+        <YStack>
+          <Section
+            title="Replies"
+            action={
+              can.send && <Button compact kind="link" label="Offer to more" onPress={onSendOffer} />
+            }
+          />
+          <Copy tone="quiet">{replies}</Copy>
+        </YStack>
+      ) : null}
+      {cancelling && <CancelShiftSheet shiftId={shift.id} onClose={() => setCancelling(false)} />}
+    </>
+  )
+}

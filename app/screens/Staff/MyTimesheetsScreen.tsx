@@ -1,0 +1,77 @@
+import type { ReactElement } from "react"
+import { useNavigation } from "@react-navigation/native"
+import FileClock from "lucide-react-native/icons/file-clock"
+
+import { FailureNotice } from "@/components/Common/FailureNotice"
+import { Heading } from "@/components/Common/Heading"
+import { Page } from "@/components/Common/Page"
+import { PagedList } from "@/components/Common/PagedList"
+import { refreshError } from "@/components/Common/queryState"
+import { Section } from "@/components/Common/Section"
+import { MoreButton } from "@/components/Shifts/MoreButton"
+import { TimesheetRow } from "@/components/Timesheets/TimesheetRow"
+import { useHoursDuePagesInfiniteQuery } from "@/services/api/bookingsApi"
+import { useTimesheetPagesInfiniteQuery } from "@/services/api/timesheetsApi"
+import { useMembership } from "@/services/hooks/useMembership"
+import { useMinute } from "@/services/hooks/useMinute"
+import { rowsOf, withRows } from "@/utils/pages"
+
+export function MyTimesheetsScreen(): ReactElement {
+  const navigation = useNavigation()
+  const now = useMinute()
+  const params = { id: useMembership().orgId }
+  const dueQuery = useHoursDuePagesInfiniteQuery({ params })
+  const sheetsQuery = useTimesheetPagesInfiniteQuery({ params, query: { whose: "mine" } })
+
+  const due = rowsOf(dueQuery.currentData)
+  const sent = rowsOf(sheetsQuery.currentData).filter(
+    ({ bookingId }) => !due.some(({ id }) => id === bookingId),
+  )
+  const dueError = sheetsQuery.error ? undefined : refreshError(dueQuery)
+  const open = (bookingId: string): void => navigation.navigate("TimesheetForm", { bookingId })
+
+  return (
+    <Page scroll={false}>
+      <PagedList
+        query={withRows(sheetsQuery, sent)}
+        keyOf={(sheet) => sheet.id}
+        renderItem={(sheet) => (
+          <TimesheetRow
+            shift={sheet.shift}
+            sheet={sheet}
+            now={now}
+            onPress={() => open(sheet.bookingId)}
+          />
+        )}
+        header={
+          <>
+            <FailureNotice error={dueError} onRetry={dueQuery.refetch} />
+            {due.length > 0 && (
+              <Section title="To submit">
+                {due.map(({ id, shift, timesheet }) => (
+                  <TimesheetRow
+                    key={id}
+                    shift={shift}
+                    sheet={timesheet}
+                    now={now}
+                    onPress={() => open(id)}
+                  />
+                ))}
+                <MoreButton query={dueQuery} />
+              </Section>
+            )}
+            {sent.length > 0 && <Heading paddingTop={due.length > 0 ? "$sm" : 0}>Sent</Heading>}
+          </>
+        }
+        empty={{
+          icon: FileClock,
+          title: due.length > 0 ? "Nothing sent yet" : "No timesheets yet",
+          hint:
+            due.length > 0
+              ? "Open a shift above to submit its hours."
+              : "When a shift of yours ends, you submit its hours here.",
+        }}
+      />
+    </Page>
+  )
+}

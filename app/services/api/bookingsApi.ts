@@ -1,0 +1,37 @@
+import { type Booking, bookingRoutes } from "@core/contract/bookings"
+import { MAX_PAGE_SIZE, type Page } from "@core/contract/common"
+
+import { api } from "./api"
+import { pagedEndpoint, queryEndpoint } from "./endpoints"
+
+export const bookingsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    // The time is no argument, so that yesterday's saved reply is still found offline today.
+    upcomingPages: build.infiniteQuery<Page<Booking>, void, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query: ({ pageParam }) => ({
+        route: bookingRoutes.listBookings,
+        args: {
+          query: {
+            from: new Date().toISOString(),
+            limit: MAX_PAGE_SIZE,
+            cursor: pageParam ?? undefined,
+          },
+        },
+      }),
+      providesTags: ["bookings"],
+    }),
+    bookingPages: pagedEndpoint(build, bookingRoutes.listBookings, ["bookings"]),
+    hoursDuePages: pagedEndpoint(build, bookingRoutes.listHoursDue, ["bookings", "timesheets"]),
+    readBooking: queryEndpoint(build, bookingRoutes.readBooking, ["bookings", "timesheets"]),
+    readOwnShift: queryEndpoint(build, bookingRoutes.readOwnShift, ["offers", "bookings"]),
+  }),
+})
+
+export const {
+  useUpcomingPagesInfiniteQuery,
+  useBookingPagesInfiniteQuery,
+  useHoursDuePagesInfiniteQuery,
+  useReadBookingQuery,
+  useReadOwnShiftQuery,
+} = bookingsApi

@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from "react"
+
+import { MINUTE_MS } from "@core/rules/time"
+
+function thisMinute(): number {
+  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS
+}
+
+/** Looks often, since a long timer is left behind when a phone sleeps or its clock is set. */
+function watchClock(look: () => void): () => void {
+  const timer = setInterval(look, 1000)
+  return () => clearInterval(timer)
+}
+
+/** The time, to the minute, so that a screen left open notices a shift starting or ending. */
+export function useMinute(): number {
+  return useSyncExternalStore(watchClock, thisMinute)
+}
