@@ -51,8 +51,9 @@ const GROUPED = /^[1-9]\d{0,2}([., ])(?:\d{2,3}\1)*\d{3}$/
 
 function bareAmount(typed: string, currency: string): string {
   return plainText(typed)
-    .replace(currency.toLowerCase(), "")
-    .replace(/^[a-z]{0,2}\p{Sc}|\p{Sc}|(\/ ?|per )(h|hr|hour)$/gu, "")
+    .replace(/ ?(\/ ?|per )(h|hr|hour)$/, "")
+    .replace(currency.toLowerCase(), "¤")
+    .replace(/^[a-z]{0,2}\p{Sc}|\p{Sc}$/u, "")
     .replace(/\u066b/g, ".")
     .replace(/[\u066c'’]/g, " ")
     .trim()

@@ -1,6 +1,6 @@
-import type { Job } from "./schedule"
 import { mailAlerts } from "../services/alertMail.service"
 import { completeEndedShifts, sendReminders } from "../services/shiftEnds.service"
+import type { Job } from "./schedule"
 
 export const workJobs: Job[] = [
   { name: "complete-shifts", everyMs: 30_000, run: completeEndedShifts },

@@ -1,6 +1,6 @@
-import { alerts, alsoJoin, at, deactivate, items, outcome, statuses } from "./helpers"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { alerts, alsoJoin, at, deactivate, items, outcome, statuses } from "./helpers"
 
 const world = sharedWorld()
 

@@ -1,6 +1,6 @@
-import { alerts, alsoJoin, at, HOURS, items, outcome, statuses, worked } from "./helpers"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { alerts, alsoJoin, at, HOURS, items, outcome, statuses, worked } from "./helpers"
 
 const world = sharedWorld()
 const edit = (firm, shift, body) => firm.manager.patch(`/shifts/${shift.id}`, body)

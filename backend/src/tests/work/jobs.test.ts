@@ -1,8 +1,8 @@
-import { alerts, at, HOURS, items, statuses, worked } from "./helpers"
 import { MailError } from "../../gateways/mail.gateway"
 import { DAY, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { alerts, at, HOURS, items, statuses, worked } from "./helpers"
 
 const world = sharedWorld()
 

@@ -1,7 +1,7 @@
-import { alerts, alsoJoin, at, deactivate, HOURS, outcome, worked } from "./helpers"
 import { MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { describeOnPostgres, sharedWorld } from "../support/suite"
+import { alerts, alsoJoin, at, deactivate, HOURS, outcome, worked } from "./helpers"
 
 const ROUNDS = Number(process.env.RACE_ROUNDS ?? 8)
 const dates = Array.from({ length: ROUNDS }, (_, day) =>

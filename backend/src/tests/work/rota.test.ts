@@ -1,6 +1,6 @@
-import { alsoJoin, at, HOURS, inPairs, items, outcome } from "./helpers"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { alsoJoin, at, HOURS, inPairs, items, outcome } from "./helpers"
 
 const world = sharedWorld()
 

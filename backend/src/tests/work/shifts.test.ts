@@ -1,6 +1,6 @@
-import { at, deactivate, inPairs, items, outcome, statuses } from "./helpers"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { at, deactivate, inPairs, items, outcome, statuses } from "./helpers"
 
 const world = sharedWorld()
 

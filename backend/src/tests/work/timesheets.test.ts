@@ -1,6 +1,6 @@
-import { alerts, at, deactivate, HOURS, inPairs, items, outcome, worked } from "./helpers"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { alerts, at, deactivate, HOURS, inPairs, items, outcome, worked } from "./helpers"
 
 const world = sharedWorld()
 
