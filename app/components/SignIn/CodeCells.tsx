@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from "react"
+import { type ReactElement, type Ref, useReducer, useState } from "react"
 import { Platform, StyleSheet, TextInput, type TextStyle, View } from "react-native"
 
 import { CODE_DIGITS } from "@core/rules/codeLedger"
@@ -33,6 +33,8 @@ export function CodeCells({
   describedBy,
 }: CodeCellsProps): ReactElement {
   const [focused, setFocused] = useState(false)
+  // A render puts the unseen caret back at the end, where the cells show it.
+  const [, returnCaret] = useReducer((renders: number) => renders + 1, 0)
   const active = focused && !busy ? Math.min(digits.length, CODE_DIGITS - 1) : -1
   return (
     <View {...(onWeb ? { dir: "ltr" } : { style: styles.leftToRight })}>
@@ -59,6 +61,9 @@ export function CodeCells({
         {...(onWeb ? { "aria-invalid": invalid, "aria-describedby": describedBy } : {})}
         value={digits}
         selection={{ start: digits.length, end: digits.length }}
+        onSelectionChange={({ nativeEvent }) => {
+          if (nativeEvent.selection.end < digits.length) returnCaret()
+        }}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
         {...(onWeb ? { blurOnSubmit: false } : { submitBehavior: "submit" })}
