@@ -28,6 +28,12 @@ function connectionLost(cause: unknown): Error {
   return Object.assign(new Error(reasonOf(cause)), { code: CONNECTION_LOST, severity: "FATAL" })
 }
 
+/** After a failed statement, PostgreSQL takes COMMIT as ROLLBACK and reports no error. */
+function nothingCommitted(): Error {
+  const message = "The transaction was rolled back, because a statement in it had failed"
+  return Object.assign(new DatabaseError(message, 0, "error"), { code: "25P02", severity: "ERROR" })
+}
+
 /** A statement's own failure, which leaves its connection fit for the next. */
 function isStatementError(error: unknown): boolean {
   return error instanceof DatabaseError && !/^(08|57P|25P03)/.test(error.code ?? "")
@@ -43,10 +49,25 @@ class PreparingClient extends Client {
     this.on("error", () => {})
   }
 
-  override query = ((query: Query, values?: unknown[]): Promise<QueryResult> =>
-    super.query(this.named(query), values).catch((error: unknown) => {
+  /** Set by the pool while the connection is in use. */
+  declare release: PoolClient["release"]
+
+  override query = (async (query: Query, values?: unknown[]): Promise<QueryResult> => {
+    const prismaSql = typeof query === "string" ? undefined : query.text
+    try {
+      const result = await super.query(this.named(query), values)
+      if (prismaSql === "COMMIT" && result.command !== "COMMIT") throw nothingCommitted()
+      return result
+    } catch (error) {
+      // Prisma never gives back a connection whose transaction failed to end, so each outage would
+      // leave the pool smaller, until nothing could be served.
+      if (prismaSql === "COMMIT" || prismaSql === "ROLLBACK") {
+        this.release(true)
+        this.release = () => {}
+      }
       throw isStatementError(error) ? error : connectionLost(error)
-    })) as Client["query"]
+    }
+  }) as Client["query"]
 
   private named(query: Query): Query {
     if (typeof query === "string") return query

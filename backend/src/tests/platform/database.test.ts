@@ -6,6 +6,7 @@ import {
   isUniqueViolation,
 } from "../../database/errors"
 import { testDatabase } from "../support/databases"
+import { describeOnPostgres } from "../support/suite"
 import { until } from "../support/until"
 
 let database: Database
@@ -94,4 +95,32 @@ test("200 simultaneous transactions on one row all commit", async () => {
     db.$transaction((tx) => tx.rateWindow.update({ where, data: { points: { increment: 1 } } }))
   await Promise.all(Array.from({ length: 200 }, add))
   expect(await db.rateWindow.findUnique({ where })).toMatchObject({ points: 200 })
+})
+
+const MORE_THAN_THE_POOL = 12
+
+test("a transaction that swallowed a failure is not reported as committed, nor its connection lost", async () => {
+  const { db } = database
+  const data = { key: "swallowed" }
+  for (let n = 0; n < MORE_THAN_THE_POOL; n++) {
+    const work = db.$transaction(async (tx) => {
+      await tx.rateWindow.create({ data })
+      await tx.rateWindow.create({ data }).catch(() => {})
+    })
+    await expect(work).rejects.toThrow(/rolled back/)
+  }
+  expect(await db.rateWindow.count({ where: data })).toBe(0)
+})
+
+describeOnPostgres("connections that die in mid-transaction", () => {
+  test("read as an outage, and the pool makes up for every one", async () => {
+    const { db } = database
+    for (let n = 0; n < MORE_THAN_THE_POOL; n++) {
+      const work = db.$transaction(
+        (tx) => tx.$queryRaw`SELECT pg_terminate_backend(pg_backend_pid())`,
+      )
+      expect(await kindsOf(work)).toEqual(["isDatabaseDown"])
+    }
+    expect(await db.$queryRaw`SELECT 1 AS one`).toEqual([{ one: 1 }])
+  })
 })
