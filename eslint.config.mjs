@@ -8,7 +8,7 @@ import globals from "globals"
 import typescript from "typescript-eslint"
 
 const TESTS = ["test/**", "**/Tests/**", "**/tests/**", "**/*.test.*"]
-const SOURCE = ["index.tsx", "{app,console,core,backend/src}/**/*.{ts,tsx}"]
+const SOURCE = ["index.tsx", "{app,bench,console,core,backend/src}/**/*.{ts,tsx}"]
 const FRONT_END = ["index.tsx", "{app,console}/**/*.{ts,tsx}"]
 
 /** Who may not import what. docs/architecture.md gives the reasons. */

@@ -1,5 +1,3 @@
-const { existsSync } = require("node:fs")
-
 function nodeProject(displayName, folder) {
   return {
     displayName,
@@ -23,8 +21,6 @@ module.exports = {
     nodeProject("backend", "backend/src"),
     nodeProject("faults", "test/faults"),
     nodeProject("package", "test/package"),
-    ...(existsSync(`${__dirname}/test/app/jestProjects.js`)
-      ? require("./test/app/jestProjects")
-      : []),
+    ...require("./test/app/jestProjects"),
   ],
 }

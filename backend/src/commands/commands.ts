@@ -16,6 +16,11 @@ const COMMANDS: Record<string, Command> = {
     summary: "Run the server",
     run: async (env) => (await import("./serve")).serve(env),
   },
+  demo: {
+    usage: [],
+    summary: "Run it on a throw-away folder, with a sample organisation",
+    run: async (env) => (await import("./demo")).demo(env),
+  },
   backup: {
     usage: ["[file]"],
     summary: "Save the database, uploads and secret in one file",
