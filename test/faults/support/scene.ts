@@ -1,0 +1,66 @@
+import { randomUUID } from "node:crypto"
+
+import type { Route } from "@core/contract/route"
+
+import { DAY, TEST_EPOCH } from "../../../backend/src/tests/support/fakes"
+import { ok } from "../../../backend/src/tests/support/http"
+import type { World } from "../../../backend/src/tests/support/world"
+
+/** Routes that the staff member calls. The manager calls the rest. */
+const STAFF_PATHS = /^\/(offers|bookings|me|join)|recall|mine|leave|availability/
+
+/** A new firm, with just the records that `route` needs in order to succeed. */
+export async function sceneFor(world: World, { method, path }: Pick<Route, "method" | "path">) {
+  world.clock.set(TEST_EPOCH)
+  const firm = await world.firm()
+  const { manager } = firm
+  const [ada] = firm.staff
+  const params: Record<string, string> = { id: firm.id, userId: ada.id, path: "unknown" }
+  const known: Record<string, unknown> = {
+    ...{ userId: ada.id, userIds: [ada.id], memberIds: [ada.id], ids: [randomUUID()] },
+    ...{ add: [ada.id], remove: [ada.id], cursor: undefined },
+    ...{ jobRoleId: firm.jobRoleId, jobRoles: [firm.jobRoleId], joinCode: firm.joinCode },
+    ...{ date: "2027-03-05", start: "09:00", end: "17:00", from: "2027-03-01", to: "2027-03-31" },
+    ...{ timezone: "Europe/London", currency: "GBP", phone: "+44 7700 900123" },
+    ...{ email: `${randomUUID()}@example.com`, code: "123456", confirm: "DELETE" },
+    tokenDigest: "0".repeat(64),
+  }
+
+  if (path.startsWith("/job-roles")) params.id = firm.jobRoleId
+  if (/^\/(shifts|offers)/.test(path)) {
+    const mode = /confirm|available/.test(path) ? "confirm" : "first"
+    const { shift, offerId } = await firm.offer({ mode })
+    if (/confirm/.test(path)) await ok(ada.post(`/offers/${offerId(ada)}/available`))
+    if (/take-off/.test(path)) await ok(ada.post(`/offers/${offerId(ada)}/accept`))
+    if (/charge-rate/.test(path)) {
+      await world.db.shift.update({ where: { id: shift.id }, data: { chargeRate: null } })
+    }
+    params.id = path.startsWith("/shifts") ? shift.id : offerId(ada)
+  }
+  if (/^\/(bookings\/|timesheets)/.test(path)) {
+    const { shift, bookingId } = await firm.book(ada)
+    world.clock.advance(2 * DAY)
+    const hours = { start: shift.startsAt, end: shift.endsAt, breakMin: 30 }
+    Object.assign(known, hours, { at: shift.startsAt })
+    params.id = path.startsWith("/bookings")
+      ? bookingId
+      : (await ok(ada.post(`/bookings/${bookingId}/timesheet`, hours))).id
+  }
+  if (path.startsWith("/conversations")) {
+    const talk = { title: "Kitchen", memberIds: [ada.id] }
+    params.id = (await ok(manager.post(`/orgs/${firm.id}/conversations`, talk))).id
+  }
+  if (path.includes(":messageId")) {
+    const socket = await manager.socket()
+    const liveLocation = { lat: 51, lng: -2, minutes: 15 }
+    socket.send({ type: "message.send", clientId: "a", conversationId: params.id, liveLocation })
+    params.messageId = (await socket.next("message.new")).message.id
+    await socket.close()
+  }
+  if (method === "POST" && /^\/(auth\/verify|account-deletion\/proof)/.test(path)) {
+    const email = known.email as string
+    await ok(world.api.post(path.replace(/\w+$/, "code"), { email }))
+    if (world.mail.to(email).length > 0) known.code = world.mail.codeFor(email)
+  }
+  return { caller: STAFF_PATHS.test(path) ? ada : manager, params, known }
+}
