@@ -15,7 +15,11 @@ export class Refusal extends Error {
 }
 
 export function signedOut(): Refusal {
-  return new Refusal(401, "signed_out", "You have been signed out. Sign in again to carry on.")
+  return new Refusal(
+    401,
+    "signed_out",
+    "You were signed out because this sign-in expired or was ended from another device. Sign in again to carry on.",
+  )
 }
 
 export function forbidden(code: string, message: string): Refusal {
