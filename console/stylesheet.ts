@@ -62,7 +62,7 @@ const TABLES = `
 .aside { display: block; color: ${COLOURS.quiet}; font: 0.75rem/1rem ${FONTS.body}; }
 .summary { display: grid; gap: ${SPACE.md}px; }
 .totals { display: flex; flex-wrap: wrap; gap: ${SPACE.md}px; margin: 0; }
-.totals > div { flex: 1 1 10rem; padding: ${SPACE.md}px ${SPACE.lg}px;
+.totals > div { flex: 1 1 6rem; padding: ${SPACE.md}px ${SPACE.lg}px;
   border-radius: ${RADIUS.md}px; background: ${COLOURS.payPanel}; }
 .totals dd { margin: 0; color: ${COLOURS.bar}; font: 1.25rem/1.75rem ${FONTS.heading}; }`
 

@@ -1,9 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { Modal, Pressable, View } from "react-native"
 
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
 import { PageChromeContext } from "@/components/Common/PageChrome"
 import { COLOURS } from "@/tamagui.config"
+
+import { useUnsaved } from "../navigation/unsaved"
 
 interface DrawerProps {
   title: string
@@ -18,13 +20,7 @@ interface DrawerProps {
 export function Drawer({ title, dirty = false, onClose, children }: DrawerProps): ReactElement {
   const [asking, setAsking] = useState(false)
   const close = (): void => (dirty ? setAsking(true) : onClose())
-
-  useEffect(() => {
-    if (!dirty) return undefined
-    const warn = (event: Event): void => event.preventDefault()
-    window.addEventListener("beforeunload", warn)
-    return () => window.removeEventListener("beforeunload", warn)
-  }, [dirty])
+  useUnsaved(dirty)
 
   return (
     <Modal transparent aria-label={title} onRequestClose={close}>

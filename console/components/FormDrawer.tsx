@@ -6,6 +6,7 @@ import { Page } from "@/components/Common/Page"
 
 import { Drawer } from "./Drawer"
 import { FormRefusal } from "./FormRefusal"
+import { useReturnFocus } from "./useReturnFocus"
 
 interface FormDrawerProps {
   title: string
@@ -24,6 +25,7 @@ export function FormDrawer({
   onClose,
   children,
 }: FormDrawerProps): ReactElement {
+  useReturnFocus()
   return (
     <Drawer title={title} dirty={state.isDirty} onClose={onClose}>
       <Page>

@@ -6,7 +6,7 @@ import { OfflineBanner } from "@/components/Common/OfflineBanner"
 import { PageChromeContext } from "@/components/Common/PageChrome"
 import type { Membership } from "@core/contract/me"
 
-import { canGoBack } from "../navigation/address"
+import { canGoBack, goBack } from "../navigation/address"
 import { SideMenu } from "./SideMenu"
 
 interface DeskProps {
@@ -25,7 +25,7 @@ export function Desk({ managed, orgId, title, children }: DeskProps): ReactEleme
     main.current?.scrollTo(0, 0)
   }, [title])
   const focusPage = (): void => main.current?.focus()
-  const onBack = canGoBack() ? (): void => window.history.back() : undefined
+  const onBack = canGoBack() ? goBack : undefined
 
   return (
     <div className="desk">

@@ -114,9 +114,11 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
             }}
           >
             <Icon of={LogOut} colour="onBar" />
-            <YStack flex={1} paddingVertical="$xs">
-              Sign out
-              <Copy size="small" tone="inverse">
+            <YStack flex={1} minWidth={0} paddingVertical="$xs">
+              <Copy bold tone="inverse">
+                Sign out
+              </Copy>
+              <Copy size="small" tone="inverse" numberOfLines={1}>
                 {user.email}
               </Copy>
             </YStack>

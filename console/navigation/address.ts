@@ -1,5 +1,7 @@
 import { useMemo, useSyncExternalStore } from "react"
 
+import { mayLeave } from "./unsaved"
+
 const BASE = "/console"
 
 export const NEW_ORGANISATION = "new"
@@ -42,9 +44,13 @@ export function canGoBack(): boolean {
   return window.history.state === "pushed"
 }
 
+export function goBack(): void {
+  if (mayLeave()) window.history.back()
+}
+
 export function go(address: Address): void {
   const href = hrefOf(address)
-  if (href === hrefOf(addressAt(window.location.href))) return
+  if (href === hrefOf(addressAt(window.location.href)) || !mayLeave()) return
   window.history.pushState("pushed", "", href)
   changed()
 }

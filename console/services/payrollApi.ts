@@ -3,7 +3,7 @@ import { mutationEndpoint, pagedEndpoint, queryEndpoint } from "@/services/api/e
 import { orgRoutes } from "@core/contract/orgs"
 import { payrollRoutes } from "@core/contract/payroll"
 
-/** Payroll figures are never left on a desk computer's disk, nor shown from an old copy. */
+/** Payroll figures are never left on a desk computer's disk. */
 const UNSAVED = { saved: false }
 
 const JOBS = ["shifts", "bookings", "jobRoles", "members"] as const
@@ -11,7 +11,7 @@ const HOURS = [...JOBS, "timesheets"] as const
 
 export const payrollApi = api.injectEndpoints({
   endpoints: (build) => ({
-    createOrg: mutationEndpoint(build, orgRoutes.createOrg, []),
+    createOrg: mutationEndpoint(build, orgRoutes.createOrg, ["me"]),
     orgSettings: queryEndpoint(build, payrollRoutes.readSettings, ["org", "shifts"], UNSAVED),
     editOrg: mutationEndpoint(build, payrollRoutes.editOrg, ["org", "me", "jobRoles"]),
     rates: queryEndpoint(build, payrollRoutes.listRates, ["jobRoles"], UNSAVED),

@@ -9,6 +9,7 @@ import { orgFields } from "@core/contract/orgs"
 import type { OrgSettings } from "@core/contract/payroll"
 
 import { FormRefusal } from "../../components/FormRefusal"
+import { useUnsaved } from "../../navigation/unsaved"
 import { changedOnly } from "../../services/changedOnly"
 import { useEditOrgMutation } from "../../services/payrollApi"
 import { showRefusal } from "../../services/showRefusal"
@@ -26,7 +27,8 @@ export function SettingsForm({ org }: SettingsFormProps): ReactElement {
     values: { name, timezone, currency },
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   })
-  const { errors, isSubmitting, dirtyFields } = form.formState
+  const { errors, isSubmitting, isDirty, dirtyFields } = form.formState
+  useUnsaved(isDirty)
 
   // Once the list is locked, an unsaved choice in it could not be taken back by hand.
   const { resetField } = form

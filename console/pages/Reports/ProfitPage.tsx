@@ -89,12 +89,15 @@ function ProfitReport({ range }: ProfitReportProps): ReactElement {
       <TotalsPanel
         range={range}
         caveats={(totals) => chargeCaveats(totals, currency)}
-        figures={(totals) => ({
-          "Approved hours": hours(totals),
-          Charge: money(totals, totals.charge),
-          Pay: money(totals, totals.pay),
-          Margin: money(totals, totals.margin),
-        })}
+        figures={(totals) => {
+          const scope = totals.unratedPay > 0 && totals.charge !== null ? ", rated jobs only" : ""
+          return {
+            "Approved hours": hours(totals),
+            [`Charge${scope}`]: money(totals, totals.charge),
+            Pay: money(totals, totals.pay),
+            [`Margin${scope}`]: money(totals, totals.margin),
+          }
+        }}
       />
       <PagedTable
         caption="Profit per job"

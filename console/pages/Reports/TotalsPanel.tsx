@@ -1,9 +1,11 @@
 import type { ReactElement } from "react"
 
+import { Heading } from "@/components/Common/Heading"
 import { Notice } from "@/components/Common/Notice"
 import { QueryView } from "@/components/Common/QueryView"
 import { useMembership } from "@/services/hooks/useMembership"
 import type { DateRange, RangeTotals } from "@core/contract/payroll"
+import { formatDate } from "@core/rules/time"
 
 import { useRangeTotalsQuery } from "../../services/payrollApi"
 import { useToday } from "../../services/useToday"
@@ -27,6 +29,9 @@ export function TotalsPanel({ range, figures, caveats }: TotalsPanelProps): Reac
         const reasons = [...hoursCaveats(totals, range.to < today), ...(caveats?.(totals) ?? [])]
         return (
           <section aria-label="Totals" className="summary">
+            <Heading>
+              {formatDate(range.from)} to {formatDate(range.to)}
+            </Heading>
             <dl className="totals">
               {Object.entries(figures(totals)).map(([label, figure]) => (
                 <div key={label}>

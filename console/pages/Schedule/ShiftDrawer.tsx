@@ -5,6 +5,7 @@ import { ShiftFormPanel } from "@/screens/Manager/ShiftFormPanel"
 import { TrackerPanel } from "@/screens/Manager/TrackerPanel"
 
 import { Drawer } from "../../components/Drawer"
+import { useReturnFocus } from "../../components/useReturnFocus"
 
 export type ShiftStep =
   | { panel: "form"; shiftId?: string; date?: string }
@@ -18,6 +19,7 @@ interface ShiftDrawerProps {
 
 /** The app's own shift form, offer list and tracker, in the order that the app walks them. */
 export function ShiftDrawer({ step, onStep }: ShiftDrawerProps): ReactElement {
+  useReturnFocus()
   const track = (shiftId: string): void => onStep({ panel: "tracker", shiftId })
 
   switch (step.panel) {

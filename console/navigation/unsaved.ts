@@ -1,0 +1,21 @@
+import { useEffect } from "react"
+
+let unsavedForms = 0
+
+/** While `dirty`, following a link or closing the tab asks first. */
+export function useUnsaved(dirty: boolean): void {
+  useEffect(() => {
+    if (!dirty) return undefined
+    const warn = (event: Event): void => event.preventDefault()
+    window.addEventListener("beforeunload", warn)
+    unsavedForms++
+    return () => {
+      window.removeEventListener("beforeunload", warn)
+      unsavedForms--
+    }
+  }, [dirty])
+}
+
+export function mayLeave(): boolean {
+  return unsavedForms === 0 || window.confirm("Leave this page and discard your changes?")
+}
