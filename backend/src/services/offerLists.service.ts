@@ -35,25 +35,26 @@ export async function listCandidates(
 ): Promise<Page<Candidate> & { total: number }> {
   const shift = await readShift(db, clock.now(), shiftId)
   const after = readCursor(cursor, [cursorKey.text, cursorKey.id])
-  const words = searchKey(search).split(" ")
+  const inRole = Prisma.sql`
+    "Membership" WHERE "orgId" = ${shift.orgId}::uuid AND active
+      AND ${shift.jobRoleId}::uuid = ANY ("jobRoles")`
+  const matching = Prisma.sql`AND NOT EXISTS (
+    SELECT FROM unnest(${searchKey(search).split(" ")}::text[]) word WHERE strpos("nameKey", word) = 0)`
+  // The page is cut first, so that nothing is looked up for the people beyond it.
   const rows = await db.$queryRaw<(Candidate & { nameKey: string })[]>`
     SELECT m."userId", m."nameKey", (SELECT name FROM "User" WHERE id = m."userId") AS name,
       ${availabilityFor(shift)} AS availability,
       f.status AS "offerStatus", f.id IS NULL OR ${CAN_BE_RESENT} AS "canBeOffered"
-    FROM "Membership" m
-    LEFT JOIN "Offer" f ON f."shiftId" = ${shiftId}::uuid AND f."userId" = m."userId"
-    WHERE m."orgId" = ${shift.orgId}::uuid AND m.active AND ${shift.jobRoleId}::uuid = ANY (m."jobRoles")
-      ${
-        search
-          ? Prisma.sql`AND NOT EXISTS (
-        SELECT FROM unnest(${words}::text[]) word WHERE strpos(m."nameKey", word) = 0)`
-          : Prisma.empty
-      }
-      ${after ? Prisma.sql`AND (m."nameKey", m."userId") > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
-    ORDER BY m."nameKey", m."userId" LIMIT ${limit + 1}`
-  const total = await db.membership.count({
-    where: { orgId: shift.orgId, active: true, jobRoles: { has: shift.jobRoleId } },
-  })
+    FROM (
+      SELECT "orgId", "userId", "nameKey", active FROM ${inRole} ${search ? matching : Prisma.empty}
+        ${after ? Prisma.sql`AND ("nameKey", "userId") > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
+      ORDER BY "nameKey", "userId" LIMIT ${limit + 1}) m
+    LEFT JOIN LATERAL (
+      SELECT * FROM "Offer" WHERE "shiftId" = ${shiftId}::uuid AND "userId" = m."userId" LIMIT 1) f ON true
+    ORDER BY m."nameKey", m."userId"`
+  const [{ total }] = await db.$queryRaw<
+    [{ total: number }]
+  >`SELECT count(*)::int AS total FROM ${inRole}`
   const named = rows.map((row) => ({ ...row, name: shownName(row.name) }))
   return { ...toPage(named, limit, ({ nameKey, userId }) => [nameKey, userId]), total }
 }
