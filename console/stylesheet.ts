@@ -16,6 +16,8 @@ const FRAME = `
   font: inherit; font-family: ${FONTS.strong}; text-align: left; text-decoration: none; }
 .menu-item:hover, .menu-item[aria-current] { background: ${COLOURS.barPressed}; }
 .menu-item[aria-current] { color: ${COLOURS.onBarActive}; }
+.brand { color: ${COLOURS.onBar}; font: 1rem/1.375rem ${FONTS.heading}; }
+.join-code { color: ${COLOURS.bar}; font: 1.625rem/2rem ${FONTS.heading}; letter-spacing: 3px; }
 .skip { position: absolute; z-index: 2; padding: ${SPACE.md}px; background: ${COLOURS.page};
   color: ${COLOURS.link}; transform: translateY(-100%); }
 .skip:focus { transform: none; }

@@ -68,9 +68,7 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
       <XStack alignItems="center" gap="$xs">
         <Logo size={44} />
         <YStack flex={1}>
-          <Copy fontFamily="$heading" fontSize="$sm" tone="inverse">
-            Shift Timesheet
-          </Copy>
+          <span className="brand">Shift Timesheet</span>
           {managed.length === 1 && <Copy tone="inverse">{org?.orgName}</Copy>}
         </YStack>
       </XStack>

@@ -16,17 +16,9 @@ export function JoinCodeCard({ joinCode }: JoinCodeCardProps): ReactElement {
   return (
     <YStack gap="$md" padding="$xl" borderRadius="$lg" backgroundColor="$payPanel">
       <Heading>Join code</Heading>
-      <Copy
-        testID="join-code"
-        fontFamily="$heading"
-        fontSize="$lg"
-        lineHeight="$lg"
-        letterSpacing={3}
-        tone="brand"
-        userSelect="text"
-      >
+      <span className="join-code" data-testid="join-code">
         {joinCode}
-      </Copy>
+      </span>
       <Copy>Staff sign in to the app and enter this code. You then give them job roles there.</Copy>
       <Button
         compact

@@ -61,8 +61,11 @@ export function RolesPage(): ReactElement {
     },
     {
       title: "Status",
-      cell: ({ archived }) =>
-        archived ? <Pill tone="grey" label="Archived" /> : <Pill tone="green" label="In use" />,
+      cell: ({ archived }) => (
+        <XStack>
+          <Pill tone={archived ? "grey" : "green"} label={archived ? "Archived" : "In use"} />
+        </XStack>
+      ),
     },
     {
       title: "Actions",

@@ -52,6 +52,15 @@ describe("profit", () => {
     expect(await reports(firm).totals()).toMatchObject({ sheets: 0, outstanding: NONE })
   })
 
+  test("stops counting a no-show's sheet as missing once they are taken off", async () => {
+    const firm = await world.firm()
+    const { shift } = await firm.book(firm.staff[0])
+    world.clock.set("2027-03-04T08:00:00Z")
+    expect((await reports(firm).totals()).outstanding.missing).toBe(1)
+    await ok(firm.manager.post(`/shifts/${shift.id}/take-off`, { userId: firm.staff[0].id }))
+    expect((await reports(firm).totals()).outstanding).toEqual(NONE)
+  })
+
   test("never passes a missing charge rate as zero", async () => {
     const firm = await world.firm({ staff: 2 })
     const setRate = (chargeRate: number | null) =>
