@@ -10,6 +10,7 @@ import { OfflineNote } from "@/components/Forms/OfflineNote"
 import { MoreButton } from "@/components/Shifts/MoreButton"
 import { OfferButtons } from "@/components/Shifts/OfferButtons"
 import { OfferCard } from "@/components/Shifts/OfferCard"
+import { GreetingHeader } from "@/screens/Account/GreetingHeader"
 import { useOwnOfferPagesInfiniteQuery } from "@/services/api/offersApi"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useMembership } from "@/services/hooks/useMembership"
@@ -21,7 +22,6 @@ import type { OwnOffer } from "@core/contract/offers"
 import { hasEnded, offerActions } from "@core/rules/work"
 
 import { StaffAgenda } from "./StaffAgenda"
-import { StaffHomeHeader } from "./StaffHomeHeader"
 import { useNoOffersMessage } from "./useNoOffersMessage"
 import { shiftName, useOfferAnswers } from "./useOfferAnswers"
 
@@ -67,7 +67,7 @@ export function OffersScreen(): ReactElement {
   return (
     <Page
       scroll={false}
-      header={<StaffHomeHeader />}
+      header={<GreetingHeader />}
       footer={refusal ?? (cannotAnswer && <OfflineNote to="answer offers" />)}
     >
       <PagedList

@@ -1,1 +1,0 @@
-export { GreetingHeader as StaffHomeHeader } from "@/screens/Account/GreetingHeader"
