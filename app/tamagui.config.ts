@@ -64,14 +64,38 @@ export const FONTS = {
  * A length that follows the reader's text size. Phones scale text by themselves; a browser does so
  * only for rem, which React Native's types do not know.
  */
-export function textLength(points: number): number {
-  return onWeb ? (`${points / 16}rem` as unknown as number) : points
+export function textLength(points: number, maxScale?: number): number {
+  if (!onWeb) return points
+  const rem = `${points / 16}rem`
+  return (maxScale ? `min(${rem}, ${points * maxScale}px)` : rem) as unknown as number
+}
+
+/** How far headings grow. What is already large grows least, as the phones' own scales do. */
+export const HEADING_MAX_SCALE = { medium: 1.75, large: 1.5, display: 1.25 } as const
+
+/** Text in a bar that does not scroll, which must leave room for the page under it. */
+export function barText(
+  size: number,
+  lineHeight: number,
+): { fontSize: number; lineHeight: number; maxFontSizeMultiplier: number } {
+  const maxScale = 1.4
+  return {
+    fontSize: textLength(size, maxScale),
+    lineHeight: textLength(lineHeight, maxScale),
+    maxFontSizeMultiplier: maxScale,
+  }
 }
 
 type Steps = Record<"sm" | "md" | "lg" | "true", number>
 
-function steps(sm: number, md: number, lg: number): Steps {
-  return { sm: textLength(sm), md: textLength(md), lg: textLength(lg), true: textLength(md) }
+function steps(sm: number, md: number, lg: number, max?: typeof HEADING_MAX_SCALE): Steps {
+  const middle = textLength(md, max?.large)
+  return {
+    sm: textLength(sm, max?.medium),
+    md: middle,
+    lg: textLength(lg, max?.display),
+    true: middle,
+  }
 }
 
 const bodySizes = { size: steps(12, 14, 16), lineHeight: steps(16, 20, 22) }
@@ -90,8 +114,8 @@ export const tamaguiConfig = createTamagui({
     strong: createFont({ family: FONTS.strong, ...bodySizes }),
     heading: createFont({
       family: FONTS.heading,
-      size: steps(16, 20, 26),
-      lineHeight: steps(22, 26, 32),
+      size: steps(16, 20, 26, HEADING_MAX_SCALE),
+      lineHeight: steps(22, 26, 32, HEADING_MAX_SCALE),
     }),
   },
   settings: { defaultFont: "body", defaultPosition: "relative", styleCompat: "react-native" },

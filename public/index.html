@@ -20,9 +20,16 @@
       #root {
         display: flex;
       }
+      button {
+        text-align: inherit;
+      }
       :focus-visible {
         outline: 2px solid #26567b;
         outline-offset: 1px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-offset: -2px;
       }
       header :focus-visible,
       nav :focus-visible {

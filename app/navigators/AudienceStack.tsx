@@ -23,7 +23,7 @@ import { destinationReached } from "@/store/workspaceSlice"
 import { COLOURS } from "@/tamagui.config"
 
 import { HomeTabs } from "./HomeTabs"
-import { hasTabs, homeState, linkConfig, stateAt } from "./links"
+import { hasTabs, homeState, launchLink, LINK_PREFIX, linkConfig, stateAt } from "./links"
 import { ScreenChrome } from "./ScreenChrome"
 import type { Audience } from "./screenList"
 import { screensFor } from "./screens"
@@ -62,7 +62,9 @@ export function AudienceStack({ audience, journeyRef }: AudienceStackProps): Rea
 
   const linking = useMemo<LinkingOptions<RootParams>>(
     () => ({
-      prefixes: ["shifttimesheet://"],
+      prefixes: [LINK_PREFIX],
+      // A phone keeps its launch link for good, and only the first stack may use it.
+      getInitialURL: () => (initialState ? null : launchLink()),
       config: linkConfig(audience),
       getStateFromPath: (path) => {
         const home = homeState(audience, store.getState())

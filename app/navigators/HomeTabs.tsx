@@ -42,7 +42,6 @@ export function HomeTabs({ side }: HomeTabsProps): ReactElement {
     <Tab.Navigator
       // One step per visit, as a browser keeps them, so that every kind of back agrees.
       backBehavior="fullHistory"
-      detachInactiveScreens
       tabBar={(props) => <LiveTabStrip {...props} />}
       screenOptions={({ route }) => ({ headerShown: false, title: TABS[route.name].title })}
       screenLayout={({ route, children }) => (

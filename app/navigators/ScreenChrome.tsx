@@ -1,7 +1,11 @@
 import { type ReactElement, type ReactNode, useMemo } from "react"
-import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native"
+import { Platform, View, type ViewStyle } from "react-native"
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from "@react-navigation/native"
 
 import { PageChromeContext } from "@/components/Common/PageChrome"
+
+/** A browser only stacks the other tabs underneath, where a keyboard would still reach them. */
+const OUT_OF_REACH = Platform.OS === "web" ? ({ visibility: "hidden" } as ViewStyle) : undefined
 
 interface ScreenChromeProps {
   title: string
@@ -13,6 +17,7 @@ interface ScreenChromeProps {
 export function ScreenChrome({ title, aboveTabBar, children }: ScreenChromeProps): ReactElement {
   const navigation = useNavigation()
   const { key } = useRoute()
+  const focused = useIsFocused()
   const canGoBack = useNavigationState((state) =>
     state.type === "tab" ? (state.history?.length ?? 0) > 1 : state.routes[0]?.key !== key,
   )
@@ -20,5 +25,9 @@ export function ScreenChrome({ title, aboveTabBar, children }: ScreenChromeProps
     () => ({ title, aboveTabBar, onBack: canGoBack ? () => navigation.goBack() : undefined }),
     [title, aboveTabBar, canGoBack, navigation],
   )
-  return <PageChromeContext value={chrome}>{children}</PageChromeContext>
+  return (
+    <PageChromeContext value={chrome}>
+      <View style={[{ flex: 1 }, !focused && OUT_OF_REACH]}>{children}</View>
+    </PageChromeContext>
+  )
 }

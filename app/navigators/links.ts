@@ -1,3 +1,4 @@
+import { Linking } from "react-native"
 import { getStateFromPath, type LinkingOptions, type PathConfigMap } from "@react-navigation/native"
 
 import type { RootParams } from "@/screens/ScreenProps"
@@ -10,6 +11,21 @@ import { signedOutStack } from "./signInScreens"
 import { TAB_SETS, TABS } from "./tabSets"
 
 export type StackState = NonNullable<ReturnType<typeof getStateFromPath>>
+
+export const LINK_PREFIX = "shifttimesheet://"
+
+/** Android's `getInitialURL` can hang, and the app must open all the same. */
+const LAUNCH_LINK_WAIT_MS = 150
+
+/** The link that a phone opened the app with, or else the link to home. */
+export function launchLink(): Promise<string> {
+  return new Promise((resolve) => {
+    setTimeout(() => resolve(LINK_PREFIX), LAUNCH_LINK_WAIT_MS)
+    void Linking.getInitialURL().then((url) =>
+      resolve(url?.startsWith(LINK_PREFIX) ? url : LINK_PREFIX),
+    )
+  })
+}
 
 export function hasTabs(audience: Audience): audience is Standing {
   return audience in TAB_SETS

@@ -1,6 +1,7 @@
-import { configureStore, isAnyOf, type Middleware } from "@reduxjs/toolkit"
+import { configureStore, isAnyOf, isRejectedWithValue, type Middleware } from "@reduxjs/toolkit"
 
 import { api } from "@/services/api/api"
+import { asFailure } from "@/services/api/failure"
 import { meApi } from "@/services/api/meApi"
 import type { Gateways } from "@/services/gateways/gateways"
 import { keepForOffline } from "@/services/offline/savedQueries"
@@ -24,6 +25,10 @@ const rememberMe: Middleware =
   (action) => {
     const result = next(action)
     if (carriesMe(action)) dispatch(meReceived(action.payload))
+    // The screens offer only what the role allows, so a 403 means that the role has changed.
+    if (isRejectedWithValue(action) && asFailure(action.payload).status === 403) {
+      dispatch(api.util.invalidateTags(["me"]))
+    }
     return result
   }
 

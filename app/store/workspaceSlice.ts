@@ -58,13 +58,15 @@ export const workspaceSlice = createSlice({
       for (const membership of me.memberships) {
         const before = membershipIn(state.me, membership.orgId)
         const to = standingOf(membership)
+        const lostOwnWork = before && hasOwnWork(before) && !hasOwnWork(membership)
+        if (lostOwnWork && membership.orgId === state.orgId) state.myWork = false
         if (!before || standingOf(before) === to) continue
         state.roleChanges[membership.orgId] = { from: standingOf(before), to }
         if (membership.orgId === state.orgId) state.myWork = false
       }
       state.me = me
       const current = currentMembership(state)
-      if (!current || current.orgId !== state.orgId || !hasOwnWork(current)) state.myWork = false
+      if (current?.orgId !== state.orgId) state.myWork = false
       state.orgId = current?.orgId ?? null
     },
     organisationChosen: (state, { payload: orgId }: PayloadAction<string>) => {

@@ -1,31 +1,18 @@
-import { TZDate } from "@date-fns/tz"
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
-import { format } from "date-fns/format"
-import { parseISO } from "date-fns/parseISO"
+import { addDays, MONTH_NAMES, WEEKDAY_NAMES, weekdayOf } from "@core/rules/time"
 
-function inZone(instant: string | number, zone: string): TZDate {
-  return new TZDate(new Date(instant), zone)
-}
+import { dayName } from "./dates"
 
-/** The organisation's date, as `2027-03-01`. */
-export function orgDate(instant: string | number, zone: string): string {
-  return format(inZone(instant, zone), "yyyy-MM-dd")
-}
-
-export function orgClock(instant: string | number, zone: string): string {
-  return format(inZone(instant, zone), "HH:mm")
-}
-
+/** "Wednesday 3 March". */
 export function dateInFull(date: string): string {
-  return format(parseISO(date), "EEEE d MMMM")
+  const month = MONTH_NAMES[Number(date.slice(5, 7)) - 1]
+  return `${WEEKDAY_NAMES[weekdayOf(date)]} ${Number(date.slice(8))} ${month}`
 }
-
-const NEARBY_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" }
 
 /** "Today", "Tomorrow" or "Wed 3 Mar". */
 export function dayInWords(date: string, today: string): string {
-  const days = differenceInCalendarDays(parseISO(date), parseISO(today))
-  return NEARBY_DAYS[days] ?? format(parseISO(date), "EEE d MMM")
+  if (date === today) return "Today"
+  if (date === addDays(today, 1)) return "Tomorrow"
+  return date === addDays(today, -1) ? "Yesterday" : dayName(date, today)
 }
 
 export function shiftWhen(

@@ -76,16 +76,16 @@ test("a deactivation frees the future and leaves the hours already worked", asyn
   const firm = await world.firm({ staff: ["Ada Okafor"] })
   const person = firm.staff[0]!
   await firm.book(person, { title: "Worked shift" })
-  await firm.book(person, { title: "Future shift", date: "2027-03-09" })
+  await firm.book(person, { title: "Spring fair", date: "2027-03-09" })
   await travel("2027-03-02T18:00:00Z")
   const ada = await open(person)
-  await expect(ada.getByText("Future shift")).toBeVisible()
+  await expect(ada.getByText("Spring fair")).toBeVisible()
 
   await confirm(await open(firm.manager, `/team/${person.id}`), "Deactivate")
 
   await expect(ada.getByText("Harbour Events has deactivated you")).toBeVisible()
   await expectTabs(ada, [/^Home/, /^Timesheets/, /^Profile/])
-  await expect(ada.getByText("Future shift")).toHaveCount(0)
+  await expect(ada.getByText("Spring fair")).toHaveCount(0)
   await ada.getByRole("button", { name: "Send your hours" }).click()
   await ada.getByRole("button", { name: /^Submit/ }).click()
   await expect.poll(() => world.db.timesheet.count({ where: { status: "submitted" } })).toBe(1)
@@ -217,4 +217,26 @@ test("a team of 2,000 draws a few rows at a time, and can all be given a role", 
   await page.getByRole("checkbox", { name: "Waiter" }).click()
   await button(page, "Give to 2000 people").click()
   await expect(page.getByText("Everyone has a job role")).toBeVisible()
+})
+
+test("a link that needs signing in opens once that is done", async ({ world, open, inbox }) => {
+  const firm = await world.firm({ staff: ["Ada Okafor"] })
+  const page = await open(null, "/team")
+  await page.getByLabel("Email").fill(firm.manager.email)
+  await page.keyboard.press("Enter")
+  await page.getByLabel(/code/i).fill(await inbox.nextCode(firm.manager.email))
+  await expect(page.getByText("Ada Okafor")).toBeVisible()
+  await button(page, "Back").click()
+  await expectOn(page, "Today", "/today")
+})
+
+test("the app and the web app share a browser's storage without harm", async ({ world, open }) => {
+  const page = await open((await world.firm()).manager)
+  const saved = () => page.evaluate(() => JSON.stringify(localStorage))
+  await expect.poll(saved).toContain("managerHome")
+  await page.goto("/console")
+  await expect(page.getByText("Harbour Events").first()).toBeVisible()
+  await page.goto("/")
+  await expect(page.getByText("No jobs today")).toBeVisible()
+  expect(await saved()).not.toContain("chargeRate")
 })

@@ -37,7 +37,7 @@ export function CheckRow({
           <Copy size="large">{label}</Copy>
           {hint ? <Copy tone="quiet">{hint}</Copy> : null}
         </YStack>
-        {trailing}
+        {trailing ? <YStack maxWidth="100%">{trailing}</YStack> : null}
       </XStack>
     </Tappable>
   )

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react"
 import { type GetProps, styled, Text } from "tamagui"
 
+import { HEADING_MAX_SCALE } from "@/tamagui.config"
+
 import { TEXT_TONES } from "./textTones"
 
 const HeadingText = styled(Text, {
@@ -23,6 +25,14 @@ type HeadingProps = GetProps<typeof HeadingText> & {
   level?: 1 | 2 | 3
 }
 
-export function Heading({ level = 2, ...props }: HeadingProps): ReactElement {
-  return <HeadingText role="heading" aria-level={level} {...props} />
+export function Heading({ level = 2, size = "medium", ...props }: HeadingProps): ReactElement {
+  return (
+    <HeadingText
+      role="heading"
+      aria-level={level}
+      size={size}
+      maxFontSizeMultiplier={HEADING_MAX_SCALE[size]}
+      {...props}
+    />
+  )
 }

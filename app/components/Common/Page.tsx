@@ -1,15 +1,18 @@
-import { type ReactElement, type ReactNode, useContext } from "react"
-import { ScrollView, View } from "react-native"
+import { type ReactElement, type ReactNode, useContext, useState } from "react"
+import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { COLOURS, SPACE } from "@/tamagui.config"
 
-import { AboveKeyboard } from "./keyboard"
+import { AboveKeyboard, FormScroll, OnKeyboard } from "./keyboard"
 import { COLUMN, KEYBOARD_SCROLLABLE } from "./layout"
 import { OfflineBanner } from "./OfflineBanner"
 import { PageChromeContext } from "./PageChrome"
 import { PageHeader } from "./PageHeader"
 import { usePullToRefresh } from "./usePullToRefresh"
+
+/** Enough for the focused field's error or hint to show above the keyboard. */
+const ROOM_UNDER_FIELD = 64
 
 interface PageProps {
   title?: string
@@ -38,9 +41,12 @@ export function Page({
   const chrome = useContext(PageChromeContext)
   const insets = useSafeAreaInsets()
   const refreshControl = usePullToRefresh(onRefresh)
+  const [measured, setMeasured] = useState(0)
+  const footerHeight = footer ? measured : 0
+  const homeBar = chrome.aboveTabBar ? 0 : insets.bottom
   return (
     <View style={{ flex: 1, backgroundColor: COLOURS.page }}>
-      <AboveKeyboard>
+      <AboveKeyboard enabled={!scroll} spare={homeBar}>
         {header ?? <PageHeader title={title ?? chrome.title} action={action} tabs={tabs} />}
         <View
           role="main"
@@ -48,26 +54,36 @@ export function Page({
             flex: 1,
             paddingLeft: insets.left,
             paddingRight: insets.right,
-            paddingBottom: chrome.aboveTabBar ? 0 : insets.bottom,
+            paddingBottom: homeBar,
           }}
         >
           <OfflineBanner />
           {scroll ? (
-            <ScrollView
+            <FormScroll
+              bottomOffset={footerHeight + ROOM_UNDER_FIELD}
               {...KEYBOARD_SCROLLABLE}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerStyle={[COLUMN, { flexGrow: 1, gap: SPACE.lg }]}
             >
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             <View style={{ flex: 1 }}>{children}</View>
           )}
           {footer ? (
-            <View style={{ borderTopWidth: 1, borderTopColor: COLOURS.divider }}>
+            <OnKeyboard
+              enabled={scroll}
+              offset={{ opened: scroll ? homeBar : 0 }}
+              onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.height)}
+              style={{
+                borderTopWidth: 1,
+                borderTopColor: COLOURS.divider,
+                backgroundColor: COLOURS.page,
+              }}
+            >
               <View style={[COLUMN, { paddingVertical: SPACE.md, gap: SPACE.sm }]}>{footer}</View>
-            </View>
+            </OnKeyboard>
           ) : null}
         </View>
       </AboveKeyboard>

@@ -16,7 +16,7 @@ export function PageHeader({ title, action, tabs }: PageHeaderProps): ReactEleme
     <HeaderBar corners="md">
       <XStack minHeight={56} alignItems="center" gap="$xs" paddingVertical="$xs">
         <BackButton />
-        <Heading level={1} size="large" tone="inverse" flex={1} maxFontSizeMultiplier={1.5}>
+        <Heading level={1} size="large" tone="inverse" flex={1}>
           {title}
         </Heading>
         {action}

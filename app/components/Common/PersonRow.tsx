@@ -28,7 +28,7 @@ export function PersonRow({ name, children, trailing, onPress }: PersonRowProps)
           </Copy>
           {children}
         </YStack>
-        {trailing}
+        {trailing ? <YStack maxWidth="100%">{trailing}</YStack> : null}
       </XStack>
     </>
   )

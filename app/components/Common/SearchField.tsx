@@ -29,7 +29,11 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
-        style={[INPUT_STYLE, { borderRadius: RADIUS.xxl, paddingHorizontal: TOUCH_TARGET }]}
+        style={[
+          INPUT_STYLE,
+          { borderRadius: RADIUS.xxl, paddingLeft: TOUCH_TARGET },
+          value !== "" && { paddingRight: TOUCH_TARGET },
+        ]}
       />
       <YStack position="absolute" left={14} pointerEvents="none">
         <Icon of={Search} colour="quiet" />

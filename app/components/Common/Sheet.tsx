@@ -33,7 +33,7 @@ export function Sheet({ open, title, onClose, children, footer }: SheetProps): R
       onRequestClose={onClose}
     >
       <View style={styles.scrim}>
-        <AboveKeyboard>
+        <AboveKeyboard spare={insets.bottom}>
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -43,7 +43,7 @@ export function Sheet({ open, title, onClose, children, footer }: SheetProps): R
           <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
             <View style={styles.handle} />
             <XStack alignItems="center" paddingLeft="$lg" paddingRight="$xs">
-              <Heading size="large" flex={1} maxFontSizeMultiplier={1.5}>
+              <Heading size="large" flex={1}>
                 {title}
               </Heading>
               <IconButton icon={X} label="Close" colour="ink" onPress={onClose} />

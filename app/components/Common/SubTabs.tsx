@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { COLOURS, SPACE } from "@/tamagui.config"
+import { barText, COLOURS, SPACE } from "@/tamagui.config"
 
 import { Copy } from "./Copy"
 import { Tappable } from "./Tappable"
@@ -39,7 +39,7 @@ export function SubTabs<Value extends string>({
               borderBottomColor: selected ? COLOURS.onBarActive : "transparent",
             }}
           >
-            <Copy bold color={selected ? "$onBarActive" : "$onBar"}>
+            <Copy bold color={selected ? "$onBarActive" : "$onBar"} {...barText(14, 20)}>
               {option.label}
             </Copy>
           </Tappable>

@@ -10,6 +10,7 @@ import { Heading } from "@/components/Common/Heading"
 import { Icon } from "@/components/Common/Icon"
 import { IconButton } from "@/components/Common/IconButton"
 import { Tappable } from "@/components/Common/Tappable"
+import { barText } from "@/tamagui.config"
 
 interface HomeHeaderProps {
   orgName: string
@@ -43,12 +44,12 @@ export function HomeHeader({
           style={{ flex: 1, justifyContent: "center" }}
         >
           <XStack alignItems="center" gap="$xs">
-            <Copy bold size="large" tone="inverse" numberOfLines={2}>
+            <Copy bold tone="inverse" numberOfLines={2} {...barText(16, 22)}>
               {orgName}
             </Copy>
             <Icon of={ChevronDown} size={18} colour="onBarActive" />
           </XStack>
-          <Copy size="small" color="$onBarActive">
+          <Copy color="$onBarActive" {...barText(12, 16)}>
             {role}
           </Copy>
         </Tappable>
@@ -74,7 +75,9 @@ export function HomeHeader({
           <Heading level={1} size="display" tone="inverse">
             {greeting}
           </Heading>
-          <Copy tone="inverse">{date}</Copy>
+          <Copy tone="inverse" {...barText(14, 20)}>
+            {date}
+          </Copy>
         </YStack>
         {aside}
       </XStack>

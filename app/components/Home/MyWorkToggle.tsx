@@ -3,7 +3,7 @@ import { XStack, YStack } from "tamagui"
 
 import { Copy } from "@/components/Common/Copy"
 import { Tappable } from "@/components/Common/Tappable"
-import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+import { barText, COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 
 interface MyWorkToggleProps {
   on: boolean
@@ -26,7 +26,7 @@ export function MyWorkToggle({ on, onChange }: MyWorkToggleProps): ReactElement 
         backgroundColor: COLOURS.barPressed,
       }}
     >
-      <Copy bold size="small" tone="inverse">
+      <Copy bold tone="inverse" {...barText(12, 16)}>
         My work
       </Copy>
       <XStack

@@ -6,7 +6,7 @@ import { Copy } from "@/components/Common/Copy"
 import { CountBadge } from "@/components/Common/CountBadge"
 import { Icon, type IconShape } from "@/components/Common/Icon"
 import { Tappable } from "@/components/Common/Tappable"
-import { COLOURS, CONTENT_WIDTH, RADIUS, SPACE } from "@/tamagui.config"
+import { COLOURS, CONTENT_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from "@/tamagui.config"
 
 interface TabItem {
   title: string
@@ -55,20 +55,25 @@ export function TabStrip({ tabs }: TabStripProps): ReactElement {
             // Five labels cannot grow in one row, so iOS shows a large one on a long press.
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}
-            style={{ flex: 1, alignItems: "center", gap: SPACE.xs, paddingBottom: 10 }}
+            style={{
+              flex: 1,
+              // On the narrowest phones a long label borrows room from its neighbours.
+              minWidth: Math.max(TOUCH_TARGET, title.length * 7),
+              alignItems: "center",
+              gap: 2,
+              paddingVertical: SPACE.sm,
+            }}
           >
             <View
               style={{
-                width: 28,
-                height: 3,
-                marginBottom: SPACE.xs,
-                borderRadius: RADIUS.full,
-                backgroundColor: selected ? COLOURS.onBarActive : "transparent",
+                paddingHorizontal: SPACE.md,
+                paddingVertical: SPACE.xs,
+                borderRadius: RADIUS.lg,
+                backgroundColor: selected ? COLOURS.barPressed : COLOURS.bar,
               }}
-            />
-            <View>
+            >
               <Icon of={icon} size={24} colour={selected ? "onBarActive" : "onBar"} />
-              <CountBadge count={count} top={-6} left={15} />
+              <CountBadge count={count} top={-3} left={29} />
             </View>
             <Copy
               bold

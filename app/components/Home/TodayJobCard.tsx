@@ -12,9 +12,10 @@ import { IconButton } from "@/components/Common/IconButton"
 import { IconLine } from "@/components/Common/IconLine"
 import { Initials } from "@/components/Common/Initials"
 import { Pill } from "@/components/Common/Pill"
-import { orgClock, shiftWhen } from "@/utils/orgTime"
+import { shiftWhen } from "@/utils/orgTime"
 import type { TodayJob } from "@core/contract/home"
 import { counted, shownName } from "@core/rules/text"
+import { timeIn } from "@core/rules/time"
 
 const NAMES_AT_FIRST = 5
 
@@ -35,7 +36,7 @@ function BookedRow({ person, timezone, started, onCall }: BookedRowProps): React
         <Copy bold>{name}</Copy>
         {checkInAt && (
           <Copy size="small" color="$greenInk">
-            Checked in {orgClock(checkInAt, timezone)}
+            Checked in {timeIn(checkInAt, timezone)}
           </Copy>
         )}
         {!checkInAt && started && (

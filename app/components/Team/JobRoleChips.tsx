@@ -3,6 +3,7 @@ import { XStack } from "tamagui"
 
 import { Chip } from "@/components/Common/Chip"
 import { Notice } from "@/components/Common/Notice"
+import { toggled } from "@/utils/toggled"
 import type { JobRole } from "@core/contract/orgs"
 
 interface JobRoleChipsProps {
@@ -40,9 +41,7 @@ export function JobRoleChips({
           label={archived ? `${name} (archived)` : name}
           selected={chosen.includes(id)}
           disabled={disabled}
-          onPress={() =>
-            onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id])
-          }
+          onPress={() => onChange(toggled(chosen, id))}
         />
       ))}
     </XStack>

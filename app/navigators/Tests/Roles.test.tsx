@@ -170,3 +170,33 @@ describe("a manager in one firm who is staff in another", () => {
     })
   })
 })
+
+test("with no socket, the first refused call brings a demotion to light", async () => {
+  const firm = await world.firm()
+  const bo = await firm.hire({ role: "manager" })
+  const { phone } = renderApp({ as: bo })
+  await see("No jobs today")
+  phone.socket.drop()
+  await firm.manager.patch(`/orgs/${firm.id}/members/${bo.id}`, { role: "staff" })
+
+  phone.socket.emit({ type: "data.changed", topics: ["shifts"] })
+  expect(await see("You are now staff")).toBeOnTheScreen()
+})
+
+test("a manager with no job role left can still open their own shift, and get back", async () => {
+  const firm = await world.firm()
+  const [ada] = firm.staff
+  await firm.book(ada, { notes: "Use the side door" })
+  await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { role: "manager", jobRoles: [] })
+  renderApp({ as: ada, live: true })
+  await press(/^Alerts/)
+  await press(/Gala dinner/)
+  await see("Use the side door")
+  await press("Back")
+
+  await ada.patch("/me", { name: "Renamed" })
+  await see("Hello, Renamed")
+  await expectTabs(STAFF_TABS)
+  await press("My work", "switch")
+  await expectTabs(MANAGER_TABS)
+})

@@ -14,8 +14,9 @@ import { useMembership } from "@/services/hooks/useMembership"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
 import { openAlert } from "@/services/live/openAlert"
 import { useAppDispatch } from "@/store/hooks"
-import { dayInWords, orgClock, orgDate } from "@/utils/orgTime"
+import { dayInWords } from "@/utils/orgTime"
 import type { Alert } from "@core/contract/alerts"
+import { dateIn, timeIn } from "@core/rules/time"
 
 export function AlertsScreen(): ReactElement {
   const dispatch = useAppDispatch()
@@ -28,8 +29,8 @@ export function AlertsScreen(): ReactElement {
   const markAll = (): void => void markRead({ body: {} })
 
   function captionOf(alert: Alert): string {
-    const day = dayInWords(orgDate(alert.createdAt, timezone), today)
-    const when = `${day}, ${orgClock(alert.createdAt, timezone)}`
+    const day = dayInWords(dateIn(alert.createdAt, timezone), today)
+    const when = `${day}, ${timeIn(alert.createdAt, timezone)}`
     return memberships.length > 1 || alert.orgId !== orgId ? `${when} · ${alert.orgName}` : when
   }
 

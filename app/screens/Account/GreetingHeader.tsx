@@ -26,7 +26,8 @@ export function GreetingHeader(): ReactElement {
   const { today } = useOrgClock()
   const { unreadAlerts } = useHomeCounts()
   const [choosing, setChoosing] = useState(false)
-  const hasBothSides = standingOf(membership) === "manager" && hasOwnWork(membership)
+  // An alert about their own hours opens My work even for a manager with no job role.
+  const hasBothSides = standingOf(membership) === "manager" && (myWork || hasOwnWork(membership))
   return (
     <>
       <HomeHeader

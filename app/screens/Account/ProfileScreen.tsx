@@ -60,7 +60,7 @@ function WorkSection(): ReactElement {
             onPress={() => navigation.navigate("Team")}
           />
         )}
-        {can("shift.manage") && hasOwnWork(membership) && (
+        {can("shift.manage") && (!managing || hasOwnWork(membership)) && (
           <SwitchRow
             icon={ArrowLeftRight}
             label="My work"

@@ -63,7 +63,7 @@ export function ManagerAgenda(): ReactElement | null {
                 key={shift.shiftId}
                 icon={UserCheck}
                 title={`Confirm the team for ${shift.title}`}
-                detail={`${shiftWhen(shift, today)} · ${shift.available} available`}
+                detail={`${shiftWhen(shift, today)} · ${shift.available}\u00a0available`}
                 onPress={() => navigation.navigate("Tracker", { shiftId: shift.shiftId })}
               />
             ))}
