@@ -45,6 +45,7 @@ for (const platform of platforms) {
     ...Object.keys(ask("react-native-config", "-p", platform).dependencies),
   ]
   const native = Object.keys(devDependencies).filter((name) => {
+    if (name === "jest-expo") return false // Its platform folders hold Jest presets.
     const files = readdirSync(join(ROOT, "node_modules", name))
     return files.includes(platform) || (platform === "ios" && files.includes("apple"))
   })
