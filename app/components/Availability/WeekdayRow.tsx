@@ -46,11 +46,13 @@ export function WeekdayRow({ day, value, disabled, onChange }: WeekdayRowProps):
                   justifyContent: "center",
                   gap: SPACE.xs,
                   borderRadius: RADIUS.md,
-                  backgroundColor: COLOURS[chosen ? (`${tone}Ground` as const) : "sunken"],
+                  borderWidth: 1,
+                  borderColor: COLOURS[chosen ? (`${tone}Ground` as const) : "fieldBorder"],
+                  backgroundColor: COLOURS[chosen ? (`${tone}Ground` as const) : "page"],
                 }}
               >
                 {chosen && icon && <Icon of={icon} size={16} colour={`${tone}Ink`} />}
-                <Copy bold={chosen} color={chosen ? `$${tone}Ink` : "$quiet"}>
+                <Copy bold={chosen} color={chosen ? `$${tone}Ink` : "$ink"}>
                   {label}
                 </Copy>
               </Tappable>

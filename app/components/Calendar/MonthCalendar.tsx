@@ -9,7 +9,7 @@ import { XStack, YStack } from "tamagui"
 import { Copy } from "@/components/Common/Copy"
 import { Heading } from "@/components/Common/Heading"
 import { IconButton } from "@/components/Common/IconButton"
-import { COLOURS } from "@/tamagui.config"
+import { COLOURS, TOUCH_TARGET } from "@/tamagui.config"
 import { formatMonth, monthAfter, monthBefore, monthOf, WEEK_FROM_MONDAY } from "@/utils/dates"
 import { FIRST_DATE, LAST_DATE, WEEKDAY_NAMES } from "@core/rules/time"
 
@@ -17,6 +17,7 @@ import { DayCell } from "./DayCell"
 
 const THEME = { calendarBackground: COLOURS.page, weekVerticalMargin: 1 }
 const NO_PADDING = { paddingLeft: 0, paddingRight: 0 }
+const SIX_WEEKS = { ...NO_PADDING, minHeight: 6 * (TOUCH_TARGET + 2 * THEME.weekVerticalMargin) }
 
 interface Days {
   /** The organisation's, which may not be the device's. */
@@ -53,10 +54,17 @@ function NoHeader(): null {
 
 interface MonthCalendarProps extends Days {
   month: string
+  /** A sheet grows upwards, so months of different heights would move the arrows. */
+  inSheet?: boolean
   onMonthChange: (month: string) => void
 }
 
-export function MonthCalendar({ month, onMonthChange, ...days }: MonthCalendarProps): ReactElement {
+export function MonthCalendar({
+  month,
+  inSheet,
+  onMonthChange,
+  ...days
+}: MonthCalendarProps): ReactElement {
   return (
     <YStack gap="$xs">
       <XStack alignItems="center">
@@ -91,7 +99,7 @@ export function MonthCalendar({ month, onMonthChange, ...days }: MonthCalendarPr
           customHeader={NoHeader}
           dayComponent={Day}
           theme={THEME}
-          style={NO_PADDING}
+          style={inSheet ? SIX_WEEKS : NO_PADDING}
         />
       </DaysContext>
     </YStack>

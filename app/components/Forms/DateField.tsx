@@ -63,6 +63,7 @@ export function DateField<Values extends FieldValues, Output>({
       {openMonth && (
         <Sheet open title={label} onClose={() => setOpenMonth(undefined)}>
           <MonthCalendar
+            inSheet
             month={openMonth}
             today={today}
             chosen={date ? [date] : []}

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react"
 import CalendarDays from "lucide-react-native/icons/calendar-days"
 import Clock from "lucide-react-native/icons/clock"
-import Timer from "lucide-react-native/icons/timer"
 import { XStack, YStack } from "tamagui"
 
 import { Copy } from "@/components/Common/Copy"
@@ -26,7 +25,7 @@ export function ShiftHeading({ shift, now, pill }: ShiftHeadingProps): ReactElem
   const chips = [
     { icon: CalendarDays, text: shiftDay(shift, now) },
     { icon: Clock, text: clockTimes(shift, shift.timezone) },
-    { icon: Timer, text: formatMinutes(minutesBetween(shift.startsAt, shift.endsAt)) },
+    { text: formatMinutes(minutesBetween(shift.startsAt, shift.endsAt)) },
   ]
   return (
     <YStack gap="$md">
@@ -34,17 +33,17 @@ export function ShiftHeading({ shift, now, pill }: ShiftHeadingProps): ReactElem
         <Heading size="large">{shift.title}</Heading>
         {pill && <Pill {...pill} />}
       </XStack>
-      <XStack flexWrap="wrap" gap="$sm">
+      <XStack flexWrap="wrap" gap={6}>
         {chips.map(({ icon, text }) => (
           <XStack
             key={text}
             maxWidth="100%"
-            paddingHorizontal={10}
+            paddingHorizontal="$sm"
             paddingVertical={6}
             borderRadius="$sm"
             backgroundColor="$sunken"
           >
-            <IconLine icon={icon}>{text}</IconLine>
+            {icon ? <IconLine icon={icon}>{text}</IconLine> : <Copy>{text}</Copy>}
           </XStack>
         ))}
       </XStack>

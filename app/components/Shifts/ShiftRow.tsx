@@ -3,6 +3,7 @@ import Clock from "lucide-react-native/icons/clock"
 import { XStack, YStack } from "tamagui"
 
 import { Card } from "@/components/Common/Card"
+import { Copy } from "@/components/Common/Copy"
 import { IconLine } from "@/components/Common/IconLine"
 import type { Colour } from "@/tamagui.config"
 import { clockTimes } from "@/utils/dates"
@@ -32,7 +33,15 @@ export function ShiftRow({ shift, day, pill, children, ...card }: ShiftRowProps)
         <DayPartTile start={shift.start} />
         <YStack flex={1} gap="$xs">
           <TitleLine title={shift.title} pill={pill} />
-          <IconLine icon={Clock}>{day ? `${day}, ${times}` : times}</IconLine>
+          <IconLine icon={Clock}>
+            {day ? (
+              <Copy bold>
+                {day}, {times}
+              </Copy>
+            ) : (
+              times
+            )}
+          </IconLine>
           {children}
         </YStack>
       </XStack>

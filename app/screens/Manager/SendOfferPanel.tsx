@@ -17,6 +17,7 @@ import { ShiftHeading } from "@/components/Shifts/ShiftHeading"
 import { asFailure } from "@/services/api/failure"
 import { useCandidatePagesInfiniteQuery, useSendOffersMutation } from "@/services/api/shiftsApi"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
+import { useJustOpened } from "@/services/hooks/useJustOpened"
 import { useMinute } from "@/services/hooks/useMinute"
 import { useSettledText } from "@/services/hooks/useSettledText"
 import { useManagedShift } from "@/services/offline/savedWork"
@@ -42,6 +43,8 @@ function Recipients({
 }: SendOfferPanelProps & { shift: Shift }): ReactElement {
   const offline = useIsOffline()
   const now = useMinute()
+  // Send offer lies where the form's Save was, and cannot be undone.
+  const justOpened = useJustOpened()
   const [isShortlist, setIsShortlist] = useState(false)
   const [picked, setPicked] = useState<string[]>([])
   const [typed, setTyped] = useState("")
@@ -87,7 +90,7 @@ function Recipients({
             icon={Send}
             label="Send offer"
             busy={sending.isLoading}
-            disabled={offline || (isShortlist ? picked.length === 0 : total === 0)}
+            disabled={offline || justOpened || (isShortlist ? picked.length === 0 : total === 0)}
             onPress={() => void send()}
           />
           <OfflineNote to="send" />

@@ -87,6 +87,11 @@ export function ShiftForm({
       footer={
         <>
           <FailureNotice error={saving.error} onDismiss={saving.reset} />
+          {Object.keys(form.formState.errors).length > 0 && (
+            <Copy tone="danger" textAlign="center">
+              Check the marked fields above.
+            </Copy>
+          )}
           <Button
             label={shift ? "Save changes" : "Save and choose staff"}
             busy={saving.isLoading}

@@ -4,8 +4,8 @@ import { XStack, YStack } from "tamagui"
 
 import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
+import { Heading } from "@/components/Common/Heading"
 import { Notice } from "@/components/Common/Notice"
-import { Section } from "@/components/Common/Section"
 import { CoverCard } from "@/components/Shifts/CoverCard"
 import { ShiftHeading } from "@/components/Shifts/ShiftHeading"
 import { OFFER_PILLS, shiftPill } from "@/components/Shifts/statuses"
@@ -64,15 +64,21 @@ export function TrackerSummary({
         }
       />
       {replies ? (
-        <YStack>
-          <Section
-            title="Replies"
-            action={
-              can.send && <Button compact kind="link" label="Offer to more" onPress={onSendOffer} />
-            }
-          />
-          <Copy tone="quiet">{replies}</Copy>
-        </YStack>
+        <XStack
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          gap="$sm"
+          paddingTop="$sm"
+        >
+          <YStack flexShrink={1} gap={2}>
+            <Heading>Replies</Heading>
+            <Copy tone="quiet">{replies}</Copy>
+          </YStack>
+          {can.send && (
+            <Button compact kind="secondary" label="Offer to more" onPress={onSendOffer} />
+          )}
+        </XStack>
       ) : null}
       {cancelling && <CancelShiftSheet shiftId={shift.id} onClose={() => setCancelling(false)} />}
     </>

@@ -67,6 +67,7 @@ export function ExceptionSheet({ open, today, onClose }: ExceptionSheetProps): R
         onChange={setAvailable}
       />
       <MonthCalendar
+        inSheet
         month={month}
         today={today}
         earliest={today}

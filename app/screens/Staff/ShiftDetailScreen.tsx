@@ -15,6 +15,7 @@ import type { ScreenProps } from "@/screens/ScreenProps"
 import { useGateways } from "@/services/hooks/useGateways"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useMinute } from "@/services/hooks/useMinute"
+import { useSteadyRows } from "@/services/hooks/useSteadyRows"
 import { useOwnShift } from "@/services/offline/savedWork"
 import { mapsLink } from "@/utils/mapsLink"
 import type { OwnShift } from "@core/contract/bookings"
@@ -31,6 +32,7 @@ interface OwnShiftPageProps {
   own: OwnShift
   staleNotice: ReactElement
   onRefresh: () => unknown
+  onAnswer: () => void
   onOpenTimesheet: (bookingId: string) => void
 }
 
@@ -38,6 +40,7 @@ function OwnShiftPage({
   own,
   staleNotice,
   onRefresh,
+  onAnswer,
   onOpenTimesheet,
 }: OwnShiftPageProps): ReactElement {
   const { shift, offer, booking } = own
@@ -68,7 +71,10 @@ function OwnShiftPage({
             allowed={answers}
             busy={busy[offer.id]}
             disabled={offline}
-            onAnswer={(kind) => answer(offer, shift, kind)}
+            onAnswer={(kind) => {
+              onAnswer()
+              answer(offer, shift, kind)
+            }}
           />
           <OfflineNote to="answer offers" />
         </>
@@ -116,7 +122,7 @@ function OwnShiftPage({
         payRate={booking && (booked || booking.timesheet) ? booking.payRate : shift.payRate}
         onOpenMaps={() => void openMaps()}
       />
-      {booked && (
+      {booked && !arrival.at && (
         <GiveUpShift
           shift={shift}
           now={now}
@@ -129,7 +135,7 @@ function OwnShiftPage({
 }
 
 export function ShiftDetailScreen({ navigation, route }: ScreenProps<"ShiftDetail">): ReactElement {
-  const query = useOwnShift(route.params.shiftId)
+  const [query, hold] = useSteadyRows(useOwnShift(route.params.shiftId))
   return (
     <QueryGate query={query}>
       {(own, staleNotice) => (
@@ -137,6 +143,7 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<"ShiftDetai
           own={own}
           staleNotice={staleNotice}
           onRefresh={query.refetch}
+          onAnswer={hold}
           onOpenTimesheet={(bookingId) => navigation.navigate("TimesheetForm", { bookingId })}
         />
       )}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react"
 
-const DOUBLE_TAP_MS = 600
+export const DOUBLE_TAP_MS = 600
 
 /**
  * Holds a list still for a moment after a tap. Otherwise the answered row would leave at once, and
