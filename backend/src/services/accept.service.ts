@@ -1,13 +1,13 @@
 import type { Context } from "../context"
 import type { Tx } from "../database/client"
 import { wrongRole } from "../middleware/authorise"
-import { conflict, Refusal } from "../refusal"
+import { conflict, notFound, Refusal } from "../refusal"
 import { transact } from "./transaction"
 import { type Answer, cameTooLate, refusalOfClash, refusalOfYes } from "./work/answers"
 import { offersOn, type OwnOfferRow, recordAnswers } from "./work/offerRows"
-import { holdMembers } from "./work/people"
+import { holdAnyMembers } from "./work/people"
 import { alertAbout, announceAnswers, book, settleShift } from "./work/places"
-import { lockShift, only, shiftIdOf } from "./work/shiftRows"
+import { lockShift, only } from "./work/shiftRows"
 import { Turns } from "./work/turns"
 import { shiftLabel } from "./work/wording"
 
@@ -23,7 +23,7 @@ async function acceptInOrder(
   taps: Answer[],
 ): Promise<Outcome[]> {
   const userIds = taps.map(({ userId }) => userId)
-  const members = await holdMembers(tx, only(taps).orgId, userIds)
+  const members = await holdAnyMembers(tx, only(taps).orgId, userIds)
   const before = await lockShift(tx, now, shiftId)
   const offers = await offersOn(tx, shiftId, userIds)
   const shift = { ...before }
@@ -31,8 +31,10 @@ async function acceptInOrder(
   const tooLate: string[] = []
 
   async function accept({ userId, shiftVersion }: Answer): Promise<Outcome> {
-    const member = only(members.filter((held) => held.userId === userId))
-    const offer = only(offers.filter((theirs) => theirs.userId === userId))
+    const member = members.find((held) => held.userId === userId)
+    const offer = offers.find((theirs) => theirs.userId === userId)
+    // Deleting an account can take these away while its tap waits.
+    if (!member || !offer) return notFound()
     if (!member.active) return wrongRole(member)
     if (offer.bookingId) return { ...offer, shift }
     const refusal = refusalOfYes(offer, shift, now, { mode: "first", shiftVersion })
@@ -73,24 +75,40 @@ async function acceptInOrder(
   )
 }
 
-const turnsByServer = new WeakMap<Context, Turns<Answer, Outcome>>()
+async function shiftIdsOf({ db }: Context, offerIds: string[]): Promise<(string | undefined)[]> {
+  const offers = await db.$queryRaw<{ id: string; shiftId: string }[]>`
+    SELECT id, "shiftId" FROM "Offer" WHERE id = ANY (${offerIds}::uuid[])`
+  return offerIds.map((offerId) => offers.find(({ id }) => id === offerId)?.shiftId)
+}
+
+interface Desk {
+  /** Finds each offer's shift, by organisation. */
+  lookups: Turns<string, string | undefined>
+  /** By shift. */
+  accepts: Turns<Answer, Outcome>
+}
+
+const desksByServer = new WeakMap<Context, Desk>()
 
 /**
  * Accepts for one shift must take turns at its lock anyway. Those that arrive while a turn is
  * under way share the next transaction, so a rush costs a few commits and one connection.
  */
-function turnsOf(ctx: Context): Turns<Answer, Outcome> {
-  const turns =
-    turnsByServer.get(ctx) ??
-    new Turns<Answer, Outcome>(MAX_ACCEPTS_AT_ONCE, (shiftId, taps) =>
+function deskOf(ctx: Context): Desk {
+  const desk: Desk = desksByServer.get(ctx) ?? {
+    lookups: new Turns(MAX_ACCEPTS_AT_ONCE, (_orgId, offerIds) => shiftIdsOf(ctx, offerIds)),
+    accepts: new Turns(MAX_ACCEPTS_AT_ONCE, (shiftId, taps) =>
       transact(ctx, (tx, now) => acceptInOrder(tx, now, shiftId, taps)),
-    )
-  turnsByServer.set(ctx, turns)
-  return turns
+    ),
+  }
+  desksByServer.set(ctx, desk)
+  return desk
 }
 
 export async function acceptOffer(ctx: Context, tap: Answer): Promise<OwnOfferRow> {
-  const outcome = await turnsOf(ctx).take(await shiftIdOf(ctx.db, "Offer", tap.offerId), tap)
+  const { lookups, accepts } = deskOf(ctx)
+  const shiftId = await lookups.take(tap.orgId, tap.offerId)
+  const outcome = shiftId ? await accepts.take(shiftId, tap) : notFound()
   if (outcome instanceof Refusal) throw outcome
   return outcome
 }

@@ -33,10 +33,12 @@ function holdAddressees(
     ? Prisma.sql`m."userId" = ANY (${shortlist}::uuid[])`
     : Prisma.sql`m.active AND m."jobRoles" @> ARRAY(
         SELECT "jobRoleId" FROM "Shift" WHERE id = ${shiftId}::uuid)`
+  // The user comes first, as it does when an account is deleted, so that the two cannot deadlock.
   return tx.$queryRaw`
     SELECT m."userId", u.name, m.active, m."jobRoles"::text[]
-    FROM "Membership" m JOIN "User" u ON u.id = m."userId"
-    WHERE m."orgId" = ${orgId}::uuid AND ${chosen} ORDER BY m."userId" FOR SHARE OF m`
+    FROM "User" u JOIN "Membership" m ON m."userId" = u.id
+    WHERE m."orgId" = ${orgId}::uuid AND ${chosen}
+    ORDER BY u.id FOR KEY SHARE OF u FOR SHARE OF m`
 }
 
 function checkAddressees(people: Addressee[], shift: ShiftRow, shortlist?: string[]): void {

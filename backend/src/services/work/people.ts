@@ -15,14 +15,24 @@ export interface HeldMember {
  * deactivation or deletion either come first or see the booking. Holding the user as well makes
  * one person's bookings on different shifts take turns, where they would otherwise deadlock.
  */
-export async function holdMembers(tx: Tx, orgId: string, userIds: string[]): Promise<HeldMember[]> {
+export async function holdAnyMembers(
+  tx: Tx,
+  orgId: string,
+  userIds: string[],
+): Promise<HeldMember[]> {
   const members = await tx.$queryRaw<HeldMember[]>`
     SELECT m."userId", u.name, m.active, u."deletedAt" IS NOT NULL AS deleted
     FROM "User" u JOIN "Membership" m ON m."userId" = u.id
     WHERE m."orgId" = ${orgId}::uuid AND u.id = ANY (${userIds}::uuid[])
     ORDER BY u.id FOR NO KEY UPDATE OF u FOR SHARE OF m`
-  if (members.length < new Set(userIds).size) throw notFound()
   return members.map((member) => ({ ...member, name: shownName(member.name) }))
+}
+
+/** Like `holdAnyMembers`, but each of them must belong to the organisation. */
+export async function holdMembers(tx: Tx, orgId: string, userIds: string[]): Promise<HeldMember[]> {
+  const members = await holdAnyMembers(tx, orgId, userIds)
+  if (members.length < new Set(userIds).size) throw notFound()
+  return members
 }
 
 const MAX_NAMED = 50

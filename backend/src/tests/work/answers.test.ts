@@ -1,3 +1,4 @@
+import { acceptOffer } from "../../services/accept.service"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
 import { alerts, alsoJoin, at, deactivate, items, outcome, statuses } from "./helpers"
@@ -202,6 +203,19 @@ describe("manager confirms", () => {
 })
 
 describe("when someone goes", () => {
+  test("a tap whose owner is no longer there does not spoil the others of its turn", async () => {
+    const firm = await world.firm({ staff: 4 })
+    const { offerId } = await firm.offer({ places: 4 })
+    const taps = firm.staff.map((who) => ({
+      orgId: firm.id,
+      userId: who.id,
+      offerId: offerId(who),
+    }))
+    await world.db.membership.deleteMany({ where: { userId: taps[2].userId } })
+    const results = await Promise.allSettled(taps.map((tap) => acceptOffer(world.ctx, tap)))
+    expect(results.map(({ status }) => status === "fulfilled")).toEqual([true, true, false, true])
+  })
+
   test("deactivation frees future bookings and withdraws offers for good", async () => {
     const { firm, ada, bo, cy, tap, tracked } = await offered()
     await ok(tap(ada, "accept"))
