@@ -42,7 +42,7 @@ const on = (id) => (body?) => (scene) => ({
   body: typeof body === "function" ? body(scene) : body,
 })
 const org = on((scene) => scene.orgId)
-const openShift = on((scene) => scene.open.shift.id)
+const offeredShift = on((scene) => scene.open.shift.id)
 const openOffer = on((scene) => scene.open.offerId(scene.owner))
 const dueBooking = on((scene) => scene.due.bookingId)
 const sheet = on((scene) => scene.sheet.id)
@@ -110,13 +110,13 @@ export const EXPECTATIONS: Record<string, Expectation> = {
 
   "POST /orgs/:id/shifts": [MANAGER, org((s) => s.open.shift)],
   "GET /orgs/:id/shifts": [MANAGER, org()],
-  "GET /shifts/:id": [OWNER_OR_MANAGER, openShift()],
-  "GET /shifts/:id/mine": [OWNER, openShift()],
-  "PATCH /shifts/:id": [MANAGER, openShift({ payRate: 9900 })],
-  "POST /shifts/:id/cancel": [MANAGER, openShift({ reason: "Rain" })],
+  "GET /shifts/:id": [OWNER_OR_MANAGER, offeredShift()],
+  "GET /shifts/:id/mine": [OWNER, offeredShift()],
+  "PATCH /shifts/:id": [MANAGER, offeredShift({ payRate: 9900 })],
+  "POST /shifts/:id/cancel": [MANAGER, offeredShift({ reason: "Rain" })],
   "GET /shifts/:id/candidates": [MANAGER, on((s) => s.clashing.shift.id)()],
   "GET /shifts/:id/offers": [MANAGER, on((s) => s.clashing.shift.id)()],
-  "POST /shifts/:id/offers": [MANAGER, openShift()],
+  "POST /shifts/:id/offers": [MANAGER, offeredShift()],
   "POST /shifts/:id/confirm": [
     MANAGER,
     on((s) => s.toConfirm.shift.id)((s) => ({ userIds: [s.owner.id] })),
