@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 
-import type { Point } from "@core/contract/chat"
-
 import type { LocalFile } from "@/services/gateways/mediaTypes"
+import type { Point } from "@core/contract/chat"
 
 import { signedOut } from "./sessionSlice"
 

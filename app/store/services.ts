@@ -5,8 +5,8 @@ import { liveUpdates } from "@/services/live/liveUpdates"
 import { pushAlerts } from "@/services/live/pushAlerts"
 import { offlineCache } from "@/services/offline/cache"
 import { checkInQueue } from "@/services/offline/checkInQueue"
-import { resumeSignIn, sessionUpkeep } from "@/services/session/sessionUpkeep"
 import { savedChats } from "@/services/offline/savedChats"
+import { resumeSignIn, sessionUpkeep } from "@/services/session/sessionUpkeep"
 
 import type { Service } from "./types"
 
@@ -15,11 +15,11 @@ export const SERVICES: Service[] = [
   offlineCache,
   resumeSignIn,
   sessionUpkeep,
+  threadUpdates,
   liveUpdates,
   checkInQueue,
   pushAlerts,
   savedChats,
-  threadUpdates,
   sender,
   liveShare,
 ]

@@ -1,9 +1,8 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit"
 
-import type { Conversation, LiveLocation, Message } from "@core/contract/chat"
-
 import type { Failure } from "@/services/api/failure"
 import { joinMessages } from "@/services/chat/joinMessages"
+import type { Conversation, LiveLocation, Message } from "@core/contract/chat"
 
 import { serverReached } from "./connectionSlice"
 import { signedOut } from "./sessionSlice"

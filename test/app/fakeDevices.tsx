@@ -1,15 +1,13 @@
 import { useEffect } from "react"
 
-import type { Point } from "@core/contract/chat"
-
 import type { LocalFile, ViewfinderProps } from "@/services/gateways/mediaTypes"
+import type { Point } from "@core/contract/chat"
 
 export function localFile(name: string, mimeType: string, sizeBytes: number): LocalFile {
   return { uri: `file:///cache/${name}`, name, mimeType, sizeBytes }
 }
 
 function Viewfinder({ onReady }: ViewfinderProps) {
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- a camera is ready once
   useEffect(() => onReady(async () => localFile("Photo.jpg", "image/jpeg", 4_000_000)), [])
   return null
 }

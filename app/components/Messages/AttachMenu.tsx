@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import Camera from "lucide-react-native/icons/camera"
 import FileText from "lucide-react-native/icons/file-text"
 import Picture from "lucide-react-native/icons/image"

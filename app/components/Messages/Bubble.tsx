@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { Platform, StyleSheet, View } from "react-native"
 
 import { Copy } from "@/components/Common/Copy"
 import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+
+/** Arabic or Hebrew runs from the right. A phone sees to that by itself. */
+const OWN_DIRECTION = Platform.OS === "web" ? { dir: "auto" } : {}
 
 interface BubbleProps {
   own: boolean
@@ -43,7 +46,7 @@ export function Bubble({
       ) : null}
       {children}
       {text ? (
-        <Copy size="large" userSelect="text">
+        <Copy size="large" userSelect="text" {...OWN_DIRECTION}>
           {text}
         </Copy>
       ) : null}

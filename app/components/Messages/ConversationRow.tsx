@@ -1,8 +1,5 @@
 import type { ReactElement } from "react"
-
 import { XStack, YStack } from "tamagui"
-
-import type { ConversationSummary } from "@core/contract/chat"
 
 import { Copy } from "@/components/Common/Copy"
 import { Initials } from "@/components/Common/Initials"
@@ -10,6 +7,7 @@ import { Pill } from "@/components/Common/Pill"
 import { ROW } from "@/components/Common/rowStyle"
 import { Tappable } from "@/components/Common/Tappable"
 import { COLOURS, SPACE } from "@/tamagui.config"
+import type { ConversationSummary } from "@core/contract/chat"
 
 import { whenSent } from "./wording"
 
@@ -42,16 +40,11 @@ export function ConversationRow({
     >
       <Initials name={title} />
       <YStack flex={1} gap={2}>
-        <XStack
-          flexWrap="wrap"
-          alignItems="baseline"
-          justifyContent="space-between"
-          columnGap="$sm"
-        >
-          <Copy bold size="large" numberOfLines={2}>
+        <XStack alignItems="baseline" gap="$sm">
+          <Copy bold size="large" flex={1} numberOfLines={2}>
             {title}
           </Copy>
-          <Copy size="small" tone="quiet">
+          <Copy size="small" tone="quiet" maxWidth="40%" textAlign="right">
             {when}
           </Copy>
         </XStack>

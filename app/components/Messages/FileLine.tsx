@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { ActivityIndicator, Image } from "react-native"
-
 import FileText from "lucide-react-native/icons/file-text"
 import { XStack, YStack } from "tamagui"
 

@@ -1,18 +1,16 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 import { View } from "react-native"
-
 import MapPin from "lucide-react-native/icons/map-pin"
 import MapPinOff from "lucide-react-native/icons/map-pin-off"
 import { XStack, YStack } from "tamagui"
-
-import type { LiveLocation, Point } from "@core/contract/chat"
-import { timeIn } from "@core/rules/time"
 
 import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
 import { IconLine } from "@/components/Common/IconLine"
 import { Pill } from "@/components/Common/Pill"
 import { RADIUS } from "@/tamagui.config"
+import type { LiveLocation, Point } from "@core/contract/chat"
+import { timeIn } from "@core/rules/time"
 
 import { ageInWords } from "./wording"
 

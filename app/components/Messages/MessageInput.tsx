@@ -1,6 +1,5 @@
 import { type ReactElement, useLayoutEffect, useRef } from "react"
 import { Platform, TextInput } from "react-native"
-
 import Plus from "lucide-react-native/icons/plus"
 import SendHorizontal from "lucide-react-native/icons/send-horizontal"
 import X from "lucide-react-native/icons/x"

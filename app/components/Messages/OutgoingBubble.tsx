@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
-
 import MapPin from "lucide-react-native/icons/map-pin"
 import { XStack } from "tamagui"
 

@@ -1,7 +1,6 @@
-import { waitInWords } from "@core/rules/text"
-import { addDays, dateIn, timeIn } from "@core/rules/time"
-
 import { dayName } from "@/utils/dates"
+import { counted } from "@core/rules/text"
+import { addDays, dateIn, timeIn } from "@core/rules/time"
 
 export function formatSize(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024)
@@ -21,7 +20,8 @@ export function whenSent(sentAt: string, today: string, zone: string): string {
 
 export function ageInWords(ms: number): string {
   const seconds = Math.floor(ms / 10_000) * 10
-  return seconds <= 0
-    ? "just now"
-    : `${waitInWords(seconds < 90 ? seconds : seconds - (seconds % 60))} ago`
+  if (seconds <= 0) return "just now"
+  return seconds < 60
+    ? `${seconds} seconds ago`
+    : `${counted(Math.floor(seconds / 60), "minute")} ago`
 }

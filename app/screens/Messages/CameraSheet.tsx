@@ -1,6 +1,5 @@
 import { type ReactElement, Suspense, useEffect, useState } from "react"
 import { useWindowDimensions, View } from "react-native"
-
 import Camera from "lucide-react-native/icons/camera"
 import SwitchCamera from "lucide-react-native/icons/switch-camera"
 import { XStack, YStack } from "tamagui"
@@ -27,7 +26,6 @@ export function CameraSheet({ onPhoto, onClose }: CameraSheetProps): ReactElemen
   const [state, setState] = useState<"asking" | "off" | "broken" | "on" | "taking">("asking")
   const [facing, setFacing] = useState<"back" | "front">("back")
   const [shutter, setShutter] = useState<() => Promise<LocalFile>>()
-  const showBroken = (): void => setState("broken")
   const isOn = state === "on" || state === "taking"
 
   useEffect(() => {
@@ -37,6 +35,11 @@ export function CameraSheet({ onPhoto, onClose }: CameraSheetProps): ReactElemen
       () => setState("broken"),
     )
   }, [media, state])
+
+  function showBroken(): void {
+    setShutter(undefined)
+    setState("broken")
+  }
 
   function takePhoto(): void {
     setState("taking")

@@ -1,9 +1,6 @@
 import { type ReactElement, useState } from "react"
-
 import X from "lucide-react-native/icons/x"
 import { XStack } from "tamagui"
-
-import { sendFrame } from "@core/contract/chat"
 
 import { Copy } from "@/components/Common/Copy"
 import { FieldError } from "@/components/Common/FieldError"
@@ -19,6 +16,7 @@ import { useGateways } from "@/services/hooks/useGateways"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { readDraft, saveDraft } from "@/services/offline/savedChats"
 import { useAppDispatch } from "@/store/hooks"
+import { sendFrame } from "@core/contract/chat"
 
 import { CameraSheet } from "./CameraSheet"
 import { ShareSheet } from "./ShareSheet"

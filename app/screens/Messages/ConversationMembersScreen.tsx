@@ -1,10 +1,6 @@
 import { type ReactElement, useState } from "react"
-
 import Pencil from "lucide-react-native/icons/pencil"
 import UserPlus from "lucide-react-native/icons/user-plus"
-
-import type { Participant } from "@core/contract/chat"
-import { can } from "@core/rules/permissions"
 
 import { Button } from "@/components/Common/Button"
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
@@ -22,6 +18,8 @@ import {
 } from "@/services/api/chatApi"
 import { useMe } from "@/services/hooks/useMe"
 import { membershipIn } from "@/store/workspaceSlice"
+import type { Participant } from "@core/contract/chat"
+import { can } from "@core/rules/permissions"
 
 import { RenameSheet } from "./RenameSheet"
 

@@ -1,12 +1,8 @@
 import { type ReactElement, useEffect, useMemo, useRef } from "react"
 import { FlatList } from "react-native"
-
 import MessagesSquare from "lucide-react-native/icons/messages-square"
 import { shallowEqual } from "react-redux"
 import { YStack } from "tamagui"
-
-import type { Message } from "@core/contract/chat"
-import { dateIn } from "@core/rules/time"
 
 import { Copy } from "@/components/Common/Copy"
 import { FailureNotice } from "@/components/Common/FailureNotice"
@@ -22,6 +18,8 @@ import { useMinute } from "@/services/hooks/useMinute"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { selectUserId } from "@/store/sessionSlice"
 import type { Thread } from "@/store/threadsSlice"
+import type { Message } from "@core/contract/chat"
+import { dateIn } from "@core/rules/time"
 
 import { MessageRow } from "./MessageRow"
 

@@ -1,15 +1,13 @@
 import { memo, type ReactElement } from "react"
 import { View } from "react-native"
-
 import FileX from "lucide-react-native/icons/file-x"
-
-import type { Message } from "@core/contract/chat"
-import { dateIn, timeIn } from "@core/rules/time"
 
 import { Copy } from "@/components/Common/Copy"
 import { IconLine } from "@/components/Common/IconLine"
 import { Bubble } from "@/components/Messages/Bubble"
 import { dayLabel } from "@/components/Messages/wording"
+import type { Message } from "@core/contract/chat"
+import { dateIn, timeIn } from "@core/rules/time"
 
 import { SharedFile, SharedPhoto } from "./SharedAttachment"
 import { SharedLocation } from "./SharedLocation"

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from "react"
-
 import { useNavigation } from "@react-navigation/native"
 import MessagesSquare from "lucide-react-native/icons/messages-square"
 import SquarePen from "lucide-react-native/icons/square-pen"

@@ -1,15 +1,13 @@
 import type { ReactElement } from "react"
-
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
-
-import { conversationTitle } from "@core/contract/chat"
 
 import { TextField } from "@/components/Common/TextField"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { useCreateConversationMutation } from "@/services/api/chatApi"
 import { useMe } from "@/services/hooks/useMe"
 import { useMembership } from "@/services/hooks/useMembership"
+import { conversationTitle } from "@core/contract/chat"
 
 import { PeoplePicker } from "./PeoplePicker"
 

@@ -1,9 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react"
-
 import SearchX from "lucide-react-native/icons/search-x"
 import { YStack } from "tamagui"
-
-import { shownName } from "@core/rules/text"
 
 import { Button } from "@/components/Common/Button"
 import { CheckRow } from "@/components/Common/CheckRow"
@@ -16,6 +13,7 @@ import { UnsavedGuard } from "@/screens/UnsavedGuard"
 import { useTeamPagesInfiniteQuery } from "@/services/api/teamApi"
 import { useSettledText } from "@/services/hooks/useSettledText"
 import { useTeamSelection } from "@/services/hooks/useTeamSelection"
+import { shownName } from "@core/rules/text"
 
 interface PeoplePickerProps {
   orgId: string

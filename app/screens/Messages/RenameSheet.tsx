@@ -1,15 +1,13 @@
 import type { ReactElement } from "react"
-
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
-
-import { type Conversation, conversationTitle } from "@core/contract/chat"
 
 import { Button } from "@/components/Common/Button"
 import { FailureNotice } from "@/components/Common/FailureNotice"
 import { Sheet } from "@/components/Common/Sheet"
 import { TextField } from "@/components/Common/TextField"
 import { useEditConversationMutation } from "@/services/api/chatApi"
+import { type Conversation, conversationTitle } from "@core/contract/chat"
 
 interface RenameSheetProps {
   conversation: Conversation

@@ -1,8 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from "react"
 import { Platform } from "react-native"
 
-import { SHARE_MINUTES } from "@core/rules/chat"
-
 import { Button } from "@/components/Common/Button"
 import { ChoiceChips } from "@/components/Common/ChoiceChips"
 import { Copy } from "@/components/Common/Copy"
@@ -12,6 +10,7 @@ import { sendContent } from "@/services/chat/outbox"
 import { useGateways } from "@/services/hooks/useGateways"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
+import { SHARE_MINUTES } from "@core/rules/chat"
 
 import { AccessOffNotice } from "./AccessOffNotice"
 

@@ -1,9 +1,6 @@
 import type { ReactElement } from "react"
-
 import MapPin from "lucide-react-native/icons/map-pin"
 import { XStack, YStack } from "tamagui"
-
-import { timeIn } from "@core/rules/time"
 
 import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
@@ -12,6 +9,7 @@ import { Notice } from "@/components/Common/Notice"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { breakOffDismissed, shareStopped } from "@/store/shareSlice"
+import { timeIn } from "@core/rules/time"
 
 /** Says that this device is sharing its position, wherever the share's message has scrolled to. */
 export function ShareStatus(): ReactElement | null {

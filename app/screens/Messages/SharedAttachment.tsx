@@ -1,8 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react"
 import { Image, StyleSheet, View } from "react-native"
 
-import type { Attachment } from "@core/contract/chat"
-
 import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
 import { FieldError } from "@/components/Common/FieldError"
@@ -15,6 +13,7 @@ import { fetchAttachment, openAttachment } from "@/services/chat/attachments"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useAppDispatch } from "@/store/hooks"
 import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+import type { Attachment } from "@core/contract/chat"
 
 interface SharedProps {
   attachment: Attachment

@@ -1,8 +1,5 @@
 import type { ReactElement } from "react"
-
 import MapPin from "lucide-react-native/icons/map-pin"
-
-import type { Message } from "@core/contract/chat"
 
 import { IconLine } from "@/components/Common/IconLine"
 import { showToast } from "@/components/Common/Toasts"
@@ -11,6 +8,7 @@ import { useGateways } from "@/services/hooks/useGateways"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { shareStopped } from "@/store/shareSlice"
 import { mapsLink } from "@/utils/mapsLink"
+import type { Message } from "@core/contract/chat"
 
 interface SharedLocationProps {
   message: Message

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import Users from "lucide-react-native/icons/users"
 
 import { FailureState } from "@/components/Common/FailureState"

@@ -1,14 +1,13 @@
+import type { LocalFile, MediaGateway } from "@/services/gateways/mediaTypes"
+import type { AppThunk } from "@/store/types"
 import type { Attachment } from "@core/contract/chat"
 import { FILE_EMPTY, FILE_TOO_LARGE, MAX_FILE_BYTES } from "@core/rules/chat"
 
-import type { LocalFile, MediaGateway } from "@/services/gateways/mediaTypes"
-import type { AppThunk } from "@/store/types"
-
 import { guardAgainstStall } from "./stallGuard"
 
-/** What cameras write. A GIF, a drawing or a scan goes as it is. */
-const PHOTO_TYPE = /^image\/(jpeg|png|webp|hei[cf]|avif)$/
-const PHOTO_NAME = /\.(jpe?g|png|webp|hei[cf]|avif)$/i
+/** What cameras write. A GIF or a drawing goes as it is. */
+const PHOTO_TYPE = /^image\/(jpeg|png|webp|hei[cf]|avif|tiff|x-adobe-dng)$/
+const PHOTO_NAME = /\.(jpe?g|png|webp|hei[cf]|avif|tiff?|dng)$/i
 
 export function isPhoto({ mimeType, name }: LocalFile): boolean {
   return PHOTO_TYPE.test(mimeType) || PHOTO_NAME.test(name)

@@ -1,10 +1,9 @@
-import { chatRoutes, type Point } from "@core/contract/chat"
-
 import { callRoute } from "@/services/api/client"
 import { isRetryable } from "@/services/api/failure"
 import { shareErased, type ShareRef, shareStopped } from "@/store/shareSlice"
 import type { Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
+import { chatRoutes, type Point } from "@core/contract/chat"
 
 const SEND_EVERY_MS = 5000
 
@@ -85,6 +84,15 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
     if (!error || !isRetryable(error)) store.dispatch(shareErased(ref.messageId))
   }
 
+  /** Someone who has been removed hears no more of the conversation, not even their share's end. */
+  async function endIfShutOut(): Promise<void> {
+    const { running } = store.getState().share
+    if (!running) return
+    const params = { id: running.conversationId }
+    const { error } = await store.dispatch(callRoute(chatRoutes.readConversation, { params }))
+    if (error && !isRetryable(error)) store.dispatch(shareErased(running.messageId))
+  }
+
   const stop = stopAll(
     watch(store, ({ share }) => share.running, onShareChange),
     watch(
@@ -100,8 +108,10 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
       await switchReading()
     }),
     lifecycle.onChange(stopIfOver),
-    socket.subscribe(({ type }) => {
-      if (type === "ready") void eraseStopped()
+    socket.subscribe((frame) => {
+      const chatsChanged = frame.type === "data.changed" && frame.topics.includes("conversations")
+      if (frame.type === "ready") void eraseStopped()
+      if (frame.type === "ready" || chatsChanged) void endIfShutOut()
     }),
     () => [sendTimer, endTimer, eraseTimer].forEach(clearTimeout),
   )

@@ -1,11 +1,10 @@
-import type { Attachment, Message, Point } from "@core/contract/chat"
-import { MINUTE_MS } from "@core/rules/time"
-
 import { sendRequest } from "@/services/api/client"
 import type { LocalFile } from "@/services/gateways/mediaTypes"
 import { type Outgoing, outgoingChanged, queued, unqueued } from "@/store/outboxSlice"
 import { shareBegan } from "@/store/shareSlice"
 import type { AppThunk } from "@/store/types"
+import type { Attachment, Message, Point } from "@core/contract/chat"
+import { MINUTE_MS } from "@core/rules/time"
 
 import { guardAgainstStall } from "./stallGuard"
 

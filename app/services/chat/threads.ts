@@ -1,12 +1,12 @@
-import { chatRoutes, type Message } from "@core/contract/chat"
-import { MAX_PAGE_SIZE, type Page } from "@core/contract/common"
-import { LAST_SEQ } from "@core/rules/chat"
-
 import { callRoute } from "@/services/api/client"
 import { asFailure, isRetryable } from "@/services/api/failure"
 import { shareErased } from "@/store/shareSlice"
 import { lastSeqOf, PAGE_SIZE, type Thread, threadActions } from "@/store/threadsSlice"
 import type { AppThunk, Service } from "@/store/types"
+import { stopAll } from "@/store/watch"
+import { chatRoutes, type Message } from "@core/contract/chat"
+import { MAX_PAGE_SIZE, type Page } from "@core/contract/common"
+import { LAST_SEQ } from "@core/rules/chat"
 
 import { acknowledge } from "./outbox"
 
@@ -91,15 +91,23 @@ export function loadOlder(conversationId: string): AppThunk<Promise<void>> {
 }
 
 /** Passes the socket's news to the threads held. An open one then fetches whatever it lacks. */
-export const threadUpdates: Service = ({ dispatch }, { socket }) =>
-  socket.subscribe((frame) => {
-    if (frame.type === "ready") dispatch(threadActions.reconnected())
-    if (frame.type === "message.new") {
-      dispatch(threadActions.messageArrived(frame.message))
-      dispatch(acknowledge([frame.message]))
-    }
-    if (frame.type === "location.update") {
-      dispatch(threadActions.locationChanged(frame))
-      if (!frame.liveLocation) dispatch(shareErased(frame.messageId))
-    }
-  })
+export const threadUpdates: Service = ({ dispatch, getState }, { socket, lifecycle }) =>
+  stopAll(
+    socket.subscribe((frame) => {
+      if (frame.type === "ready") dispatch(threadActions.reconnected())
+      if (frame.type === "message.new") {
+        dispatch(threadActions.messageArrived(frame.message))
+        dispatch(acknowledge([frame.message]))
+      }
+      if (frame.type === "location.update") {
+        dispatch(threadActions.locationChanged(frame))
+        if (!frame.liveLocation) dispatch(shareErased(frame.messageId))
+      }
+    }),
+    // This must run before `liveUpdates` closes the socket, so that alerts resume at once.
+    lifecycle.onChange((active) => {
+      for (const [conversationId, { open }] of Object.entries(getState().threads)) {
+        if (open && !active) socket.send({ type: "conversation.read", conversationId, seq: 0 })
+      }
+    }),
+  )

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
-
 import MapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps"
 
 import type { Point } from "@core/contract/chat"

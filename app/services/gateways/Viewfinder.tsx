@@ -1,6 +1,5 @@
 import { type ReactElement, useRef } from "react"
 import { StyleSheet } from "react-native"
-
 import { Camera, CameraView } from "expo-camera"
 
 import type { LocalFile, ViewfinderProps } from "./mediaTypes"

@@ -1,5 +1,4 @@
 import { Linking } from "react-native"
-
 import Constants from "expo-constants"
 import {
   Accuracy,

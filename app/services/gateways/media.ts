@@ -2,9 +2,8 @@ import { Directory, File, Paths } from "expo-file-system"
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
 import { shareAsync } from "expo-sharing"
 
-import { safeFileName } from "@core/rules/chat"
-
 import { API_URL } from "@/config/server"
+import { safeFileName } from "@core/rules/chat"
 
 import {
   type Download,

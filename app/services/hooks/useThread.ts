@@ -1,13 +1,11 @@
 import { useEffect, useSyncExternalStore } from "react"
-
 import { useIsFocused } from "@react-navigation/native"
-
-import type { Conversation } from "@core/contract/chat"
-import { OPEN_FOR_MS } from "@core/rules/chat"
 
 import { syncThread } from "@/services/chat/threads"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { lastSeqOf, type Thread, threadActions, UNREAD_THREAD } from "@/store/threadsSlice"
+import type { Conversation } from "@core/contract/chat"
+import { OPEN_FOR_MS } from "@core/rules/chat"
 
 import { useGateways } from "./useGateways"
 

@@ -1,5 +1,3 @@
-import { standingOf } from "@core/rules/permissions"
-
 import { type StorageGateway, USER_KEY_PREFIX } from "@/services/gateways/storage"
 import { onSessionEnd } from "@/store/onSessionEnd"
 import { outboxRestored, type Outgoing } from "@/store/outboxSlice"
@@ -8,6 +6,7 @@ import { PAGE_SIZE, type Thread, threadActions, UNREAD_THREAD } from "@/store/th
 import type { AppThunk, RootState, Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
 import { membershipIn, selectMe } from "@/store/workspaceSlice"
+import { standingOf } from "@core/rules/permissions"
 
 const SAVE_AFTER_MS = 500
 /** A browser's five million characters are shared with the other caches and the check-ins. */

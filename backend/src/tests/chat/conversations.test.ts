@@ -1,7 +1,7 @@
-import { conversationsOf, messageAlerts, messagesOf, say, team } from "./helpers"
 import { MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { conversationsOf, messageAlerts, messagesOf, say, team } from "./helpers"
 
 const world = sharedWorld()
 

@@ -1,9 +1,9 @@
 import { OPEN_FOR_MS } from "@core/rules/chat"
 
-import { answerTo, conversationsOf, messageAlerts, messagesOf, say, settled, team } from "./helpers"
 import { ok } from "../support/http"
 import { describeOnPostgres, sharedWorld } from "../support/suite"
 import { until } from "../support/until"
+import { answerTo, conversationsOf, messageAlerts, messagesOf, say, settled, team } from "./helpers"
 
 const world = sharedWorld()
 const seqs = (messages: any[]) => messages.map(({ seq }) => seq)

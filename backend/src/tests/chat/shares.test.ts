@@ -1,7 +1,7 @@
-import { messagesOf, say, team } from "./helpers"
 import { HOUR, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { messagesOf, say, team } from "./helpers"
 
 const world = sharedWorld()
 const HERE = { lat: 51.4545, lng: -2.5879 }

@@ -1,8 +1,8 @@
 import { clientFrame, serverFrame } from "@core/contract/socket"
 
-import { messagesOf, say, settled, team } from "./helpers"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { messagesOf, say, settled, team } from "./helpers"
 
 const world = sharedWorld()
 

@@ -6,6 +6,9 @@ import sharp from "sharp"
 
 import { MAX_FILE_BYTES } from "@core/rules/chat"
 
+import { DAY } from "../support/fakes"
+import { ok } from "../support/http"
+import { sharedWorld } from "../support/suite"
 import {
   answerTo,
   conversationsOf,
@@ -16,9 +19,6 @@ import {
   say,
   team,
 } from "./helpers"
-import { DAY } from "../support/fakes"
-import { ok } from "../support/http"
-import { sharedWorld } from "../support/suite"
 
 const world = sharedWorld()
 const onDisk = (path: string) => existsSync(join(world.ctx.files.folder, path))
@@ -147,6 +147,19 @@ describe("refusals", () => {
       })
     }
     expect(await world.db.upload.count({ where: { userId: ada.id } })).toBe(1)
+    expect(leftovers()).toEqual([])
+  })
+
+  test("a stream of undeclared length is refused too", async () => {
+    const ada = await world.person()
+    const form = new Response(formWith(Buffer.alloc(MAX_FILE_BYTES * 1.5), "big.bin"))
+    const reply = await fetch(`${world.url}/api/uploads`, {
+      method: "POST",
+      headers: { ...Object.fromEntries(form.headers), authorization: `Bearer ${ada.token}` },
+      body: form.body,
+      duplex: "half",
+    })
+    expect(reply.status).toBe(413)
     expect(leftovers()).toEqual([])
   })
 
