@@ -112,7 +112,7 @@ export const tamaguiConfig = createTamagui({
   fonts: {
     body: createFont({ family: FONTS.body, ...bodySizes }),
     strong: createFont({ family: FONTS.strong, ...bodySizes }),
-    heading: createFont({
+    headline: createFont({
       family: FONTS.heading,
       size: steps(16, 20, 26, HEADING_MAX_SCALE),
       lineHeight: steps(22, 26, 32, HEADING_MAX_SCALE),

@@ -8,7 +8,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle"
 import Sun from "lucide-react-native/icons/sun"
 
 import type { IconShape } from "@/components/Common/Icon"
-import { ProfileScreen } from "@/screens/Account/ProfileScreen"
+import { OwnProfileScreen } from "@/screens/Account/OwnProfileScreen"
 import { TodayScreen } from "@/screens/Manager/TodayScreen"
 import type { TabName } from "@/screens/ScreenProps"
 import { AccessEndedScreen } from "@/screens/Staff/AccessEndedScreen"
@@ -65,7 +65,7 @@ export const TABS: Record<TabName, TabEntry> = {
     component: MESSAGE_TABS.Messages,
     badge: ["unreadMessages", "unread"],
   },
-  Profile: { path: "profile", title: "Profile", icon: CircleUser, component: ProfileScreen },
+  Profile: { path: "profile", title: "Profile", icon: CircleUser, component: OwnProfileScreen },
   Access: { path: "home", title: "Home", icon: House, component: AccessEndedScreen },
 }
 

@@ -6,7 +6,7 @@ import { HEADING_MAX_SCALE } from "@/tamagui.config"
 import { TEXT_TONES } from "./textTones"
 
 const HeadingText = styled(Text, {
-  fontFamily: "$heading",
+  fontFamily: "$headline",
   flexShrink: 1,
   minWidth: 0,
   variants: {

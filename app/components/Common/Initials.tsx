@@ -22,7 +22,7 @@ export function Initials({ name, size = 44 }: InitialsProps): ReactElement {
       backgroundColor="$blueGround"
     >
       <Copy
-        fontFamily="$heading"
+        fontFamily="$headline"
         fontSize={Math.round(size * 0.36)}
         lineHeight={Math.round(size * 0.5)}
         color="$barPressed"

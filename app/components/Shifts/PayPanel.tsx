@@ -15,7 +15,7 @@ export function PayPanel({ label, figure, note }: PayPanelProps): ReactElement {
       <Copy tone="brand" textAlign="center">
         {label}
       </Copy>
-      <Copy fontFamily="$heading" size="large" tone="brand" textAlign="center">
+      <Copy fontFamily="$headline" size="large" tone="brand" textAlign="center">
         {figure}
       </Copy>
       <Copy textAlign="center">{note}</Copy>

@@ -62,7 +62,7 @@ export function JoinCodeSheet({ onClose }: JoinCodeSheetProps): ReactElement {
             >
               <Copy>Join code</Copy>
               <Copy
-                fontFamily="$heading"
+                fontFamily="$headline"
                 fontSize={30}
                 lineHeight={40}
                 letterSpacing={3}

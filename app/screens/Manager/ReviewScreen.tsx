@@ -2,9 +2,9 @@ import { type ReactElement, useState } from "react"
 import { useNavigation } from "@react-navigation/native"
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check"
 
+import { HeaderTabs } from "@/components/Common/HeaderTabs"
 import { Page } from "@/components/Common/Page"
 import { PagedList } from "@/components/Common/PagedList"
-import { SubTabs } from "@/components/Common/SubTabs"
 import { OfflineNote } from "@/components/Forms/OfflineNote"
 import { ReviewCard } from "@/components/Timesheets/ReviewCard"
 import { TimesheetRow } from "@/components/Timesheets/TimesheetRow"
@@ -45,7 +45,7 @@ export function ReviewScreen(): ReactElement {
   return (
     <Page
       scroll={false}
-      tabs={<SubTabs options={VIEWS} value={status} onChange={setStatus} />}
+      tabs={<HeaderTabs options={VIEWS} value={status} onChange={setStatus} />}
       footer={refusal ?? (offline && isQueue && <OfflineNote to="approve or return hours" />)}
     >
       <PagedList

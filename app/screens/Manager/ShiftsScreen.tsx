@@ -6,11 +6,11 @@ import Plus from "lucide-react-native/icons/plus"
 import Users from "lucide-react-native/icons/users"
 
 import { DayRow } from "@/components/Calendar/DayRow"
+import { HeaderTabs } from "@/components/Common/HeaderTabs"
 import { IconButton } from "@/components/Common/IconButton"
 import { IconLine } from "@/components/Common/IconLine"
 import { Page } from "@/components/Common/Page"
 import { PagedList } from "@/components/Common/PagedList"
-import { SubTabs } from "@/components/Common/SubTabs"
 import { ShiftRow } from "@/components/Shifts/ShiftRow"
 import { shiftPill } from "@/components/Shifts/statuses"
 import { useShiftPagesInfiniteQuery } from "@/services/api/shiftsApi"
@@ -43,7 +43,7 @@ export function ShiftsScreen(): ReactElement {
     <Page
       scroll={false}
       action={<IconButton icon={Plus} label="New shift" colour="onBar" onPress={create} />}
-      tabs={<SubTabs options={VIEWS} value={show} onChange={setShow} />}
+      tabs={<HeaderTabs options={VIEWS} value={show} onChange={setShow} />}
     >
       <PagedList
         key={show}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react"
 
+import { HeaderTabs } from "@/components/Common/HeaderTabs"
 import { Page } from "@/components/Common/Page"
-import { SubTabs } from "@/components/Common/SubTabs"
 import { useUpcomingPagesInfiniteQuery } from "@/services/api/bookingsApi"
 
 import { RotaCalendar } from "./RotaCalendar"
@@ -20,7 +20,7 @@ export function RotaScreen(): ReactElement {
   return (
     <Page
       scroll={view === "calendar"}
-      tabs={<SubTabs options={VIEWS} value={view} onChange={setView} />}
+      tabs={<HeaderTabs options={VIEWS} value={view} onChange={setView} />}
       onRefresh={refetch}
     >
       {view === "calendar" ? <RotaCalendar /> : <RotaList />}

@@ -6,17 +6,17 @@ import { barText, COLOURS, SPACE } from "@/tamagui.config"
 import { Copy } from "./Copy"
 import { Tappable } from "./Tappable"
 
-interface SubTabsProps<Value extends string> {
+interface HeaderTabsProps<Value extends string> {
   options: readonly { value: Value; label: string }[]
   value: Value
   onChange: (value: Value) => void
 }
 
-export function SubTabs<Value extends string>({
+export function HeaderTabs<Value extends string>({
   options,
   value,
   onChange,
-}: SubTabsProps<Value>): ReactElement {
+}: HeaderTabsProps<Value>): ReactElement {
   return (
     <View
       role="tablist"

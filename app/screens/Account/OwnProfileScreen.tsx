@@ -118,7 +118,7 @@ function AccountSection(): ReactElement {
   )
 }
 
-export function ProfileScreen(): ReactElement {
+export function OwnProfileScreen(): ReactElement {
   const navigation = useNavigation()
   const { user } = useMe()
   const membership = useMembership()
