@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from "express"
 import type { Logger } from "pino"
 
 import { isDatabaseDown } from "../database/errors"
+import { reasonOf } from "../operatorError"
 import { invalid, notFound, Refusal, tooLarge, unavailable } from "../refusal"
 
 export const MAX_BODY_KB = 256
@@ -23,7 +24,7 @@ export function asRefusal(error: unknown, log: Logger): Refusal {
   const fault = clientFault(error)
   if (fault) return fault
   if (isDatabaseDown(error)) {
-    log.warn("the database cannot be reached")
+    log.warn({ reason: reasonOf(error) }, "the database cannot be reached")
     return unavailable("database_down", "The server is briefly unavailable. Try again in a moment.")
   }
   log.error({ err: error }, "unexpected error")
