@@ -38,6 +38,7 @@ export function AvailabilityScreen(): ReactElement {
   const query = useReadAvailabilityQuery({ params })
   const [edit] = useEditAvailabilityMutation()
   const { busy: saving, refusal, dismiss, run } = useRowActions<boolean | null>()
+  const [savedHere, setSavedHere] = useState<typeof saving>({})
   const [adding, setAdding] = useState(false)
 
   function save(day: string, value: boolean | null, body: Partial<AvailabilityChanges>): void {
@@ -47,9 +48,17 @@ export function AvailabilityScreen(): ReactElement {
       about: `${day} was not saved`,
       send: async () => {
         const saved = await edit({ params, body }).unwrap()
+        setSavedHere((days) => ({ ...days, [day]: value }))
         dispatch(availabilityApi.util.updateQueryData("readAvailability", { params }, () => saved))
       },
     })
+  }
+
+  /** A read that is under way may have begun before the last tap, so it is not believed yet. */
+  function shownFor(day: string, read: boolean | null): boolean | null {
+    const newer = [saving[day], query.isFetching ? savedHere[day] : undefined]
+    const value = newer.find((choice) => choice !== undefined)
+    return value === undefined ? read : value
   }
 
   const offlineNote = offline && <OfflineNote to="change your availability" />
@@ -70,13 +79,12 @@ export function AvailabilityScreen(): ReactElement {
                 {WEEK_FROM_MONDAY.map((weekday) => {
                   const day = WEEKDAY_NAMES[weekday]
                   const saved = weekly.find((entry) => entry.weekday === weekday)?.available ?? null
-                  const sending = saving[day]
                   return (
                     <WeekdayRow
                       key={day}
                       day={day}
-                      value={sending === undefined ? saved : sending}
-                      disabled={offline || sending !== undefined}
+                      value={shownFor(day, saved)}
+                      disabled={offline || saving[day] !== undefined}
                       onChange={(available) =>
                         save(day, available, { weekly: [{ weekday, available }] })
                       }

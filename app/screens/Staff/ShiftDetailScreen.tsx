@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import UserCheck from "lucide-react-native/icons/user-check"
 
 import { Button } from "@/components/Common/Button"
+import { Copy } from "@/components/Common/Copy"
 import { Notice } from "@/components/Common/Notice"
 import { Page } from "@/components/Common/Page"
 import { showToast } from "@/components/Common/Toasts"
@@ -20,8 +21,14 @@ import { useOwnShift } from "@/services/offline/savedWork"
 import { mapsLink } from "@/utils/mapsLink"
 import type { OwnShift } from "@core/contract/bookings"
 import { counted } from "@core/rules/text"
-import { timeIn } from "@core/rules/time"
-import { bookingActions, isBooked, offerActions } from "@core/rules/work"
+import { formatMinutes, MINUTE_MS, timeIn } from "@core/rules/time"
+import {
+  bookingActions,
+  CHECK_IN_OPENS_MS,
+  hasStarted,
+  isBooked,
+  offerActions,
+} from "@core/rules/work"
 
 import { GiveUpShift } from "./GiveUpShift"
 import { shiftStanding } from "./shiftStanding"
@@ -122,6 +129,11 @@ function OwnShiftPage({
         payRate={booking && (booked || booking.timesheet) ? booking.payRate : shift.payRate}
         onOpenMaps={() => void openMaps()}
       />
+      {booked && !arrival.at && !can?.checkIn && !hasStarted(shift, now) && (
+        <Copy tone="quiet" textAlign="center">
+          Check-in opens {formatMinutes(CHECK_IN_OPENS_MS / MINUTE_MS)} before the start.
+        </Copy>
+      )}
       {booked && !arrival.at && (
         <GiveUpShift
           shift={shift}

@@ -5,6 +5,8 @@ import { screen, waitFor } from "@testing-library/react-native"
 
 const world = standInWorld()
 
+const cell = (day) => screen.getByRole("checkbox", { name: `${day}: Available` })
+
 async function opened() {
   const firm = await world.firm()
   const [ada] = firm.staff
@@ -24,12 +26,30 @@ test("a day of the week is set by a tap, and cleared by another", async () => {
   await expectSaved({ weekly: [] })
 })
 
+test("a read that began before a tap does not undo it", async () => {
+  const { phone } = await opened()
+  await see("Usual week")
+  const releaseOldRead = phone.wire.hold(/^GET .*availability/)
+  await press("Monday: Available", "checkbox")
+  await waitFor(() => expect(cell("Monday")).toBeEnabled())
+  await press("Tuesday: Available", "checkbox")
+  await waitFor(() => expect(cell("Tuesday")).toBeEnabled())
+
+  const reads = () => phone.wire.requests.filter(({ line }) => /^GET .*availability/.test(line))
+  const before = reads().length
+  releaseOldRead()
+  const releaseNewRead = phone.wire.hold(/^GET .*availability/)
+  await waitFor(() => expect(reads().length).toBeGreaterThan(before))
+  expect(cell("Tuesday")).toBeChecked()
+  releaseNewRead()
+})
+
 test("a day that fails to save says so, and is not left ticked", async () => {
   const { phone } = await opened()
   phone.wire.fail("server", /^PATCH/)
   await press("Monday: Available", "checkbox")
   await see("Monday was not saved")
-  expect(screen.getByRole("checkbox", { name: "Monday: Available" })).not.toBeChecked()
+  expect(cell("Monday")).not.toBeChecked()
 })
 
 test("dates in two months are added together, and one is removed", async () => {

@@ -37,6 +37,7 @@ test("an open screen follows the clock: decline, then check in, then submit", as
   const { ada, at } = await booked()
   renderApp({ as: ada, at })
   await see("Decline shift")
+  await see("Check-in opens 4 h before the start.")
   expect(screen.queryByText("Check in")).toBeNull()
 
   await world.travel("2027-03-01T09:00:00Z")
