@@ -60,15 +60,15 @@ async function alertMembers(
   preview: string,
 ): Promise<void> {
   const away = await tx.$queryRaw<{ userId: string }[]>`
-    WITH away AS (
-      SELECT cm."userId" FROM ${CURRENT_MEMBERS}
-      WHERE c.id = ${id}::uuid AND cm."userId" <> ${userId}::uuid
-        AND (cm."openUntil" IS NULL OR cm."openUntil" <= ${now})
+    WITH present AS (
+      SELECT "userId" FROM "ConversationMember" WHERE "conversationId" = ${id}::uuid
+        AND ("userId" = ${userId}::uuid OR "openUntil" > ${now})
     ), replaced AS (
-      DELETE FROM "Notification"
-      WHERE type = 'message' AND "refId" = ${id}::uuid AND "userId" IN (SELECT "userId" FROM away)
+      DELETE FROM "Notification" WHERE type = 'message' AND "refId" = ${id}::uuid
+        AND "userId" NOT IN (SELECT "userId" FROM present)
     )
-    SELECT "userId" FROM away`
+    SELECT cm."userId" FROM ${CURRENT_MEMBERS}
+    WHERE c.id = ${id}::uuid AND cm."userId" NOT IN (SELECT "userId" FROM present)`
   await raiseAlerts(tx, now, {
     orgId,
     to: away.map((member) => member.userId),
