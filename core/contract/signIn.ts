@@ -63,7 +63,7 @@ export const signInRoutes = {
     summary: "End a token that a device has already wiped, by its SHA-256 in hexadecimal",
     access: "public",
     body: z.object({
-      tokenDigest: z.hash("sha256", "tokenDigest must be a SHA-256 in hexadecimal"),
+      tokenDigest: z.hash("sha256", { error: "tokenDigest must be a SHA-256 in hexadecimal" }),
     }),
     reply: nothing,
   }),

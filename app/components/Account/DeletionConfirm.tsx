@@ -1,16 +1,14 @@
 import { type ReactElement, useState } from "react"
-
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
 import { YStack } from "tamagui"
-
-import { deletionForm } from "@core/contract/account"
 
 import { Button } from "@/components/Common/Button"
 import { FailureNotice } from "@/components/Common/FailureNotice"
 import { TextField } from "@/components/Common/TextField"
 import type { Failure } from "@/services/api/failure"
 import type { Attempt } from "@/services/session/awaitCode"
+import { deletionForm } from "@core/contract/account"
 
 interface DeletionConfirmProps {
   onDelete: (confirm: string) => Attempt

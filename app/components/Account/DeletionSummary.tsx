@@ -1,17 +1,15 @@
 import type { ReactElement } from "react"
-
 import Archive from "lucide-react-native/icons/archive"
 import CalendarX from "lucide-react-native/icons/calendar-x"
 import MessageSquare from "lucide-react-native/icons/message-square"
 import Trash from "lucide-react-native/icons/trash"
 import { YStack } from "tamagui"
 
-import type { DeletionPreview } from "@core/contract/account"
-import { counted } from "@core/rules/text"
-
 import { IconLine } from "@/components/Common/IconLine"
 import { Notice } from "@/components/Common/Notice"
 import { Section } from "@/components/Common/Section"
+import type { DeletionPreview } from "@core/contract/account"
+import { counted } from "@core/rules/text"
 
 export type Stake = DeletionPreview["organisations"][number]
 

@@ -1,18 +1,16 @@
 import type { ReactElement } from "react"
-
 import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict"
 import Clock from "lucide-react-native/icons/clock"
 import LogIn from "lucide-react-native/icons/log-in"
 import { XStack } from "tamagui"
-
-import type { Device } from "@core/contract/account"
-import { MINUTE_MS } from "@core/rules/time"
 
 import { Button } from "@/components/Common/Button"
 import { Card } from "@/components/Common/Card"
 import { Copy } from "@/components/Common/Copy"
 import { IconLine } from "@/components/Common/IconLine"
 import { Pill } from "@/components/Common/Pill"
+import type { Device } from "@core/contract/account"
+import { MINUTE_MS } from "@core/rules/time"
 
 function ago(instant: string): string {
   if (Date.now() - Date.parse(instant) < 2 * MINUTE_MS) return "just now"

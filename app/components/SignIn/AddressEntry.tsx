@@ -1,16 +1,14 @@
 import { type ReactElement, useState } from "react"
-
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
 import { YStack } from "tamagui"
-
-import { addressForm } from "@core/contract/signIn"
 
 import { Button } from "@/components/Common/Button"
 import { Notice } from "@/components/Common/Notice"
 import { TextField } from "@/components/Common/TextField"
 import type { Failure } from "@/services/api/failure"
 import type { Attempt } from "@/services/session/awaitCode"
+import { addressForm } from "@core/contract/signIn"
 
 import { failureTitle } from "./failureTitle"
 

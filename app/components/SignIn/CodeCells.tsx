@@ -1,10 +1,9 @@
 import { type ReactElement, type Ref, useReducer, useState } from "react"
 import { Platform, StyleSheet, TextInput, type TextStyle, View } from "react-native"
 
-import { CODE_DIGITS } from "@core/rules/codeLedger"
-
 import { Copy } from "@/components/Common/Copy"
 import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+import { CODE_DIGITS } from "@core/rules/codeLedger"
 
 const onWeb = Platform.OS === "web"
 

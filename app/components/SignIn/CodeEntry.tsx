@@ -1,14 +1,12 @@
 import { type ReactElement, useId, useRef } from "react"
 import type { TextInput } from "react-native"
-
 import { YStack } from "tamagui"
-
-import { waitInWords } from "@core/rules/text"
 
 import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
 import { Heading } from "@/components/Common/Heading"
 import type { AwaitedCode } from "@/store/awaitedCodeSlice"
+import { waitInWords } from "@core/rules/text"
 
 import { CodeCells } from "./CodeCells"
 import { CodeStatus } from "./CodeStatus"

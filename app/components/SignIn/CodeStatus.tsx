@@ -1,9 +1,6 @@
 import type { ReactElement } from "react"
 import { ActivityIndicator } from "react-native"
-
 import { XStack } from "tamagui"
-
-import { CODE_LIFE_SECONDS } from "@core/rules/codeLedger"
 
 import { Copy } from "@/components/Common/Copy"
 import { FieldError } from "@/components/Common/FieldError"
@@ -11,12 +8,13 @@ import { Notice } from "@/components/Common/Notice"
 import { useAnnouncement } from "@/components/Common/useAnnouncement"
 import type { AwaitedCode } from "@/store/awaitedCodeSlice"
 import { COLOURS } from "@/tamagui.config"
+import { CODE_LIFE_SECONDS } from "@core/rules/codeLedger"
 
 import { failureTitle } from "./failureTitle"
 import type { CodeNews } from "./useCodeEntry"
 
 const HELD_BACK = {
-  tooSoon: "We sent a code a moment ago, so we did not send another. Enter that one.",
+  tooSoon: "We sent a code a moment ago. Enter that one, or wait to resend.",
   tooMany: "This address has had too many codes in the last hour. Enter the newest one.",
 }
 const RESENT = "A new code is on its way."

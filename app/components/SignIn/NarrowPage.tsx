@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from "react"
-
 import { YStack } from "tamagui"
 
 import { Page } from "@/components/Common/Page"

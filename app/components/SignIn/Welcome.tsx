@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import { YStack } from "tamagui"
 
 import { Copy } from "@/components/Common/Copy"

@@ -1,9 +1,8 @@
 import { useRef, useState } from "react"
 
-import { CODE_DIGITS } from "@core/rules/codeLedger"
-
 import type { Failure } from "@/services/api/failure"
 import type { Attempt } from "@/services/session/awaitCode"
+import { CODE_DIGITS } from "@core/rules/codeLedger"
 
 import { digitsAfterEdit } from "./typedCode"
 

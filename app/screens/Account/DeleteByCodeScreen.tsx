@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import UserX from "lucide-react-native/icons/user-x"
 

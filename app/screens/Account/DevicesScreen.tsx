@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from "react"
 
-import type { Device } from "@core/contract/account"
-
 import { DeviceCard } from "@/components/Account/DeviceCard"
 import { Button } from "@/components/Common/Button"
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
@@ -15,6 +13,7 @@ import {
   useSignOutOtherDevicesMutation,
 } from "@/services/api/accountApi"
 import { asFailure } from "@/services/api/failure"
+import type { Device } from "@core/contract/account"
 
 interface SignOutSheetProps {
   target: Device | "others"

@@ -1,9 +1,5 @@
 import { type ReactElement, useDeferredValue, useState } from "react"
-
 import { YStack } from "tamagui"
-
-import type { Member } from "@core/contract/members"
-import { shownName } from "@core/rules/text"
 
 import type { Stake } from "@/components/Account/DeletionSummary"
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
@@ -14,6 +10,8 @@ import { SearchField } from "@/components/Common/SearchField"
 import { Sheet } from "@/components/Common/Sheet"
 import { showToast } from "@/components/Common/Toasts"
 import { useEditMemberMutation, useTeamPagesInfiniteQuery } from "@/services/api/teamApi"
+import type { Member } from "@core/contract/members"
+import { shownName } from "@core/rules/text"
 
 const SHOWN = 20
 

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useState } from "react"
-
 import { useIsFocused } from "@react-navigation/native"
 
 import type { ScreenProps } from "@/screens/ScreenProps"

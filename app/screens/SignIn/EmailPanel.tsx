@@ -17,7 +17,7 @@ export interface EmailPanelProps {
 
 export function EmailPanel({
   title = "Shift Timesheet",
-  intro = "Enter your email and we will send you a six-digit code. There is no password.",
+  intro = "Sign in with a code that we email to you. There is no password.",
   initialEmail,
   onSent,
   children,

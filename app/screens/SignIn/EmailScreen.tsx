@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback } from "react"
-
 import { useFocusEffect } from "@react-navigation/native"
 
 import type { ScreenProps } from "@/screens/ScreenProps"

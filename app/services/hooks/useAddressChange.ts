@@ -1,13 +1,12 @@
 import { useRef, useState } from "react"
 
-import { accountRoutes as routes } from "@core/contract/account"
-
 import { callRoute } from "@/services/api/client"
 import type { Failure } from "@/services/api/failure"
 import { type Attempt, awaitCode } from "@/services/session/awaitCode"
 import type { AwaitedCode } from "@/store/awaitedCodeSlice"
 import { useAppDispatch } from "@/store/hooks"
 import { meReceived } from "@/store/workspaceSlice"
+import { accountRoutes as routes } from "@core/contract/account"
 
 import { useMe } from "./useMe"
 

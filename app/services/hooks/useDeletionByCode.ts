@@ -1,7 +1,5 @@
 import { useState } from "react"
 
-import { accountRoutes as routes, type DeletionPreview } from "@core/contract/account"
-
 import { callRoute } from "@/services/api/client"
 import type { Failure } from "@/services/api/failure"
 import { type Attempt, awaitCode } from "@/services/session/awaitCode"
@@ -9,6 +7,7 @@ import { forgetDeletedAccount } from "@/services/session/signInThunks"
 import type { AwaitedCode } from "@/store/awaitedCodeSlice"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { selectMe } from "@/store/workspaceSlice"
+import { accountRoutes as routes, type DeletionPreview } from "@core/contract/account"
 
 type Step =
   | { name: "address"; failure?: Failure }

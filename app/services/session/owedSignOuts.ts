@@ -1,10 +1,9 @@
 import { sha256 } from "@noble/hashes/sha2"
 import { bytesToHex } from "@noble/hashes/utils"
 
-import { signInRoutes } from "@core/contract/signIn"
-
 import { readReply } from "@/services/api/readReply"
 import type { Gateways } from "@/services/gateways/gateways"
+import { signInRoutes } from "@core/contract/signIn"
 
 const KEY_PREFIX = "owedSignOut."
 

@@ -1,10 +1,9 @@
-import { accountRoutes } from "@core/contract/account"
-import { signInRoutes } from "@core/contract/signIn"
-
 import { callRoute } from "@/services/api/client"
 import { codeAwaited } from "@/store/awaitedCodeSlice"
 import { beginSession, endSession } from "@/store/sessionThunks"
 import type { AppThunk } from "@/store/types"
+import { accountRoutes } from "@core/contract/account"
+import { signInRoutes } from "@core/contract/signIn"
 
 import { type Attempt, awaitCode } from "./awaitCode"
 

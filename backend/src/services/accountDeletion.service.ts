@@ -2,6 +2,7 @@ import type { DeletionPreview } from "@core/contract/account"
 import { recordId } from "@core/contract/common"
 import { TOPICS } from "@core/contract/socket"
 import { ALERT_KINDS, ALERT_TYPES } from "@core/rules/alertKinds"
+import { DELETED_USER } from "@core/rules/chat"
 
 import type { Context } from "../context"
 import type { Tx } from "../database/client"
@@ -12,8 +13,6 @@ import { leaveEverywhere, soleManagerOf } from "./departure.service"
 import { checkProof, claimedHolder, issueProof, proofExpired } from "./proofs"
 import { endSessions } from "./session.service"
 import { transact } from "./transaction"
-
-const NO_NAME = "Deleted user"
 
 /** Alerts that name the person whose action caused them. */
 const NAMING_ALERTS = ALERT_TYPES.filter(
@@ -55,7 +54,7 @@ export async function previewDeletion(ctx: Context, userId: string): Promise<Del
  */
 async function confineNameToHours(tx: Tx, now: Date, userId: string): Promise<void> {
   const { id: standIn } = await tx.user.create({
-    data: { name: NO_NAME, notificationsOn: false, createdAt: now, deletedAt: now },
+    data: { name: DELETED_USER, notificationsOn: false, createdAt: now, deletedAt: now },
   })
   const moved = { userId: standIn }
   const memberships = await tx.membership.findMany({ where: { userId } })
@@ -77,7 +76,7 @@ async function erase(tx: Tx, now: Date, userId: string): Promise<void> {
   if (!account) return
   await tx.user.update({
     where: { id: userId },
-    data: { email: null, name: NO_NAME, phone: null, notificationsOn: false, deletedAt: now },
+    data: { email: null, name: DELETED_USER, phone: null, notificationsOn: false, deletedAt: now },
   })
   await endSessions(tx, { userId })
   await tx.notification.deleteMany({

@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test"
 
-import { button, codeField, emailField, sendCodeTo, signInAs } from "./steps"
 import { inspect } from "../support/checks"
 import { expect, test } from "../support/fixtures"
+import { button, codeField, emailField, sendCodeTo, signInAs } from "./steps"
 
 const HOUR = 3_600_000
 

@@ -1,6 +1,6 @@
-import { button, codeField, emailField, sendCodeTo, signInAs, wrongFor } from "./steps"
 import { inspect, screenshot } from "../support/checks"
 import { expect, test } from "../support/fixtures"
+import { button, codeField, emailField, sendCodeTo, signInAs, wrongFor } from "./steps"
 
 const EMAIL = "ada@example.com"
 
@@ -186,4 +186,21 @@ test("a signed-in start never shows sign-in, under a strict content security pol
   await expect(page.getByText(/^Hello/)).toBeVisible()
   expect(await page.evaluate(() => sessionStorage.flashed)).toBeUndefined()
   expect(policy).toMatch(/script-src 'self'(;|$)/)
+})
+
+test("both steps fit at double text size, in the web app too", async ({ world, open, inbox }) => {
+  const { manager } = await world.firm()
+  const page = await open(null, "/console")
+  await page.evaluate(() => (document.documentElement.style.fontSize = "200%"))
+  await emailField(page).fill(manager.email)
+  await inspect(page, "email-large")
+  await button(page, "Send code").click()
+  const code = await inbox.nextCode(manager.email)
+  await codeField(page).fill(wrongFor(code))
+  await expect(page.getByRole("alert")).toContainText("4 tries left")
+  await inspect(page, "code-large")
+  await codeField(page).fill(code)
+  await expect(codeField(page)).toBeHidden()
+  await page.goto("/")
+  await expect(page.getByRole("tab", { name: /^Today/ })).toBeVisible()
 })

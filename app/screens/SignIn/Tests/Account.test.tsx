@@ -1,8 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native"
-
 import { gone, openTab, press, see, type } from "@test/app/actions"
 import { renderApp } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
+import { screen, waitFor } from "@testing-library/react-native"
 
 import { askForCode, CODE_FIELD, newAddress, wrongFor } from "./signingIn"
 

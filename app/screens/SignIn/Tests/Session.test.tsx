@@ -1,14 +1,12 @@
-import { act, screen, waitFor } from "@testing-library/react-native"
-
 import { openTab, press, see } from "@test/app/actions"
 import { fakeGateways } from "@test/app/fakeGateways"
 import { renderApp, startRuntime } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
-
-import { meRoutes } from "@core/contract/me"
+import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { callRoute } from "@/services/api/client"
 import { beginSession, signOut } from "@/store/sessionThunks"
+import { meRoutes } from "@core/contract/me"
 
 import { signIn } from "./signingIn"
 

@@ -1,10 +1,8 @@
 import { AccessibilityInfo, Platform } from "react-native"
-
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
-
 import { press, see, type } from "@test/app/actions"
 import { renderApp, renderPart } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { SignInFlow } from "../SignInFlow"
 import { askForCode, CODE_FIELD, codeField, newAddress, signIn, wrongFor } from "./signingIn"

@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto"
 
-import { screen } from "@testing-library/react-native"
-
 import { press, see, type } from "@test/app/actions"
+import { screen } from "@testing-library/react-native"
 
 export const CODE_FIELD = "Six-digit code"
 

@@ -1,8 +1,8 @@
-import { door, newAddress, otherThan, tablesHolding } from "./door"
 import type { Person } from "../support/builders"
 import { MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { door, newAddress, otherThan, tablesHolding } from "./door"
 
 const world = sharedWorld()
 

@@ -1,10 +1,10 @@
 import { createHash } from "node:crypto"
 
-import { door, everythingStored, newAddress, otherThan, tablesHolding } from "./door"
 import { newCode } from "../../services/codes.service"
 import { MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { door, everythingStored, newAddress, otherThan, tablesHolding } from "./door"
 
 const world = sharedWorld()
 

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto"
 
-import { door, newAddress, otherThan, tablesHolding } from "./door"
 import type { Firm, Person } from "../support/builders"
 import { DAY, MINUTE, TEST_EPOCH } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { door, newAddress, otherThan, tablesHolding } from "./door"
 
 const world = sharedWorld()
 

@@ -1,9 +1,9 @@
-import { door, otherThan } from "./door"
 import { MailError } from "../../gateways/mail.gateway"
 import { clearSignInWait } from "../../services/signInWait.service"
 import { DAY, HOUR, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { door, otherThan } from "./door"
 
 const world = sharedWorld({ env: { RATE_LIMIT_SCALE: "1" } })
 
@@ -104,7 +104,10 @@ it("sends 10 codes an hour, then says how long to wait, while the last still wor
   }
   const { status, body } = await ask()
   expect([status, body.error.code]).toEqual([429, "too_many_codes"])
-  expect(body.error).toMatchObject({ retryAfterSeconds: 3000, message: /in 50 minutes/ })
+  expect(body.error).toMatchObject({
+    retryAfterSeconds: 3000,
+    message: expect.stringContaining("in 50 minutes"),
+  })
   await ok(verify(last))
   world.clock.advance(50 * MINUTE)
   expect((await ask()).status).toBe(200)

@@ -4,13 +4,13 @@ import { simpleParser } from "mailparser"
 import { createTransport } from "nodemailer"
 import { SMTPServer } from "smtp-server"
 
-import { door } from "./door"
 import { createMailer, tlsPolicy } from "../../gateways/mail.gateway"
 import { renderMail } from "../../gateways/mailLayout"
 import { codeIn, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { until } from "../support/until"
 import { startWorld, type World } from "../support/world"
+import { door } from "./door"
 
 const refusal = (responseCode: number, message: string) =>
   Object.assign(new Error(message), { responseCode })

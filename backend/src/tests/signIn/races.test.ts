@@ -1,8 +1,8 @@
-import { door, newAddress, otherThan } from "./door"
 import { MINUTE } from "../support/fakes"
 import { ok, type Reply } from "../support/http"
 import { describeOnPostgres, sharedWorld } from "../support/suite"
 import type { World } from "../support/world"
+import { door, newAddress, otherThan } from "./door"
 
 describeOnPostgres("on two nodes", () => {
   const world = sharedWorld()

@@ -1,9 +1,9 @@
 import { createHash, randomUUID } from "node:crypto"
 
-import { door, otherThan, tablesHolding } from "./door"
 import { DAY, HOUR } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
+import { door, otherThan, tablesHolding } from "./door"
 
 const world = sharedWorld()
 
