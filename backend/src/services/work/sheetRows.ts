@@ -1,6 +1,7 @@
 import type { z } from "zod"
 
 import type { bareTimesheet, timesheet } from "@core/contract/timesheets"
+import { DELETED_USER } from "@core/rules/chat"
 import { payFor } from "@core/rules/money"
 import { judge } from "@core/rules/permissions"
 import { shownName } from "@core/rules/text"
@@ -18,7 +19,8 @@ export async function selectSheets(db: Tx, clauses: Prisma.Sql): Promise<BareShe
   const rows = await db.$queryRaw<Omit<BareSheetRow, "pay" | "selfApproved">[]>`
     SELECT t.*, b."shiftId", b."checkInAt",
       (SELECT name FROM "User" WHERE id = t."userId") AS "userName",
-      (SELECT name FROM "User" WHERE id = t."reviewedBy") AS "reviewerName"
+      (SELECT CASE WHEN "deletedAt" IS NULL THEN name ELSE ${DELETED_USER} END
+       FROM "User" WHERE id = t."reviewedBy") AS "reviewerName"
     FROM "Timesheet" t JOIN "Booking" b ON b.id = t."bookingId" ${clauses}`
   return rows.map((row) => ({
     ...row,

@@ -150,6 +150,21 @@ describe("deleting an account", () => {
     }
   })
 
+  it("does not show a kept name as the reviewer of other people's hours", async () => {
+    const { firm, zed } = await veteran()
+    const ada = await firm.hire()
+    const { shift, bookingId } = await firm.book(ada)
+    await ok(firm.manager.patch(`/orgs/${firm.id}/members/${zed.id}`, { role: "manager" }))
+    world.clock.advance(2 * DAY)
+    const hours = { start: shift.startsAt, end: shift.endsAt, breakMin: 0 }
+    const { id, version } = await ok(ada.post(`/bookings/${bookingId}/timesheet`, hours))
+    expect((await ok(zed.post(`/timesheets/${id}/approve`, { version }))).reviewerName).toBe(
+      zed.name,
+    )
+    await ok(zed.delete("/me", CONFIRM))
+    expect((await ok(ada.get(`/timesheets/${id}`))).reviewerName).toBe("Deleted user")
+  })
+
   it("is open to a last manager, whose name then leaves their team's alerts", async () => {
     const firm = await world.firm({ managerName: uniqueName() })
     const [ada] = firm.staff
