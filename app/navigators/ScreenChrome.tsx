@@ -2,7 +2,10 @@ import { type ReactElement, type ReactNode, useMemo } from "react"
 import { Platform, View, type ViewStyle } from "react-native"
 import { useIsFocused, useNavigation, useNavigationState, useRoute } from "@react-navigation/native"
 
+import { ErrorBoundary } from "@/components/Common/ErrorBoundary"
 import { PageChromeContext } from "@/components/Common/PageChrome"
+import { api } from "@/services/api/api"
+import { useAppDispatch } from "@/store/hooks"
 
 /** A browser only stacks the other tabs underneath, where a keyboard would still reach them. */
 const OUT_OF_REACH = Platform.OS === "web" ? ({ visibility: "hidden" } as ViewStyle) : undefined
@@ -13,8 +16,12 @@ interface ScreenChromeProps {
   children: ReactNode
 }
 
-/** Gives a screen's page its title, and a back button that does what the system's back does. */
+/**
+ * Gives a screen's page its title, and a back button that does what the system's back does. A fault
+ * stays inside its own screen, so that back and the tabs still work.
+ */
 export function ScreenChrome({ title, aboveTabBar, children }: ScreenChromeProps): ReactElement {
+  const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const { key } = useRoute()
   const focused = useIsFocused()
@@ -27,7 +34,9 @@ export function ScreenChrome({ title, aboveTabBar, children }: ScreenChromeProps
   )
   return (
     <PageChromeContext value={chrome}>
-      <View style={[{ flex: 1 }, !focused && OUT_OF_REACH]}>{children}</View>
+      <View style={[{ flex: 1 }, !focused && OUT_OF_REACH]}>
+        <ErrorBoundary onReset={() => dispatch(api.util.resetApiState())}>{children}</ErrorBoundary>
+      </View>
     </PageChromeContext>
   )
 }

@@ -21,7 +21,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
     <YStack justifyContent="center">
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder="Search"
         placeholderTextColor={COLOURS.quiet}
         value={value}
         onChangeText={onChangeText}

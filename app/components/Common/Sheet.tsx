@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react"
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native"
 import X from "lucide-react-native/icons/x"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { XStack, YStack } from "tamagui"
@@ -34,11 +34,11 @@ export function Sheet({ open, title, onClose, children, footer }: SheetProps): R
     >
       <View style={styles.scrim}>
         <AboveKeyboard spare={insets.bottom}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={{ flex: 1, minHeight: insets.top + SPACE.xl, outlineWidth: 0 }}
+          {/* Not a Pressable, which would take the sheet's first focus. */}
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+            style={{ flex: 1, minHeight: insets.top + SPACE.xl }}
           />
           <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
             <View style={styles.handle} />
