@@ -9,3 +9,4 @@ CREATE INDEX "Membership_newcomers" ON "Membership" ("orgId")
   WHERE "active" AND "role" = 'staff' AND cardinality("jobRoles") = 0;
 CREATE INDEX "Notification_unread" ON "Notification" ("userId") WHERE NOT "read";
 CREATE INDEX "Notification_to_mail" ON "Notification" ("emailDueAt") WHERE "emailDueAt" IS NOT NULL;
+CREATE INDEX "Notification_by_actor" ON "Notification" ("actorId") WHERE "actorId" IS NOT NULL;
