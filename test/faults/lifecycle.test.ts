@@ -1,5 +1,5 @@
 import { once } from "node:events"
-import { existsSync, readdirSync, utimesSync } from "node:fs"
+import { existsSync, readdirSync, utimesSync, writeFileSync } from "node:fs"
 import { request } from "node:http"
 import { join } from "node:path"
 
@@ -52,6 +52,25 @@ test("a first start that is killed while it sets up is no obstacle to the next",
   await until(hasBegun, undefined, 90_000)
   await first.stop("SIGKILL")
   await ok((await serve({ DATA_DIR })).api.get("/health"))
+})
+
+test("when the disk fails a sync, the write is not acknowledged, and the server stops and says why", async () => {
+  const env = await newStore("embedded")
+  const ada = await seed(env, (world) => world.person())
+  const [preload, broken] = ["preload.cjs", "broken"].map((name) => join(scratchFolder(), name))
+  writeFileSync(
+    preload,
+    `const fs = require("node:fs"), { fsyncSync } = fs
+     fs.fsyncSync = (file) => fsyncSync(fs.existsSync(${JSON.stringify(broken)}) ? -1 : file)`,
+  )
+  const server = await serve({ ...env, NODE_OPTIONS: `--require ${preload}` })
+  await ok(ada.on(server).patch("/me", { phone: "+44 7700 900123" }))
+
+  writeFileSync(broken, "")
+  await expect(ada.on(server).patch("/me", { name: "Unsure" })).rejects.toThrow()
+  expect(await server.ended).toBe(1)
+  expect(server.output).toMatch(/The embedded database had to stop: could not fsync/)
+  expect((await ok(ada.on(await serve(env)).get("/me"))).user.phone).toBe("+44 7700 900123")
 })
 
 describe.each(STORES)("on %s", (kind) => {

@@ -1,5 +1,6 @@
 import type { Context } from "../../context"
 import { schedule } from "../../jobs/schedule"
+import { POSTGRES_URL } from "../support/databases"
 import { DAY } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
@@ -56,4 +57,20 @@ test("the embedded database is vacuumed, and a PostgreSQL server is left to its 
   expect(before).toBeGreaterThan(0)
   await world.runJobs("vacuum")
   expect(await size()).toBe(world.ctx.config.databaseUrl ? before : 0)
+})
+
+const testEmbedded = POSTGRES_URL ? test.skip : test
+
+testEmbedded("a table of the embedded database is analysed once it has grown", async () => {
+  await world.db.user.createMany({
+    data: Array.from({ length: 3000 }, (_, n) => ({
+      email: `${n}@example.com`,
+      createdAt: new Date(),
+    })),
+  })
+  const estimate = async () =>
+    (await world.db.$queryRaw<any[]>`SELECT reltuples AS n FROM pg_class WHERE relname = 'User'`)[0]
+      .n
+  await world.runJobs("analyse")
+  expect(await estimate()).toBe(await world.db.user.count())
 })
