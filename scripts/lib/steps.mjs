@@ -17,6 +17,9 @@ import { ROOT, run } from "./run.mjs"
 
 export const SERVER_BUNDLE = join(ROOT, "dist", "server", "cli.js")
 
+/** Inside a global install from a git URL, npm passes its own --global down. */
+export const NPM_FLAGS = ["--global=false", "--ignore-scripts", "--loglevel=error"]
+
 const NOT_BUILT_FROM = /(^|\/)(Tests|tests|generated)\//
 
 function readJson(path) {
@@ -75,8 +78,8 @@ export async function setUp() {
   refuseOldNode()
   if (!isInstalled()) {
     const command = existsSync(join(ROOT, "node_modules")) ? ["install", "--no-save"] : ["ci"]
-    // The flags undo what NODE_ENV=production, or a global install from a git URL, passes down.
-    const flags = ["--include=dev", "--global=false", "--ignore-scripts", "--loglevel=error"]
+    // NODE_ENV=production would otherwise leave out the build tools.
+    const flags = ["--include=dev", ...NPM_FLAGS]
     await announce("Installing packages (about a minute)", () =>
       run("npm", [...command, ...flags, "--prefix", ROOT], { stdio: ["ignore", 2, 2] }),
     )
