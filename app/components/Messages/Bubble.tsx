@@ -5,7 +5,7 @@ import { Copy } from "@/components/Common/Copy"
 import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 
 /** Arabic or Hebrew runs from the right. A phone sees to that by itself. */
-const OWN_DIRECTION = Platform.OS === "web" ? { dir: "auto" } : {}
+const OWN_DIRECTION = Platform.OS === "web" ? ({ dir: "auto" } as const) : {}
 
 interface BubbleProps {
   own: boolean
