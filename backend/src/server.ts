@@ -16,6 +16,9 @@ import { attachSockets } from "./realtime/sockets"
 const DRAIN_MS = 8_000
 /** Longer than a proxy keeps an idle connection (commonly 60 s), so that the proxy hangs up first. */
 const KEEP_ALIVE_MS = 65_000
+/** A 20 MB upload on a poor signal is slow, so only silence ends a request early. */
+const REQUEST_MS = 60 * 60_000
+const SILENCE_MS = 120_000
 /** Everyone's phone reconnects at once after a restart. */
 const BACKLOG = 4096
 
@@ -67,7 +70,8 @@ export async function startServer(
   }
   try {
     const ctx = await openContext({ ...config }, database, overrides)
-    const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx))
+    const limits = { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_MS }
+    const http = createServer(limits, createApp(ctx)).setTimeout(SILENCE_MS)
     const drain = drainable(http)
     const url = await listen(http, config)
     // With PORT=0 the default address is known only now.

@@ -6,7 +6,7 @@ const { buildSync } = require("esbuild")
 
 const { packages } = require("../../package-lock.json")
 
-const ES_MODULE_ONLY = ["file-type", "node-pg-migrate"]
+const ES_MODULE_ONLY = ["node-pg-migrate"]
 
 module.exports = (request, options) => {
   if (!ES_MODULE_ONLY.includes(request)) return options.defaultResolver(request, options)
