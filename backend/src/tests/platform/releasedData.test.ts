@@ -1,0 +1,47 @@
+import { readdirSync, readFileSync } from "node:fs"
+import { join } from "node:path"
+
+import { extract } from "tar"
+
+import { restore } from "../../backup/restore"
+import { PACKAGE_ROOT } from "../../paths"
+import { AWKWARD_TEXT, FILE_TEXT } from "../support/history"
+import { ok } from "../support/http"
+import { afterTest, scratchFolder } from "../support/scratch"
+import { startWorld } from "../support/world"
+
+const FIXTURES = join(PACKAGE_ROOT, "test", "fixtures")
+const names = readdirSync(FIXTURES).filter((name) => name.endsWith(".tar.br"))
+
+describe.each(names)("what %s holds", (name) => {
+  test.each(["data folder", "backup"])("opens whole from its %s", async (source) => {
+    const cwd = scratchFolder()
+    await extract({ file: join(FIXTURES, name), cwd })
+    const sample = JSON.parse(readFileSync(join(cwd, "sample.json"), "utf8"))
+    const env = { DATA_DIR: join(cwd, source === "backup" ? "restored" : "data") }
+    if (source === "backup") await restore(env, join(cwd, "backup.tar.gz"), false)
+    const world = await startWorld({ env, onDisk: true, now: sample.now })
+    afterTest(world.close)
+
+    // Later columns may be added to a row. Reading through Prisma also finds any that are missing.
+    for (const [table, rows] of Object.entries<string[]>(sample.rows)) {
+      const stored = await world.db.$queryRawUnsafe<any[]>(
+        `SELECT to_jsonb(t.*) AS row FROM "${table}" t`,
+      )
+      const before = rows.map((row) => ({ row: expect.objectContaining(JSON.parse(row)) }))
+      expect(stored).toEqual(expect.arrayContaining(before))
+      const model = (world.db as any)[table[0].toLowerCase() + table.slice(1)]
+      expect(await model.findMany()).toHaveLength(rows.length)
+    }
+
+    const zoe = world.withToken(sample.token)
+    expect((await ok(zoe.get(`/orgs/${sample.orgId}/timesheets`))).items).toMatchObject([
+      { status: "approved", paidMinutes: 450, drivingMin: 20, pay: 9375 },
+    ])
+    const messages = await ok(zoe.get(`/conversations/${sample.conversationId}/messages?after=0`))
+    expect(messages.items[0].text).toBe(AWKWARD_TEXT)
+    expect(await ok(zoe.get(`/uploads/${sample.uploadPath}`))).toBe(FILE_TEXT)
+    const [offer] = (await ok(zoe.get(`/orgs/${sample.orgId}/offers`))).items
+    expect(await ok(zoe.post(`/offers/${offer.id}/accept`))).toMatchObject({ status: "accepted" })
+  })
+})
