@@ -44,6 +44,7 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const
 export const RADIUS = { sm: 8, md: 10, lg: 16, xl: 20, xxl: 24, full: 9999 } as const
 export const CARD_SHADOW = "0px 4px 4px rgba(30, 31, 31, 0.25)"
 export const TOUCH_TARGET = 44
+export const HEADER_HEIGHT = 56
 /** Keeps lines readable when the app is opened on a tablet or a desktop. */
 export const CONTENT_WIDTH = 720
 

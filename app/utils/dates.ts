@@ -7,6 +7,8 @@ import {
   MONTH_NAMES,
   type Span,
   timeIn,
+  WEEKDAY_NAMES,
+  weekdayOf,
 } from "@core/rules/time"
 import { formatSpan } from "@core/rules/wallSpan"
 
@@ -38,6 +40,26 @@ export function formatMonth(month: string): string {
 /** "Sat 27 Mar", with the year when it is not this one. */
 export function dayName(date: string, today: string): string {
   return date.slice(0, 4) === today.slice(0, 4) ? formatDay(date) : formatDate(date)
+}
+
+/** "Wednesday 3 March". */
+export function dateInFull(date: string): string {
+  const month = MONTH_NAMES[Number(date.slice(5, 7)) - 1]
+  return `${WEEKDAY_NAMES[weekdayOf(date)]} ${Number(date.slice(8))} ${month}`
+}
+
+/** "Today", "Tomorrow" or "Wed 3 Mar". */
+export function dayInWords(date: string, today: string): string {
+  if (date === today) return "Today"
+  if (date === addDays(today, 1)) return "Tomorrow"
+  return date === addDays(today, -1) ? "Yesterday" : dayName(date, today)
+}
+
+export function shiftWhen(
+  shift: { date: string; start: string; end: string },
+  today: string,
+): string {
+  return `${dayInWords(shift.date, today)}, ${shift.start}–${shift.end}`
 }
 
 export function shiftDay(shift: { date: string; timezone: string }, now: Instant): string {

@@ -9,20 +9,16 @@ const NOW = "2027-03-03T17:10:00Z"
 /** A sample firm in the middle of its week. */
 async function busyFirm(world: World) {
   const firm = await world.firm({
-    managerName: "Morgan Reyes",
-    staff: [
-      "Ada Okafor",
-      "Ben Lindqvist",
-      "Zoë Müller",
-      "Maria-Fernanda de Albuquerque Wolfeschlegel",
-    ],
+    name: "Sample Events",
+    managerName: "Morgan Sample",
+    staff: ["Ada Sample", "Ben Example", "Zoë Demo", "Maria-Fernanda de Exemplo Musterfrauenname"],
   })
   const [ada, ben, zoe] = firm.staff as [any, any, any]
   await firm.manager.post(`/orgs/${firm.id}/job-roles`, { name: "Bartender", defaultPayRate: 1400 })
   await firm.manager.patch(`/orgs/${firm.id}/members/${firm.manager.id}`, {
     jobRoles: [firm.jobRoleId],
   })
-  await firm.hire({ name: "Nia Patel", jobRoles: [] })
+  await firm.hire({ name: "Nia Example", jobRoles: [] })
   await ada.patch("/me", { phone: "+44 7700 900123" })
   await ben.patch("/me", { phone: "+44 7700 900456" })
   await world.db.user.update({ where: { id: ada.id }, data: { email: "ada@example.com" } })
@@ -88,6 +84,9 @@ test("the staff screens are accessible and fit", async ({ world, open }) => {
   const page = await open(firm.ada)
   await expect(page.getByText("Garden wedding")).toBeVisible()
   await check(page, "staff-home", "Awards night")
+  await press(page, /^Send your hours/)
+  await check(page, "timesheet", /^Unpaid break/)
+  await press(page, "Back")
   await press(page, /Switch organisation/)
   await check(page, "organisations", "Your organisations")
   await page.keyboard.press("Escape")
@@ -111,8 +110,11 @@ test("the manager screens are accessible and fit", async ({ world, open }) => {
   const page = await open((await busyFirm(world)).manager)
   await expect(page.getByText("Needs you")).toBeVisible()
   await check(page, "manager-today", "Checked in 16:52")
+  await press(page, "1 timesheet to review")
+  await check(page, "review", "Approve")
+  await press(page, "Back")
   await press(page, "Team")
-  await check(page, "team", "Nia Patel")
+  await check(page, "team", "Nia Example")
   await press(page, "Invite staff")
   await check(page, "join-code", "Copy code")
   await expect(page.getByRole("button", { name: "Close" })).toBeFocused()
@@ -121,7 +123,7 @@ test("the manager screens are accessible and fit", async ({ world, open }) => {
   await check(page, "team-filter", "Filter the team")
   await press(page, "Done")
   await press(page, "Select")
-  await page.getByRole("checkbox", { name: "Nia Patel" }).click()
+  await page.getByRole("checkbox", { name: "Nia Example" }).click()
   await check(page, "team-select", "Give job roles (1)")
   await press(page, "Cancel")
   await press(page, /^Maria-Fernanda/)
@@ -134,14 +136,14 @@ test("the first screens of a new firm and a newcomer are accessible and fit", as
   world,
   open,
 }) => {
-  const firm = await world.firm({ staff: 0, managerName: "Morgan Reyes" })
+  const firm = await world.firm({ staff: 0, name: "Sample Events", managerName: "Morgan Sample" })
   await check(await open(firm.manager), "first-steps", "Fill your first shift")
 
   const page = await open(await world.person({ name: "", email: "ada@example.com" }))
   await check(page, "join", "Join your team")
   await page.getByLabel("Join code").fill(firm.joinCode)
   await press(page, "Continue")
-  await page.getByLabel("Your name").fill("Ada Okafor")
+  await page.getByLabel("Your name").fill("Ada Sample")
   await check(page, "join-confirm", "You are joining")
   await press(page, "Join")
   await check(page, "no-offers", "No offers right now")

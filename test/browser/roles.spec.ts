@@ -240,3 +240,15 @@ test("the app and the web app share a browser's storage without harm", async ({ 
   await expect(page.getByText("No jobs today")).toBeVisible()
   expect(await saved()).not.toContain("chargeRate")
 })
+
+test("an alert's toast leaves the header clear, and lets taps through", async ({ world, open }) => {
+  const firm = await world.firm()
+  const page = await open(firm.staff[0]!, "/profile")
+  await expect
+    .poll(async () => (await firm.staff[0]!.get("/me")).body.user.pushTokens)
+    .toHaveLength(1)
+  await firm.offer()
+  const toast = page.getByRole("status").getByText("Gala dinner")
+  await expect.poll(async () => (await toast.boundingBox())?.y).toBeGreaterThan(56)
+  await expect(toast).toHaveCSS("pointer-events", "none")
+})

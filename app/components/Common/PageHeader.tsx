@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from "react"
 import { XStack } from "tamagui"
 
+import { HEADER_HEIGHT } from "@/tamagui.config"
+
 import { BackButton } from "./BackButton"
 import { HeaderBar } from "./HeaderBar"
 import { Heading } from "./Heading"
@@ -14,7 +16,7 @@ interface PageHeaderProps {
 export function PageHeader({ title, action, tabs }: PageHeaderProps): ReactElement {
   return (
     <HeaderBar corners="md">
-      <XStack minHeight={56} alignItems="center" gap="$xs" paddingVertical="$xs">
+      <XStack minHeight={HEADER_HEIGHT} alignItems="center" gap="$xs" paddingVertical="$xs">
         <BackButton />
         <Heading level={1} size="large" tone="inverse" flex={1}>
           {title}

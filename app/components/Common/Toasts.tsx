@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
 import Bell from "lucide-react-native/icons/bell"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import CircleX from "lucide-react-native/icons/circle-x"
@@ -6,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 import { XStack } from "tamagui"
 
-import { CARD_SHADOW, SPACE } from "@/tamagui.config"
+import { CARD_SHADOW, HEADER_HEIGHT, SPACE } from "@/tamagui.config"
 
 import { Copy } from "./Copy"
 import { Icon } from "./Icon"
@@ -37,7 +38,7 @@ interface ToastCardProps {
 function ToastCard({ message, kind }: ToastCardProps): ReactElement {
   useAnnouncement(message)
   return (
-    <XStack role="status" aria-live="polite" maxWidth="90%" pointerEvents="none">
+    <View role="status" aria-live="polite" style={styles.holder}>
       {message ? (
         <XStack
           flexShrink={1}
@@ -55,9 +56,12 @@ function ToastCard({ message, kind }: ToastCardProps): ReactElement {
           <Copy bold>{message}</Copy>
         </XStack>
       ) : null}
-    </XStack>
+    </View>
   )
 }
+
+// Taps pass through. In a browser only a style sheet's rule outranks the toast container's own.
+const styles = StyleSheet.create({ holder: { maxWidth: "90%", pointerEvents: "none" } })
 
 const CONFIG: ToastConfig = {
   card: ({ isVisible, text1, props }) => (
@@ -70,5 +74,12 @@ const CONFIG: ToastConfig = {
 
 export function Toasts(): ReactElement {
   const { top } = useSafeAreaInsets()
-  return <Toast type="card" config={CONFIG} topOffset={top + SPACE.sm} swipeable={false} />
+  return (
+    <Toast
+      type="card"
+      config={CONFIG}
+      topOffset={top + HEADER_HEIGHT + SPACE.sm}
+      swipeable={false}
+    />
+  )
 }

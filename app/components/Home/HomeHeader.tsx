@@ -10,7 +10,7 @@ import { Heading } from "@/components/Common/Heading"
 import { Icon } from "@/components/Common/Icon"
 import { IconButton } from "@/components/Common/IconButton"
 import { Tappable } from "@/components/Common/Tappable"
-import { barText } from "@/tamagui.config"
+import { barText, HEADER_HEIGHT } from "@/tamagui.config"
 
 interface HomeHeaderProps {
   orgName: string
@@ -36,7 +36,7 @@ export function HomeHeader({
 }: HomeHeaderProps): ReactElement {
   return (
     <HeaderBar corners="xl">
-      <XStack minHeight={56} alignItems="center" gap="$xs" paddingVertical="$xs">
+      <XStack minHeight={HEADER_HEIGHT} alignItems="center" gap="$xs" paddingVertical="$xs">
         <BackButton />
         <Tappable
           label={`${orgName}, ${role}. Switch organisation`}

@@ -7,7 +7,7 @@ import { Card } from "@/components/Common/Card"
 import { Copy } from "@/components/Common/Copy"
 import { IconLine } from "@/components/Common/IconLine"
 import { Pill } from "@/components/Common/Pill"
-import { shiftWhen } from "@/utils/orgTime"
+import { shiftWhen } from "@/utils/dates"
 import type { StaffHome } from "@core/contract/home"
 
 interface NextShiftCardProps {

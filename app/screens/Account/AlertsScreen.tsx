@@ -14,7 +14,7 @@ import { useMembership } from "@/services/hooks/useMembership"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
 import { openAlert } from "@/services/live/openAlert"
 import { useAppDispatch } from "@/store/hooks"
-import { dayInWords } from "@/utils/orgTime"
+import { dayInWords } from "@/utils/dates"
 import type { Alert } from "@core/contract/alerts"
 import { dateIn, timeIn } from "@core/rules/time"
 

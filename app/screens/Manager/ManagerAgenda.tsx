@@ -17,7 +17,7 @@ import { useMe } from "@/services/hooks/useMe"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useOpenTab } from "@/services/hooks/useOpenTab"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
-import { shiftWhen } from "@/utils/orgTime"
+import { shiftWhen } from "@/utils/dates"
 import { MAX_BADGE_COUNT } from "@core/contract/home"
 import { counted } from "@core/rules/text"
 

@@ -9,7 +9,7 @@ import { Section } from "@/components/Common/Section"
 import { AttentionRow } from "@/components/Home/AttentionRow"
 import { useOpenTab } from "@/services/hooks/useOpenTab"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
-import { dayInWords } from "@/utils/orgTime"
+import { dayInWords } from "@/utils/dates"
 import type { StaffHome } from "@core/contract/home"
 
 /** Any more would push the offers off the screen. */
