@@ -38,6 +38,8 @@ export const membership = z.object({
   active: z.boolean(),
   /** They left by choice. It stays listed only while they have hours to settle there. */
   left: z.boolean(),
+  /** A leaver, or a manager with no job role, still has a booking or unapproved hours there. */
+  unsettled: z.boolean(),
 })
 export type Membership = z.output<typeof membership>
 

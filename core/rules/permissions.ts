@@ -75,7 +75,10 @@ export function judge(membership: Belonging | undefined, action: Action, isOwn: 
   return reach === "any" || isOwn ? "allowed" : "hidden"
 }
 
-/** Whether a membership has staff tabs: all staff, and managers who hold a job role. */
-export function hasOwnWork(membership: Belonging & { jobRoles: readonly string[] }): boolean {
-  return standingOf(membership) !== "manager" || membership.jobRoles.length > 0
+/** Whether a membership has staff tabs: all staff, and managers with a job role or work to settle. */
+export function hasOwnWork(
+  membership: Belonging & { jobRoles: readonly string[]; unsettled?: boolean },
+): boolean {
+  const { jobRoles, unsettled = false } = membership
+  return standingOf(membership) !== "manager" || jobRoles.length > 0 || unsettled
 }

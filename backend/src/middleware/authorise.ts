@@ -1,10 +1,11 @@
 import { recordId } from "@core/contract/common"
+import type { Membership } from "@core/contract/me"
 import type { Guard, Subject } from "@core/contract/route"
 import { judge } from "@core/rules/permissions"
 
 import { Prisma, type Tx } from "../database/client"
 import { forbidden, notFound, type Refusal } from "../refusal"
-import type { Caller, CallerMembership } from "../services/caller.service"
+import type { Caller } from "../services/caller.service"
 
 type Lookup = (id: string, userId: string) => Prisma.Sql
 
@@ -50,7 +51,7 @@ export async function authorise(
   caller: Caller,
   { action, on }: Guard,
   id: string,
-): Promise<CallerMembership> {
+): Promise<Membership> {
   const [record] =
     on === "org"
       ? [{ orgId: id, own: true }]

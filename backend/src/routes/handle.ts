@@ -1,16 +1,17 @@
 import type { Request, Response } from "express"
 import type { z } from "zod"
 
+import type { Membership } from "@core/contract/me"
 import type { Guard, ParamsOf, Route } from "@core/contract/route"
 
 import type { Context } from "../context"
-import type { Caller, CallerMembership } from "../services/caller.service"
+import type { Caller } from "../services/caller.service"
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined
 
 /** What a handler may rely on once the route's declared access has been checked. */
 type Granted<Access> = Access extends Guard
-  ? { caller: Caller; membership: CallerMembership; orgId: string }
+  ? { caller: Caller; membership: Membership; orgId: string }
   : Access extends "signedIn"
     ? { caller: Caller }
     : unknown

@@ -37,7 +37,7 @@ async function acceptInOrder(
     if (!member || !offer) return notFound()
     if (!member.active) return wrongRole(member)
     if (offer.bookingId) return { ...offer, shift }
-    const refusal = refusalOfYes(offer, shift, now, { mode: "first", shiftVersion })
+    const refusal = refusalOfYes(member, offer, shift, now, { mode: "first", shiftVersion })
     if (refusal && cameTooLate(refusal)) tooLate.push(offer.id)
     if (refusal) return refusal
 

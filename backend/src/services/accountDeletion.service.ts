@@ -13,6 +13,7 @@ import { leaveEverywhere, soleManagerOf } from "./departure.service"
 import { checkProof, claimedHolder, issueProof, proofExpired } from "./proofs"
 import { endSessions } from "./session.service"
 import { transact } from "./transaction"
+import { mayHaveHours } from "./work/hoursOwed"
 
 /** Alerts that name the person whose action caused them. */
 const NAMING_ALERTS = ALERT_TYPES.filter(
@@ -28,11 +29,11 @@ export async function previewDeletion(ctx: Context, userId: string): Promise<Del
     FROM "Membership" m JOIN "Organisation" o ON o.id = m."orgId", LATERAL (
       SELECT
         count(*) FILTER (WHERE kept)::int AS "keptSheets",
-        count(*) FILTER (WHERE NOT kept AND begun AND (live OR has_sheet))::int AS "unsubmittedShifts",
+        count(*) FILTER (WHERE NOT kept AND begun AND claimable)::int AS "unsubmittedShifts",
         count(*) FILTER (WHERE live AND NOT begun)::int AS "futureBookings"
       FROM (
         SELECT coalesce(t.status IN ('submitted', 'approved'), false) AS kept,
-          t.id IS NOT NULL AS has_sheet, b."cancelledAt" IS NULL AS live,
+          ${mayHaveHours()} AS claimable, b."cancelledAt" IS NULL AS live,
           b."startsAt" <= ${now} AS begun
         FROM "Booking" b LEFT JOIN "Timesheet" t ON t."bookingId" = b.id
         WHERE b."userId" = m."userId" AND b."orgId" = o.id) booking) work

@@ -1,16 +1,16 @@
 import type { Membership } from "@core/contract/me"
+import { DAY_MS } from "@core/rules/time"
 
 import type { Context } from "../context"
 import { signedOut } from "../refusal"
 import { sessionCutoffs } from "./session.service"
+import { mayHaveHours } from "./work/hoursOwed"
 
 /** A session's last use is written at most this often, so that reads stay reads. */
 const TOUCH_EVERY_MS = 60_000
 
-export interface CallerMembership extends Membership {
-  /** False once they have left and have no hours to settle there. */
-  listed: boolean
-}
+/** How long a shift that was called off part way, and has no sheet, counts as unsettled. */
+const CLAIM_WITHIN_MS = 90 * DAY_MS
 
 /** Who is calling, as the database has them at this moment. */
 export interface Caller {
@@ -26,14 +26,14 @@ export interface Caller {
     pushTokens: string[]
     createdAt: Date
   }
-  memberships: CallerMembership[]
+  memberships: Membership[]
 }
 
 interface Found {
   sessionId: string
   lastUsedAt: string
   user: Omit<Caller["user"], "createdAt"> & { createdAt: string }
-  memberships: CallerMembership[]
+  memberships: Membership[]
 }
 
 /** Runs on every request and socket frame, so it is one round trip with one value to decode. */
@@ -56,10 +56,14 @@ export async function identify({ db, clock }: Context, tokenHash: string): Promi
           'role', m.role, 'active', m.active, 'left', m."leftAt" IS NOT NULL,
           'jobRoles', m."jobRoles",
           'jobRoleNames', ARRAY(SELECT name FROM "JobRole" WHERE id = ANY (m."jobRoles") ORDER BY name),
-          'listed', m."leftAt" IS NULL OR EXISTS (
-            SELECT FROM "Booking" b LEFT JOIN "Timesheet" t ON t."bookingId" = b.id
-            WHERE b."userId" = u.id AND b."orgId" = o.id AND b."cancelledAt" IS NULL
-              AND t.status IS DISTINCT FROM 'approved'))
+          'unsettled', (m."leftAt" IS NOT NULL OR m.role = 'manager' AND m."jobRoles" = '{}') AND COALESCE(
+            (SELECT true FROM "Booking" b
+              WHERE b."userId" = u.id AND b."orgId" = o.id AND NOT b."hoursIn"
+                AND ${mayHaveHours(new Date(now.getTime() - CLAIM_WITHIN_MS))} LIMIT 1),
+            (SELECT true FROM (
+              SELECT status FROM "Timesheet" WHERE "userId" = u.id AND "orgId" = o.id OFFSET 0) own
+              WHERE status = 'submitted' LIMIT 1),
+            false))
         FROM "Membership" m JOIN "Organisation" o ON o.id = m."orgId"
         WHERE m."userId" = u.id ORDER BY m."joinedAt", o.id)
     )::text AS found

@@ -13,7 +13,7 @@ import { transact } from "./transaction"
 type ProfileChange = z.output<typeof meRoutes.editMe.body>
 
 export function describeCaller({ user, memberships }: Caller): z.input<typeof me> {
-  return { user, memberships: memberships.filter(({ listed }) => listed) }
+  return { user, memberships: memberships.filter(({ left, unsettled }) => !left || unsettled) }
 }
 
 /** Holds the account until the transaction ends, so that it cannot be deleted meanwhile. */

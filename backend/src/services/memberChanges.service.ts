@@ -12,6 +12,7 @@ import { raiseAlerts } from "./alerts.service"
 import { syncManagersLines } from "./chatRelease.service"
 import { announceMembership, assertManagerRemains, lockTeam, windDown } from "./departure.service"
 import { type MemberRow, readMember } from "./members.service"
+import { releaseOffers } from "./release.service"
 import { transact } from "./transaction"
 
 interface Actor {
@@ -78,6 +79,8 @@ export function editMember(
     if (before.active && !after.active) {
       await windDown(tx, now, { orgId, userId, actorId, why: "deactivated" })
     }
+    const taken = before.jobRoles.filter((id) => !jobRoles.includes(id))
+    await releaseOffers(tx, { orgId, userId }, taken)
 
     const tell = (text: string): Promise<void> =>
       raiseAlerts(tx, now, { orgId, to: [userId], type: "membership", refId: orgId, text })

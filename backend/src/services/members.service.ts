@@ -2,6 +2,7 @@ import type { z } from "zod"
 
 import type { Page } from "@core/contract/common"
 import type { member, MemberFilter, memberRoutes } from "@core/contract/members"
+import { tidyAddress } from "@core/rules/emailAddress"
 import { searchKey } from "@core/rules/text"
 
 import { Prisma, type Tx } from "../database/client"
@@ -40,7 +41,7 @@ export async function listMembers(
   const after = readCursor(cursor, [cursorKey.text, cursorKey.id])
   const conditions = [Prisma.sql`m."orgId" = ${orgId}::uuid`, FILTERS[show]]
   if (search?.includes("@"))
-    conditions.push(Prisma.sql`strpos(u.email, ${search.toLowerCase()}) > 0`)
+    conditions.push(Prisma.sql`strpos(u.email, ${tidyAddress(search)}) > 0`)
   else if (search) conditions.push(nameMatches(search))
   if (jobRoleId) conditions.push(Prisma.sql`${jobRoleId}::uuid = ANY (m."jobRoles")`)
   if (after)

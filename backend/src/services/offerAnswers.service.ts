@@ -7,7 +7,7 @@ import { conflict, type Refusal } from "../refusal"
 import { transact } from "./transaction"
 import { type Answer, cameTooLate, refusalOfClash, refusalOfYes } from "./work/answers"
 import { offerOn, type OfferRow, type OwnOfferRow, recordAnswers } from "./work/offerRows"
-import { holdMembers } from "./work/people"
+import { type HeldMember, holdMembers } from "./work/people"
 import { alertAbout, announceAnswers, settleShift } from "./work/places"
 import { lockShift, only, readShift, shiftIdOf, type ShiftRow } from "./work/shiftRows"
 import { shiftLabel } from "./work/wording"
@@ -15,7 +15,7 @@ import { shiftLabel } from "./work/wording"
 interface Answering {
   tx: Tx
   now: Date
-  name: string
+  member: HeldMember
   shift: ShiftRow
   offer: OfferRow
 }
@@ -33,7 +33,7 @@ async function answer(
     const shift = await lockShift(tx, now, shiftId)
     const offer = await offerOn(tx, shiftId, userId)
     return {
-      refusal: await respond({ tx, now, name: member.name, shift, offer }),
+      refusal: await respond({ tx, now, member, shift, offer }),
       reply: { ...(await offerOn(tx, shiftId, userId)), shift: await readShift(tx, now, shiftId) },
     }
   })
@@ -43,23 +43,23 @@ async function answer(
 
 export function markAvailable(ctx: Context, tap: Answer): Promise<OwnOfferRow> {
   const { userId, shiftVersion } = tap
-  return answer(ctx, tap, async ({ tx, now, name, shift, offer }) => {
+  return answer(ctx, tap, async ({ tx, now, member, shift, offer }) => {
     if (offer.bookingId) return undefined
     const refusal =
-      refusalOfYes(offer, shift, now, { mode: "confirm", shiftVersion }) ??
+      refusalOfYes(member, offer, shift, now, { mode: "confirm", shiftVersion }) ??
       (await refusalOfClash(tx, now, shift, userId))
     if (refusal && !cameTooLate(refusal)) throw refusal
     if (offer.status === "available") return undefined
     await recordAnswers(tx, now, [offer.id], refusal ? "notSelected" : "available")
     await announceAnswers(tx, shift, [userId])
     if (refusal) return refusal
-    const text = `${name} is available for ${shiftLabel(shift)}`
+    const text = `${member.name} is available for ${shiftLabel(shift)}`
     return alertAbout(tx, now, shift, { to: "managers", type: "available", text, actorId: userId })
   })
 }
 
 export function declineOffer(ctx: Context, tap: Answer): Promise<OwnOfferRow> {
-  return answer(ctx, tap, async ({ tx, now, name, shift, offer }) => {
+  return answer(ctx, tap, async ({ tx, now, member, shift, offer }) => {
     const { bookingId, userId } = offer
     const tellManagers = (text: string): Promise<void> =>
       alertAbout(tx, now, shift, { to: "managers", type: "decline", text, actorId: userId })
@@ -73,7 +73,9 @@ export function declineOffer(ctx: Context, tap: Answer): Promise<OwnOfferRow> {
       }
       await tx.booking.update({ where: { id: bookingId }, data: { cancelledAt: now } })
       await recordAnswers(tx, now, [offer.id], "declined")
-      await tellManagers(`${name} declined ${shiftLabel(shift)}, and their place is open again`)
+      await tellManagers(
+        `${member.name} declined ${shiftLabel(shift)}, and their place is open again`,
+      )
       await settleShift(tx, now, shift.id)
       return
     }
@@ -82,7 +84,7 @@ export function declineOffer(ctx: Context, tap: Answer): Promise<OwnOfferRow> {
     const obstacle = offerObstacle(offer, shift, now)
     if (offer.status === "declined" || (obstacle && obstacle !== "shift_filled")) return
     await recordAnswers(tx, now, [offer.id], "declined")
-    await tellManagers(`${name} declined ${shiftLabel(shift)}`)
+    await tellManagers(`${member.name} declined ${shiftLabel(shift)}`)
     await announceAnswers(tx, shift, [userId])
   })
 }

@@ -1,6 +1,7 @@
 import type { z } from "zod"
 
 import type { Page } from "@core/contract/common"
+import type { Membership } from "@core/contract/me"
 import type { Candidate, trackedOffer } from "@core/contract/offers"
 import { searchKey, shownName } from "@core/rules/text"
 import { weekdayOf } from "@core/rules/time"
@@ -98,19 +99,23 @@ export async function trackOffers(
 
 export async function listOwnOffers(
   { db, clock }: Context,
-  { orgId, userId, membership }: Actor,
+  { orgId, userId, membership }: Actor & { membership: Membership },
   { cursor, limit, show }: PageRequest & { show: "open" | "declined" },
 ): Promise<Page<OwnOfferRow>> {
   if (!membership.active) return { items: [], nextCursor: null }
   const now = clock.now()
   const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
+  const shown = {
+    open: Prisma.sql`f.status IN ('pending', 'available')`,
+    declined: Prisma.sql`f.status = 'declined' AND s."jobRoleId" = ANY (${membership.jobRoles}::uuid[])`,
+  }[show]
   const offers = await selectOffers(
     db,
     Prisma.sql`
       JOIN "Shift" s ON s.id = f."shiftId"
       WHERE f."userId" = ${userId}::uuid AND s."orgId" = ${orgId}::uuid
         AND s.status = 'offered' AND s."endsAt" > ${now}
-        AND ${show === "open" ? Prisma.sql`f.status IN ('pending', 'available')` : Prisma.sql`f.status = 'declined'`}
+        AND ${shown}
         ${after ? Prisma.sql`AND (s."startsAt", s.id) > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
       ORDER BY s."startsAt", s.id LIMIT ${limit + 1}`,
   )

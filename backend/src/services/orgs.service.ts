@@ -5,10 +5,12 @@ import type { z } from "zod"
 import type { Page } from "@core/contract/common"
 import type { JobRole, Organisation, orgFields } from "@core/contract/orgs"
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from "@core/rules/joinCode"
+import { can } from "@core/rules/permissions"
 import { searchKey } from "@core/rules/text"
 
 import type { Context } from "../context"
 import type { Tx } from "../database/client"
+import { wrongRole } from "../middleware/authorise"
 import { type Limit, spend } from "../middleware/limits"
 import { announce } from "../realtime/signals"
 import { lockAccount } from "./me.service"
@@ -53,6 +55,12 @@ export async function createOrg(
         data: { orgId: id, userId, role: "manager", nameKey: searchKey(name), joinedAt: now },
       })
       await announce(tx, { topics: ["me"], userIds: [userId] })
+    } else {
+      // A repeat can come long after, and its reply holds today's join code.
+      const held = await tx.membership.findUniqueOrThrow({
+        where: { orgId_userId: { orgId: id, userId } },
+      })
+      if (!can(held, "org.manage")) throw wrongRole(held)
     }
     return readOrg(tx, id)
   })

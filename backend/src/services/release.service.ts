@@ -22,19 +22,56 @@ async function whatHappened(tx: Tx, { userId, why }: Departure): Promise<string>
   return `${shownName(name)} ${why === "left" ? "has left" : "was deactivated"}`
 }
 
+type Holder = Pick<Departure, "orgId" | "userId">
+
+/** Locks the shifts `s` still to be worked that were offered to the person, and gives their ids. */
+async function lockOffered(
+  tx: Tx,
+  { orgId, userId }: Holder,
+  which = Prisma.sql`true`,
+): Promise<string[]> {
+  const locked = await tx.$queryRaw<{ id: string }[]>`
+    SELECT s.id FROM "Shift" s JOIN "Offer" f ON f."shiftId" = s.id AND f."userId" = ${userId}::uuid
+    WHERE s."orgId" = ${orgId}::uuid AND s.status IN ('offered', 'filled') AND ${which}
+    ORDER BY s.id FOR NO KEY UPDATE OF s`
+  return locked.map(({ id }) => id)
+}
+
+/** Withdraws the person's offers on these shifts that are open, could reopen, or were just freed. */
+async function withdrawOffers(
+  tx: Tx,
+  { orgId, userId }: Holder,
+  shiftIds: string[],
+  freedIds: string[] = [],
+): Promise<void> {
+  await tx.$executeRaw`
+    UPDATE "Offer" SET status = 'withdrawn', "closedBy" = 'ineligible'
+    WHERE "userId" = ${userId}::uuid AND "shiftId" = ANY (${shiftIds}::uuid[])
+      AND (status IN ('pending', 'available') OR "closedBy" = 'filled'
+        OR "shiftId" = ANY (${freedIds}::uuid[]))`
+  await announce(tx, {
+    topics: ["shifts", "offers", "bookings"],
+    managersOf: orgId,
+    userIds: [userId],
+  })
+}
+
+/** For job roles just taken from a person. Their bookings stay, for a manager to decide on. */
+export async function releaseOffers(tx: Tx, holder: Holder, jobRoles: string[]): Promise<void> {
+  if (jobRoles.length === 0) return
+  const inRoles = Prisma.sql`s."jobRoleId" = ANY (${jobRoles}::uuid[])`
+  await withdrawOffers(tx, holder, await lockOffered(tx, holder, inRoles))
+}
+
 /**
  * Frees a person's future bookings in one organisation and withdraws their offers there. A shift
  * that has begun stays theirs, so that they can submit its hours. Call it after their membership's
  * row has been updated, which waits for any accept of theirs that is under way.
  */
 export async function releaseWork(tx: Tx, now: Date, departure: Departure): Promise<void> {
-  const { orgId, userId, why } = departure
-  const locked = await tx.$queryRaw<{ id: string }[]>`
-    SELECT s.id FROM "Shift" s JOIN "Offer" f ON f."shiftId" = s.id AND f."userId" = ${userId}::uuid
-    WHERE s."orgId" = ${orgId}::uuid AND s.status IN ('offered', 'filled')
-    ORDER BY s.id FOR NO KEY UPDATE OF s`
-  if (locked.length === 0) return
-  const shiftIds = locked.map(({ id }) => id)
+  const { userId, why } = departure
+  const shiftIds = await lockOffered(tx, departure)
+  if (shiftIds.length === 0) return
 
   const freed = await tx.booking.updateManyAndReturn({
     where: {
@@ -48,11 +85,7 @@ export async function releaseWork(tx: Tx, now: Date, departure: Departure): Prom
     select: { shiftId: true },
   })
   const freedIds = freed.map(({ shiftId }) => shiftId)
-  await tx.$executeRaw`
-    UPDATE "Offer" SET status = 'withdrawn', "closedBy" = 'ineligible'
-    WHERE "userId" = ${userId}::uuid AND "shiftId" = ANY (${shiftIds}::uuid[])
-      AND (status IN ('pending', 'available') OR "closedBy" = 'filled'
-        OR "shiftId" = ANY (${freedIds}::uuid[]))`
+  await withdrawOffers(tx, departure, shiftIds, freedIds)
 
   const cause = await whatHappened(tx, departure)
   for (const shift of await selectShifts(
@@ -72,9 +105,4 @@ export async function releaseWork(tx: Tx, now: Date, departure: Departure): Prom
       await alertAbout(tx, now, shift, { to: [userId], type: "cancelled", text })
     await settleShift(tx, now, shift.id)
   }
-  await announce(tx, {
-    topics: ["shifts", "offers", "bookings"],
-    managersOf: orgId,
-    userIds: [userId],
-  })
 }

@@ -40,13 +40,16 @@ export function reviewTimesheet(
     if (sheet.version !== version) throw movedOn(sheet)
     const isRepeat = sheet.status === status && sheet.returnReason === returnReason
     if (isRepeat) return sheetFor(tx, now, actor, id)
-    if (sheet.status !== "submitted") throw movedOn(sheet)
+    if (!sheet.awaitsReview) throw movedOn(sheet)
 
     await tx.timesheet.update({
       where: { id },
       data: { status, returnReason, reviewedBy: actor.userId, reviewedAt: now },
     })
     if (status === "returned") await reopenHours(tx, now, shift, sheet.bookingId)
+    else if (sheet.status === "returned") {
+      await tx.booking.update({ where: { id: sheet.bookingId }, data: { hoursIn: true } })
+    }
     await raiseAlerts(tx, now, {
       orgId: sheet.orgId,
       to: sheet.userId === actor.userId ? [] : [sheet.userId],

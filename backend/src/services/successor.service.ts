@@ -1,4 +1,5 @@
 import { recordId } from "@core/contract/common"
+import { tidyAddress } from "@core/rules/emailAddress"
 import { readJoinCode } from "@core/rules/joinCode"
 import { searchKey } from "@core/rules/text"
 
@@ -27,7 +28,7 @@ export async function appointManager(
     const ids = matches.map((match) => match.id).join(", ")
     throw new OperatorError(`Several organisations have that name. Give one of these ids: ${ids}`)
   }
-  const user = await ctx.db.user.findUnique({ where: { email: email.trim().toLowerCase() } })
+  const user = await ctx.db.user.findUnique({ where: { email: tidyAddress(email) } })
   if (!user) throw new OperatorError(`${email} has no account. Ask them to sign in once first.`)
 
   const ids = { orgId: org.id, userId: user.id }

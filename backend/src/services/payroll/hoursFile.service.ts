@@ -6,6 +6,7 @@ import { shownName } from "@core/rules/text"
 import { dateIn, timeIn } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
+import { NAME_UNLESS_DELETED, publicName } from "../names"
 import { BOOKINGS_OF_SHIFT, SHIFT_ORDER, type ShiftKey, shiftsIn } from "./fragments"
 
 export const BATCH_ROWS = 500
@@ -42,7 +43,7 @@ function readBatch(db: Tx, orgId: string, range: DateRange, last?: Row): Promise
     SELECT s.id, s.date, s."startsAt", s.title, s.timezone, h.*,
       (SELECT name FROM "JobRole" WHERE id = s."jobRoleId") AS "roleName",
       (SELECT name FROM "User" WHERE id = h."userId") AS name,
-      (SELECT name FROM "User" WHERE id = h."reviewedBy") AS approver
+      (SELECT ${NAME_UNLESS_DELETED} FROM "User" u WHERE id = h."reviewedBy") AS approver
     FROM (
       SELECT id, date, "startsAt", title, timezone, "jobRoleId" FROM "Shift" s
       WHERE ${shiftsIn(orgId, { from: last?.date ?? range.from, to: range.to })}
@@ -82,7 +83,7 @@ function columnsFor(currency: string, decimalMark: string): Columns {
     Rate: (row) => money(row.payRate),
     Pay: (row) => money(payFor(row.paidMinutes, row.payRate)),
     Currency: () => currency,
-    Approver: (row) => shownName(row.approver ?? ""),
+    Approver: (row) => publicName(row.approver),
     "Person ID": (row) => row.userId,
     "Timesheet ID": (row) => row.sheetId,
   }

@@ -1,3 +1,4 @@
+import type { Membership } from "@core/contract/me"
 import type { Belonging } from "@core/rules/permissions"
 
 /** Who is acting, in the organisation of the record that they are acting on. */
@@ -10,7 +11,7 @@ export interface Actor {
 export function actorOf(call: {
   orgId: string
   caller: { userId: string }
-  membership: Belonging
-}): Actor {
+  membership: Membership
+}): Actor & { membership: Membership } {
   return { orgId: call.orgId, userId: call.caller.userId, membership: call.membership }
 }

@@ -3,6 +3,7 @@ import { offerObstacle, type ShiftMode } from "@core/rules/work"
 import { Prisma, type Tx } from "../../database/client"
 import { conflict, type Refusal } from "../../refusal"
 import type { OfferRow } from "./offerRows"
+import type { HeldMember } from "./people"
 import { blocked, clashWith } from "./places"
 import { selectShifts, type ShiftRow } from "./shiftRows"
 import { shiftLabel } from "./wording"
@@ -16,12 +17,15 @@ export interface Answer {
 
 /** Why someone who is not booked cannot say yes, in the way that `mode` asks for, or null. */
 export function refusalOfYes(
+  { jobRoles }: HeldMember,
   offer: OfferRow,
   shift: ShiftRow,
   now: Date,
   { mode, shiftVersion = shift.version }: { mode: ShiftMode; shiftVersion?: number | undefined },
 ): Refusal | null {
-  const obstacle = offerObstacle(offer, shift, now)
+  // A decline stays on record when the job role goes, and must not be a way back in.
+  const closedBy = jobRoles.includes(shift.jobRoleId) ? offer.closedBy : "ineligible"
+  const obstacle = offerObstacle({ ...offer, closedBy }, shift, now)
   if (obstacle) return blocked(obstacle)
   if (shift.mode !== mode) {
     return conflict(

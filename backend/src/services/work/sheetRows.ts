@@ -1,17 +1,20 @@
 import type { z } from "zod"
 
 import type { bareTimesheet, timesheet } from "@core/contract/timesheets"
-import { DELETED_USER } from "@core/rules/chat"
 import { payFor } from "@core/rules/money"
 import { judge } from "@core/rules/permissions"
 import { shownName } from "@core/rules/text"
 import { minutesBetween } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
+import { NAME_UNLESS_DELETED, publicName } from "../names"
 import type { Actor } from "./actor"
 import { only, withShifts } from "./shiftRows"
 
-export type BareSheetRow = z.input<typeof bareTimesheet>
+export type BareSheetRow = z.input<typeof bareTimesheet> & {
+  /** Submitted; or returned to a deleted account, whose hours only a manager can now get paid. */
+  awaitsReview: boolean
+}
 export type SheetRow = z.input<typeof timesheet>
 
 /** The timesheets `t` that a WHERE clause and its ordering pick. */
@@ -19,13 +22,14 @@ export async function selectSheets(db: Tx, clauses: Prisma.Sql): Promise<BareShe
   const rows = await db.$queryRaw<Omit<BareSheetRow, "pay" | "selfApproved">[]>`
     SELECT t.*, b."shiftId", b."checkInAt",
       (SELECT name FROM "User" WHERE id = t."userId") AS "userName",
-      (SELECT CASE WHEN "deletedAt" IS NULL THEN name ELSE ${DELETED_USER} END
-       FROM "User" WHERE id = t."reviewedBy") AS "reviewerName"
+      (SELECT ${NAME_UNLESS_DELETED} FROM "User" u WHERE id = t."reviewedBy") AS "reviewerName",
+      t.status = 'submitted' OR t.status = 'returned'
+        AND (SELECT "deletedAt" IS NOT NULL FROM "User" WHERE id = t."userId") AS "awaitsReview"
     FROM "Timesheet" t JOIN "Booking" b ON b.id = t."bookingId" ${clauses}`
   return rows.map((row) => ({
     ...row,
     userName: shownName(row.userName),
-    reviewerName: row.reviewerName === null ? null : shownName(row.reviewerName),
+    reviewerName: row.reviewedBy && publicName(row.reviewerName),
     pay: payFor(row.paidMinutes, row.payRate),
     selfApproved: row.status === "approved" && row.reviewedBy === row.userId,
   }))
@@ -60,8 +64,7 @@ export async function sheetsFor(
   return (await withShifts(db, now, sheets)).map((sheet) => ({
     ...sheet,
     scheduledMinutes: minutesBetween(sheet.shift.startsAt, sheet.shift.endsAt),
-    canReview:
-      sheet.status === "submitted" && (sheet.userId === viewer.userId ? reviewsOwn : reviews),
+    canReview: sheet.awaitsReview && (sheet.userId === viewer.userId ? reviewsOwn : reviews),
   }))
 }
 
