@@ -33,7 +33,8 @@ export function TimesheetReviewScreen({ route }: ScreenProps<"TimesheetReview">)
       ) : (
         <QueryView query={query}>
           {(sheet) => {
-            const isWaiting = sheet.status === "submitted"
+            // A sheet returned to a deleted account can never come back, so it stays approvable.
+            const isWaiting = sheet.status === "submitted" || sheet.canReview
             return (
               <>
                 {sheet.status === "approved" && <Notice message={approvalOf(sheet)} />}
