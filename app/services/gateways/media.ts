@@ -21,6 +21,8 @@ const DOWNLOADS = "Attachments"
 const WORKING_FOLDERS = ["Camera", "DocumentPicker", "ImageManipulator", "ImagePicker"]
 /** A name on disk holds 255 bytes, and a character takes up to four. */
 const NAME_LENGTH_ON_DISK = 60
+/** expo-file-system leaves these unescaped in a file's address, which Android then refuses. */
+const UNFIT_IN_ADDRESS = /[[\]|]/g
 
 function remove(entry: File | Directory): void {
   try {
@@ -58,7 +60,8 @@ async function asForm({ uri, name, mimeType }: LocalFile): Promise<FormData> {
 
 async function download({ path, name, token, signal, onProgress }: Download): Promise<string> {
   const folder = new Directory(Paths.cache, DOWNLOADS, path)
-  const copy = new File(folder, safeFileName(name, NAME_LENGTH_ON_DISK))
+  const nameOnDisk = safeFileName(name, NAME_LENGTH_ON_DISK).replace(UNFIT_IN_ADDRESS, "_")
+  const copy = new File(folder, nameOnDisk)
   if (copy.exists) return copy.uri
   folder.create({ intermediates: true, idempotent: true })
   // Android leaves half a file behind after a failure, so only a whole one gets the real name.

@@ -114,6 +114,18 @@ test("a download has the token in a header, is made once, and is not kept when c
   ])
 })
 
+test("any name gives an address that Android's java.net.URI accepts", async () => {
+  const { PathUtilities } = jest.requireActual(
+    "../../../../node_modules/expo-file-system/src/pathUtilities",
+  )
+  const everyAscii = Array.from({ length: 128 }, (_, code) => String.fromCharCode(code))
+  for (const mark of everyAscii) {
+    const copy = await media.download({ ...(request as any), name: `Rota${mark}1.pdf` })
+    const address = PathUtilities.join("file:///cache/", copy.split("/").at(-1))
+    expect(address).toMatch(/^file:\/\/\/cache\/([\w!~'()*,;:$&+=@.-]|%[\dA-F]{2})+\.pdf$/)
+  }
+})
+
 test("the wipe takes the app's copies, and nothing takes the user's own files", async () => {
   await media.download(request)
   mockDisk.set("cache/Camera/shot.jpg", 1).set("photos/original.jpg", 1)
