@@ -19,7 +19,10 @@ interface SheetProps {
   footer?: ReactNode
 }
 
-/** Closes by its button, a tap outside, Escape or Android's back. */
+/**
+ * Closes by its button, a tap outside, Escape or Android's back. iOS cannot open a sheet while
+ * another is closing, so steps that follow each other share one.
+ */
 export function Sheet({ open, title, onClose, children, footer }: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets()
   if (!open) return null
@@ -29,6 +32,8 @@ export function Sheet({ open, title, onClose, children, footer }: SheetProps): R
       statusBarTranslucent
       navigationBarTranslucent
       animationType={Platform.OS === "web" ? "none" : "fade"}
+      // Left out, an iPhone that is held sideways turns upright for the sheet.
+      supportedOrientations={["portrait", "landscape"]}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -2,8 +2,9 @@ import { type ReactElement, useDeferredValue, useState } from "react"
 import { YStack } from "tamagui"
 
 import type { Stake } from "@/components/Account/DeletionSummary"
-import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
+import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
+import { FailureNotice } from "@/components/Common/FailureNotice"
 import { PersonRow } from "@/components/Common/PersonRow"
 import { QueryView } from "@/components/Common/QueryView"
 import { SearchField } from "@/components/Common/SearchField"
@@ -36,17 +37,29 @@ export function HandOverSheet({ stake, onClose }: HandOverSheetProps): ReactElem
   }
 
   if (chosen) {
+    // The same Sheet as below, and not a ConfirmSheet, so that it stays open between the steps.
+    const chooseAgain = (): void => setChosen(null)
     return (
-      <ConfirmSheet
+      <Sheet
         open
         title={`Make ${shownName(chosen.name)} a manager?`}
-        message={`They will be able to run shifts, approve hours and see everyone's pay at ${orgName}.`}
-        confirmLabel="Make manager"
-        busy={promotion.isLoading}
-        error={promotion.error}
-        onConfirm={() => void promote(chosen)}
-        onClose={() => setChosen(null)}
-      />
+        onClose={chooseAgain}
+        footer={
+          <>
+            <Button
+              label="Make manager"
+              busy={promotion.isLoading}
+              onPress={() => void promote(chosen)}
+            />
+            <Button kind="link" label="Cancel" onPress={chooseAgain} />
+          </>
+        }
+      >
+        <FailureNotice error={promotion.error} />
+        <Copy size="large">
+          They will be able to run shifts, approve hours and see everyone's pay at {orgName}.
+        </Copy>
+      </Sheet>
     )
   }
   return (

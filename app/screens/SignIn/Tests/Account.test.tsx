@@ -1,3 +1,4 @@
+import { Modal } from "react-native"
 import { gone, openTab, press, see, type } from "@test/app/actions"
 import { renderApp } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
@@ -121,7 +122,11 @@ describe("deleting the account", () => {
     await see("You are the only manager of Harbour Events")
     await press("Choose a new manager")
     await type("Search the team", "chen")
+    const shownModal = () => screen.UNSAFE_getByType(Modal).instance
+    const chooser = shownModal()
     await press(/Bo Chen/)
+    // iOS would refuse to present a second one while the first is closing.
+    expect(shownModal() === chooser).toBe(true)
     await press("Make manager")
     await gone("You are the only manager of Harbour Events")
     expect((await firm.staff[1].get("/me")).body.memberships[0].role).toBe("manager")
