@@ -1,8 +1,8 @@
+import { HOUR_MS } from "@core/rules/time"
+
 import { sweepLedgers } from "../services/codeLedger.service"
 import { sweepSessions } from "../services/session.service"
 import type { Job } from "./schedule"
-
-const HOUR_MS = 3_600_000
 
 export const signInJobs: Job[] = [
   { name: "sweep codes", everyMs: HOUR_MS, run: sweepLedgers },

@@ -1,10 +1,11 @@
 import { recordId } from "@core/contract/common"
 import type { Membership } from "@core/contract/me"
 import type { Guard, Subject } from "@core/contract/route"
-import { judge } from "@core/rules/permissions"
+import { type Action, type Belonging, can, judge } from "@core/rules/permissions"
 
 import { Prisma, type Tx } from "../database/client"
 import { forbidden, notFound, type Refusal } from "../refusal"
+import type { Actor } from "../services/actor"
 import type { Caller } from "../services/caller.service"
 
 type Lookup = (id: string, userId: string) => Prisma.Sql
@@ -61,4 +62,15 @@ export async function authorise(
   if (!membership || verdict === "hidden") throw notFound()
   if (verdict === "forbidden") throw wrongRole(membership)
   return membership
+}
+
+/** For a transaction that has waited its turn, during which the actor may have lost their role. */
+export async function authoriseAgain(
+  tx: Tx,
+  { orgId, userId }: Actor,
+  action: Action,
+): Promise<Belonging> {
+  const held = await tx.membership.findUniqueOrThrow({ where: { orgId_userId: { orgId, userId } } })
+  if (!can(held, action)) throw wrongRole(held)
+  return held
 }

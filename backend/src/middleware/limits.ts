@@ -6,6 +6,7 @@ import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-lim
 import { waitInWords } from "@core/rules/text"
 
 import type { Context } from "../context"
+import { perNode } from "../perNode"
 import { tooMany } from "../refusal"
 
 export interface Limit {
@@ -35,7 +36,7 @@ interface Counter {
   step: number
 }
 
-const countersByNode = new WeakMap<Context, Map<Limit, Counter>>()
+const countersOf = perNode(() => new Map<Limit, Counter>())
 
 function createCounter({ config, db }: Context, limit: Limit): Counter {
   const points = Math.ceil(limit.points * (limit.scaled ? config.rateLimitScale : 1))
@@ -59,9 +60,9 @@ function createCounter({ config, db }: Context, limit: Limit): Counter {
 }
 
 function counterFor(ctx: Context, limit: Limit): Counter {
-  const counters = countersByNode.get(ctx) ?? new Map<Limit, Counter>()
+  const counters = countersOf(ctx)
   const counter = counters.get(limit) ?? createCounter(ctx, limit)
-  countersByNode.set(ctx, counters.set(limit, counter))
+  counters.set(limit, counter)
   return counter
 }
 

@@ -1,7 +1,7 @@
 import { CLOSE_SIGNED_OUT } from "@core/contract/socket"
 
 import type { Context } from "../context"
-import { sessionCutoffs } from "../services/session.service"
+import { sessionIsLive } from "../services/session.service"
 import { AlertDelivery } from "./alertDelivery"
 import { Batch } from "./batch"
 import { deliverChanges } from "./changes"
@@ -18,11 +18,10 @@ export const CLOSE_RECONNECT = 1012
 /** Closes those of `connections` whose session has ended. */
 export async function dropEnded(ctx: Context, hub: Hub, connections: Connection[]): Promise<void> {
   if (connections.length === 0) return
-  const { createdAfter, usedAfter } = sessionCutoffs(ctx.clock.now())
   const live = await ctx.db.$queryRaw<{ tokenHash: string }[]>`
-    SELECT "tokenHash" FROM "Session"
+    SELECT "tokenHash" FROM "Session" s
     WHERE "tokenHash" = ANY (${connections.map(({ tokenHash }) => tokenHash)}::text[])
-      AND "createdAt" > ${createdAfter} AND "lastUsedAt" > ${usedAfter}`
+      AND ${sessionIsLive(ctx.clock.now())}`
   const liveHashes = new Set(live.map(({ tokenHash }) => tokenHash))
   for (const connection of connections.filter(({ tokenHash }) => !liveHashes.has(tokenHash))) {
     hub.remove(connection)

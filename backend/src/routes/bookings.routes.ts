@@ -1,5 +1,6 @@
 import { bookingRoutes } from "@core/contract/bookings"
 
+import { actorOf } from "../services/actor"
 import {
   checkIn,
   listBookings,
@@ -7,7 +8,6 @@ import {
   readBooking,
   readOwnShift,
 } from "../services/bookings.service"
-import { actorOf } from "../services/work/actor"
 import { type Endpoint, handle } from "./handle"
 
 export const bookingEndpoints: Endpoint[] = [

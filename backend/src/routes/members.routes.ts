@@ -10,9 +10,9 @@ export const memberEndpoints: Endpoint[] = [
     readMember(ctx.db, orgId, params.userId),
   ),
   handle(memberRoutes.editMember, ({ ctx, caller, orgId, params, body }) =>
-    editMember(ctx, { orgId, actorId: caller.userId }, params.userId, body),
+    editMember(ctx, { orgId, userId: caller.userId }, params.userId, body),
   ),
   handle(memberRoutes.giveJobRoles, ({ ctx, caller, orgId, body }) =>
-    giveJobRoles(ctx, { orgId, actorId: caller.userId }, body),
+    giveJobRoles(ctx, { orgId, userId: caller.userId }, body),
   ),
 ]

@@ -1,10 +1,10 @@
 import { offerRoutes } from "@core/contract/offers"
 
 import { acceptOffer } from "../services/accept.service"
+import { actorOf } from "../services/actor"
 import { declineOffer, markAvailable } from "../services/offerAnswers.service"
 import { listCandidates, listOwnOffers, trackOffers } from "../services/offerLists.service"
 import { sendOffers } from "../services/offerSend.service"
-import { actorOf } from "../services/work/actor"
 import type { Answer } from "../services/work/answers"
 import { type Call, type Endpoint, handle } from "./handle"
 

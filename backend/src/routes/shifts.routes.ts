@@ -1,9 +1,9 @@
 import { shiftRoutes } from "@core/contract/shifts"
 
+import { actorOf } from "../services/actor"
 import { editShift } from "../services/shiftEdit.service"
 import { createShift, listShifts } from "../services/shifts.service"
 import { cancelShift, confirmTeam, takeOffShift } from "../services/staffing.service"
-import { actorOf } from "../services/work/actor"
 import { readShift } from "../services/work/shiftRows"
 import { type Endpoint, handle } from "./handle"
 

@@ -1,6 +1,7 @@
 import type { Context } from "../context"
 import type { Tx } from "../database/client"
 import { wrongRole } from "../middleware/authorise"
+import { perNode } from "../perNode"
 import { conflict, notFound, Refusal } from "../refusal"
 import { transact } from "./transaction"
 import { type Answer, cameTooLate, refusalOfClash, refusalOfYes } from "./work/answers"
@@ -88,22 +89,16 @@ interface Desk {
   accepts: Turns<Answer, Outcome>
 }
 
-const desksByServer = new WeakMap<Context, Desk>()
-
 /**
  * Accepts for one shift must take turns at its lock anyway. Those that arrive while a turn is
  * under way share the next transaction, so a rush costs a few commits and one connection.
  */
-function deskOf(ctx: Context): Desk {
-  const desk: Desk = desksByServer.get(ctx) ?? {
-    lookups: new Turns(MAX_ACCEPTS_AT_ONCE, (_orgId, offerIds) => shiftIdsOf(ctx, offerIds)),
-    accepts: new Turns(MAX_ACCEPTS_AT_ONCE, (shiftId, taps) =>
-      transact(ctx, (tx, now) => acceptInOrder(tx, now, shiftId, taps)),
-    ),
-  }
-  desksByServer.set(ctx, desk)
-  return desk
-}
+const deskOf = perNode((ctx: Context): Desk => ({
+  lookups: new Turns(MAX_ACCEPTS_AT_ONCE, (_orgId, offerIds) => shiftIdsOf(ctx, offerIds)),
+  accepts: new Turns(MAX_ACCEPTS_AT_ONCE, (shiftId, taps) =>
+    transact(ctx, (tx, now) => acceptInOrder(tx, now, shiftId, taps)),
+  ),
+}))
 
 export async function acceptOffer(ctx: Context, tap: Answer): Promise<OwnOfferRow> {
   const { lookups, accepts } = deskOf(ctx)

@@ -8,7 +8,8 @@ import { ALERT_KINDS, type AlertType, MANAGER_ALERT_TYPES } from "@core/rules/al
 
 import { Prisma, type Tx } from "../database/client"
 import { announce, publish } from "../realtime/signals"
-import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
+import { managerIds } from "./managers"
+import { nextRows, type PageRequest, toPage } from "./paging"
 
 /** How long an open app has to receive an alert before it goes by email. */
 export const EMAIL_AFTER_MS = 5000
@@ -35,11 +36,7 @@ export async function raiseAlerts(tx: Tx, now: Date, draft: AlertDraft): Promise
   const batchId = randomUUID()
   const emailDueAt = ALERT_KINDS[type].emailed ? new Date(now.getTime() + EMAIL_AFTER_MS) : null
   const recipients =
-    to === "managers"
-      ? Prisma.sql`
-          SELECT "userId" FROM "Membership" WHERE "orgId" = ${orgId}::uuid
-            AND role = 'manager' AND active AND "userId" IS DISTINCT FROM ${actorId}::uuid`
-      : Prisma.sql`SELECT unnest(${to}::uuid[])`
+    to === "managers" ? managerIds(orgId, actorId) : Prisma.sql`SELECT unnest(${to}::uuid[])`
   const written = await tx.$executeRaw`
     INSERT INTO "Notification" (id, "batchId", "userId", "orgId", "actorId", type, "refId",
       "shiftId", "bookingId", text, "createdAt", "emailDueAt")
@@ -81,12 +78,10 @@ export async function listAlerts(
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<AlertRow>> {
-  const [before] = readCursor(cursor, [cursorKey.bigint]) ?? []
   const rows = await db.$queryRaw<(AlertRow & { seq: bigint })[]>`
     SELECT ${COLUMNS}, n.seq FROM ${VISIBLE_ALERTS}
     WHERE n."userId" = ${userId}::uuid
-      ${before === undefined ? Prisma.empty : Prisma.sql`AND n.seq < ${before}`}
-    ORDER BY n.seq DESC LIMIT ${limit + 1}`
+      ${nextRows({ cursor, limit }, { "n.seq": "bigint" }, "DESC")}`
   return toPage(rows, limit, ({ seq }) => [String(seq)])
 }
 

@@ -10,13 +10,12 @@ import type { Tx } from "../database/client"
 import { wrongRole } from "../middleware/authorise"
 import { announce } from "../realtime/signals"
 import { invalid } from "../refusal"
+import type { Actor } from "./actor"
 import { transact } from "./transaction"
 import { holdMembers } from "./work/people"
 import { only } from "./work/shiftRows"
 
-interface Owner {
-  orgId: string
-  userId: string
+interface Owner extends Actor {
   timezone: string
 }
 

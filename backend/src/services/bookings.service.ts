@@ -8,9 +8,10 @@ import type { Context } from "../context"
 import { Prisma, type Tx } from "../database/client"
 import type { Booking } from "../generated/prisma/client"
 import { announce } from "../realtime/signals"
-import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
+import type { Actor } from "./actor"
+import { nextRows, type PageRequest, toPage } from "./paging"
 import { transact } from "./transaction"
-import type { Actor } from "./work/actor"
+import { hoursAreDue } from "./work/hoursOwed"
 import { offerOn, selectOffers } from "./work/offerRows"
 import { selectSheets } from "./work/sheetRows"
 import { only, readShift, withShifts } from "./work/shiftRows"
@@ -68,14 +69,12 @@ export async function listBookings(
   userId: string,
   { cursor, limit, from, to }: PageRequest & { from?: Bound; to?: Bound },
 ): Promise<Page<BookingRow>> {
-  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
   const rows = await selectBookings(
     db,
     clock.now(),
     userId,
     Prisma.sql`${within(from, to)}
-      ${after ? Prisma.sql`AND (b."startsAt", b.id) > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
-      ORDER BY b."startsAt", b.id LIMIT ${limit + 1}`,
+      ${nextRows({ cursor, limit }, { 'b."startsAt"': "instant", "b.id": "id" })}`,
   )
   return toPage(rows, limit, ({ startsAt, id }) => [startsAt, id])
 }
@@ -86,15 +85,12 @@ export async function listHoursDue(
   { cursor, limit }: PageRequest,
 ): Promise<Page<BookingRow>> {
   const now = clock.now()
-  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
   const rows = await selectBookings(
     db,
     now,
     userId,
-    Prisma.sql`b."orgId" = ${orgId}::uuid AND NOT b."hoursIn" AND b."endsAt" <= ${now}
-      AND (b."cancelledAt" IS NULL OR (SELECT true FROM "Timesheet" WHERE "bookingId" = b.id))
-      ${after ? Prisma.sql`AND (b."endsAt", b.id) > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
-      ORDER BY b."endsAt", b.id LIMIT ${limit + 1}`,
+    Prisma.sql`b."orgId" = ${orgId}::uuid AND ${hoursAreDue(now)}
+      ${nextRows({ cursor, limit }, { 'b."endsAt"': "instant", "b.id": "id" })}`,
   )
   return toPage(rows, limit, ({ endsAt, id }) => [endsAt, id])
 }
@@ -132,7 +128,7 @@ export async function readOwnShift(
  */
 export async function checkIn(
   ctx: Context,
-  { orgId, userId }: Pick<Actor, "orgId" | "userId">,
+  { orgId, userId }: Actor,
   id: string,
   at: Date,
 ): Promise<BookingRow> {

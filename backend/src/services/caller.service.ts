@@ -1,9 +1,10 @@
-import type { Membership } from "@core/contract/me"
+import type { Membership, User } from "@core/contract/me"
 import { DAY_MS } from "@core/rules/time"
 
 import type { Context } from "../context"
+import { Prisma } from "../database/client"
 import { signedOut } from "../refusal"
-import { sessionCutoffs } from "./session.service"
+import { sessionIsLive } from "./session.service"
 import { mayHaveHours } from "./work/hoursOwed"
 
 /** A session's last use is written at most this often, so that reads stay reads. */
@@ -17,39 +18,36 @@ export interface Caller {
   sessionId: string
   tokenHash: string
   userId: string
-  user: {
-    id: string
-    email: string
-    name: string
-    phone: string | null
-    notificationsOn: boolean
-    pushTokens: string[]
-    createdAt: Date
-  }
+  user: Omit<User, "createdAt"> & { createdAt: Date }
   memberships: Membership[]
+}
+
+/** The user `u` as JSON, which `userFrom` reads once it is parsed. */
+export const USER_JSON = Prisma.sql`json_build_object(
+  'id', u.id, 'email', u.email, 'name', u.name, 'phone', u.phone,
+  'notificationsOn', u."notificationsOn", 'createdAt', u."createdAt",
+  'pushTokens', ARRAY(
+    SELECT DISTINCT "pushToken" FROM "Session" WHERE "userId" = u.id AND "pushToken" IS NOT NULL))`
+
+export function userFrom(user: User): Caller["user"] {
+  return { ...user, createdAt: new Date(user.createdAt) }
 }
 
 interface Found {
   sessionId: string
   lastUsedAt: string
-  user: Omit<Caller["user"], "createdAt"> & { createdAt: string }
+  user: User
   memberships: Membership[]
 }
 
 /** Runs on every request and socket frame, so it is one round trip with one value to decode. */
 export async function identify({ db, clock }: Context, tokenHash: string): Promise<Caller> {
   const now = clock.now()
-  const { createdAfter, usedAfter } = sessionCutoffs(now)
   const [row] = await db.$queryRaw<{ found: string }[]>`
     SELECT json_build_object(
       'sessionId', s.id,
       'lastUsedAt', s."lastUsedAt",
-      'user', json_build_object(
-        'id', u.id, 'email', u.email, 'name', u.name, 'phone', u.phone,
-        'notificationsOn', u."notificationsOn", 'createdAt', u."createdAt",
-        'pushTokens', ARRAY(
-          SELECT DISTINCT "pushToken" FROM "Session"
-          WHERE "userId" = u.id AND "pushToken" IS NOT NULL)),
+      'user', ${USER_JSON},
       'memberships', ARRAY(
         SELECT json_build_object(
           'orgId', o.id, 'orgName', o.name, 'timezone', o.timezone, 'currency', o.currency,
@@ -69,7 +67,7 @@ export async function identify({ db, clock }: Context, tokenHash: string): Promi
     )::text AS found
     FROM "Session" s JOIN "User" u ON u.id = s."userId"
     WHERE s."tokenHash" = ${tokenHash} AND u."deletedAt" IS NULL
-      AND s."createdAt" > ${createdAfter} AND s."lastUsedAt" > ${usedAfter}`
+      AND ${sessionIsLive(now)}`
   if (!row) throw signedOut()
 
   const { sessionId, lastUsedAt, user, memberships } = JSON.parse(row.found) as Found
@@ -80,7 +78,7 @@ export async function identify({ db, clock }: Context, tokenHash: string): Promi
     sessionId,
     tokenHash,
     userId: user.id,
-    user: { ...user, createdAt: new Date(user.createdAt) },
+    user: userFrom(user),
     memberships,
   }
 }

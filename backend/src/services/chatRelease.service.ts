@@ -1,5 +1,7 @@
 import { Prisma, type Tx } from "../database/client"
 import { announce } from "../realtime/signals"
+import type { Actor } from "./actor"
+import { managerIds } from "./managers"
 
 /** Tells everyone who shares a conversation with the person, in the organisation or in any. */
 async function announceToCompany(tx: Tx, userId: string, orgId?: string): Promise<void> {
@@ -23,9 +25,7 @@ export async function syncManagersLines(tx: Tx, orgId: string, onlyId?: string):
       WHERE "orgId" = ${orgId}::uuid AND "staffId" IS NOT NULL
         ${onlyId ? Prisma.sql`AND id = ${onlyId}::uuid` : Prisma.empty}
       FOR NO KEY UPDATE
-    ), manager AS (
-      SELECT "userId" FROM "Membership"
-      WHERE "orgId" = ${orgId}::uuid AND role = 'manager' AND active
+    ), manager AS (${managerIds(orgId)}
     ), gone AS (
       DELETE FROM "ConversationMember" cm USING line
       WHERE cm."conversationId" = line.id AND cm."userId" <> line."staffId"
@@ -44,11 +44,7 @@ export async function syncManagersLines(tx: Tx, orgId: string, onlyId?: string):
  * For a membership that has just stopped being active. Someone deactivated finds their
  * conversations again if they are reactivated; someone who left comes back as a newcomer.
  */
-export async function closeChats(
-  tx: Tx,
-  _now: Date,
-  { orgId, userId }: { orgId: string; userId: string },
-): Promise<void> {
+export async function closeChats(tx: Tx, { orgId, userId }: Actor): Promise<void> {
   await announceToCompany(tx, userId, orgId)
   await tx.liveShare.deleteMany({ where: { userId, member: { conversation: { orgId } } } })
   await tx.notification.deleteMany({ where: { userId, orgId, type: "message" } })

@@ -2,6 +2,7 @@ import { EMPTY_LEDGER, emptyAfter, type Ledger, type Step } from "@core/rules/co
 
 import type { Context } from "../context"
 import { Prisma } from "../database/client"
+import { perNode } from "../perNode"
 import { keyedHash } from "./keyedHash"
 
 export type LedgerContext = Pick<Context, "config" | "db" | "clock">
@@ -15,12 +16,11 @@ export type Effect = Prisma.Sql
 const NO_EFFECT = Prisma.sql`effect AS (SELECT NULL::text AS result)`
 
 const MAX_REMEMBERED = 5000
-const rememberedByNode = new WeakMap<LedgerContext, Map<string, string>>()
+const statesOf = perNode(() => new Map<string, string>())
 
 /** What this node last wrote for an address. Only ever a first guess, which the write checks. */
 function remembered(ctx: LedgerContext): Map<string, string> {
-  const states = rememberedByNode.get(ctx) ?? new Map<string, string>()
-  rememberedByNode.set(ctx, states)
+  const states = statesOf(ctx)
   if (states.size > MAX_REMEMBERED) states.clear()
   return states
 }

@@ -6,10 +6,11 @@ import { type Action, type Belonging, can } from "@core/rules/permissions"
 
 import type { Context } from "../context"
 import type { Tx } from "../database/client"
-import { wrongRole } from "../middleware/authorise"
+import { authoriseAgain } from "../middleware/authorise"
 import { type Limit, spend } from "../middleware/limits"
 import { announce } from "../realtime/signals"
 import { conflict, forbidden, invalid, notFound } from "../refusal"
+import type { Actor } from "./actor"
 import { syncManagersLines } from "./chatRelease.service"
 import { currentMemberIds, MANAGERS_TITLE, readConversation } from "./conversations.service"
 import { transact } from "./transaction"
@@ -22,19 +23,10 @@ const NEW_CONVERSATIONS: Limit = {
   message: "You have started a lot of conversations.",
 }
 
-interface Actor {
-  orgId: string
-  userId: string
-}
-
 /** Holds off changes to the team, and checks the actor's role as it is by then. */
-async function holdTeam(tx: Tx, { orgId, userId }: Actor, action: Action): Promise<Belonging> {
-  await tx.$executeRaw`SELECT FROM "Organisation" WHERE id = ${orgId}::uuid FOR SHARE`
-  const actor = await tx.membership.findUniqueOrThrow({
-    where: { orgId_userId: { orgId, userId } },
-  })
-  if (!can(actor, action)) throw wrongRole(actor)
-  return actor
+async function holdTeam(tx: Tx, actor: Actor, action: Action): Promise<Belonging> {
+  await tx.$executeRaw`SELECT FROM "Organisation" WHERE id = ${actor.orgId}::uuid FOR SHARE`
+  return authoriseAgain(tx, actor, action)
 }
 
 function findPeople(tx: Tx, orgId: string, ids: string[]): Promise<(Belonging & Actor)[]> {

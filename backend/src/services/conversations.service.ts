@@ -2,12 +2,13 @@ import type { z } from "zod"
 
 import type { Conversation, conversationSummary, Participant } from "@core/contract/chat"
 import type { Page } from "@core/contract/common"
-import { DELETED_USER, previewOf } from "@core/rules/chat"
+import { previewOf } from "@core/rules/chat"
 import { shownName } from "@core/rules/text"
 
 import { Prisma, type Tx } from "../database/client"
 import { notFound } from "../refusal"
-import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
+import { NAME_UNLESS_DELETED, publicName } from "./names"
+import { BY_NAME, nextRows, type PageRequest, toPage } from "./paging"
 
 /** The members `cm` of conversations `c` who may use them now, with their memberships `m`. */
 export const CURRENT_MEMBERS = Prisma.sql`
@@ -16,13 +17,6 @@ export const CURRENT_MEMBERS = Prisma.sql`
   JOIN "Membership" m ON m."orgId" = c."orgId" AND m."userId" = cm."userId" AND m.active`
 
 export const MANAGERS_TITLE = "Managers"
-
-/** The name of the user `u`, or null for a deleted account. `nameInChat` words it. */
-export const NAME_UNLESS_DELETED = Prisma.sql`CASE WHEN u."deletedAt" IS NULL THEN u.name END`
-
-export function nameInChat(name: string | null): string {
-  return name === null ? DELETED_USER : shownName(name)
-}
 
 const HEAD_COLUMNS = Prisma.sql`
   c.id, c."orgId", c.title, c."staffId", c."lastSeq", c.revision,
@@ -33,7 +27,7 @@ type Head = Omit<Conversation, "memberIds"> & { staffName: string | null }
 
 /** A line to the managers is named after whoever is at its other end. */
 function titleFor(userId: string, { title, staffId, staffName }: Head): string {
-  return staffId === null || staffId === userId ? title : nameInChat(staffName)
+  return staffId === null || staffId === userId ? title : publicName(staffName)
 }
 
 export async function currentMemberIds(db: Tx, conversationId: string): Promise<string[]> {
@@ -65,7 +59,6 @@ export async function listConversations(
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<z.input<typeof conversationSummary>>> {
-  const from = readCursor(cursor, [cursorKey.instant, cursorKey.id])
   const rows = await db.$queryRaw<Listed[]>`
     SELECT page.*, (
       SELECT json_build_object(
@@ -80,8 +73,7 @@ export async function listConversations(
       SELECT ${HEAD_COLUMNS}, c."activeAt" FROM ${CURRENT_MEMBERS}
       WHERE c."orgId" = ${orgId}::uuid AND cm."userId" = ${userId}::uuid
         AND (c."lastSeq" > 0 OR c."staffId" IS NULL OR c."staffId" = cm."userId")
-        ${from ? Prisma.sql`AND (c."activeAt", c.id) < (${from[0]}, ${from[1]}::uuid)` : Prisma.empty}
-      ORDER BY c."activeAt" DESC, c.id DESC LIMIT ${limit + 1}) page
+        ${nextRows({ cursor, limit }, { 'c."activeAt"': "instant", "c.id": "id" }, "DESC")}) page
     ORDER BY page."activeAt" DESC, page.id DESC`
   const page = toPage(rows, limit, ({ activeAt, id }) => [activeAt, id])
   const items = page.items.map(({ last, ...row }) => ({
@@ -89,7 +81,7 @@ export async function listConversations(
     title: titleFor(userId, row),
     lastMessage: last && {
       senderId: last.senderId,
-      senderName: nameInChat(last.name),
+      senderName: publicName(last.name),
       preview: previewOf(last),
       sentAt: new Date(last.sentAt),
     },
@@ -102,13 +94,11 @@ export async function listParticipants(
   id: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<Participant>> {
-  const from = readCursor(cursor, [cursorKey.text, cursorKey.id])
   const rows = await db.$queryRaw<(Participant & { nameKey: string })[]>`
     SELECT m."userId", u.name, m.role::text, m."nameKey"
     FROM ${CURRENT_MEMBERS} JOIN "User" u ON u.id = m."userId"
     WHERE c.id = ${id}::uuid
-      ${from ? Prisma.sql`AND (m."nameKey", m."userId") > (${from[0]}, ${from[1]}::uuid)` : Prisma.empty}
-    ORDER BY m."nameKey", m."userId" LIMIT ${limit + 1}`
+      ${nextRows({ cursor, limit }, BY_NAME)}`
   const named = rows.map((row) => ({ ...row, name: shownName(row.name) }))
   return toPage(named, limit, ({ nameKey, userId }) => [nameKey, userId])
 }

@@ -8,15 +8,8 @@ import { conflict } from "../refusal"
 import { raiseAlerts } from "./alerts.service"
 import type { Caller } from "./caller.service"
 import { closeChats } from "./chatRelease.service"
-import { releaseWork } from "./release.service"
+import { type Departure, releaseWork } from "./release.service"
 import { transact } from "./transaction"
-
-interface Departure {
-  orgId: string
-  userId: string
-  actorId: string
-  why: "deactivated" | "left" | "deleted"
-}
 
 /** Makes changes to one organisation's team take turns, so that each sees the one before. */
 export async function lockTeam(tx: Tx, orgId: string): Promise<void> {
@@ -38,7 +31,7 @@ export async function announceMembership(tx: Tx, orgId: string, userId: string):
 /** Everything that follows when a membership stops being active. */
 export async function windDown(tx: Tx, now: Date, departure: Departure): Promise<void> {
   await releaseWork(tx, now, departure)
-  await closeChats(tx, now, departure)
+  await closeChats(tx, departure)
 }
 
 async function depart(tx: Tx, now: Date, departure: Departure): Promise<void> {
@@ -57,7 +50,7 @@ export function leave(ctx: Context, { userId, user }: Caller, orgId: string): Pr
     // Someone deactivated a moment ago must not become a leaver, who may rejoin by code.
     const held = await tx.membership.findFirst({ where: { orgId, userId, active: true } })
     if (!held) return
-    await depart(tx, now, { orgId, userId, actorId: userId, why: "left" })
+    await depart(tx, now, { orgId, userId, why: "left" })
     if (held.role === "manager") await assertManagerRemains(tx, orgId)
     await raiseAlerts(tx, now, {
       orgId,
@@ -78,19 +71,6 @@ export async function leaveEverywhere(tx: Tx, now: Date, userId: string): Promis
   })
   for (const { orgId } of held) {
     await lockTeam(tx, orgId)
-    await depart(tx, now, { orgId, userId, actorId: userId, why: "deleted" })
+    await depart(tx, now, { orgId, userId, why: "deleted" })
   }
-}
-
-export function soleManagerOf(
-  db: Tx,
-  userId: string,
-): Promise<{ orgId: string; orgName: string; otherMembers: number }[]> {
-  return db.$queryRaw`
-    SELECT o.id AS "orgId", o.name AS "orgName", others.members AS "otherMembers"
-    FROM "Membership" m JOIN "Organisation" o ON o.id = m."orgId", LATERAL (
-      SELECT count(*)::int AS members, count(*) FILTER (WHERE role = 'manager') AS managers
-      FROM "Membership" WHERE "orgId" = o.id AND active AND "userId" <> m."userId") others
-    WHERE m."userId" = ${userId}::uuid AND m.active AND m.role = 'manager' AND others.managers = 0
-    ORDER BY o.name`
 }

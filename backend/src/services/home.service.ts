@@ -4,17 +4,16 @@ import { type managerHome, MAX_BADGE_COUNT, type staffHome } from "@core/contrac
 
 import type { Context } from "../context"
 import { Prisma, type Tx } from "../database/client"
+import type { Actor } from "./actor"
 import { VISIBLE_ALERTS } from "./alerts.service"
+import { CURRENT_MEMBERS } from "./conversations.service"
+import { noOtherManager } from "./managers"
 import { IS_NEWCOMER } from "./members.service"
+import { hoursAreDue } from "./work/hoursOwed"
 
 type StaffHome = z.input<typeof staffHome>
 type ManagerHome = z.input<typeof managerHome>
 type Counts<Home> = { [Key in keyof Home as Home[Key] extends number ? Key : never]: number }
-
-interface Viewer {
-  orgId: string
-  userId: string
-}
 
 /** How many things a home screen lists before its badge takes over. */
 const THINGS_LISTED = 5
@@ -30,12 +29,10 @@ function badge(rows: Prisma.Sql): Prisma.Sql {
   return Prisma.sql`(SELECT count(*)::int FROM (SELECT FROM ${rows} LIMIT ${most}) counted)`
 }
 
-function unreadCounts({ orgId, userId }: Viewer): Prisma.Sql {
+function unreadCounts({ orgId, userId }: Actor): Prisma.Sql {
   return Prisma.sql`
     (SELECT coalesce(sum(c."lastSeq" - cm."readSeq"), 0)::int
-      FROM "ConversationMember" cm
-      JOIN "Conversation" c ON c.id = cm."conversationId"
-      JOIN "Membership" m ON m."orgId" = c."orgId" AND m."userId" = cm."userId" AND m.active
+      FROM ${CURRENT_MEMBERS}
       WHERE cm."userId" = ${userId}::uuid AND c."orgId" = ${orgId}::uuid) AS "unreadMessages",
     ${badge(Prisma.sql`${VISIBLE_ALERTS} WHERE n."userId" = ${userId}::uuid AND NOT n.read`)}
       AS "unreadAlerts"`
@@ -46,15 +43,14 @@ async function selectOne<Row>(db: Tx, columns: Prisma.Sql): Promise<Row> {
   return row
 }
 
-export async function readStaffHome({ db, clock }: Context, viewer: Viewer): Promise<StaffHome> {
+export async function readStaffHome({ db, clock }: Context, viewer: Actor): Promise<StaffHome> {
   const { orgId, userId } = viewer
   const now = clock.now()
   const ownBookings = Prisma.sql`
     "Booking" b JOIN "Shift" s ON s.id = b."shiftId"
     LEFT JOIN "Timesheet" t ON t."bookingId" = b.id
-    WHERE b."userId" = ${userId}::uuid AND b."orgId" = ${orgId}::uuid AND NOT b."hoursIn"`
-  const owingHours = Prisma.sql`
-    ${ownBookings} AND b."endsAt" <= ${now} AND (b."cancelledAt" IS NULL OR t.id IS NOT NULL)`
+    WHERE b."userId" = ${userId}::uuid AND b."orgId" = ${orgId}::uuid`
+  const owingHours = Prisma.sql`${ownBookings} AND ${hoursAreDue(now)}`
   const unanswered = Prisma.sql`
     "Offer" f JOIN "Shift" s ON s.id = f."shiftId"
     WHERE f."userId" = ${userId}::uuid AND f."orgId" = ${orgId}::uuid AND f.status = 'pending'
@@ -71,23 +67,19 @@ export async function readStaffHome({ db, clock }: Context, viewer: Viewer): Pro
       FROM ${owingHours} ORDER BY b."endsAt" LIMIT ${THINGS_LISTED}`,
     db.$queryRaw<StaffHome["nextShift"][]>`
       SELECT ${SHIFT_BRIEF}, b.id AS "bookingId"
-      FROM ${ownBookings} AND b."endsAt" > ${now} AND b."cancelledAt" IS NULL
+      FROM ${ownBookings} AND NOT b."hoursIn" AND b."endsAt" > ${now} AND b."cancelledAt" IS NULL
       ORDER BY b."endsAt" LIMIT 1`,
   ])
   return { ...counts, hoursDue, nextShift }
 }
 
-export async function readManagerHome(
-  { db, clock }: Context,
-  viewer: Viewer,
-): Promise<ManagerHome> {
+export async function readManagerHome({ db, clock }: Context, viewer: Actor): Promise<ManagerHome> {
   const { orgId, userId } = viewer
   const inOrg = Prisma.sql`"orgId" = ${orgId}::uuid`
   const onOffer = Prisma.sql`s.${inOrg} AND s.status = 'offered' AND s."endsAt" > ${clock.now()}`
   const toReview = Prisma.sql`
-    "Timesheet" WHERE ${inOrg} AND status = 'submitted' AND ("userId" <> ${userId}::uuid
-      OR NOT EXISTS (SELECT FROM "Membership"
-        WHERE ${inOrg} AND role = 'manager' AND active AND "userId" <> ${userId}::uuid))`
+    "Timesheet" WHERE ${inOrg} AND status = 'submitted'
+      AND ("userId" <> ${userId}::uuid OR ${noOtherManager(orgId, userId)})`
   const firstSteps = Prisma.sql`
     CASE WHEN NOT EXISTS (
       SELECT FROM "Shift" s WHERE ${inOrg} AND status IN ('filled', 'completed')

@@ -1,34 +1,27 @@
 import type { z } from "zod"
 
 import type { memberRoutes } from "@core/contract/members"
-import { can, type Standing, standingOf } from "@core/rules/permissions"
+import { type Standing, standingOf } from "@core/rules/permissions"
 
 import type { Context } from "../context"
 import type { Tx } from "../database/client"
-import { wrongRole } from "../middleware/authorise"
+import { authoriseAgain } from "../middleware/authorise"
 import { announce } from "../realtime/signals"
 import { conflict, notFound } from "../refusal"
+import type { Actor } from "./actor"
 import { raiseAlerts } from "./alerts.service"
 import { syncManagersLines } from "./chatRelease.service"
 import { announceMembership, assertManagerRemains, lockTeam, windDown } from "./departure.service"
 import { type MemberRow, readMember } from "./members.service"
+import { readOrg } from "./orgs.service"
 import { releaseOffers } from "./release.service"
 import { transact } from "./transaction"
 
-interface Actor {
-  orgId: string
-  actorId: string
-}
-
-/** The actor may have lost their role while waiting their turn. */
-async function lockTeamAs(tx: Tx, { orgId, actorId }: Actor): Promise<string> {
-  await lockTeam(tx, orgId)
-  const actor = await tx.membership.findUniqueOrThrow({
-    where: { orgId_userId: { orgId, userId: actorId } },
-    include: { org: true },
-  })
-  if (!can(actor, "team.manage")) throw wrongRole(actor)
-  return actor.org.name
+/** Gives the organisation's name. */
+async function lockTeamAs(tx: Tx, actor: Actor): Promise<string> {
+  await lockTeam(tx, actor.orgId)
+  await authoriseAgain(tx, actor, "team.manage")
+  return (await readOrg(tx, actor.orgId)).name
 }
 
 /** The names of the job roles, which must be this organisation's and in use. */
@@ -61,7 +54,7 @@ export function editMember(
   userId: string,
   change: z.output<typeof memberRoutes.editMember.body>,
 ): Promise<MemberRow> {
-  const { orgId, actorId } = actor
+  const { orgId, userId: actorId } = actor
   return transact(ctx, async (tx, now) => {
     const orgName = await lockTeamAs(tx, actor)
     const before = await readMember(tx, orgId, userId)
@@ -77,7 +70,7 @@ export function editMember(
     if (from === "manager") await assertManagerRemains(tx, orgId)
     if ((from === "manager") !== (to === "manager")) await syncManagersLines(tx, orgId)
     if (before.active && !after.active) {
-      await windDown(tx, now, { orgId, userId, actorId, why: "deactivated" })
+      await windDown(tx, now, { orgId, userId, why: "deactivated" })
     }
     const taken = before.jobRoles.filter((id) => !jobRoles.includes(id))
     await releaseOffers(tx, { orgId, userId }, taken)
@@ -98,7 +91,7 @@ export function giveJobRoles(
   actor: Actor,
   { userIds, jobRoles }: z.output<typeof memberRoutes.giveJobRoles.body>,
 ): Promise<{ changed: number }> {
-  const { orgId, actorId } = actor
+  const { orgId, userId: actorId } = actor
   return transact(ctx, async (tx, now) => {
     const orgName = await lockTeamAs(tx, actor)
     const names = await namesToGive(tx, orgId, jobRoles)

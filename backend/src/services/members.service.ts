@@ -7,7 +7,7 @@ import { searchKey } from "@core/rules/text"
 
 import { Prisma, type Tx } from "../database/client"
 import { notFound } from "../refusal"
-import { cursorKey, readCursor, toPage } from "./paging"
+import { BY_NAME, nextRows, toPage } from "./paging"
 
 export type MemberRow = z.input<typeof member> & { nameKey: string }
 
@@ -38,18 +38,15 @@ export async function listMembers(
   orgId: string,
   { cursor, limit, search, show, jobRoleId }: z.output<typeof memberRoutes.listMembers.query>,
 ): Promise<Page<MemberRow>> {
-  const after = readCursor(cursor, [cursorKey.text, cursorKey.id])
   const conditions = [Prisma.sql`m."orgId" = ${orgId}::uuid`, FILTERS[show]]
   if (search?.includes("@"))
     conditions.push(Prisma.sql`strpos(u.email, ${tidyAddress(search)}) > 0`)
   else if (search) conditions.push(nameMatches(search))
   if (jobRoleId) conditions.push(Prisma.sql`${jobRoleId}::uuid = ANY (m."jobRoles")`)
-  if (after)
-    conditions.push(Prisma.sql`(m."nameKey", m."userId") > (${after[0]}, ${after[1]}::uuid)`)
 
   const rows = await db.$queryRaw<MemberRow[]>`
     ${MEMBERS} WHERE ${Prisma.join(conditions, " AND ")}
-    ORDER BY m."nameKey", m."userId" LIMIT ${limit + 1}`
+    ${nextRows({ cursor, limit }, BY_NAME)}`
   return toPage(rows, limit, ({ nameKey, userId }) => [nameKey, userId])
 }
 

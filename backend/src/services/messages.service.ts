@@ -7,7 +7,7 @@ import { LAST_SEQ, OPEN_FOR_MS } from "@core/rules/chat"
 import type { Context } from "../context"
 import { Prisma, type Tx } from "../database/client"
 import { announce } from "../realtime/signals"
-import { NAME_UNLESS_DELETED, nameInChat } from "./conversations.service"
+import { NAME_UNLESS_DELETED, publicName } from "./names"
 import { cursorKey, readCursor, toPage } from "./paging"
 import { asAttachment, type StoredFile } from "./uploads.service"
 
@@ -33,7 +33,7 @@ async function findMessages(db: Tx, now: Date, rest: Prisma.Sql): Promise<Messag
     ${rest}`
   return rows.map(({ name, file, lat, lng, updatedAt, expiresAt, ...row }) => ({
     ...row,
-    senderName: nameInChat(name),
+    senderName: publicName(name),
     attachment: file && asAttachment(file),
     liveLocation: expiresAt && { lat, lng, updatedAt, expiresAt },
   }))

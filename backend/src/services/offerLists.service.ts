@@ -3,15 +3,16 @@ import type { z } from "zod"
 import type { Page } from "@core/contract/common"
 import type { Membership } from "@core/contract/me"
 import type { Candidate, trackedOffer } from "@core/contract/offers"
-import { searchKey, shownName } from "@core/rules/text"
+import { shownName } from "@core/rules/text"
 import { weekdayOf } from "@core/rules/time"
 import { OFFER_STATUSES, type OfferStatus } from "@core/rules/work"
 
 import type { Context } from "../context"
 import { Prisma } from "../database/client"
+import type { Viewer } from "./actor"
+import { nameMatches } from "./members.service"
 import { CAN_BE_RESENT } from "./offerSend.service"
-import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
-import type { Actor } from "./work/actor"
+import { BY_NAME, BY_START, nextRows, type PageRequest, toPage } from "./paging"
 import { OFFER_COLUMNS, OFFERS, type OwnOfferRow, selectOffers } from "./work/offerRows"
 import { clashWith } from "./work/places"
 import { readShift, type ShiftRow, withShifts } from "./work/shiftRows"
@@ -35,21 +36,17 @@ export async function listCandidates(
   { cursor, limit, search = "" }: PageRequest & { search?: string | undefined },
 ): Promise<Page<Candidate> & { total: number }> {
   const shift = await readShift(db, clock.now(), shiftId)
-  const after = readCursor(cursor, [cursorKey.text, cursorKey.id])
   const inRole = Prisma.sql`
-    "Membership" WHERE "orgId" = ${shift.orgId}::uuid AND active
+    "Membership" m WHERE "orgId" = ${shift.orgId}::uuid AND active
       AND ${shift.jobRoleId}::uuid = ANY ("jobRoles")`
-  const matching = Prisma.sql`AND NOT EXISTS (
-    SELECT FROM unnest(${searchKey(search).split(" ")}::text[]) word WHERE strpos("nameKey", word) = 0)`
   // The page is cut first, so that nothing is looked up for the people beyond it.
   const rows = await db.$queryRaw<(Candidate & { nameKey: string })[]>`
     SELECT m."userId", m."nameKey", (SELECT name FROM "User" WHERE id = m."userId") AS name,
       ${availabilityFor(shift)} AS availability,
       f.status AS "offerStatus", f.id IS NULL OR ${CAN_BE_RESENT} AS "canBeOffered"
     FROM (
-      SELECT "orgId", "userId", "nameKey", active FROM ${inRole} ${search ? matching : Prisma.empty}
-        ${after ? Prisma.sql`AND ("nameKey", "userId") > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
-      ORDER BY "nameKey", "userId" LIMIT ${limit + 1}) m
+      SELECT "orgId", "userId", "nameKey", active FROM ${inRole} ${search ? Prisma.sql`AND ${nameMatches(search)}` : Prisma.empty}
+        ${nextRows({ cursor, limit }, BY_NAME)}) m
     LEFT JOIN LATERAL (
       SELECT * FROM "Offer" WHERE "shiftId" = ${shiftId}::uuid AND "userId" = m."userId" LIMIT 1) f ON true
     ORDER BY m."nameKey", m."userId"`
@@ -62,7 +59,7 @@ export async function listCandidates(
 
 type TrackedRow = z.input<typeof trackedOffer>
 
-const RANK = Prisma.sql`CASE f.status
+const RANK = `CASE f.status
   WHEN 'accepted' THEN 0 WHEN 'confirmed' THEN 0 WHEN 'available' THEN 1 WHEN 'pending' THEN 2
   WHEN 'declined' THEN 3 WHEN 'notSelected' THEN 4 ELSE 5 END`
 
@@ -72,9 +69,8 @@ export async function trackOffers(
   { cursor, limit }: PageRequest,
 ): Promise<Page<TrackedRow> & { counts: Record<OfferStatus, number> }> {
   const shift = await readShift(db, clock.now(), shiftId)
-  const after = readCursor(cursor, [cursorKey.number, cursorKey.text, cursorKey.id])
   const rows = await db.$queryRaw<(TrackedRow & { rank: number; nameKey: string })[]>`
-    SELECT ${OFFER_COLUMNS}, ${RANK} AS rank, m."nameKey", b."checkInAt",
+    SELECT ${OFFER_COLUMNS}, ${Prisma.raw(RANK)} AS rank, m."nameKey", b."checkInAt",
       (SELECT name FROM "User" WHERE id = f."userId") AS name,
       (SELECT phone FROM "User" WHERE id = f."userId" AND m."leftAt" IS NULL) AS phone,
       ${availabilityFor(shift)} AS availability,
@@ -84,8 +80,7 @@ export async function trackOffers(
         ORDER BY t."submittedAt" DESC LIMIT 1) AS timesheet
     FROM ${OFFERS} JOIN "Membership" m ON m."orgId" = f."orgId" AND m."userId" = f."userId"
     WHERE f."shiftId" = ${shiftId}::uuid
-      ${after ? Prisma.sql`AND (${RANK}, m."nameKey", f.id) > (${after[0]}, ${after[1]}, ${after[2]}::uuid)` : Prisma.empty}
-    ORDER BY rank, m."nameKey", f.id LIMIT ${limit + 1}`
+      ${nextRows({ cursor, limit }, { [RANK]: "number", 'm."nameKey"': "text", "f.id": "id" })}`
   const groups = await db.offer.groupBy({ by: ["status"], where: { shiftId }, _count: true })
   const counts = Object.fromEntries(
     OFFER_STATUSES.map((status) => [
@@ -99,12 +94,11 @@ export async function trackOffers(
 
 export async function listOwnOffers(
   { db, clock }: Context,
-  { orgId, userId, membership }: Actor & { membership: Membership },
+  { orgId, userId, membership }: Viewer<Membership>,
   { cursor, limit, show }: PageRequest & { show: "open" | "declined" },
 ): Promise<Page<OwnOfferRow>> {
   if (!membership.active) return { items: [], nextCursor: null }
   const now = clock.now()
-  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
   const shown = {
     open: Prisma.sql`f.status IN ('pending', 'available')`,
     declined: Prisma.sql`f.status = 'declined' AND s."jobRoleId" = ANY (${membership.jobRoles}::uuid[])`,
@@ -116,8 +110,7 @@ export async function listOwnOffers(
       WHERE f."userId" = ${userId}::uuid AND s."orgId" = ${orgId}::uuid
         AND s.status = 'offered' AND s."endsAt" > ${now}
         AND ${shown}
-        ${after ? Prisma.sql`AND (s."startsAt", s.id) > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
-      ORDER BY s."startsAt", s.id LIMIT ${limit + 1}`,
+        ${nextRows({ cursor, limit }, BY_START)}`,
   )
   return toPage(await withShifts(db, now, offers), limit, ({ shift }) => [shift.startsAt, shift.id])
 }

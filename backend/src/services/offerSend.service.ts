@@ -3,8 +3,8 @@ import { shiftObstacle } from "@core/rules/work"
 import type { Context } from "../context"
 import { Prisma, type Tx } from "../database/client"
 import { conflict, invalid, notFound, Refusal } from "../refusal"
+import type { Actor } from "./actor"
 import { transact } from "./transaction"
-import type { Actor } from "./work/actor"
 import { type OfferRow, offersOn } from "./work/offerRows"
 import { nameList } from "./work/people"
 import { alertAbout, blocked, settleShift } from "./work/places"
@@ -64,7 +64,7 @@ function checkAddressees(people: Addressee[], shift: ShiftRow, shortlist?: strin
 
 export function sendOffers(
   ctx: Context,
-  actor: Pick<Actor, "orgId" | "userId">,
+  actor: Actor,
   shiftId: string,
   shortlist?: string[],
 ): Promise<{ items: OfferRow[]; nextCursor: null; sent: number }> {

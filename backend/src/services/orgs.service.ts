@@ -3,18 +3,18 @@ import { createHmac } from "node:crypto"
 import type { z } from "zod"
 
 import type { Page } from "@core/contract/common"
-import type { JobRole, Organisation, orgFields } from "@core/contract/orgs"
+import type { Organisation, orgFields } from "@core/contract/orgs"
+import type { RatedRole } from "@core/contract/payroll"
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from "@core/rules/joinCode"
-import { can } from "@core/rules/permissions"
 import { searchKey } from "@core/rules/text"
 
 import type { Context } from "../context"
 import type { Tx } from "../database/client"
-import { wrongRole } from "../middleware/authorise"
+import { authoriseAgain } from "../middleware/authorise"
 import { type Limit, spend } from "../middleware/limits"
 import { announce } from "../realtime/signals"
 import { lockAccount } from "./me.service"
-import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
+import { nextRows, type PageRequest, toPage } from "./paging"
 import { transact } from "./transaction"
 
 const NEW_ORGANISATIONS: Limit = {
@@ -57,10 +57,7 @@ export async function createOrg(
       await announce(tx, { topics: ["me"], userIds: [userId] })
     } else {
       // A repeat can come long after, and its reply holds today's join code.
-      const held = await tx.membership.findUniqueOrThrow({
-        where: { orgId_userId: { orgId: id, userId } },
-      })
-      if (!can(held, "org.manage")) throw wrongRole(held)
+      await authoriseAgain(tx, { orgId: id, userId }, "org.manage")
     }
     return readOrg(tx, id)
   })
@@ -84,15 +81,9 @@ export async function listJobRoles(
   db: Tx,
   orgId: string,
   { cursor, limit }: PageRequest,
-): Promise<Page<JobRole & { chargeRate: number | null }>> {
-  const after = readCursor(cursor, [cursorKey.text, cursorKey.id])
-  const rows = await db.jobRole.findMany({
-    where: {
-      orgId,
-      ...(after && { OR: [{ name: { gt: after[0] } }, { name: after[0], id: { gt: after[1] } }] }),
-    },
-    orderBy: [{ name: "asc" }, { id: "asc" }],
-    take: limit + 1,
-  })
+): Promise<Page<RatedRole>> {
+  const rows = await db.$queryRaw<RatedRole[]>`
+    SELECT * FROM "JobRole" WHERE "orgId" = ${orgId}::uuid
+      ${nextRows({ cursor, limit }, { name: "text", id: "id" })}`
   return toPage(rows, limit, ({ name, id }) => [name, id])
 }

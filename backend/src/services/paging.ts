@@ -3,6 +3,7 @@ import { z } from "zod"
 import type { Page } from "@core/contract/common"
 import { isStorable } from "@core/rules/text"
 
+import { Prisma } from "../database/client"
 import { invalid } from "../refusal"
 
 export interface PageRequest {
@@ -38,6 +39,38 @@ export function readCursor<const Keys extends readonly [z.ZodType, ...z.ZodType[
   }
 }
 
+type KeyKind = keyof typeof cursorKey
+
+const SQL_TYPES: Record<KeyKind, string> = {
+  id: "uuid",
+  text: "text",
+  number: "int",
+  bigint: "bigint",
+  instant: "timestamptz",
+}
+
+/**
+ * Ends a WHERE clause: keeps the rows beyond the cursor, in order, and takes one more than the
+ * page for `toPage`. `sortKey` maps each column, as SQL written in the source, to its kind.
+ */
+export function nextRows(
+  { cursor, limit }: PageRequest,
+  sortKey: Record<string, KeyKind>,
+  order: "ASC" | "DESC" = "ASC",
+): Prisma.Sql {
+  const columns = Object.keys(sortKey)
+  const kinds = Object.values(sortKey)
+  const schemas: z.ZodType[] = kinds.map((kind) => cursorKey[kind])
+  const last = readCursor(cursor, schemas as [z.ZodType, ...z.ZodType[]])
+  const values =
+    last && kinds.map((kind, at) => Prisma.sql`${last[at]}::${Prisma.raw(SQL_TYPES[kind])}`)
+  const beyond = Prisma.raw(`(${columns.join(", ")}) ${order === "ASC" ? ">" : "<"}`)
+  const ordering = Prisma.raw(columns.map((column) => `${column} ${order}`).join(", "))
+  return Prisma.sql`
+    ${values ? Prisma.sql`AND ${beyond} (${Prisma.join(values)})` : Prisma.empty}
+    ORDER BY ${ordering} LIMIT ${limit + 1}`
+}
+
 /** Cuts `limit + 1` rows down to a page, whose cursor holds the last row's sort key. */
 export function toPage<Row>(
   rows: Row[],
@@ -50,3 +83,7 @@ export function toPage<Row>(
     nextCursor: last ? Buffer.from(JSON.stringify(sortKey(last))).toString("base64url") : null,
   }
 }
+
+/** The sort keys that several lists share: shifts `s`, and memberships `m`. */
+export const BY_START = { 's."startsAt"': "instant", "s.id": "id" } as const
+export const BY_NAME = { 'm."nameKey"': "text", 'm."userId"': "id" } as const

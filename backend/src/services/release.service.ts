@@ -2,14 +2,12 @@ import { shownName } from "@core/rules/text"
 
 import { Prisma, type Tx } from "../database/client"
 import { announce } from "../realtime/signals"
+import type { Actor } from "./actor"
 import { alertAbout, settleShift } from "./work/places"
 import { selectShifts } from "./work/shiftRows"
 import { shiftLabel } from "./work/wording"
 
-export interface Departure {
-  orgId: string
-  userId: string
-  actorId?: string | undefined
+export interface Departure extends Actor {
   why: "deactivated" | "left" | "deleted"
 }
 
@@ -22,12 +20,10 @@ async function whatHappened(tx: Tx, { userId, why }: Departure): Promise<string>
   return `${shownName(name)} ${why === "left" ? "has left" : "was deactivated"}`
 }
 
-type Holder = Pick<Departure, "orgId" | "userId">
-
 /** Locks the shifts `s` still to be worked that were offered to the person, and gives their ids. */
 async function lockOffered(
   tx: Tx,
-  { orgId, userId }: Holder,
+  { orgId, userId }: Actor,
   which = Prisma.sql`true`,
 ): Promise<string[]> {
   const locked = await tx.$queryRaw<{ id: string }[]>`
@@ -40,7 +36,7 @@ async function lockOffered(
 /** Withdraws the person's offers on these shifts that are open, could reopen, or were just freed. */
 async function withdrawOffers(
   tx: Tx,
-  { orgId, userId }: Holder,
+  { orgId, userId }: Actor,
   shiftIds: string[],
   freedIds: string[] = [],
 ): Promise<void> {
@@ -57,7 +53,7 @@ async function withdrawOffers(
 }
 
 /** For job roles just taken from a person. Their bookings stay, for a manager to decide on. */
-export async function releaseOffers(tx: Tx, holder: Holder, jobRoles: string[]): Promise<void> {
+export async function releaseOffers(tx: Tx, holder: Actor, jobRoles: string[]): Promise<void> {
   if (jobRoles.length === 0) return
   const inRoles = Prisma.sql`s."jobRoleId" = ANY (${jobRoles}::uuid[])`
   await withdrawOffers(tx, holder, await lockOffered(tx, holder, inRoles))

@@ -2,11 +2,12 @@ import { formatMinutes } from "@core/rules/time"
 
 import type { Context } from "../context"
 import { conflict, forbidden, type Refusal } from "../refusal"
+import type { Viewer } from "./actor"
 import { raiseAlerts } from "./alerts.service"
+import { isSoleManager } from "./managers"
 import { transact } from "./transaction"
-import type { Actor } from "./work/actor"
 import { announceSheet, lockSheet, reopenHours, sheetLocked } from "./work/sheetChanges"
-import { type BareSheetRow, isSoleManager, sheetFor, type SheetRow } from "./work/sheetRows"
+import { type BareSheetRow, sheetFor, type SheetRow } from "./work/sheetRows"
 import { shiftLabel } from "./work/wording"
 
 export interface Review {
@@ -28,7 +29,7 @@ function movedOn({ status }: BareSheetRow): Refusal {
 
 export function reviewTimesheet(
   ctx: Context,
-  actor: Actor,
+  actor: Viewer,
   id: string,
   { status, version, returnReason }: Review,
 ): Promise<SheetRow> {

@@ -1,11 +1,12 @@
 import { createHash, randomBytes } from "node:crypto"
 
+import { DAY_MS } from "@core/rules/time"
+
 import type { Context } from "../context"
-import type { Prisma, Tx } from "../database/client"
+import { Prisma, type Tx } from "../database/client"
 import { announce, publish } from "../realtime/signals"
 import { transact } from "./transaction"
 
-const DAY_MS = 86_400_000
 const IDLE_DAYS = 90
 const LIFETIME_DAYS = 365
 
@@ -18,11 +19,17 @@ export function newToken(): string {
 }
 
 /** A session is live while it was made and last used after these. */
-export function sessionCutoffs(now: Date): { createdAfter: Date; usedAfter: Date } {
+function sessionCutoffs(now: Date): { createdAfter: Date; usedAfter: Date } {
   return {
     createdAfter: new Date(now.getTime() - LIFETIME_DAYS * DAY_MS),
     usedAfter: new Date(now.getTime() - IDLE_DAYS * DAY_MS),
   }
+}
+
+/** Whether the session `s` is live. */
+export function sessionIsLive(now: Date): Prisma.Sql {
+  const { createdAfter, usedAfter } = sessionCutoffs(now)
+  return Prisma.sql`s."createdAt" > ${createdAfter} AND s."lastUsedAt" > ${usedAfter}`
 }
 
 export async function openSession(

@@ -8,9 +8,9 @@ import { Prisma, type Tx } from "../database/client"
 import type { JobRole } from "../generated/prisma/client"
 import { announce } from "../realtime/signals"
 import { invalid, notFound } from "../refusal"
-import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
+import type { Actor } from "./actor"
+import { BY_START, nextRows, type PageRequest, toPage } from "./paging"
 import { transact } from "./transaction"
-import type { Actor } from "./work/actor"
 import { only, readShift, selectShifts, type ShiftRow } from "./work/shiftRows"
 
 export function shiftSpan(date: string, times: WallTimes, zone: string): Span<Date> {
@@ -36,7 +36,7 @@ export async function usableJobRole(tx: Tx, orgId: string, id: string): Promise<
 
 export function createShift(
   ctx: Context,
-  { orgId, userId }: Pick<Actor, "orgId" | "userId">,
+  { orgId, userId }: Actor,
   id: string,
   fields: ShiftFields,
 ): Promise<ShiftRow> {
@@ -79,15 +79,12 @@ export async function listShifts(
     drafts: Prisma.sql`s.status = 'draft'`,
     past: Prisma.sql`s.status <> 'draft' AND (s.status = 'cancelled' OR s."endsAt" <= ${now})`,
   }[show]
-  const [beyond, order] = show === "past" ? ["<", "DESC"] : [">", "ASC"]
-  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
   const rows = await selectShifts(
     db,
     now,
     Prisma.sql`
       WHERE s."orgId" = ${orgId}::uuid AND ${shown}
-        ${after ? Prisma.sql`AND (s."startsAt", s.id) ${Prisma.raw(beyond)} (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
-      ORDER BY s."startsAt" ${Prisma.raw(order)}, s.id ${Prisma.raw(order)} LIMIT ${limit + 1}`,
+        ${nextRows({ cursor, limit }, BY_START, show === "past" ? "DESC" : "ASC")}`,
   )
   return toPage(rows, limit, ({ startsAt, id }) => [startsAt, id])
 }

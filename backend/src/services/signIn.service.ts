@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto"
 
 import type { z } from "zod"
 
+import type { User } from "@core/contract/me"
 import type { signInRoutes } from "@core/contract/signIn"
 
 import type { Context } from "../context"
 import { Prisma } from "../database/client"
-import { type Caller, identify } from "./caller.service"
+import { type Caller, identify, USER_JSON, userFrom } from "./caller.service"
 import type { Effect } from "./codeLedger.service"
 import { codeExpired, redeemCode } from "./codes.service"
 import { hashToken, newToken, replaceToken } from "./session.service"
@@ -33,14 +34,7 @@ function admit(email: string, { id, tokenHash, deviceName }: NewSession, now: Da
       INSERT INTO "Session" (id, "userId", "tokenHash", "deviceName", "createdAt", "lastUsedAt")
       SELECT ${id}::uuid, id, ${tokenHash}, ${deviceName}, ${now}::timestamptz, ${now}::timestamptz
       FROM account),
-    effect AS (
-      SELECT json_build_object(
-        'id', id, 'email', email, 'name', name, 'phone', phone,
-        'notificationsOn', "notificationsOn", 'createdAt', "createdAt",
-        'pushTokens', ARRAY(
-          SELECT DISTINCT "pushToken" FROM "Session"
-          WHERE "userId" = account.id AND "pushToken" IS NOT NULL))::text AS result
-      FROM account)`
+    effect AS (SELECT ${USER_JSON}::text AS result FROM account u)`
 }
 
 export async function signIn(
@@ -56,10 +50,7 @@ export async function signIn(
     { code, idempotencyKey },
     (id) => admit(email, { ...session, id }, ctx.clock.now()),
   )
-  if (result) {
-    const user = JSON.parse(result) as Omit<Caller["user"], "createdAt"> & { createdAt: string }
-    return { token, user: { ...user, createdAt: new Date(user.createdAt) } }
-  }
+  if (result) return { token, user: userFrom(JSON.parse(result) as User) }
   if (!(await replaceToken(ctx, grantId, session.tokenHash))) throw codeExpired()
   return { token, user: (await identify(ctx, session.tokenHash)).user }
 }

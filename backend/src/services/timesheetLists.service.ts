@@ -4,8 +4,8 @@ import type { TimesheetStatus } from "@core/rules/work"
 import type { Context } from "../context"
 import { Prisma } from "../database/client"
 import { notFound } from "../refusal"
-import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
-import type { Actor } from "./work/actor"
+import type { Viewer } from "./actor"
+import { nextRows, type PageRequest, toPage } from "./paging"
 import { isReviewer, selectSheets, sheetFor, type SheetRow, sheetsFor } from "./work/sheetRows"
 
 interface SheetQuery extends PageRequest {
@@ -15,7 +15,7 @@ interface SheetQuery extends PageRequest {
 
 export async function listTimesheets(
   { db, clock }: Context,
-  viewer: Actor,
+  viewer: Viewer,
   { cursor, limit, status, whose }: SheetQuery,
 ): Promise<Page<SheetRow>> {
   const tests = [Prisma.sql`t."orgId" = ${viewer.orgId}::uuid`]
@@ -24,14 +24,11 @@ export async function listTimesheets(
   if (status) tests.push(Prisma.sql`t.status = ${status}::"TimesheetStatus"`)
 
   // The queue starts with whoever has waited longest; history starts with the latest.
-  const [beyond, order] = status === "submitted" ? [">", "ASC"] : ["<", "DESC"]
-  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
-  if (after)
-    tests.push(Prisma.sql`(t.start, t.id) ${Prisma.raw(beyond)} (${after[0]}, ${after[1]}::uuid)`)
+  const order = status === "submitted" ? "ASC" : "DESC"
   const rows = await selectSheets(
     db,
     Prisma.sql`WHERE ${Prisma.join(tests, " AND ")}
-      ORDER BY t.start ${Prisma.raw(order)}, t.id ${Prisma.raw(order)} LIMIT ${limit + 1}`,
+      ${nextRows({ cursor, limit }, { "t.start": "instant", "t.id": "id" }, order)}`,
   )
   return toPage(await sheetsFor(db, clock.now(), viewer, rows), limit, ({ start, id }) => [
     start,
@@ -41,7 +38,7 @@ export async function listTimesheets(
 
 export async function readTimesheet(
   { db, clock }: Context,
-  viewer: Actor,
+  viewer: Viewer,
   id: string,
 ): Promise<SheetRow> {
   const sheet = await sheetFor(db, clock.now(), viewer, id)

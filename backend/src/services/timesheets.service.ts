@@ -10,9 +10,9 @@ import type { Context } from "../context"
 import type { Tx } from "../database/client"
 import type { Timesheet } from "../generated/prisma/client"
 import { conflict, invalid, signedOut } from "../refusal"
+import type { Actor, Viewer } from "./actor"
 import { raiseAlerts } from "./alerts.service"
 import { transact } from "./transaction"
-import type { Actor } from "./work/actor"
 import { holdMembers } from "./work/people"
 import { announceSheet, lockSheet, reopenHours, sheetLocked } from "./work/sheetChanges"
 import { sheetFor, type SheetRow } from "./work/sheetRows"
@@ -76,7 +76,7 @@ async function checkPaidOnce(
 /** `submitKey` is the same for every repeat of one request. */
 export async function submitTimesheet(
   ctx: Context,
-  actor: Actor,
+  actor: Viewer,
   { bookingId, submitKey }: { bookingId: string; submitKey: string },
   fields: TimesheetFields,
 ): Promise<SheetRow> {
@@ -134,7 +134,7 @@ export async function submitTimesheet(
   })
 }
 
-export function recallTimesheet(ctx: Context, actor: Actor, id: string): Promise<SheetRow> {
+export function recallTimesheet(ctx: Context, actor: Viewer, id: string): Promise<SheetRow> {
   return transact(ctx, async (tx, now) => {
     const { shift, sheet } = await lockSheet(tx, now, id)
     if (sheet.status === "approved") throw sheetLocked()

@@ -7,9 +7,8 @@ import { dateIn, DAY_MS, dayBounds } from "@core/rules/time"
 import { hasEnded } from "@core/rules/work"
 
 import type { Context } from "../context"
-import { Prisma } from "../database/client"
 import { SHIFT_BRIEF } from "./home.service"
-import { cursorKey, type PageRequest, readCursor, toPage } from "./paging"
+import { BY_START, nextRows, type PageRequest, toPage } from "./paging"
 
 type Job = z.input<typeof todayJob>
 type Booked = Job["booked"][number] & { shiftId: string }
@@ -23,7 +22,6 @@ export async function listToday(
   const day = dayBounds(dateIn(now, timezone), timezone)
   // No shift outlasts 24 hours, which keeps the search for last night's short.
   const earliestStart = new Date(day.startsAt.getTime() - DAY_MS)
-  const after = readCursor(cursor, [cursorKey.instant, cursorKey.id])
 
   const shifts = await db.$queryRaw<Omit<Job, "booked" | "filled" | "openPlaces">[]>`
     SELECT ${SHIFT_BRIEF}, s.places, s.timezone, r.name AS "jobRoleName"
@@ -31,8 +29,7 @@ export async function listToday(
     WHERE s."orgId" = ${orgId}::uuid AND s.status NOT IN ('draft', 'cancelled')
       AND s."startsAt" > ${earliestStart} AND s."startsAt" < ${day.endsAt}
       AND s."endsAt" > ${day.startsAt}
-      ${after ? Prisma.sql`AND (s."startsAt", s.id) > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
-    ORDER BY s."startsAt", s.id LIMIT ${limit + 1}`
+      ${nextRows({ cursor, limit }, BY_START)}`
   const { items, nextCursor } = toPage(shifts, limit, (shift) => [shift.startsAt, shift.shiftId])
 
   const people = await db.$queryRaw<Booked[]>`

@@ -4,6 +4,7 @@ import { rm, stat } from "node:fs/promises"
 import type { Attachment } from "@core/contract/chat"
 import { FILE_EMPTY, safeFileName } from "@core/rules/chat"
 import { isStorable } from "@core/rules/text"
+import { DAY_MS } from "@core/rules/time"
 
 import type { Context } from "../context"
 import type { Tx } from "../database/client"
@@ -11,10 +12,9 @@ import { cleanImage } from "../gateways/images.gateway"
 import { type Limit, spend } from "../middleware/limits"
 import type { ReceivedFile } from "../middleware/multipart"
 import { invalid, notFound, tooMany } from "../refusal"
+import { CURRENT_MEMBERS } from "./conversations.service"
 import { transact } from "./transaction"
 
-const HOUR_MS = 3_600_000
-const DAY_MS = 24 * HOUR_MS
 const GB_PER_DAY = 1
 const SWEEP_BATCH = 500
 
@@ -108,10 +108,7 @@ export async function findDownload(
     SELECT path, name, "sizeBytes", "imageType", width, height FROM "Upload" f
     WHERE path = ${path} AND (
       ("userId" = ${userId}::uuid AND "discardAt" > ${clock.now()}) OR EXISTS (
-        SELECT FROM "Message" g
-        JOIN "Conversation" c ON c.id = g."conversationId"
-        JOIN "ConversationMember" cm ON cm."conversationId" = c.id
-        JOIN "Membership" m ON m."orgId" = c."orgId" AND m."userId" = cm."userId" AND m.active
+        SELECT FROM ${CURRENT_MEMBERS} JOIN "Message" g ON g."conversationId" = c.id
         WHERE g."uploadPath" = f.path AND cm."userId" = ${userId}::uuid))`
   if (!found) throw notFound()
   return found

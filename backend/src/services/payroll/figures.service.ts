@@ -10,16 +10,16 @@ import { shownName } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import { Prisma, type Tx } from "../../database/client"
-import { cursorKey, type PageRequest, readCursor, toPage } from "../paging"
+import { nextRows, type PageRequest, toPage } from "../paging"
+import { EXPECTS_HOURS } from "../work/hoursOwed"
 import {
   BOOKINGS_OF_SHIFT,
   JOB_COLUMNS,
+  nextShifts,
   PAY_OF_SHEET,
   priceSql,
-  SHIFT_ORDER,
   type ShiftKey,
   shiftKey,
-  shiftsAfter,
   shiftsIn,
 } from "./fragments"
 
@@ -47,8 +47,7 @@ function jobsWithFigures(now: Date): Prisma.Sql {
         count(*) FILTER (WHERE ${notSent} AND b."endsAt" <= ${now})::int AS missing,
         count(*) FILTER (WHERE t.status = 'submitted')::int AS submitted,
         count(*) FILTER (WHERE t.status = 'returned')::int AS returned
-      FROM ${BOOKINGS_OF_SHIFT}
-        AND (b."cancelledAt" IS NULL OR t.id IS NOT NULL)
+      FROM ${BOOKINGS_OF_SHIFT} AND ${EXPECTS_HOURS}
       HAVING count(*) > 0) f`
 }
 
@@ -67,8 +66,8 @@ export async function listProfit(
   const rows = await db.$queryRaw<(Figures<JobProfit> & ShiftKey)[]>`
     SELECT ${JOB_COLUMNS}, s."chargeRate", f.*
     FROM ${jobsWithFigures(clock.now())}
-    WHERE ${shiftsIn(orgId, range)} ${shiftsAfter(cursor)}
-    ORDER BY ${SHIFT_ORDER} LIMIT ${limit + 1}`
+    WHERE ${shiftsIn(orgId, range)}
+    ${nextShifts({ cursor, limit })}`
   const jobs = rows.map((row) => ({
     ...row,
     charge: row.chargeRate === null ? null : row.charge,
@@ -113,7 +112,6 @@ export async function listPayroll(
   orgId: string,
   { cursor, limit, ...range }: DateRange & PageRequest,
 ): Promise<Page<PersonPay>> {
-  const after = readCursor(cursor, [cursorKey.text, cursorKey.id])
   // Leaving empties a membership's name key, and leavers are still listed here.
   const rows = await db.$queryRaw<(PersonPay & { sortName: string })[]>`
     SELECT sums.*, person.*
@@ -128,8 +126,7 @@ export async function listPayroll(
           WHEN m.active THEN 'active' ELSE 'former' END AS standing
       FROM "User" u LEFT JOIN "Membership" m ON m."userId" = u.id AND m."orgId" = ${orgId}::uuid
       WHERE u.id = sums."userId" OFFSET 0) person
-    ${after ? Prisma.sql`WHERE ("sortName", "userId") > (${after[0]}, ${after[1]}::uuid)` : Prisma.empty}
-    ORDER BY "sortName", "userId" LIMIT ${limit + 1}`
+    WHERE true ${nextRows({ cursor, limit }, { '"sortName"': "text", '"userId"': "id" })}`
   const people = rows.map((row) => ({ ...row, name: shownName(row.name) }))
   return toPage(people, limit, ({ sortName, userId }) => [sortName, userId])
 }

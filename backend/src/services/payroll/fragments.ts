@@ -1,7 +1,7 @@
 import type { DateRange } from "@core/contract/payroll"
 
 import { Prisma } from "../../database/client"
-import { cursorKey, readCursor } from "../paging"
+import { BY_START, nextRows, type PageRequest } from "../paging"
 
 /**
  * Every report starts from the shifts `s` in its range and reaches their rows by index, so its
@@ -11,7 +11,9 @@ export function shiftsIn(orgId: string, { from, to }: DateRange): Prisma.Sql {
   return Prisma.sql`s."orgId" = ${orgId}::uuid AND s.date >= ${from} AND s.date <= ${to}`
 }
 
-export const SHIFT_ORDER = Prisma.sql`s.date, s."startsAt", s.id`
+const SHIFT_KEY = { "s.date": "text", ...BY_START } as const
+
+export const SHIFT_ORDER = Prisma.raw(Object.keys(SHIFT_KEY).join(", "))
 
 export interface ShiftKey {
   date: string
@@ -23,10 +25,8 @@ export function shiftKey({ date, startsAt, id }: ShiftKey): [string, Date, strin
   return [date, startsAt, id]
 }
 
-export function shiftsAfter(cursor: string | undefined): Prisma.Sql {
-  const after = readCursor(cursor, [cursorKey.text, cursorKey.instant, cursorKey.id])
-  if (!after) return Prisma.empty
-  return Prisma.sql`AND (${SHIFT_ORDER}) > (${after[0]}, ${after[1]}::timestamptz, ${after[2]}::uuid)`
+export function nextShifts(page: PageRequest): Prisma.Sql {
+  return nextRows(page, SHIFT_KEY)
 }
 
 export const JOB_COLUMNS = Prisma.sql`

@@ -7,14 +7,7 @@ import type { Context } from "../../context"
 import { Prisma } from "../../database/client"
 import { notFound } from "../../refusal"
 import { type PageRequest, toPage } from "../paging"
-import {
-  JOB_COLUMNS,
-  SHIFT_ORDER,
-  type ShiftKey,
-  shiftKey,
-  shiftsAfter,
-  shiftsIn,
-} from "./fragments"
+import { JOB_COLUMNS, nextShifts, type ShiftKey, shiftKey, shiftsIn } from "./fragments"
 
 export async function listSchedule(
   { db, clock }: Context,
@@ -30,9 +23,9 @@ export async function listSchedule(
         FROM "Booking" b WHERE b."shiftId" = s.id AND b."cancelledAt" IS NULL
         ORDER BY b."createdAt", b.id)) AS booked
     FROM "Shift" s
-    WHERE ${shiftsIn(orgId, range)} ${shiftsAfter(cursor)}
+    WHERE ${shiftsIn(orgId, range)}
       ${jobRoleId ? Prisma.sql`AND s."jobRoleId" = ${jobRoleId}::uuid` : Prisma.empty}
-    ORDER BY ${SHIFT_ORDER} LIMIT ${limit + 1}`
+    ${nextShifts({ cursor, limit })}`
   const jobs = rows.map((row) => ({
     ...row,
     status: shiftStatusAt({ ...row, filled: row.booked.length }, clock.now()),

@@ -2,15 +2,14 @@ import { offerObstacle, type ShiftMode } from "@core/rules/work"
 
 import { Prisma, type Tx } from "../../database/client"
 import { conflict, type Refusal } from "../../refusal"
+import type { Actor } from "../actor"
 import type { OfferRow } from "./offerRows"
 import type { HeldMember } from "./people"
 import { blocked, clashWith } from "./places"
 import { selectShifts, type ShiftRow } from "./shiftRows"
 import { shiftLabel } from "./wording"
 
-export interface Answer {
-  orgId: string
-  userId: string
+export interface Answer extends Actor {
   offerId: string
   shiftVersion?: number | undefined
 }

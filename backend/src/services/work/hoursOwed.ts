@@ -7,6 +7,11 @@ import { Prisma } from "../../database/client"
 export const EXPECTS_HOURS = Prisma.sql`
   (b."cancelledAt" IS NULL OR (SELECT true FROM "Timesheet" WHERE "bookingId" = b.id))`
 
+/** It has ended, and its hours are missing, recalled or returned. */
+export function hoursAreDue(now: Date): Prisma.Sql {
+  return Prisma.sql`NOT b."hoursIn" AND b."endsAt" <= ${now} AND ${EXPECTS_HOURS}`
+}
+
 /** `mayHaveWorked` of core/rules/work, with cancellations counted only after `since`. */
 export function mayHaveHours(since = new Date(0)): Prisma.Sql {
   return Prisma.sql`(${EXPECTS_HOURS} OR b."cancelledAt" > ${since}

@@ -3,6 +3,7 @@ import { remindersDue } from "@core/rules/work"
 import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
 import { conflict, type Refusal } from "../../refusal"
+import type { Actor } from "../actor"
 import { type BareSheetRow, readBareSheet } from "./sheetRows"
 import { lockShift, type ShiftRow } from "./shiftRows"
 
@@ -32,10 +33,7 @@ export async function reopenHours(
   })
 }
 
-export function announceSheet(
-  tx: Tx,
-  { orgId, userId }: { orgId: string; userId: string },
-): Promise<void> {
+export function announceSheet(tx: Tx, { orgId, userId }: Actor): Promise<void> {
   return announce(tx, {
     topics: ["timesheets", "bookings", "offers"],
     managersOf: orgId,

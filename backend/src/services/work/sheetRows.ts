@@ -7,8 +7,9 @@ import { shownName } from "@core/rules/text"
 import { minutesBetween } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
+import type { Viewer } from "../actor"
+import { isSoleManager } from "../managers"
 import { NAME_UNLESS_DELETED, publicName } from "../names"
-import type { Actor } from "./actor"
 import { only, withShifts } from "./shiftRows"
 
 export type BareSheetRow = z.input<typeof bareTimesheet> & {
@@ -39,24 +40,15 @@ export async function readBareSheet(db: Tx, id: string): Promise<BareSheetRow> {
   return only(await selectSheets(db, Prisma.sql`WHERE t.id = ${id}::uuid`))
 }
 
-export function isReviewer({ membership }: Actor): boolean {
+export function isReviewer({ membership }: Viewer): boolean {
   return judge(membership, "hours.review", false) === "allowed"
-}
-
-/** Only an organisation's sole manager may review their own hours. */
-export async function isSoleManager(db: Tx, { orgId, userId }: Actor): Promise<boolean> {
-  const other = await db.membership.findFirst({
-    where: { orgId, role: "manager", active: true, userId: { not: userId } },
-    select: { userId: true },
-  })
-  return other === null
 }
 
 /** Adds each sheet's shift, and what `viewer` may do with it. */
 export async function sheetsFor(
   db: Tx,
   now: Date,
-  viewer: Actor,
+  viewer: Viewer,
   sheets: BareSheetRow[],
 ): Promise<SheetRow[]> {
   const reviews = isReviewer(viewer)
@@ -68,6 +60,6 @@ export async function sheetsFor(
   }))
 }
 
-export async function sheetFor(db: Tx, now: Date, viewer: Actor, id: string): Promise<SheetRow> {
+export async function sheetFor(db: Tx, now: Date, viewer: Viewer, id: string): Promise<SheetRow> {
   return only(await sheetsFor(db, now, viewer, [await readBareSheet(db, id)]))
 }
