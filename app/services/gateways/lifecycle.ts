@@ -3,7 +3,7 @@ import { AppState } from "react-native"
 import { createListeners, type Stop } from "./listeners"
 
 export interface LifecycleGateway {
-  /** False in the background, but not under a passing system dialog. */
+  /** False in the background. Android counts a permission dialog or a picker as that; iOS does not. */
   isActive(): boolean
   onChange(listener: (active: boolean) => void): Stop
 }

@@ -6,7 +6,7 @@ import type { Alert } from "@core/contract/alerts"
 import type { Stop } from "./listeners"
 
 export interface PushGateway {
-  /** Asks leave to show alerts, and gives this device's token. */
+  /** Asks leave to show alerts, at most once a run, and gives this device's token. */
   register(): Promise<string>
   onReceive(handler: (alert: Alert) => void): Stop
   onOpen(handler: (alert: Alert) => void): Stop
@@ -26,6 +26,18 @@ function forward(
   if (alert) handler(alert as Alert)
 }
 
+async function askForPermission(): Promise<void> {
+  // Android asks for permission only once a channel exists.
+  if (Platform.OS === "android") {
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: "Shifts, hours and messages",
+      importance: Notifications.AndroidImportance.HIGH,
+    })
+  }
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync()
+}
+
 /** With no push vendor, `localToken` names the device and alerts are displayed locally. */
 export function createPush(localToken: () => string): PushGateway {
   Notifications.setNotificationHandler({
@@ -36,16 +48,12 @@ export function createPush(localToken: () => string): PushGateway {
       shouldSetBadge: false,
     }),
   })
+  let asked: Promise<void> | undefined
   return {
     register: async () => {
-      // Android asks for permission only once a channel exists.
-      if (Platform.OS === "android") {
-        await Notifications.setNotificationChannelAsync(CHANNEL, {
-          name: "Shifts, hours and messages",
-          importance: Notifications.AndroidImportance.HIGH,
-        })
-      }
-      await Notifications.requestPermissionsAsync()
+      // On Android, even a request that shows nothing sends the app to the background and back.
+      // That reconnects the socket, which registers: asking each time would never end.
+      await (asked ??= askForPermission())
       return localToken()
     },
     onReceive: (handler) => {
