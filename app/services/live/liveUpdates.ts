@@ -13,7 +13,7 @@ const PROBE_EVERY_MS = 3000
 const GATHER_MS = 400
 
 /** Keeps the socket open while the app is in use, and reads again whatever it says has changed. */
-export const liveUpdates: Service = (store, { socket, network, lifecycle }) => {
+export const liveUpdates: Service = (store, { socket, network, lifecycle, push }) => {
   const changed = new Set<Topic>()
   let gathering: ReturnType<typeof setTimeout> | undefined
   let probing: ReturnType<typeof setInterval> | undefined
@@ -52,6 +52,7 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle }) => {
 
   const stop = stopAll(
     socket.subscribe(onFrame),
+    push.onReceive(() => refresh(["alerts"])),
     socket.onDrop(({ deadToken }) => {
       // The 401 that this earns signs out, with the server's own reason.
       if (deadToken) void store.dispatch(callRoute(meRoutes.readMe, {}))

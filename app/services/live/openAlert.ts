@@ -7,7 +7,7 @@ import { standingOf } from "@core/rules/permissions"
 
 const HOME: Destination = { screen: "Home" }
 
-export function destinationOf({ type, refId, bookingId }: Alert): Destination {
+function destinationOf({ type, refId, bookingId }: Alert): Destination {
   const { ref, side } = ALERT_KINDS[type]
   switch (ref) {
     case "shift":

@@ -1,4 +1,3 @@
-import { api } from "@/services/api/api"
 import { callRoute } from "@/services/api/client"
 import { onSessionEnd } from "@/store/onSessionEnd"
 import type { RootState, Service } from "@/store/types"
@@ -36,7 +35,6 @@ export const pushAlerts: Service = (store, { push, socket }) => {
         push.show(frame.notification).catch(ignore)
       }
     }),
-    push.onReceive(() => store.dispatch(api.util.invalidateTags(["alerts"]))),
     push.onOpen((alert) => store.dispatch(openAlert(alert))),
     onSessionEnd(store, () => void push.clear().catch(ignore)),
   )

@@ -1,8 +1,10 @@
 import { press, see } from "@test/app/actions"
 import { LOCAL_PUSH_TOKEN } from "@test/app/localPush"
-import { renderApp } from "@test/app/renderApp"
+import { renderApp, startRuntime } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
 import { act, screen, waitFor } from "@testing-library/react-native"
+
+import { api } from "@/services/api/api"
 
 const world = standInWorld()
 
@@ -30,6 +32,18 @@ test("an alert is displayed unless the switch is off, and a tap on it opens the 
 
   act(() => phone.push.open(notification))
   await see("Use the side door")
+})
+
+test("a burst of displayed alerts is read together", () => {
+  jest.useFakeTimers()
+  const { phone, store, stop } = startRuntime()
+  const dispatch = jest.spyOn(store, "dispatch")
+  for (let count = 0; count < 200; count++) phone.push.receive({} as never)
+  jest.advanceTimersByTime(1000)
+  const reads = dispatch.mock.calls.filter(([action]) => api.util.invalidateTags.match(action))
+  stop()
+  jest.useRealTimers()
+  expect(reads).toHaveLength(2)
 })
 
 test("the socket closes in the background, and what changed meanwhile shows on return", async () => {
