@@ -6,10 +6,16 @@ import { type Failure, failureOf } from "./failure"
 
 export type Outcome<Data> = { data: Data; error?: undefined } | { error: Failure; data?: undefined }
 
+/** React Native on Android reports a timeout as a network error, so only the wait tells them apart. */
+function timedOut({ problem, config, duration = 0 }: ApiResponse<unknown>): boolean {
+  const waitedItOut = duration >= (config?.timeout || Infinity)
+  return problem === "TIMEOUT_ERROR" || (problem === "NETWORK_ERROR" && waitedItOut)
+}
+
 /** Tells our server's answers apart from silence, and from whatever else answered in its place. */
 export function readReply<Data>(reply: ApiResponse<unknown>): Outcome<Data> {
   const { status, data } = reply
-  if (reply.problem === "TIMEOUT_ERROR") return { error: failureOf("timeout") }
+  if (timedOut(reply)) return { error: failureOf("timeout") }
   if (reply.problem === "CANCEL_ERROR") return { error: failureOf("stale") }
   if (!status) return { error: failureOf("offline") }
 

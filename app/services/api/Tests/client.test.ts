@@ -24,6 +24,20 @@ test.each([
   expect(store.getState().session.userId).not.toBeNull()
 })
 
+test.each([
+  [15_000, {}, "timeout"],
+  [14_000, {}, "offline"],
+  [60_000, { timeout: 0 }, "offline"],
+])("a network error after %d ms with %j is: %s", async (wait, limit, kind) => {
+  const { store } = startRuntime()
+  const adapter = async (config: object) => {
+    await world.travel(wait)
+    throw Object.assign(new Error("Network Error"), { isAxiosError: true, config })
+  }
+  const { error } = await store.dispatch(sendRequest({ url: "/health", adapter, ...limit }))
+  expect(error?.kind).toBe(kind)
+})
+
 test("a 401 for the current token signs out, with the server's reason", async () => {
   const ada = await world.person()
   const { store } = startRuntime({ as: ada })
