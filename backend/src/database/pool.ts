@@ -18,6 +18,8 @@ const MAX_STATEMENTS = 400
 /** A longer list of values is a bulk write or an `IN` list, whose text seldom comes again. */
 const MAX_STATEMENT_VALUES = 40
 
+const forget = (): void => {}
+
 type Query = string | QueryConfig
 
 /**
@@ -52,7 +54,16 @@ class PreparingClient extends Client {
   /** Set by the pool while the connection is in use. */
   declare release: PoolClient["release"]
 
-  override query = (async (query: Query, values?: unknown[]): Promise<QueryResult> => {
+  private latest: Promise<unknown> = Promise.resolve()
+
+  /** In a transaction Prisma sends several at once, and pg has deprecated queueing them itself. */
+  override query = ((query: Query, values?: unknown[]): Promise<QueryResult> => {
+    const result = this.latest.then(() => this.send(query, values))
+    this.latest = result.then(forget, forget)
+    return result
+  }) as Client["query"]
+
+  private async send(query: Query, values?: unknown[]): Promise<QueryResult> {
     const prismaSql = typeof query === "string" ? undefined : query.text
     try {
       const result = await super.query(this.named(query), values)
@@ -67,7 +78,7 @@ class PreparingClient extends Client {
       }
       throw isStatementError(error) ? error : connectionLost(error)
     }
-  }) as Client["query"]
+  }
 
   private named(query: Query): Query {
     if (typeof query === "string") return query
