@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config"
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins"
 
 import { version } from "./package.json"
 
@@ -18,7 +19,14 @@ const config: ExpoConfig = {
   orientation: "default",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // The share sheet's Save Image needs it.
+      NSPhotoLibraryAddUsageDescription: "A photo from a message is saved when you ask for that.",
+    },
+  },
   android: {
     package: APP_ID,
     // A backup would carry one person's cached shifts and messages to another device.
@@ -31,6 +39,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       "android.permission.ACCESS_BACKGROUND_LOCATION",
       "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: NAVY, lang: "en" },
@@ -66,7 +75,8 @@ const config: ExpoConfig = {
           "Your location is read only while you share it in a conversation.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The App Store refuses an upload without it, since the library links Core Motion.
+        motionUsagePermission: "This app never reads your motion or fitness activity.",
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: false,
         isAndroidForegroundServiceEnabled: true,
@@ -76,4 +86,9 @@ const config: ExpoConfig = {
   ],
 }
 
-export default config
+// The app is in English only. Android would mirror it on a phone that is set to Arabic or Hebrew.
+export default withAndroidManifest(config, (project) => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults)
+  application.$["android:supportsRtl"] = "false"
+  return project
+})
