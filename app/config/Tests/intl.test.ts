@@ -1,5 +1,6 @@
 import "@/config/intl"
 
+import { formatMoney } from "@core/rules/money"
 import { dateIn, instantsAt, timeIn } from "@core/rules/time"
 
 test("a phone's polyfilled Intl gives each organisation's own times", () => {
@@ -12,4 +13,11 @@ test("a phone's polyfilled Intl gives each organisation's own times", () => {
   expect(dateIn("2027-01-01T11:30:00Z", "Pacific/Auckland")).toBe("2027-01-02")
   expect(instantsAt("2027-03-28", "01:30", "Europe/London")).toHaveLength(0)
   expect(instantsAt("2027-10-31", "01:30", "Europe/London")).toHaveLength(2)
+})
+
+test("and writes money as a browser does", () => {
+  expect(Intl.NumberFormat).toHaveProperty("polyfilled", true)
+  expect(formatMoney(125_050, "GBP")).toBe("£1,250.50")
+  expect(formatMoney(1250, "JPY")).toBe("¥1,250")
+  expect(formatMoney(1250, "KWD")).toBe("KWD\u00a01.250")
 })
