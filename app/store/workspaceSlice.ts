@@ -43,6 +43,14 @@ export function membershipIn(me: Me | null, orgId: string | null): Membership | 
   return me?.memberships.find((membership) => membership.orgId === orgId)
 }
 
+/** The organisations where the user is no longer what they were, or no longer belongs. */
+export function orgsWithNewStanding(before: Me | null, after: Me | null): string[] {
+  return (before?.memberships ?? []).flatMap((was) => {
+    const now = membershipIn(after, was.orgId)
+    return now && standingOf(now) === standingOf(was) ? [] : [was.orgId]
+  })
+}
+
 function currentMembership({ me, orgId }: Workspace): Membership | undefined {
   return (
     membershipIn(me, orgId) ?? me?.memberships.find(({ active }) => active) ?? me?.memberships[0]

@@ -3,25 +3,18 @@ import { USER_KEY_PREFIX } from "@/services/gateways/storage"
 import { onSessionEnd } from "@/store/onSessionEnd"
 import type { Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
-import { membershipIn, selectMe, type Workspace, workspaceRestored } from "@/store/workspaceSlice"
-import type { Me } from "@core/contract/me"
-import { standingOf } from "@core/rules/permissions"
+import {
+  orgsWithNewStanding,
+  selectMe,
+  type Workspace,
+  workspaceRestored,
+} from "@/store/workspaceSlice"
 
 import { savedQueries } from "./savedQueries"
-
-const SAVE_AFTER_MS = 500
-
-function anyStandingChanged(before: Me, after: Me): boolean {
-  return before.memberships.some((was) => {
-    const now = membershipIn(after, was.orgId)
-    return !now || standingOf(now) !== standingOf(was)
-  })
-}
+import { saveAfterChanges, saveOrForget } from "./saving"
 
 /** Restores the user's replies before the first render, and saves them as they change. */
 export const offlineCache: Service = (store, { storage, lifecycle }) => {
-  let timer: ReturnType<typeof setTimeout> | undefined
-
   function keyFor(part: "workspace" | "queries"): string | undefined {
     const { userId } = store.getState().session
     return userId ? `${USER_KEY_PREFIX}${userId}.${part}` : undefined
@@ -34,24 +27,10 @@ export const offlineCache: Service = (store, { storage, lifecycle }) => {
 
   function write(part: "workspace" | "queries", value: unknown): void {
     const key = keyFor(part)
-    if (!key) return
-    try {
-      storage.write(key, value)
-    } catch {
-      // The disk is full. No cache is better than an old one that can no longer be replaced.
-      storage.remove(key)
-    }
+    if (key) saveOrForget(storage, key, value)
   }
 
-  function saveQueries(): void {
-    clearTimeout(timer)
-    timer = undefined
-    write("queries", savedQueries(store.getState().api))
-  }
-
-  function flush(): void {
-    if (timer !== undefined) saveQueries()
-  }
+  const saveQueries = (): void => write("queries", savedQueries(store.getState().api))
 
   const workspace = read<Workspace>("workspace")
   const queries = read<object>("queries")
@@ -60,7 +39,7 @@ export const offlineCache: Service = (store, { storage, lifecycle }) => {
 
   return stopAll(
     watch(store, selectMe, (me, before) => {
-      if (!me || !before || !anyStandingChanged(before, me)) return
+      if (!me || orgsWithNewStanding(before, me).length === 0) return
       store.dispatch(api.util.resetApiState())
       saveQueries()
     }),
@@ -71,13 +50,7 @@ export const offlineCache: Service = (store, { storage, lifecycle }) => {
         write("workspace", { me, orgId, myWork, roleChanges } satisfies Workspace)
       },
     ),
-    watch(
-      store,
-      (state) => state.api.queries,
-      () => (timer ??= setTimeout(saveQueries, SAVE_AFTER_MS)),
-    ),
-    lifecycle.onChange(flush),
+    saveAfterChanges(store, lifecycle, (state) => state.api.queries, saveQueries),
     onSessionEnd(store, () => store.dispatch(api.util.resetApiState())),
-    flush,
   )
 }

@@ -5,10 +5,10 @@ import { shareRestored, type ShareState } from "@/store/shareSlice"
 import { PAGE_SIZE, type Thread, threadActions, UNREAD_THREAD } from "@/store/threadsSlice"
 import type { AppThunk, RootState, Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
-import { membershipIn, selectMe } from "@/store/workspaceSlice"
-import { standingOf } from "@core/rules/permissions"
+import { orgsWithNewStanding, selectMe } from "@/store/workspaceSlice"
 
-const SAVE_AFTER_MS = 500
+import { saveAfterChanges, saveOrForget } from "./saving"
+
 /** A browser's five million characters are shared with the other caches and the check-ins. */
 const MAX_CHARACTERS = 800_000
 
@@ -19,14 +19,7 @@ function keyFor({ session }: RootState, part: string): string {
 }
 
 function write(storage: StorageGateway, state: RootState, part: string, value: unknown): void {
-  if (!state.session.userId) return
-  try {
-    if (value) storage.write(keyFor(state, part), value)
-    else storage.remove(keyFor(state, part))
-  } catch {
-    // The disk is full, and an old copy would mislead.
-    storage.remove(keyFor(state, part))
-  }
+  if (state.session.userId) saveOrForget(storage, keyFor(state, part), value)
 }
 
 /** The newest page of the most recently opened threads that fit. Positions are never saved. */
@@ -63,17 +56,9 @@ export function saveDraft(conversationId: string, text: string): AppThunk {
 
 /** Keeps threads, unsent messages and a running share across restarts, and clears what has gone. */
 export const savedChats: Service = (store, { storage, lifecycle, media }) => {
-  let timer: ReturnType<typeof setTimeout> | undefined
   const save = (part: string, value: unknown): void => write(storage, store.getState(), part, value)
   const read = <Value>(part: string): Value | undefined =>
     storage.read<Value>(keyFor(store.getState(), part))
-
-  function flush(): void {
-    if (timer === undefined) return
-    clearTimeout(timer)
-    timer = undefined
-    save("threads", savedThreads(store.getState().threads))
-  }
 
   store.dispatch(threadActions.threadsRestored(read<Threads>("threads") ?? {}))
   store.dispatch(outboxRestored(read<Outgoing[]>("outbox") ?? []))
@@ -81,11 +66,16 @@ export const savedChats: Service = (store, { storage, lifecycle, media }) => {
   if (share) store.dispatch(shareRestored(share))
 
   return stopAll(
+    saveAfterChanges(
+      store,
+      lifecycle,
+      (state) => state.threads,
+      () => save("threads", savedThreads(store.getState().threads)),
+    ),
     watch(
       store,
       (state) => state.threads,
       (threads, before) => {
-        timer ??= setTimeout(flush, SAVE_AFTER_MS)
         if (lostAnyCopy(threads, before)) media.forgetDownloads()
       },
     ),
@@ -100,14 +90,10 @@ export const savedChats: Service = (store, { storage, lifecycle, media }) => {
       (changed) => save("share", changed),
     ),
     watch(store, selectMe, (me, before) => {
-      for (const was of before?.memberships ?? []) {
-        const now = membershipIn(me, was.orgId)
-        if (now && standingOf(now) === standingOf(was)) continue
-        store.dispatch(threadActions.threadsPurged(was.orgId))
+      for (const orgId of orgsWithNewStanding(before, me)) {
+        store.dispatch(threadActions.threadsPurged(orgId))
       }
     }),
-    lifecycle.onChange(flush),
     onSessionEnd(store, () => media.wipe()),
-    flush,
   )
 }

@@ -3,6 +3,7 @@ import { bytesToHex } from "@noble/hashes/utils"
 
 import { readReply } from "@/services/api/readReply"
 import type { Gateways } from "@/services/gateways/gateways"
+import { saveOrForget } from "@/services/offline/saving"
 import { signInRoutes } from "@core/contract/signIn"
 
 const KEY_PREFIX = "owedSignOut."
@@ -16,11 +17,8 @@ async function settle({ http, storage }: Gateways, tokenDigest: string): Promise
 export function oweSignOut(gateways: Gateways, token: string): void {
   const tokenDigest = bytesToHex(sha256(token))
   void settle(gateways, tokenDigest)
-  try {
-    gateways.storage.write(KEY_PREFIX + tokenDigest, true)
-  } catch {
-    // With no room for the note, the request above is the only try.
-  }
+  // With no room for this note, the request above is the only try.
+  saveOrForget(gateways.storage, KEY_PREFIX + tokenDigest, true)
 }
 
 export function settleOwedSignOuts(gateways: Gateways): void {

@@ -1,3 +1,4 @@
+import { saveOrForget } from "@/services/offline/saving"
 import { type AwaitedCode, codeAwaited, selectAwaitedCode } from "@/store/awaitedCodeSlice"
 import { selectIsOffline } from "@/store/connectionSlice"
 import { selectUserId } from "@/store/sessionSlice"
@@ -17,14 +18,9 @@ export const resumeSignIn: Service = (store, { storage }) => {
   if (isCurrent) store.dispatch(codeAwaited(saved))
   else storage.remove(AWAITED_CODE_KEY)
 
-  return watch(store, selectAwaitedCode, (awaited) => {
-    storage.remove(AWAITED_CODE_KEY)
-    try {
-      if (awaited) storage.write(AWAITED_CODE_KEY, awaited)
-    } catch {
-      // A full disk costs only the resuming.
-    }
-  })
+  return watch(store, selectAwaitedCode, (awaited) =>
+    saveOrForget(storage, AWAITED_CODE_KEY, awaited),
+  )
 }
 
 export const sessionUpkeep: Service = (store, gateways) => {

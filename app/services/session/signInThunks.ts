@@ -7,7 +7,7 @@ import { signInRoutes } from "@core/contract/signIn"
 
 import { type Attempt, awaitCode } from "./awaitCode"
 
-export const ACCOUNT_DELETED = "Your account has been deleted."
+const ACCOUNT_DELETED = "Your account has been deleted."
 
 export function requestSignInCode(email: string): AppThunk<Attempt> {
   return (dispatch) =>
