@@ -9,6 +9,8 @@ import { meRoutes } from "@core/contract/me"
 import { type ServerFrame, type Topic, TOPICS } from "@core/contract/socket"
 
 const PROBE_EVERY_MS = 3000
+/** Some proxies let requests through and block sockets. */
+const WITHOUT_SOCKET_EVERY_MS = 30_000
 /** Two hundred people answering one offer cost a manager's app a few reads, not two hundred. */
 const GATHER_MS = 400
 
@@ -39,6 +41,11 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
   function probe(): void {
     if (lifecycle.isActive()) void store.dispatch(callRoute(meRoutes.health, {}))
   }
+
+  const polling = setInterval(() => {
+    const isReachable = lifecycle.isActive() && !selectIsOffline(store.getState())
+    if (isReachable && !socket.isReady()) refresh(TOPICS)
+  }, WITHOUT_SOCKET_EVERY_MS)
 
   function onFrame(frame: ServerFrame): void {
     if (frame.type === "data.changed") refresh(frame.topics)
@@ -82,6 +89,7 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
     () => {
       clearTimeout(gathering)
       clearInterval(probing)
+      clearInterval(polling)
       socket.connectAs(null)
     },
   )

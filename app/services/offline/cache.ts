@@ -11,7 +11,9 @@ import {
 } from "@/store/workspaceSlice"
 
 import { savedQueries } from "./savedQueries"
-import { saveAfterChanges, saveOrForget } from "./saving"
+import { ifThisRelease, saveAfterChanges, saveOrForget, type Stamped, stamped } from "./saving"
+
+type SavedWorkspace = Omit<Workspace, "me"> & { me: Stamped<Workspace["me"]> }
 
 /** Restores the user's replies before the first render, and saves them as they change. */
 export const offlineCache: Service = (store, { storage, lifecycle }) => {
@@ -30,11 +32,13 @@ export const offlineCache: Service = (store, { storage, lifecycle }) => {
     if (key) saveOrForget(storage, key, value)
   }
 
-  const saveQueries = (): void => write("queries", savedQueries(store.getState().api))
+  const saveQueries = (): void => write("queries", stamped(savedQueries(store.getState().api)))
 
-  const workspace = read<Workspace>("workspace")
-  const queries = read<object>("queries")
-  if (workspace) store.dispatch(workspaceRestored(workspace))
+  const workspace = read<SavedWorkspace>("workspace")
+  const queries = ifThisRelease(read<Stamped<object>>("queries"))
+  if (workspace) {
+    store.dispatch(workspaceRestored({ ...workspace, me: ifThisRelease(workspace.me) ?? null }))
+  }
   if (workspace && queries) store.dispatch({ type: CACHE_RESTORED, payload: queries })
 
   return stopAll(
@@ -47,7 +51,7 @@ export const offlineCache: Service = (store, { storage, lifecycle }) => {
       store,
       (state) => state.workspace,
       ({ me, orgId, myWork, roleChanges }) => {
-        write("workspace", { me, orgId, myWork, roleChanges } satisfies Workspace)
+        write("workspace", { me: stamped(me), orgId, myWork, roleChanges } satisfies SavedWorkspace)
       },
     ),
     saveAfterChanges(store, lifecycle, (state) => state.api.queries, saveQueries),

@@ -7,7 +7,7 @@ import type { AppThunk, RootState, Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
 import { orgsWithNewStanding, selectMe } from "@/store/workspaceSlice"
 
-import { saveAfterChanges, saveOrForget } from "./saving"
+import { ifThisRelease, saveAfterChanges, saveOrForget, type Stamped, stamped } from "./saving"
 
 /** A browser's five million characters are shared with the other caches and the check-ins. */
 const MAX_CHARACTERS = 800_000
@@ -60,7 +60,8 @@ export const savedChats: Service = (store, { storage, lifecycle, media }) => {
   const read = <Value>(part: string): Value | undefined =>
     storage.read<Value>(keyFor(store.getState(), part))
 
-  store.dispatch(threadActions.threadsRestored(read<Threads>("threads") ?? {}))
+  const saved = ifThisRelease(read<Stamped<Threads>>("threads"))
+  store.dispatch(threadActions.threadsRestored(saved ?? {}))
   store.dispatch(outboxRestored(read<Outgoing[]>("outbox") ?? []))
   const share = read<ShareState>("share")
   if (share) store.dispatch(shareRestored(share))
@@ -70,7 +71,7 @@ export const savedChats: Service = (store, { storage, lifecycle, media }) => {
       store,
       lifecycle,
       (state) => state.threads,
-      () => save("threads", savedThreads(store.getState().threads)),
+      () => save("threads", stamped(savedThreads(store.getState().threads))),
     ),
     watch(
       store,

@@ -1,3 +1,4 @@
+import { appVersion } from "@/config/version"
 import type { LifecycleGateway } from "@/services/gateways/lifecycle"
 import type { Stop } from "@/services/gateways/listeners"
 import type { StorageGateway } from "@/services/gateways/storage"
@@ -14,6 +15,20 @@ export function saveOrForget(storage: StorageGateway, key: string, value: unknow
     // The disk is full.
   }
   storage.remove(key)
+}
+
+/** Copies of the server's replies, whose shape another release may not know. */
+export interface Stamped<Replies> {
+  version: string | undefined
+  replies: Replies
+}
+
+export function stamped<Replies>(replies: Replies): Stamped<Replies> {
+  return { version: appVersion(), replies }
+}
+
+export function ifThisRelease<Replies>(saved: Stamped<Replies> | undefined): Replies | undefined {
+  return saved?.version === appVersion() ? saved?.replies : undefined
 }
 
 /** Saves once for a burst of changes, and at once when the app leaves the screen or stops. */

@@ -1,4 +1,5 @@
 import { press, see } from "@test/app/actions"
+import type { Phone } from "@test/app/fakeGateways"
 import { LOCAL_PUSH_TOKEN } from "@test/app/localPush"
 import { renderApp, startRuntime } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
@@ -34,16 +35,30 @@ test("an alert is displayed unless the switch is off, and a tap on it opens the 
   await see("Use the side door")
 })
 
-test("a burst of displayed alerts is read together", () => {
+/** How often topics are read again in the minute after `happen`. */
+function readsInAMinute(happen: (phone: Phone) => void) {
   jest.useFakeTimers()
   const { phone, store, stop } = startRuntime()
   const dispatch = jest.spyOn(store, "dispatch")
-  for (let count = 0; count < 200; count++) phone.push.receive({} as never)
-  jest.advanceTimersByTime(1000)
+  phone.socket.isReady = () => true
+  happen(phone)
+  jest.advanceTimersByTime(60_000)
   const reads = dispatch.mock.calls.filter(([action]) => api.util.invalidateTags.match(action))
   stop()
   jest.useRealTimers()
-  expect(reads).toHaveLength(2)
+  return reads.length
+}
+
+test("a burst of displayed alerts is read together", () => {
+  const burst = ({ push }: Phone) => Array.from({ length: 200 }, () => push.receive({} as never))
+  expect(readsInAMinute(burst)).toBe(2)
+})
+
+test("a blocked socket is made up for by a slow poll, in the foreground only", () => {
+  const block = ({ socket }: Phone) => (socket.isReady = () => false)
+  expect(readsInAMinute(() => {})).toBe(0)
+  expect(readsInAMinute(block)).toBe(2)
+  expect(readsInAMinute((phone) => [block(phone), phone.lifecycle.set(false)])).toBe(0)
 })
 
 test("the socket closes in the background, and what changed meanwhile shows on return", async () => {

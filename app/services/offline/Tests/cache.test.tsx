@@ -1,7 +1,14 @@
 import { gone, press, see } from "@test/app/actions"
-import { renderApp } from "@test/app/renderApp"
+import { renderApp, startRuntime } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
 import { act, screen, waitFor } from "@testing-library/react-native"
+
+import { appVersion } from "@/config/version"
+import { checkInNow } from "@/services/offline/checkInQueue"
+import { readDraft, saveDraft } from "@/services/offline/savedChats"
+import { threadActions } from "@/store/threadsSlice"
+
+jest.mock("@/config/version", () => ({ appVersion: jest.fn(() => "1.0.0") }))
 
 const world = standInWorld()
 
@@ -16,6 +23,31 @@ test("a restart shows the saved lists before the server has answered anything", 
   renderApp({ phone })
   expect(await see("Gala dinner")).toBeOnTheScreen()
   release()
+})
+
+test("another release drops the saved replies, and keeps what is the user's own", async () => {
+  const firm = await world.firm()
+  const { phone, store, kill } = renderApp({ as: firm.staff[0] })
+  await see("No offers right now")
+  act(() => {
+    phone.network.set(false)
+    store.dispatch(checkInNow("booking"))
+    store.dispatch(saveDraft("chat", "Running late"))
+    store.dispatch(threadActions.threadOpened({ conversationId: "chat" }))
+    store.dispatch(threadActions.latestFetched({ conversationId: "chat", messages: [] }))
+  })
+  kill()
+  const sameRelease = startRuntime({ phone })
+  expect(sameRelease.store.getState().threads).toHaveProperty("chat")
+  sameRelease.stop()
+
+  jest.mocked(appVersion).mockReturnValue("1.1.0")
+  const updated = startRuntime({ phone }).store
+  const { api, threads, workspace, session, checkIns } = updated.getState()
+  expect([api.queries, threads, workspace.me]).toEqual([{}, {}, null])
+  expect([session.token, workspace.orgId]).toEqual([firm.staff[0].token, firm.id])
+  expect(checkIns.booking?.state).toBe("waiting")
+  expect(updated.dispatch(readDraft("chat"))).toBe("Running late")
 })
 
 test("offline, a list that was invalidated out of sight still opens, and catches up later", async () => {
