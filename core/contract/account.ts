@@ -28,7 +28,7 @@ export const deletionForm = z.object({
     .regex(/^DELETE$/, TYPE_DELETE),
 })
 
-export const deletionPreview = z.object({
+const deletionPreview = z.object({
   organisations: z.array(
     z.object({
       orgId: z.string(),

@@ -19,7 +19,7 @@ export type Availability = z.output<typeof availability>
 /** Null unsets. */
 const choice = z.boolean().nullable()
 
-export const availabilityChanges = z.object({
+const availabilityChanges = z.object({
   weekly: z
     .array(z.object({ weekday, available: choice }))
     .max(7)

@@ -64,7 +64,7 @@ export const conversationSummary = conversationHead.extend({
 export type ConversationSummary = z.output<typeof conversationSummary>
 
 /** All that a colleague may know of a person. */
-export const participant = z.object({ userId: z.string(), name: z.string(), role })
+const participant = z.object({ userId: z.string(), name: z.string(), role })
 export type Participant = z.output<typeof participant>
 
 const seq = z.int().min(0).max(LAST_SEQ)

@@ -2,7 +2,7 @@ import { z } from "zod"
 
 import { isStorable } from "../rules/text"
 
-export const DEFAULT_PAGE_SIZE = 50
+const DEFAULT_PAGE_SIZE = 50
 export const MAX_PAGE_SIZE = 200
 
 /** An id in a request. */

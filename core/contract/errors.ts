@@ -15,4 +15,3 @@ export const errorDetail = z.object({
 export type ErrorDetail = z.output<typeof errorDetail>
 
 export const errorReply = z.object({ error: errorDetail })
-export type ErrorReply = z.output<typeof errorReply>

@@ -28,7 +28,7 @@ export type OwnOffer = z.output<typeof ownOffer>
  * Advice on one person for one shift. `booked` is a clash in this organisation; a clash in
  * another reads `unavailable`, the same as a day off. `unknown` means that they have not said.
  */
-export const availabilityHint = z.enum(["available", "unavailable", "booked", "unknown"])
+const availabilityHint = z.enum(["available", "unavailable", "booked", "unknown"])
 export type AvailabilityHint = z.output<typeof availabilityHint>
 
 export const candidate = z.object({

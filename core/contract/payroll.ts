@@ -18,7 +18,7 @@ export const jobRoleFields = z.object({
   chargeRate: hourlyRate.nullable().optional(),
 })
 
-export const ratedRole = jobRole.extend({ chargeRate: z.number().nullable() })
+const ratedRole = jobRole.extend({ chargeRate: z.number().nullable() })
 export type RatedRole = z.output<typeof ratedRole>
 
 const day = z.iso.date({
@@ -43,7 +43,7 @@ const job = z.object({
   roleName: z.string(),
 })
 
-export const scheduledJob = job.extend({
+const scheduledJob = job.extend({
   status: z.enum(SHIFT_STATUSES),
   places: z.number(),
   booked: z.array(z.object({ userId: z.string(), name: z.string() })),
@@ -69,7 +69,7 @@ const approvedHours = z.object({
   pay: z.number(),
 })
 
-export const jobProfit = job.extend({
+const jobProfit = job.extend({
   ...approvedHours.shape,
   /** Null when the shift has none, and then so are `charge` and `margin`. */
   chargeRate: z.number().nullable(),
@@ -79,7 +79,7 @@ export const jobProfit = job.extend({
 })
 export type JobProfit = z.output<typeof jobProfit>
 
-export const personPay = approvedHours.extend({
+const personPay = approvedHours.extend({
   userId: z.string(),
   name: z.string(),
   standing: z.enum(["active", "former", "deleted"]),

@@ -63,7 +63,7 @@ export const shift = z.object({
 })
 export type Shift = z.output<typeof shift>
 
-export const shiftFilter = z.enum(["upcoming", "drafts", "past"])
+const shiftFilter = z.enum(["upcoming", "drafts", "past"])
 export type ShiftFilter = z.output<typeof shiftFilter>
 
 export const shiftRoutes = {

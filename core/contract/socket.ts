@@ -26,7 +26,7 @@ export const TOPICS = [
 ] as const
 export type Topic = (typeof TOPICS)[number]
 
-export const helloFrame = z.object({ type: z.literal("hello"), token: z.string().max(256) })
+const helloFrame = z.object({ type: z.literal("hello"), token: z.string().max(256) })
 
 export const clientFrame = z.discriminatedUnion("type", [
   helloFrame,

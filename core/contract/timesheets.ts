@@ -10,7 +10,7 @@ export const timesheetNote = typedText("The note", 2000)
 export const returnReason = typedText("The reason", 500).min(1, "Say what needs changing")
 
 /** The limits that relate these to each other and to the shift are in `hoursProblem`. */
-export const timesheetFields = z.object({
+const timesheetFields = z.object({
   start: sentInstant,
   end: sentInstant,
   breakMin: z.int("The break must be a whole number of minutes"),

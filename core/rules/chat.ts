@@ -1,13 +1,13 @@
 export const MAX_MESSAGE_LENGTH = 4000
 export const MAX_CONVERSATION_SIZE = 5000
 
-export const MAX_FILE_MB = 20
+const MAX_FILE_MB = 20
 export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024
 export const FILE_TOO_LARGE = `A file can be at most ${MAX_FILE_MB} MB`
 export const FILE_EMPTY = "That file is empty"
 
 export const SHARE_MINUTES = [15, 30, 60] as const
-export const MAX_SHARE_MINUTES = 60
+const MAX_SHARE_MINUTES = 60
 
 /** A thread counts as open for this long after the app last said so. */
 export const OPEN_FOR_MS = 20_000

@@ -3,11 +3,11 @@
 export const CODE_DIGITS = 6
 export const CODE_LIFE_SECONDS = 600
 export const RESEND_SECONDS = 60
-export const TRIES_PER_CODE = 5
-export const LIVE_CODES = 2
-export const CODES_PER_HOUR = 10
+const TRIES_PER_CODE = 5
+const LIVE_CODES = 2
+const CODES_PER_HOUR = 10
 export const MISSES_PER_DAY = 20
-export const REPEAT_SECONDS = 120
+const REPEAT_SECONDS = 120
 
 const HOUR = 3_600_000
 const DAY = 24 * HOUR

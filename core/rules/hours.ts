@@ -12,7 +12,7 @@ import {
 } from "./time"
 import { spanOn, type SpanResult, type WallTimes } from "./wallSpan"
 
-export const MAX_DRIVING_MIN = 600
+const MAX_DRIVING_MIN = 600
 const DAY_MIN = 24 * 60
 
 /** Allows for a phone's clock running fast, and for rounding up to the quarter hour. */

@@ -32,7 +32,7 @@ export type OfferClosure = (typeof OFFER_CLOSURES)[number]
 export type TimesheetStatus = (typeof TIMESHEET_STATUSES)[number]
 
 export const MAX_PLACES = 50
-export const DECLINE_NOTICE_MS = 24 * HOUR_MS
+const DECLINE_NOTICE_MS = 24 * HOUR_MS
 export const CHECK_IN_OPENS_MS = 4 * HOUR_MS
 /** How long after a shift's end each reminder is due. */
 export const REMINDERS_AFTER_MS = [2 * HOUR_MS, 24 * HOUR_MS] as const

@@ -12,7 +12,7 @@ import { managerIds } from "./managers"
 import { nextRows, type PageRequest, toPage } from "./paging"
 
 /** How long an open app has to receive an alert before it goes by email. */
-export const EMAIL_AFTER_MS = 5000
+const EMAIL_AFTER_MS = 5000
 
 export interface AlertDraft {
   orgId: string
