@@ -1,9 +1,10 @@
+import { DAY_MS, MINUTE_MS } from "@core/rules/time"
+
 import type { Context } from "../context"
 import { Prisma } from "../database/client"
 import type { Job } from "./schedule"
 
-const MINUTE_MS = 60_000
-const ALERT_LIFE_MS = 90 * 24 * 60 * MINUTE_MS
+const ALERT_LIFE_MS = 90 * DAY_MS
 const SWEEP_BATCH = 5_000
 
 /** In batches, so that a backlog never holds the embedded database for long. */
