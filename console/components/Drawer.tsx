@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from "react"
-import { Modal, Pressable, View } from "react-native"
+import { Modal, View } from "react-native"
 
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
 import { PageChromeContext } from "@/components/Common/PageChrome"
+import { Tappable } from "@/components/Common/Tappable"
 import { COLOURS } from "@/tamagui.config"
 
 import { useUnsaved } from "../navigation/unsaved"
@@ -28,7 +29,12 @@ export function Drawer({ title, dirty = false, onClose, children }: DrawerProps)
         <View style={{ width: 480, maxWidth: "100%" }}>
           <PageChromeContext value={{ title, onBack: close }}>{children}</PageChromeContext>
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={close} style={{ flex: 1, outlineWidth: 0 }} />
+        <Tappable
+          aria-hidden
+          tabIndex={-1}
+          onPress={close}
+          style={{ flex: 1, minWidth: 0, outlineWidth: 0 }}
+        />
       </View>
       <ConfirmSheet
         danger

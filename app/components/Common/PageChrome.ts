@@ -7,6 +7,8 @@ export interface PageChrome {
   onBack?: () => void
   /** True above a tab bar, which keeps clear of the home bar itself. */
   aboveTabBar?: boolean
+  /** True while another screen or tab shows in its place. */
+  covered?: boolean
 }
 
 export const PageChromeContext = createContext<PageChrome>({ title: "" })

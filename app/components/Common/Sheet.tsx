@@ -1,15 +1,30 @@
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useContext, useEffect } from "react"
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native"
 import X from "lucide-react-native/icons/x"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { XStack, YStack } from "tamagui"
 
+import { useJustOpened } from "@/services/hooks/useJustOpened"
 import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 
 import { Heading } from "./Heading"
 import { IconButton } from "./IconButton"
 import { AboveKeyboard } from "./keyboard"
 import { KEYBOARD_SCROLLABLE } from "./layout"
+import { PageChromeContext } from "./PageChrome"
+
+/** Not a Pressable, which would take the sheet's first focus. */
+function Outside({ onTap }: { onTap: () => void }): ReactElement {
+  const { top } = useSafeAreaInsets()
+  const justOpened = useJustOpened()
+  return (
+    <View
+      onStartShouldSetResponder={() => !justOpened}
+      onResponderRelease={onTap}
+      style={{ flex: 1, minHeight: top + SPACE.xl }}
+    />
+  )
+}
 
 interface SheetProps {
   open: boolean
@@ -20,12 +35,16 @@ interface SheetProps {
 }
 
 /**
- * Closes by its button, a tap outside, Escape or Android's back. iOS cannot open a sheet while
- * another is closing, so steps that follow each other share one.
+ * Closes by its button, a tap outside, Escape or Android's back, and when its screen is left. iOS
+ * cannot open a sheet while another is closing, so steps that follow each other share one.
  */
 export function Sheet({ open, title, onClose, children, footer }: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets()
-  if (!open) return null
+  const { covered } = useContext(PageChromeContext)
+  useEffect(() => {
+    if (open && covered) onClose()
+  }, [open, covered, onClose])
+  if (!open || covered) return null
   return (
     <Modal
       transparent
@@ -39,12 +58,7 @@ export function Sheet({ open, title, onClose, children, footer }: SheetProps): R
     >
       <View style={styles.scrim}>
         <AboveKeyboard spare={insets.bottom}>
-          {/* Not a Pressable, which would take the sheet's first focus. */}
-          <View
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-            style={{ flex: 1, minHeight: insets.top + SPACE.xl }}
-          />
+          <Outside onTap={onClose} />
           <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
             <View style={styles.handle} />
             <XStack alignItems="center" paddingLeft="$lg" paddingRight="$xs">

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useId } from "react"
 import {
   Platform,
   Pressable,
@@ -8,6 +8,8 @@ import {
 } from "react-native"
 
 import { TOUCH_TARGET } from "@/tamagui.config"
+
+import { isStrayTap } from "./strayTap"
 
 interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
   /** Needed only where the text inside does not say what it does. */
@@ -39,13 +41,15 @@ export function Tappable({
   pressedStyle = DIMMED,
   ...props
 }: TappableProps): ReactElement {
+  const id = useId()
   const press = (): void => onPress?.()
   const needsSpaceBar = Platform.OS === "web" && role !== "button" && !props.disabled
   return (
     <Pressable
       role={role}
       aria-label={label}
-      onPress={press}
+      // Controls with one label count as one, so that Back can be tapped twice in a row.
+      onPress={(event) => isStrayTap(label ?? id, event) || press()}
       style={({ pressed }) => [TARGET, style, pressed && pressedStyle]}
       {...(needsSpaceBar ? spaceBarHandler(press) : undefined)}
       {...props}
