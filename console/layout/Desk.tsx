@@ -23,6 +23,7 @@ export function Desk({ managed, orgId, title, children }: DeskProps): ReactEleme
   useEffect(() => {
     document.title = `${title} · Shift Timesheet`
     main.current?.scrollTo(0, 0)
+    return () => void (document.title = "Shift Timesheet")
   }, [title])
   const focusPage = (): void => main.current?.focus()
   const onBack = canGoBack() ? goBack : undefined

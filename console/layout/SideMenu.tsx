@@ -21,6 +21,7 @@ import {
   useAddress,
 } from "../navigation/address"
 import { PAGES } from "../navigation/pages"
+import { mayLeave } from "../navigation/unsaved"
 
 interface SideMenuProps {
   managed: Membership[]
@@ -107,6 +108,7 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
             type="button"
             className="menu-item"
             onClick={() => {
+              if (!mayLeave()) return
               dispatch(signOut())
               startAfresh()
             }}

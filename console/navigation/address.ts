@@ -1,5 +1,7 @@
 import { useMemo, useSyncExternalStore } from "react"
 
+import { createListeners } from "@/services/gateways/listeners"
+
 import { mayLeave } from "./unsaved"
 
 const BASE = "/console"
@@ -25,39 +27,57 @@ function addressAt(href: string): Address {
   return { page, params: Object.fromEntries(searchParams) }
 }
 
-function subscribe(onChange: () => void): () => void {
-  window.addEventListener("popstate", onChange)
-  return () => window.removeEventListener("popstate", onChange)
+/** What each entry of the browser's history is stamped with. */
+interface Stamp {
+  /** Its place in the history, since a browser does not say how far Back or Forward has moved. */
+  step: number
+  /** Whether the entry before it is also this person's, in the web app. */
+  hasBack: boolean
 }
 
+function currentEntry(): Stamp & { href: string } {
+  const stamp = window.history.state as Stamp | null
+  return { step: 0, hasBack: false, ...stamp, href: window.location.href }
+}
+
+const changes = createListeners<void>()
+let shown = currentEntry()
+
+function changed(): void {
+  shown = currentEntry()
+  changes.emit()
+}
+
+// Back and Forward cannot be stopped, only walked back before the page shows them.
+window.addEventListener("popstate", () => {
+  const moved = currentEntry().step - shown.step
+  if (moved === 0 || mayLeave()) changed()
+  else window.history.go(-moved)
+})
+
 export function useAddress(): Address {
-  const href = useSyncExternalStore(subscribe, () => window.location.href)
+  const href = useSyncExternalStore(changes.add, () => shown.href)
   return useMemo(() => addressAt(href), [href])
 }
 
-function changed(): void {
-  window.dispatchEvent(new PopStateEvent("popstate"))
-}
-
-/** Whether the entry before this one in the browser's history is also the web app's. */
 export function canGoBack(): boolean {
-  return window.history.state === "pushed"
+  return shown.hasBack
 }
 
 export function goBack(): void {
-  if (mayLeave()) window.history.back()
+  window.history.back()
 }
 
 export function go(address: Address): void {
   const href = hrefOf(address)
-  if (href === hrefOf(addressAt(window.location.href)) || !mayLeave()) return
-  window.history.pushState("pushed", "", href)
+  if (href === hrefOf(addressAt(shown.href)) || !mayLeave()) return
+  window.history.pushState({ step: shown.step + 1, hasBack: true } satisfies Stamp, "", href)
   changed()
 }
 
 /** Changes the address without adding to the history. */
 export function amend({ page, params }: Partial<Address>): void {
-  const now = addressAt(window.location.href)
+  const now = addressAt(shown.href)
   const href = hrefOf({ page: page ?? now.page, params: { ...now.params, ...params } })
   window.history.replaceState(window.history.state, "", href)
   changed()
@@ -65,6 +85,6 @@ export function amend({ page, params }: Partial<Address>): void {
 
 /** Leaves nothing in the address for whoever signs in next. */
 export function startAfresh(): void {
-  window.history.replaceState(null, "", BASE)
+  window.history.replaceState({ step: shown.step, hasBack: false } satisfies Stamp, "", BASE)
   changed()
 }

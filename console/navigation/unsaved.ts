@@ -2,7 +2,7 @@ import { useEffect } from "react"
 
 let unsavedForms = 0
 
-/** While `dirty`, following a link or closing the tab asks first. */
+/** While `dirty`, a link, Back, Forward, signing out and closing the tab all ask first. */
 export function useUnsaved(dirty: boolean): void {
   useEffect(() => {
     if (!dirty) return undefined

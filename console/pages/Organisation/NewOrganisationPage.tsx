@@ -16,6 +16,7 @@ import { orgFields } from "@core/contract/orgs"
 
 import { FormRefusal } from "../../components/FormRefusal"
 import { amend, NEW_ORGANISATION } from "../../navigation/address"
+import { useUnsaved } from "../../navigation/unsaved"
 import { useCreateOrgMutation } from "../../services/payrollApi"
 import { showRefusal } from "../../services/showRefusal"
 import { OrgFields } from "./OrgFields"
@@ -32,7 +33,8 @@ export function NewOrganisationPage(): ReactElement {
     resolver: zodResolver(fields),
     defaultValues: { ownName: user.name, name: "", timezone: zoneOfThisComputer(), currency: "" },
   })
-  const { errors, isSubmitting, defaultValues } = form.formState
+  const { errors, isDirty, isSubmitting, defaultValues } = form.formState
+  useUnsaved(isDirty)
 
   const submit = form.handleSubmit(async ({ ownName, ...body }) => {
     // Holds this page open when the new membership arrives before the reply does.
