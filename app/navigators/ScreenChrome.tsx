@@ -7,6 +7,8 @@ import { PageChromeContext } from "@/components/Common/PageChrome"
 import { api } from "@/services/api/api"
 import { useAppDispatch } from "@/store/hooks"
 
+import { useResumedFocus } from "./useResumedFocus"
+
 /** A browser only stacks the other tabs underneath, where a keyboard would still reach them. */
 const OUT_OF_REACH = Platform.OS === "web" ? ({ visibility: "hidden" } as ViewStyle) : undefined
 
@@ -25,16 +27,22 @@ export function ScreenChrome({ title, aboveTabBar, children }: ScreenChromeProps
   const navigation = useNavigation()
   const { key } = useRoute()
   const focused = useIsFocused()
+  const resumed = useResumedFocus(focused)
   const canGoBack = useNavigationState((state) =>
     state.type === "tab" ? (state.history?.length ?? 0) > 1 : state.routes[0]?.key !== key,
   )
   const chrome = useMemo(
-    () => ({ title, aboveTabBar, onBack: canGoBack ? () => navigation.goBack() : undefined }),
-    [title, aboveTabBar, canGoBack, navigation],
+    () => ({
+      title,
+      aboveTabBar,
+      covered: !focused,
+      onBack: canGoBack ? () => navigation.goBack() : undefined,
+    }),
+    [title, aboveTabBar, focused, canGoBack, navigation],
   )
   return (
     <PageChromeContext value={chrome}>
-      <View style={[{ flex: 1 }, !focused && OUT_OF_REACH]}>
+      <View style={[{ flex: 1 }, !focused && OUT_OF_REACH]} {...resumed}>
         <ErrorBoundary onReset={() => dispatch(api.util.resetApiState())}>{children}</ErrorBoundary>
       </View>
     </PageChromeContext>

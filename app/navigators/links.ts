@@ -3,9 +3,10 @@ import { getStateFromPath, type LinkingOptions, type PathConfigMap } from "@reac
 
 import type { RootParams } from "@/screens/ScreenProps"
 import type { RootState } from "@/store/types"
-import type { Standing } from "@core/rules/permissions"
+import { selectMembership } from "@/store/workspaceSlice"
+import { can, type Standing } from "@core/rules/permissions"
 
-import type { Audience } from "./screenList"
+import type { Audience, ScreenEntry } from "./screenList"
 import { screensFor } from "./screens"
 import { signedOutStack } from "./signInScreens"
 import { TAB_SETS, TABS } from "./tabSets"
@@ -49,6 +50,12 @@ export function homeState(audience: Audience, state: RootState): StackState {
   return { routes: names.map((name) => ({ name })) }
 }
 
+/** Home, showing the tab whose address the screen's own begins with, if there is one. */
+function homeUnder({ path }: ScreenEntry, side: Standing): StackState["routes"][number] {
+  const tab = TAB_SETS[side].find((name) => path.startsWith(`${TABS[name].path}/`))
+  return { name: "Home", state: tab && { routes: [{ name: tab }] } }
+}
+
 /** The screen at an address, on top of home so that back has somewhere to go. */
 export function stateAt(
   path: string,
@@ -64,6 +71,9 @@ export function stateAt(
   }
   const [screen] = linked?.routes ?? []
   if (!screen) return undefined
-  const [bottom] = homeState(audience, state).routes
+  const entry = screensFor(audience).find(([name]) => name === screen.name)?.[1]
+  if (entry?.needs && !can(selectMembership(state), entry.needs)) return undefined
+  const bottom =
+    entry && hasTabs(audience) ? homeUnder(entry, audience) : homeState(audience, state).routes[0]
   return !bottom || bottom.name === screen.name ? linked : { routes: [bottom, screen] }
 }

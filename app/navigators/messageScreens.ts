@@ -30,12 +30,14 @@ export const MESSAGE_SCREENS: ScreenList<MessageParams> = {
     path: "messages/:conversationId/add",
     title: "Add people",
     audiences: ["staff", "manager"],
+    needs: "chat.manage",
     component: AddPeopleScreen,
   },
   NewConversation: {
     path: "new-conversation",
     title: "New conversation",
     audiences: ["staff", "manager"],
+    needs: "chat.create",
     component: NewConversationScreen,
   },
 }

@@ -2,7 +2,7 @@ import type { ComponentType } from "react"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { RootParams } from "@/screens/ScreenProps"
-import type { Standing } from "@core/rules/permissions"
+import type { Action, Standing } from "@core/rules/permissions"
 
 /** Who is looking. A `newcomer` is signed in but belongs to no organisation. */
 export type Audience = "signedOut" | "newcomer" | Standing
@@ -13,6 +13,8 @@ export interface ScreenEntry<Screen = object> {
   title: string
   /** For anyone else the screen does not exist, and its address leads home. */
   audiences: readonly Audience[]
+  /** For a screen that the staff tabs offer only to a manager who is in My work. */
+  needs?: Action
   component: Screen
 }
 

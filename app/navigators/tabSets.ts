@@ -41,7 +41,7 @@ export const TABS: Record<TabName, TabEntry> = {
     title: "Timesheets",
     icon: Clock,
     component: WORK_TABS.MyTimesheets,
-    badge: ["hoursToSend", "to send"],
+    badge: ["hoursToSend", "to submit"],
   },
   Today: { path: "today", title: "Today", icon: Sun, component: TodayScreen },
   Shifts: {

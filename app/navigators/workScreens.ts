@@ -44,7 +44,7 @@ export const WORK_SCREENS: ScreenList<WorkParams> = {
   },
   ShiftForm: {
     path: "shifts/edit/:shiftId?",
-    title: "Shift form",
+    title: "Shift",
     audiences: ["manager"],
     component: ShiftFormScreen,
   },

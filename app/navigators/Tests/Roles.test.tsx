@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto"
+
 import { gone, openTab, press, see } from "@test/app/actions"
 import { renderApp } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
@@ -105,7 +107,7 @@ test("someone deactivated is told, and keeps the way to hours already worked", a
   await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { active: false })
   await see("Harbour Events has deactivated you")
   await expectTabs(["Home", "Timesheets", "Profile"])
-  await see("Send your hours")
+  await see("Submit your hours")
 
   await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { active: true })
   await see("Welcome back")
@@ -212,4 +214,28 @@ test("a screen that breaks leaves the tabs working, and recovers on a retry", as
   await press("Try again")
   await see("No jobs today")
   quiet.mockRestore()
+})
+
+test("a link to a new conversation opens for a manager in My work, and not for staff", async () => {
+  const firm = await world.firm()
+  const staff = renderApp({ as: firm.staff[0], at: "/new-conversation" })
+  await expectOn("Offers")
+  staff.kill()
+
+  const { phone, kill } = renderApp({ as: await firm.hire({ role: "manager" }) })
+  await press("My work", "switch")
+  await expectTabs(STAFF_TABS)
+  kill()
+  renderApp({ phone, at: "/new-conversation" })
+  await screen.findByLabelText("Search the team")
+  await press("Back")
+  await expectTabs(STAFF_TABS)
+})
+
+test("a link to something that is not there offers the way back, not a retry", async () => {
+  renderApp({ as: (await world.firm()).manager, at: `/shifts/${randomUUID()}` })
+  await see("Not available")
+  expect(screen.queryByText("Try again")).toBeNull()
+  await press("Go back")
+  await expectOn("Shifts")
 })
