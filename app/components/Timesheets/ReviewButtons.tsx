@@ -24,13 +24,15 @@ export function ReviewButtons({
   const about = `${sheet.userName}, ${sheet.shift.title}`
   return (
     <Columns>
-      <Button
-        kind="secondary"
-        label="Return"
-        accessibilityLabel={`Return: ${about}`}
-        disabled={disabled || busy}
-        onPress={onReturn}
-      />
+      {sheet.status === "submitted" && (
+        <Button
+          kind="secondary"
+          label="Return"
+          accessibilityLabel={`Return: ${about}`}
+          disabled={disabled || busy}
+          onPress={onReturn}
+        />
+      )}
       <Button
         kind="accept"
         label="Approve"

@@ -45,6 +45,9 @@ export function TimesheetReviewScreen({ route }: ScreenProps<"TimesheetReview">)
                     message={sheet.returnReason ?? ""}
                   />
                 )}
+                {sheet.status === "returned" && isWaiting && (
+                  <Notice message="Their account has been deleted, so no correction will come. You can approve the hours as they are." />
+                )}
                 <ReviewCard sheet={sheet} now={now} footer={isWaiting && buttonsFor(sheet)} />
                 {isWaiting && <OfflineNote to="approve or return hours" />}
               </>

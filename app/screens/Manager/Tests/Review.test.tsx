@@ -67,3 +67,16 @@ test("the link to a sheet that has been recalled says so", async () => {
   renderApp({ as: firm.manager, at: `/review/${id}` })
   expect(await see(/may have been recalled/)).toBeTruthy()
 })
+
+test("hours returned to a deleted account can still be approved, and not returned again", async () => {
+  const { firm, ada, id, sheet } = await submitted()
+  await ada.delete("/me", { confirm: "DELETE" })
+  const { version } = await sheet()
+  await firm.manager.post(`/timesheets/${id}/return`, { version, reason: "Wrong end time" })
+  renderApp({ as: firm.manager, at: `/review/${id}` })
+  await see(/no correction will come/)
+  expect(screen.queryByRole("button", { name: /^Return/ })).toBeNull()
+  await press(/^Approve/)
+  await see(/^Approved by/)
+  expect(await sheet()).toMatchObject({ status: "approved" })
+})
