@@ -9,6 +9,15 @@ interface AccessOffNoticeProps {
 
 export function AccessOffNotice({ to }: AccessOffNoticeProps): ReactElement {
   const { openSettings } = useGateways().location
+  if (globalThis.isSecureContext === false) {
+    return (
+      <Notice
+        tone="warning"
+        title={`${to} access is off`}
+        message="Browsers allow it only at an https:// address, and this one is not. Ask your manager for a secure address."
+      />
+    )
+  }
   return (
     <Notice
       tone="warning"

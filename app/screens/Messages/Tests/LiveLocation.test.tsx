@@ -43,6 +43,18 @@ test("refused permission says so, links to the settings and reads nothing", asyn
   expect(framesOf(phone, "message.send")).toEqual([])
 })
 
+test("a page served over plain HTTP names that as the cause, since no setting will help", async () => {
+  const { phone } = await (await barTeam(world)).openThread()
+  phone.location.ask.mockResolvedValue(false)
+  Object.assign(globalThis, { isSecureContext: false })
+  try {
+    await chooseToShare()
+    expect(await see(/only at an https:/)).toBeOnTheScreen()
+  } finally {
+    Object.assign(globalThis, { isSecureContext: undefined })
+  }
+})
+
 test("points get through in the background, and the first fix past the end stops the reading", async () => {
   const { phone, location, seenByBo } = await sharing()
   phone.lifecycle.set(false)
