@@ -27,6 +27,11 @@
         outline: 2px solid #26567b;
         outline-offset: 1px;
       }
+      /* A field that takes the focus brings its label and its error into view. */
+      input,
+      textarea {
+        scroll-margin: 40px 0 88px;
+      }
       input:focus-visible,
       textarea:focus-visible {
         outline-offset: -2px;

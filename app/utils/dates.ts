@@ -55,18 +55,25 @@ export function dayInWords(date: string, today: string): string {
   return date === addDays(today, -1) ? "Yesterday" : dayName(date, today)
 }
 
-export function shiftWhen(
-  shift: { date: string; start: string; end: string },
-  today: string,
-): string {
-  return `${dayInWords(shift.date, today)}, ${shift.start}–${shift.end}`
+interface WallTimes {
+  start: string
+  end: string
+}
+
+/** "22:00–06:00 next day". Ending at midnight is not worth the words. */
+export function wallTimes({ start, end }: WallTimes): string {
+  return `${start}–${end}${end <= start && end !== "00:00" ? " next day" : ""}`
+}
+
+export function shiftWhen(shift: WallTimes & { date: string }, today: string): string {
+  return `${dayInWords(shift.date, today)}, ${wallTimes(shift)}`
 }
 
 export function shiftDay(shift: { date: string; timezone: string }, now: Instant): string {
   return dayName(shift.date, dateIn(now, shift.timezone))
 }
 
-/** "22:00–06:00 next day". Ending at midnight is not worth the words. */
+/** As `wallTimes`, for instants, which can also tell the two sides of a clock change apart. */
 export function clockTimes(span: Span, zone: string): string {
   const runsOver =
     dateIn(span.endsAt, zone) !== dateIn(span.startsAt, zone) &&

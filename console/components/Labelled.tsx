@@ -38,12 +38,7 @@ export function Labelled({ label, hint, error, children }: LabelledProps): React
         "aria-invalid": Boolean(error),
         "aria-describedby": (error ?? hint) ? noteId : undefined,
       })}
-      <FieldError id={noteId} message={error} />
-      {hint && !error ? (
-        <Copy id={noteId} tone="quiet">
-          {hint}
-        </Copy>
-      ) : null}
+      <FieldError id={noteId} message={error} hint={hint} />
     </YStack>
   )
 }

@@ -6,6 +6,8 @@ import { Notice } from "./Notice"
 
 interface FailureNoticeProps {
   error: unknown
+  /** What failed, where that is not plain from the notice's place. */
+  about?: string
   /** Offered only where trying again can help, which it cannot after a refusal. */
   onRetry?: () => void
   onDismiss?: () => void
@@ -13,6 +15,7 @@ interface FailureNoticeProps {
 
 export function FailureNotice({
   error,
+  about,
   onRetry,
   onDismiss,
 }: FailureNoticeProps): ReactElement | null {
@@ -21,5 +24,13 @@ export function FailureNotice({
   if (failure.kind === "stale") return null
   const action =
     onRetry && isRetryable(failure) ? { label: "Try again", onPress: onRetry } : undefined
-  return <Notice tone="error" message={failure.message} action={action} onDismiss={onDismiss} />
+  return (
+    <Notice
+      tone="error"
+      title={about}
+      message={failure.message}
+      action={action}
+      onDismiss={onDismiss}
+    />
+  )
 }

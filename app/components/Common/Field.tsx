@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useId } from "react"
+import { type ReactElement, type ReactNode, type Ref, useId } from "react"
 import { Platform, TextInput, type TextInputProps, type TextStyle } from "react-native"
 import { YStack } from "tamagui"
 
@@ -24,10 +24,12 @@ export interface FieldProps extends TextInputProps {
   label: string
   hint?: string
   error?: string
+  /** An icon button inside the box, at its right. */
+  trailing?: ReactNode
   ref?: Ref<TextInput>
 }
 
-export function Field({ label, hint, error, style, ...input }: FieldProps): ReactElement {
+export function Field({ label, hint, error, trailing, style, ...input }: FieldProps): ReactElement {
   const noteId = useId()
   const note = error ?? hint
   const describedBy =
@@ -39,25 +41,28 @@ export function Field({ label, hint, error, style, ...input }: FieldProps): Reac
       <Copy bold size="large">
         {label}
       </Copy>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={COLOURS.quiet}
-        {...describedBy}
-        {...input}
-        style={[
-          INPUT_STYLE,
-          input.multiline && { minHeight: 2 * TOUCH_TARGET, textAlignVertical: "top" },
-          input.editable === false && { backgroundColor: COLOURS.sunken },
-          Boolean(error) && { borderColor: COLOURS.danger, borderWidth: 2 },
-          style,
-        ]}
-      />
-      <FieldError id={noteId} message={error} />
-      {hint && !error ? (
-        <Copy id={noteId} tone="quiet">
-          {hint}
-        </Copy>
-      ) : null}
+      <YStack>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={COLOURS.quiet}
+          {...describedBy}
+          {...input}
+          style={[
+            INPUT_STYLE,
+            input.multiline && { minHeight: 2 * TOUCH_TARGET, textAlignVertical: "top" },
+            input.editable === false && { backgroundColor: COLOURS.sunken },
+            Boolean(error) && { borderColor: COLOURS.danger, borderWidth: 2 },
+            Boolean(trailing) && { paddingRight: TOUCH_TARGET },
+            style,
+          ]}
+        />
+        {trailing && (
+          <YStack position="absolute" right={0} bottom={0}>
+            {trailing}
+          </YStack>
+        )}
+      </YStack>
+      <FieldError id={noteId} message={error} hint={hint} />
     </YStack>
   )
 }

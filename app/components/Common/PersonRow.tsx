@@ -1,13 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
-import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { XStack, YStack } from "tamagui"
 
 import { Copy } from "./Copy"
-import { Icon } from "./Icon"
 import { Initials } from "./Initials"
-import { ROW } from "./rowStyle"
-import { Tappable } from "./Tappable"
+import { Row } from "./Row"
 
 interface PersonRowProps {
   name: string
@@ -18,8 +14,8 @@ interface PersonRowProps {
 }
 
 export function PersonRow({ name, children, trailing, onPress }: PersonRowProps): ReactElement {
-  const content = (
-    <>
+  return (
+    <Row onPress={onPress}>
       <Initials name={name} />
       <XStack flex={1} flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$xs">
         <YStack flexShrink={1} gap={2}>
@@ -30,13 +26,6 @@ export function PersonRow({ name, children, trailing, onPress }: PersonRowProps)
         </YStack>
         {trailing ? <YStack maxWidth="100%">{trailing}</YStack> : null}
       </XStack>
-    </>
-  )
-  if (!onPress) return <View style={ROW}>{content}</View>
-  return (
-    <Tappable onPress={onPress} style={ROW}>
-      {content}
-      <Icon of={ChevronRight} colour="quiet" />
-    </Tappable>
+    </Row>
   )
 }

@@ -2,14 +2,11 @@ import { type ReactElement, useState } from "react"
 import { Keyboard } from "react-native"
 import CalendarDays from "lucide-react-native/icons/calendar-days"
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form"
-import { YStack } from "tamagui"
 
 import { MonthCalendar } from "@/components/Calendar/MonthCalendar"
 import { Field } from "@/components/Common/Field"
-import { FieldError } from "@/components/Common/FieldError"
 import { IconButton } from "@/components/Common/IconButton"
 import { Sheet } from "@/components/Common/Sheet"
-import { TOUCH_TARGET } from "@/tamagui.config"
 import { monthOf } from "@/utils/dates"
 import { formatDate } from "@core/rules/time"
 import { readDate } from "@core/rules/typedTime"
@@ -36,19 +33,17 @@ export function DateField<Values extends FieldValues, Output>({
   const date = readDate(value).value
 
   return (
-    <YStack gap={6}>
-      <YStack>
-        <Field
-          ref={ref}
-          label={label}
-          value={value}
-          placeholder={`e.g. ${formatDate(today).slice(4)}`}
-          autoCorrect={false}
-          onChangeText={onChange}
-          onBlur={onBlur}
-          style={{ paddingRight: TOUCH_TARGET }}
-        />
-        <YStack position="absolute" right={0} bottom={0}>
+    <>
+      <Field
+        ref={ref}
+        label={label}
+        value={value}
+        placeholder={`e.g. ${formatDate(today).slice(4)}`}
+        autoCorrect={false}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={fieldState.error?.message}
+        trailing={
           <IconButton
             icon={CalendarDays}
             label="Pick from a calendar"
@@ -57,9 +52,8 @@ export function DateField<Values extends FieldValues, Output>({
               setOpenMonth(monthOf(date ?? today))
             }}
           />
-        </YStack>
-      </YStack>
-      <FieldError message={fieldState.error?.message} />
+        }
+      />
       {openMonth && (
         <Sheet open title={label} onClose={() => setOpenMonth(undefined)}>
           <MonthCalendar
@@ -75,6 +69,6 @@ export function DateField<Values extends FieldValues, Output>({
           />
         </Sheet>
       )}
-    </YStack>
+    </>
   )
 }

@@ -7,6 +7,7 @@ import { Card } from "@/components/Common/Card"
 import { Copy } from "@/components/Common/Copy"
 import { IconLine } from "@/components/Common/IconLine"
 import { Pill } from "@/components/Common/Pill"
+import { BOOKED_PILL } from "@/components/Shifts/statuses"
 import { shiftWhen } from "@/utils/dates"
 import type { StaffHome } from "@core/contract/home"
 
@@ -25,7 +26,7 @@ export function NextShiftCard({ shift, now, today, onPress }: NextShiftCardProps
         <Copy bold size="large">
           {shiftWhen(shift, today)}
         </Copy>
-        <Pill label={running ? "On now" : "Booked"} tone={running ? "green" : "blue"} />
+        {running ? <Pill label="On now" tone="green" /> : <Pill {...BOOKED_PILL} />}
       </XStack>
       <IconLine icon={BriefcaseBusiness}>{shift.title}</IconLine>
       <IconLine icon={MapPin}>{shift.address}</IconLine>

@@ -12,9 +12,10 @@ import { IconButton } from "@/components/Common/IconButton"
 import { IconLine } from "@/components/Common/IconLine"
 import { Initials } from "@/components/Common/Initials"
 import { Pill } from "@/components/Common/Pill"
-import { shiftWhen } from "@/utils/dates"
+import { openPlacesPill, SHIFT_PILLS } from "@/components/Shifts/statuses"
+import { shiftWhen, wallTimes } from "@/utils/dates"
 import type { TodayJob } from "@core/contract/home"
-import { counted, shownName } from "@core/rules/text"
+import { shownName } from "@core/rules/text"
 import { timeIn } from "@core/rules/time"
 
 const NAMES_AT_FIRST = 5
@@ -52,8 +53,8 @@ function BookedRow({ person, timezone, started, onCall }: BookedRowProps): React
 
 function CoverPill({ job, ended }: { job: TodayJob; ended: boolean }): ReactElement {
   if (ended) return <Pill tone="grey" label="Ended" />
-  if (job.openPlaces === 0) return <Pill tone="green" label="Filled" />
-  return <Pill tone="yellow" label={counted(job.openPlaces, "open place")} />
+  if (job.openPlaces === 0) return <Pill {...SHIFT_PILLS.filled} />
+  return <Pill {...openPlacesPill(job.openPlaces)} />
 }
 
 interface TodayJobCardProps {
@@ -105,11 +106,11 @@ export function TodayJobCard({
         <CoverPill job={job} ended={Date.parse(job.endsAt) <= now} />
       </XStack>
       <IconLine icon={Clock}>
-        {job.date === today ? `${job.start}–${job.end}` : shiftWhen(job, today)} · {job.jobRoleName}
+        {job.date === today ? wallTimes(job) : shiftWhen(job, today)} · {job.jobRoleName}
       </IconLine>
       <IconLine icon={MapPin}>{job.address}</IconLine>
       <IconLine icon={Users}>
-        {job.filled}/{job.places} booked{checkedIn > 0 ? ` · ${checkedIn} checked in` : ""}
+        {job.filled}/{job.places} filled{checkedIn > 0 ? ` · ${checkedIn} checked in` : ""}
       </IconLine>
     </Card>
   )

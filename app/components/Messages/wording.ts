@@ -1,21 +1,16 @@
-import { dayName } from "@/utils/dates"
+import { dayInWords } from "@/utils/dates"
 import { counted } from "@core/rules/text"
-import { addDays, dateIn, timeIn } from "@core/rules/time"
+import { dateIn, timeIn } from "@core/rules/time"
 
 export function formatSize(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024)
   return kilobytes < 1024 ? `${kilobytes} KB` : `${(kilobytes / 1024).toFixed(1)} MB`
 }
 
-export function dayLabel(date: string, today: string): string {
-  if (date === today) return "Today"
-  return date === addDays(today, -1) ? "Yesterday" : dayName(date, today)
-}
-
 /** The time for today, and the day for anything earlier. */
 export function whenSent(sentAt: string, today: string, zone: string): string {
   const date = dateIn(sentAt, zone)
-  return date === today ? timeIn(sentAt, zone) : dayLabel(date, today)
+  return date === today ? timeIn(sentAt, zone) : dayInWords(date, today)
 }
 
 export function ageInWords(ms: number): string {

@@ -13,6 +13,7 @@ import X from "lucide-react-native/icons/x"
 import type { IconShape } from "@/components/Common/Icon"
 import type { PillTone } from "@/components/Common/Pill"
 import type { AvailabilityHint } from "@core/contract/offers"
+import { counted } from "@core/rules/text"
 import {
   type OfferStatus,
   type ShiftMode,
@@ -36,11 +37,14 @@ export const SHIFT_PILLS: Record<ShiftStatus, StatusPill> = {
   completed: { label: "Completed", tone: "grey", icon: Check },
 }
 
+export function openPlacesPill(places: number): StatusPill {
+  return { label: counted(places, "open place"), tone: "yellow" }
+}
+
 /** A shift on offer says how many places are open. */
 export function shiftPill(shift: ShiftState, now: number): StatusPill {
   const status = shiftStatusAt(shift, now)
-  const pill = SHIFT_PILLS[status]
-  return status === "offered" ? { ...pill, label: `${shift.places - shift.filled} open` } : pill
+  return status === "offered" ? openPlacesPill(shift.places - shift.filled) : SHIFT_PILLS[status]
 }
 
 export const OFFER_PILLS: Record<OfferStatus, StatusPill> = {

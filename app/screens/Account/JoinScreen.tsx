@@ -7,14 +7,12 @@ import { useForm } from "react-hook-form"
 import { YStack } from "tamagui"
 
 import { Button } from "@/components/Common/Button"
-import { Copy } from "@/components/Common/Copy"
 import { FailureNotice } from "@/components/Common/FailureNotice"
-import { Heading } from "@/components/Common/Heading"
-import { Logo } from "@/components/Common/Logo"
 import { MenuRow } from "@/components/Common/MenuRow"
 import { Page } from "@/components/Common/Page"
 import { RowGroup } from "@/components/Common/RowGroup"
 import { TextField } from "@/components/Common/TextField"
+import { Welcome } from "@/components/SignIn/Welcome"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { asFailure } from "@/services/api/failure"
 import { usePreviewJoinMutation } from "@/services/api/teamApi"
@@ -48,15 +46,7 @@ export function JoinScreen({ navigation }: ScreenProps<"Join">): ReactElement {
   const aboutTheCode = failure?.kind === "refused" && failure.status !== 429
   return (
     <Page>
-      <YStack alignItems="center" gap="$md" paddingTop="$lg">
-        <Logo size={64} />
-        <Heading size="large" textAlign="center">
-          Join your team
-        </Heading>
-        <Copy tone="quiet" textAlign="center">
-          Ask your manager for the 8-character code.
-        </Copy>
-      </YStack>
+      <Welcome title="Join your team" intro="Ask your manager for the 8-character code." />
       <TextField
         control={control}
         name="joinCode"

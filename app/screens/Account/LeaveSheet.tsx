@@ -22,7 +22,7 @@ export function LeaveSheet({ onClose }: LeaveSheetProps): ReactElement {
       open
       danger
       title={`Leave ${orgName}?`}
-      message="Your future shifts there are given up, and its managers are told. You can still send in hours that you have already worked."
+      message="Your future shifts there are given up, and its managers are told. You can still submit hours that you have already worked."
       confirmLabel="Leave"
       busy={leaving.isLoading}
       error={leaving.error}

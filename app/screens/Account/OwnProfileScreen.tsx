@@ -8,6 +8,7 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import DoorOpen from "lucide-react-native/icons/door-open"
 import LogOut from "lucide-react-native/icons/log-out"
 import Mail from "lucide-react-native/icons/mail"
+import Monitor from "lucide-react-native/icons/monitor"
 import Pencil from "lucide-react-native/icons/pencil"
 import Phone from "lucide-react-native/icons/phone"
 import Smartphone from "lucide-react-native/icons/smartphone"
@@ -24,6 +25,7 @@ import { SwitchRow } from "@/components/Common/SwitchRow"
 import { ProfileCard } from "@/components/Team/ProfileCard"
 import { useEditMeMutation, useReadMeQuery } from "@/services/api/meApi"
 import { useCan } from "@/services/hooks/useCan"
+import { useHandOff } from "@/services/hooks/useHandOff"
 import { useMe } from "@/services/hooks/useMe"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
@@ -40,6 +42,7 @@ function WorkSection(): ReactElement {
   const navigation = useNavigation()
   const membership = useMembership()
   const can = useCan()
+  const { openConsole } = useHandOff()
   const managing = useAppSelector(selectSide) === "manager"
   const [sheet, setSheet] = useState<"organisations" | "leave">()
   const close = (): void => setSheet(undefined)
@@ -58,6 +61,14 @@ function WorkSection(): ReactElement {
             label="Team"
             value="People, job roles and the join code"
             onPress={() => navigation.navigate("Team")}
+          />
+        )}
+        {managing && (
+          <MenuRow
+            icon={Monitor}
+            label="Web app"
+            value="Rates, profit and the payroll file"
+            onPress={openConsole}
           />
         )}
         {can("shift.manage") && (!managing || hasOwnWork(membership)) && (

@@ -56,7 +56,7 @@ const CHANGES: Change[] = [
     danger: true,
     question: (who) => `Deactivate ${who}?`,
     effect: (they) =>
-      `Future bookings are freed, offers withdrawn and conversations closed. ${they} can still send in hours already worked, but cannot rejoin by code.`,
+      `Future bookings are freed, offers withdrawn and conversations closed. ${they} can still submit hours already worked, but cannot rejoin by code.`,
     done: "is deactivated",
   },
   {

@@ -25,10 +25,10 @@ const VIEWS = [
 const EMPTY = {
   submitted: { title: "Nothing to review", hint: "Hours appear here as staff submit them." },
   returned: {
-    title: "Nothing sent back",
-    hint: "Hours that you send back wait here for their owner.",
+    title: "Nothing returned",
+    hint: "Hours that you return wait here for their owner.",
   },
-  approved: { title: "Nothing signed off yet", hint: "Hours that you approve are kept here." },
+  approved: { title: "Nothing approved yet", hint: "Hours that you approve are kept here." },
 }
 
 export function ReviewScreen(): ReactElement {

@@ -58,7 +58,7 @@ export function ShiftsScreen(): ReactElement {
             >
               <IconLine icon={MapPin}>{shift.address}</IconLine>
               <IconLine icon={Users}>
-                {shift.jobRoleName} · {shift.filled}/{shift.places} booked
+                {shift.jobRoleName} · {shift.filled}/{shift.places} filled
               </IconLine>
             </ShiftRow>
           </DayRow>

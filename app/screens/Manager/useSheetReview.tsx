@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react"
 
+import { FailureNotice } from "@/components/Common/FailureNotice"
 import { showToast } from "@/components/Common/Toasts"
-import { RefusalNotice } from "@/components/Forms/RefusalNotice"
 import { ReviewButtons } from "@/components/Timesheets/ReviewButtons"
 import { claimedTimes } from "@/components/Timesheets/sheetWords"
 import {
@@ -53,7 +53,7 @@ export function useSheetReview(onApprove?: () => void): SheetReview {
         onReturn={() => setReturning(sheet)}
       />
     ),
-    refusal: refusal && <RefusalNotice {...refusal} onDismiss={dismiss} />,
+    refusal: refusal && <FailureNotice {...refusal} onDismiss={dismiss} />,
     returnSheet: returning && (
       <ReasonSheet
         name={`return.${returning.id}`}

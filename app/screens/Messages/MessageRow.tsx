@@ -5,7 +5,7 @@ import FileX from "lucide-react-native/icons/file-x"
 import { Copy } from "@/components/Common/Copy"
 import { IconLine } from "@/components/Common/IconLine"
 import { Bubble } from "@/components/Messages/Bubble"
-import { dayLabel } from "@/components/Messages/wording"
+import { dayInWords } from "@/utils/dates"
 import type { Message } from "@core/contract/chat"
 import { dateIn, timeIn } from "@core/rules/time"
 
@@ -48,7 +48,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           textTransform="uppercase"
           marginTop="$lg"
         >
-          {dayLabel(date, today)}
+          {dayInWords(date, today)}
         </Copy>
       )}
       <Bubble

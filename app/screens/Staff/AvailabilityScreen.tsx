@@ -6,12 +6,12 @@ import { ExceptionRow } from "@/components/Availability/ExceptionRow"
 import { WeekdayRow } from "@/components/Availability/WeekdayRow"
 import { Button } from "@/components/Common/Button"
 import { Copy } from "@/components/Common/Copy"
+import { FailureNotice } from "@/components/Common/FailureNotice"
 import { Page } from "@/components/Common/Page"
 import { QueryView } from "@/components/Common/QueryView"
 import { RowGroup } from "@/components/Common/RowGroup"
 import { Section } from "@/components/Common/Section"
 import { OfflineNote } from "@/components/Forms/OfflineNote"
-import { RefusalNotice } from "@/components/Forms/RefusalNotice"
 import {
   availabilityApi,
   useEditAvailabilityMutation,
@@ -65,7 +65,7 @@ export function AvailabilityScreen(): ReactElement {
   return (
     <Page
       onRefresh={query.refetch}
-      footer={refusal ? <RefusalNotice {...refusal} onDismiss={dismiss} /> : offlineNote}
+      footer={refusal ? <FailureNotice {...refusal} onDismiss={dismiss} /> : offlineNote}
     >
       <QueryView query={query}>
         {({ weekly, exceptions }) => (

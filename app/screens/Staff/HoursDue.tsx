@@ -39,7 +39,7 @@ export function HoursDue({ home }: HoursDueProps): ReactElement | null {
             key={bookingId}
             icon={returned ? Undo2 : Clock}
             urgent={returned}
-            title={returned ? "Correct your returned hours" : "Send your hours"}
+            title={returned ? "Correct your returned hours" : "Submit your hours"}
             detail={`${dayInWords(date, today)} · ${title}`}
             onPress={() => navigation.navigate("TimesheetForm", { bookingId })}
           />

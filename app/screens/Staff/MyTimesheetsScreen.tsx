@@ -65,7 +65,7 @@ export function MyTimesheetsScreen(): ReactElement {
         }
         empty={{
           icon: FileClock,
-          title: due.length > 0 ? "Nothing sent yet" : "No timesheets yet",
+          title: due.length > 0 ? "Nothing submitted yet" : "No timesheets yet",
           hint:
             due.length > 0
               ? "Open a shift above to submit its hours."

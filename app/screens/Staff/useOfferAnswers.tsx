@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 
+import { FailureNotice } from "@/components/Common/FailureNotice"
 import { showToast } from "@/components/Common/Toasts"
-import { RefusalNotice } from "@/components/Forms/RefusalNotice"
 import type { Answer } from "@/components/Shifts/OfferButtons"
 import { offersApi } from "@/services/api/offersApi"
 import { useRowActions } from "@/services/hooks/useRowActions"
@@ -32,7 +32,7 @@ export function useOfferAnswers(): OfferAnswers {
   const { busy, refusal, dismiss, run } = useRowActions<Answer>()
   return {
     busy,
-    refusal: refusal && <RefusalNotice {...refusal} onDismiss={dismiss} />,
+    refusal: refusal && <FailureNotice {...refusal} onDismiss={dismiss} />,
     answer: ({ id }, shift, kind) => {
       const { endpoint, done } = ANSWERS[kind]
       const args = { params: { id }, body: { shiftVersion: shift.version } }

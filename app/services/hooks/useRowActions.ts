@@ -4,7 +4,7 @@ export interface RowRefusal {
   /** What the row was, since it has often left the list by now. */
   about: string
   error: unknown
-  retry: () => void
+  onRetry: () => void
 }
 
 interface RowAction<Kind> {
@@ -34,7 +34,7 @@ export function useRowActions<Kind>(): RowActions<Kind> {
     try {
       await send()
     } catch (error) {
-      setRefusal({ about, error, retry: () => void run(action) })
+      setRefusal({ about, error, onRetry: () => void run(action) })
     } finally {
       setBusy((all) => ({ ...all, [id]: undefined }))
     }

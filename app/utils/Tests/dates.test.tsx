@@ -2,7 +2,15 @@ import fc from "fast-check"
 
 import { addDays, isDate } from "@core/rules/time"
 
-import { clockTimes, dayName, daysOfMonth, monthAfter, monthBefore, monthOf } from "../dates"
+import {
+  clockTimes,
+  dayName,
+  daysOfMonth,
+  monthAfter,
+  monthBefore,
+  monthOf,
+  wallTimes,
+} from "../dates"
 
 test("months cover the calendar with no gap and no overlap", () => {
   fc.assert(
@@ -28,4 +36,5 @@ test.each([
   ["2027-03-02T02:00:00Z", "16:00–02:00 next day"],
 ])("a shift that ends at %s reads %s", (endsAt, words) => {
   expect(clockTimes({ startsAt: "2027-03-01T16:00:00Z", endsAt }, "Europe/London")).toBe(words)
+  expect(wallTimes({ start: "16:00", end: endsAt.slice(11, 16) })).toBe(words)
 })

@@ -5,6 +5,7 @@ import { XStack } from "tamagui"
 import { Button } from "@/components/Common/Button"
 import { Pill } from "@/components/Common/Pill"
 import { useMembership } from "@/services/hooks/useMembership"
+import { wallTimes } from "@/utils/dates"
 import type { DateRange, JobProfit } from "@core/contract/payroll"
 import { formatMoney, formatRate } from "@core/rules/money"
 import { formatDate, formatMinutes } from "@core/rules/time"
@@ -58,7 +59,7 @@ function ProfitReport({ range }: ProfitReportProps): ReactElement {
   }
 
   const columns: Column<JobProfit>[] = [
-    { title: "Date", cell: (job) => withAside(formatDate(job.date), `${job.start}–${job.end}`) },
+    { title: "Date", cell: (job) => withAside(formatDate(job.date), wallTimes(job)) },
     { title: "Job", kind: "name", cell: (job) => withAside(job.title, job.roleName) },
     { title: "Approved hours", kind: "figure", cell: hours },
     {

@@ -3,13 +3,13 @@ import { XStack } from "tamagui"
 
 import { Chip } from "@/components/Common/Chip"
 import { Notice } from "@/components/Common/Notice"
+import { useOrgClock } from "@/services/hooks/useOrgClock"
 import { type DateRange, dateRange } from "@core/contract/payroll"
 import { periodAround, periodBefore } from "@core/rules/periods"
 import { FIRST_DATE, isDate, LAST_DATE } from "@core/rules/time"
 
 import { Labelled } from "../../components/Labelled"
 import { amend, go, useAddress } from "../../navigation/address"
-import { useToday } from "../../services/useToday"
 
 interface RangeReportProps {
   children: (range: DateRange) => ReactNode
@@ -22,7 +22,7 @@ function problemWith(range: DateRange): string | undefined {
 
 /** A date range that lives in the address, above a report on exactly those dates. */
 export function RangeReport({ children }: RangeReportProps): ReactElement {
-  const today = useToday()
+  const { today } = useOrgClock()
   const { page, params } = useAddress()
   const thisMonth = periodAround("month", today)
   const range = { from: params.from ?? thisMonth.from, to: params.to ?? thisMonth.to }

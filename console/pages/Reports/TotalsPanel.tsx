@@ -4,11 +4,11 @@ import { Heading } from "@/components/Common/Heading"
 import { Notice } from "@/components/Common/Notice"
 import { QueryView } from "@/components/Common/QueryView"
 import { useMembership } from "@/services/hooks/useMembership"
+import { useOrgClock } from "@/services/hooks/useOrgClock"
 import type { DateRange, RangeTotals } from "@core/contract/payroll"
 import { formatDate } from "@core/rules/time"
 
 import { useRangeTotalsQuery } from "../../services/payrollApi"
-import { useToday } from "../../services/useToday"
 import { hoursCaveats } from "./caveats"
 
 interface TotalsPanelProps {
@@ -21,7 +21,7 @@ interface TotalsPanelProps {
 
 export function TotalsPanel({ range, figures, caveats }: TotalsPanelProps): ReactElement {
   const { orgId } = useMembership()
-  const today = useToday()
+  const { today } = useOrgClock()
   const query = useRangeTotalsQuery({ params: { id: orgId }, query: range })
   return (
     <QueryView query={query}>

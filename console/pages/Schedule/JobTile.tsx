@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 
 import { Pill } from "@/components/Common/Pill"
 import { SHIFT_PILLS } from "@/components/Shifts/statuses"
+import { wallTimes } from "@/utils/dates"
 import type { ScheduledJob } from "@core/contract/payroll"
 
 const BRIEF_NAMES = 3
@@ -21,9 +22,7 @@ export function JobTile({ job, brief, onPress }: JobTileProps): ReactElement {
   const pillText = { draft: `${label} ${cover}`, cancelled: label }[status as string]
   return (
     <button type="button" className={`job ${status}`} onClick={onPress}>
-      <span>
-        {job.start}–{job.end}
-      </span>
+      <span>{wallTimes(job)}</span>
       <b>{job.title}</b>
       <span>{job.roleName}</span>
       <Pill tone={tone} label={pillText ?? `${cover} filled`} />

@@ -11,6 +11,7 @@ import { IconButton } from "@/components/Common/IconButton"
 import { Notice } from "@/components/Common/Notice"
 import { QueryView } from "@/components/Common/QueryView"
 import { useMembership } from "@/services/hooks/useMembership"
+import { useOrgClock } from "@/services/hooks/useOrgClock"
 import { MAX_PAGE_SIZE } from "@core/contract/common"
 import type { DateRange } from "@core/contract/payroll"
 import { type Period, periodAround } from "@core/rules/periods"
@@ -19,7 +20,6 @@ import { addDays, formatDate, formatDay, isDate, MONTH_NAMES } from "@core/rules
 import { go, type Params, useAddress } from "../../navigation/address"
 import { useSchedulePagesInfiniteQuery } from "../../services/payrollApi"
 import { useRatedRoles } from "../../services/useRatedRoles"
-import { useToday } from "../../services/useToday"
 import { ScheduleGrid } from "./ScheduleGrid"
 import { ShiftDrawer, type ShiftStep } from "./ShiftDrawer"
 
@@ -30,7 +30,7 @@ function titleOf(period: Period, { from, to }: DateRange): string {
 
 export function SchedulePage(): ReactElement {
   const { orgId } = useMembership()
-  const today = useToday()
+  const { today } = useOrgClock()
   const { page, params } = useAddress()
   const show = (change: Params): void => go({ page, params: { ...params, ...change } })
   const period: Period = params.view === "month" ? "month" : "week"

@@ -61,3 +61,9 @@ test("marking all alerts read clears the bell", async () => {
   await gone("Alerts")
   expect(await screen.findByLabelText("Alerts")).toBeOnTheScreen()
 })
+
+test("a manager's profile leads to the web app", async () => {
+  const { phone } = renderApp({ as: (await world.firm()).manager, at: "/profile" })
+  await press(/^Web app/)
+  expect(phone.links.open).toHaveBeenCalledWith(expect.stringMatching(/\/console$/))
+})

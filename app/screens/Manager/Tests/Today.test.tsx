@@ -18,7 +18,7 @@ test("last night's job shows its cover and check-ins as they happen, with a tap 
   await world.travel("2027-03-02T01:00:00Z")
   const { phone } = renderApp({ as: firm.manager, live: true })
 
-  await see("Yesterday, 22:00–06:00 · Waiter")
+  await see("Yesterday, 22:00–06:00 next day · Waiter")
   await see("2 open places")
   await see("Not checked in")
   await press("Call Ada Okafor")
@@ -26,7 +26,7 @@ test("last night's job shows its cover and check-ins as they happen, with a tap 
 
   await ada.post(`/bookings/${bookingId}/check-in`, { at: "2027-03-01T21:58:00Z" })
   await see("Checked in 21:58")
-  await see("1/3 booked · 1 checked in")
+  await see("1/3 filled · 1 checked in")
 })
 
 test("what needs the manager is listed, and leads to it", async () => {

@@ -1,7 +1,7 @@
 import { gone, openTab, press, see } from "@test/app/actions"
 import { renderApp } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
-import { act, screen } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 
 const world = standInWorld()
 
@@ -75,6 +75,9 @@ test("offline, offers stay on show and cannot be answered", async () => {
   const { phone } = renderApp({ as: ada })
   await see("Gala dinner")
   act(() => phone.network.set(false))
-  await see("You need a connection to answer offers.")
-  expect(screen.getByRole("button", { name: /^Accept/ })).toBeDisabled()
+  // A reply that was already on its way counts as a connection for a moment.
+  await waitFor(() => {
+    expect(screen.getByText("You need a connection to answer offers.")).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: /^Accept/ })).toBeDisabled()
+  })
 })

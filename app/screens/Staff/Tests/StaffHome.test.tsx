@@ -34,7 +34,7 @@ test("hours that are due or returned are listed and counted on their tab", async
   renderApp({ as: ada })
 
   await see("Today · Breakfast")
-  await screen.findByLabelText("Timesheets, 2 to send")
+  await screen.findByLabelText("Timesheets, 2 to submit")
   await press(/Correct your returned hours/)
   expect(await see(/Wrong end time/)).toBeOnTheScreen()
 })
