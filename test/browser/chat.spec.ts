@@ -7,16 +7,16 @@ import sharp from "sharp"
 import { say, team } from "../../backend/src/tests/chat/helpers"
 import { inspect } from "./support/checks"
 import { expect, test } from "./support/fixtures"
+import { button, field } from "./support/steps"
 
 const MB = 1024 * 1024
 const BRISTOL = { latitude: 51.4545, longitude: -2.5879 }
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true })
-const field = (page: Page) => page.getByRole("textbox", { name: "Message" })
+/** The list of conversations lies hidden under it, and repeats its last message. */
+const thread = (page: Page) => page.getByTestId("thread")
 
 async function write(page: Page, text: string) {
-  await field(page).fill(text)
+  await field(page, "Message").fill(text)
   await button(page, "Send").click()
 }
 
@@ -31,8 +31,7 @@ async function attach(page: Page, from: string, name: string, mimeType: string, 
 
 /** The messages that match, from the top of the screen to the bottom. */
 function readDown(page: Page, pattern: RegExp) {
-  return page
-    .getByTestId("thread")
+  return thread(page)
     .getByText(pattern)
     .evaluateAll((texts) =>
       texts
@@ -70,7 +69,7 @@ test("acceptance 11: a 5 MB photo uploads compressed and appears for other membe
 
   await attach(adas, "Photo", "Бар 写真.jpeg", "image/jpeg", photo)
   await expect(button(adas, "Remove Бар 写真.jpg")).toBeVisible()
-  await field(adas).fill("The bar is set up")
+  await field(adas, "Message").fill("The bar is set up")
   await inspect(adas, "chat-photo-chosen")
   const sending = adas.waitForRequest("**/api/uploads")
   await button(adas, "Send").click()
@@ -139,16 +138,16 @@ test("after a drop, what was missed arrives once and in order, and the draft is 
   const { manager, ada, bo, id } = await team(world)
   await say(manager, id, "No. 1")
   const page = await open(ada, `/messages/${id}`)
-  await expect(page.getByText("No. 1")).toBeVisible()
+  await expect(thread(page).getByText("No. 1")).toBeVisible()
 
   await page.context().setOffline(true)
-  await field(page).fill("No. 5")
+  await field(page, "Message").fill("No. 5")
   await expect(page.getByText("Sending needs a connection. Your draft is kept.")).toBeVisible()
   await expect(button(page, "Send")).toBeDisabled()
   await inspect(page, "chat-offline")
   for (const text of ["No. 2", "No. 3"]) await say(bo, id, text)
   await page.context().setOffline(false)
-  await expect(page.getByText("No. 3")).toBeVisible()
+  await expect(thread(page).getByText("No. 3")).toBeVisible()
 
   await world.restart()
   await say(bo, id, "No. 4")
@@ -175,15 +174,16 @@ test("a live location moves for its viewer, and expires for both", async ({
   await adas.context().grantPermissions(["geolocation"])
   await adas.context().setGeolocation(BRISTOL)
   await button(adas, "Start sharing").click()
-  await expect(adas.getByText(/^Sharing your location until/)).toBeVisible()
+  await expect(adas.getByRole("main").getByText(/^Sharing your location until/)).toBeVisible()
   await expect(bos.getByText("51.45450, -2.58790")).toBeVisible()
   await adas.context().setGeolocation({ ...BRISTOL, latitude: 51.46 })
   await expect(bos.getByText("51.46000, -2.58790")).toBeVisible()
   await inspect(adas, "chat-location-sharing")
 
   await travel(15 * 60_000)
-  for (const page of [adas, bos]) await expect(page.getByText("Live location ended")).toBeVisible()
-  await expect(adas.getByText(/^Sharing your location/)).toBeHidden()
+  for (const page of [adas, bos])
+    await expect(thread(page).getByText("Live location ended")).toBeVisible()
+  await expect(adas.getByText(/^Sharing your location/)).toHaveCount(0)
   await world.runJobs("expired-shares")
   expect(await world.db.liveShare.count()).toBe(0)
 })
@@ -214,11 +214,11 @@ test("a manager starts a conversation, and its member reads it from the list", a
   await expect(row).toBeVisible()
   await inspect(cys, "chat-list")
   await row.click()
-  const arabic = cys.getByTestId("thread").getByText("الاجتماع")
+  const arabic = thread(cys).getByText("الاجتماع")
   await expect(arabic).toHaveCSS("direction", "rtl")
   await write(cys, "<b>See you there</b>")
-  await expect(managers.getByTestId("thread").getByText("<b>See you there</b>")).toBeVisible()
-  await field(cys).fill(
+  await expect(thread(managers).getByText("<b>See you there</b>")).toBeVisible()
+  await field(cys, "Message").fill(
     "A draft that is long enough to need more than one line of the field, or even three",
   )
   await inspect(cys, "chat-thread")
@@ -241,7 +241,7 @@ test("a thread of 10,000 pages back, draws a window of it, and holds still for a
     FROM generate_series(1, 10000) n`
   await world.db.conversation.update({ where: { id }, data: { lastSeq: 10_000 } })
   const page = await open(ada, `/messages/${id}`)
-  await expect(page.getByText("No. 10000")).toBeInViewport()
+  await expect(thread(page).getByText("No. 10000")).toBeInViewport()
 
   const numbers = async () => (await readDown(page, /^No\./)).map((text) => Number(text!.slice(4)))
   await page.mouse.move(195, 400)
@@ -260,7 +260,7 @@ test("a thread of 10,000 pages back, draws a window of it, and holds still for a
   await page.waitForTimeout(1000)
   const reading = await inTheMiddle()
   await say(bo, id, "New")
-  await expect(page.getByTestId("thread").getByText("New", { exact: true })).toBeAttached()
+  await expect(thread(page).getByText("New", { exact: true })).toBeAttached()
   expect([reading, await inTheMiddle()]).toEqual([
     expect.stringMatching(/^No\. \d+\d\d:\d\d$/),
     reading,

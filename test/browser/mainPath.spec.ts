@@ -1,7 +1,6 @@
 import { addRole, createOrganisation } from "./console/steps"
-import { signInAs } from "./signIn/steps"
 import { DESK, expect, test } from "./support/fixtures"
-import { button, field, openTab, see } from "./work/steps"
+import { button, field, openTab, see, signInAs } from "./support/steps"
 
 test("one shift goes from offer to approved hours, and is still there after a restart", async ({
   world,

@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test"
 
 import type { World } from "../../backend/src/tests/support/world"
-import { expectNoOverflow, inspect, screenshot } from "./support/checks"
 import { expect, test } from "./support/fixtures"
+import { inspectFully } from "./support/largeText"
+import { press, see } from "./support/steps"
 
 const NOW = "2027-03-03T17:10:00Z"
 
@@ -61,30 +62,17 @@ async function busyFirm(world: World) {
   return { ...firm, ada }
 }
 
-/** Once `text` shows: axe and the fit at 390 and 320, then the fit at 320 with text at double size. */
 async function check(page: Page, name: string, text: string | RegExp) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible()
-  await inspect(page, name)
-  const size = page.viewportSize()!
-  const setTextSize = (value: string) =>
-    page.evaluate((to) => void (document.documentElement.style.fontSize = to), value)
-  await page.setViewportSize({ width: 320, height: 640 })
-  await setTextSize("200%")
-  await screenshot(page, `${name}-large`)
-  await expectNoOverflow(page)
-  await setTextSize("")
-  await page.setViewportSize(size)
+  await see(page, text)
+  await inspectFully(page, name)
 }
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).last().click()
 
 test("the staff screens are accessible and fit", async ({ world, open }) => {
   const firm = await busyFirm(world)
   const page = await open(firm.ada)
   await expect(page.getByText("Garden wedding")).toBeVisible()
   await check(page, "staff-home", "Awards night")
-  await press(page, /^Send your hours/)
+  await press(page, /^Submit your hours/)
   await check(page, "timesheet", /^Unpaid break/)
   await press(page, "Back")
   await press(page, /Switch organisation/)

@@ -1,22 +1,15 @@
 import type { Page } from "@playwright/test"
 
 import { expect, test } from "./support/fixtures"
+import { button, expectOn, tab } from "./support/steps"
 
-const STAFF_TABS = [/^Offers/, /^Rota/, /^Timesheets/, /^Messages/, /^Profile/]
-const MANAGER_TABS = [/^Today/, /^Shifts/, /^Timesheets/, /^Messages/, /^Profile/]
+const STAFF_TABS = ["Offers", "Rota", "Timesheets", "Messages", "Profile"]
+const MANAGER_TABS = ["Today", "Shifts", "Timesheets", "Messages", "Profile"]
 
-const tabBar = (page: Page) => page.getByRole("navigation", { name: "Main" })
-const tab = (page: Page, name: string | RegExp) => tabBar(page).getByRole("tab", { name })
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true })
-
-async function expectTabs(page: Page, names: RegExp[]) {
-  for (const name of names) await expect(tab(page, name)).toBeVisible()
-  await expect(tabBar(page).getByRole("tab")).toHaveCount(names.length)
-}
-
-async function expectOn(page: Page, name: string, path: string) {
-  await expect(tab(page, name)).toHaveAttribute("aria-selected", "true")
-  await expect(page).toHaveURL(path)
+async function expectTabs(page: Page, titles: string[]) {
+  for (const title of titles) await expect(tab(page, title)).toBeVisible()
+  const tabBar = page.getByRole("navigation", { name: "Main" })
+  await expect(tabBar.getByRole("tab")).toHaveCount(titles.length)
 }
 
 async function confirm(page: Page, label: string) {
@@ -84,9 +77,9 @@ test("a deactivation frees the future and leaves the hours already worked", asyn
   await confirm(await open(firm.manager, `/team/${person.id}`), "Deactivate")
 
   await expect(ada.getByText("Harbour Events has deactivated you")).toBeVisible()
-  await expectTabs(ada, [/^Home/, /^Timesheets/, /^Profile/])
+  await expectTabs(ada, ["Home", "Timesheets", "Profile"])
   await expect(ada.getByText("Spring fair")).toHaveCount(0)
-  await ada.getByRole("button", { name: "Send your hours" }).click()
+  await ada.getByRole("button", { name: "Submit your hours" }).click()
   await ada.getByRole("button", { name: /^Submit/ }).click()
   await expect.poll(() => world.db.timesheet.count({ where: { status: "submitted" } })).toBe(1)
 })

@@ -1,6 +1,7 @@
 import { ok } from "../../../backend/src/tests/support/http"
 import { DESK, expect, test } from "../support/fixtures"
-import { addRole, button, cellsOf, createOrganisation, look, openPage, signIn } from "./steps"
+import { button, signInAs } from "../support/steps"
+import { addRole, cellsOf, createOrganisation, look, openPage } from "./steps"
 
 const desk = { viewport: DESK }
 
@@ -43,7 +44,7 @@ test("a bookmark survives signing in, and opens its own organisation", async ({
   await button(page, /^Sign out/).click()
   await expect(page).toHaveURL(/\/console$/)
   await page.goto(bookmark)
-  await signIn(page, inbox, firm.manager.email)
+  await signInAs(page, inbox, firm.manager.email)
   await expect(cellsOf(page, "Rigger")).toContainText(["¥1,800/h", "Not set"])
 
   const stranger = await open((await world.firm({ staff: 0 })).manager, bookmark, desk)
@@ -166,4 +167,32 @@ test("every page fits a narrow window", async ({ world, open }) => {
     await expect(page.getByRole("progressbar")).toHaveCount(0)
     await look(page, `narrow-${name.split(" ")[0]}`)
   }
+})
+
+test("the browser's back and signing out ask before they discard a form", async ({
+  world,
+  open,
+}) => {
+  const page = await open((await world.firm()).manager, "/console/schedule", desk)
+  async function answer(choice: "accept" | "dismiss", leave: () => Promise<unknown>) {
+    await Promise.all([page.waitForEvent("dialog").then((question) => question[choice]()), leave()])
+  }
+  const back = () => page.evaluate(() => history.back())
+
+  await openPage(page, "Organisation")
+  await openPage(page, "Roles and rates")
+  await button(page, "Add role").click()
+  await page.getByLabel("Role name").fill("Rigger")
+  await answer("dismiss", back)
+  await expect(page).toHaveURL(/\/roles/)
+  await expect(page.getByLabel("Role name")).toHaveValue("Rigger")
+  await answer("accept", back)
+
+  await page.getByLabel("Organisation name").fill("Quay Events")
+  await answer("dismiss", () => page.evaluate(() => history.forward()))
+  await expect(page).toHaveURL(/\/organisation/)
+  await answer("dismiss", () => button(page, /^Sign out/).click())
+  await expect(page.getByLabel("Organisation name")).toHaveValue("Quay Events")
+  await answer("accept", () => button(page, "Back").click())
+  await expect(page.getByRole("heading", { name: "Schedule" })).toBeVisible()
 })

@@ -1,15 +1,14 @@
 import { work } from "../../../backend/src/tests/payroll/steps"
 import { ok } from "../../../backend/src/tests/support/http"
 import { DESK, expect, test } from "../support/fixtures"
+import { button, signInAs } from "../support/steps"
 import {
   addRole,
-  button,
   cellsOf,
   createOrganisation,
   downloadFile,
   look,
   openPage,
-  signIn,
   totalsOf,
 } from "./steps"
 
@@ -25,7 +24,7 @@ test("a manager sets rates, has a shift worked, reads its profit and downloads t
 }) => {
   const page = await open(null, "/console", { viewport: DESK, timezoneId: "America/Los_Angeles" })
   await look(page, "sign-in")
-  await signIn(page, inbox, "morgan@example.com")
+  await signInAs(page, inbox, "morgan@example.com")
   await expect(page.getByRole("heading", { name: "Create an organisation" })).toBeVisible()
   await look(page, "new")
   const joinCode = await createOrganisation(page, { ownName: "Morgan Reed" })

@@ -2,11 +2,8 @@ import { readFile } from "node:fs/promises"
 
 import { expect, type Page } from "@playwright/test"
 
-import type { Inbox } from "../../../backend/src/tests/support/inbox"
 import { expectAccessible, expectNoOverflow, screenshot } from "../support/checks"
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true })
+import { button } from "../support/steps"
 
 export const openPage = (page: Page, name: string) =>
   page.getByRole("navigation").getByRole("link", { name, exact: true }).click()
@@ -15,12 +12,6 @@ export async function look(page: Page, name: string) {
   await screenshot(page, `console-${name}`)
   await expectAccessible(page)
   await expectNoOverflow(page)
-}
-
-export async function signIn(page: Page, inbox: Inbox, email: string) {
-  await page.getByRole("textbox", { name: /email/i }).fill(email)
-  await button(page, "Send code").click()
-  await page.getByLabel("Six-digit code").fill(await inbox.nextCode(email))
 }
 
 /** Fills in the page that a newcomer lands on, and returns the join code. */

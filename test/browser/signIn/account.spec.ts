@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test"
 
 import { inspect } from "../support/checks"
 import { expect, test } from "../support/fixtures"
-import { button, codeField, emailField, sendCodeTo, signInAs } from "./steps"
+import { button, codeField, emailField, sendCodeTo, signInAs } from "../support/steps"
 
 const HOUR = 3_600_000
 

@@ -1,8 +1,10 @@
 import { inspect, screenshot } from "../support/checks"
 import { expect, test } from "../support/fixtures"
-import { button, codeField, emailField, sendCodeTo, signInAs, wrongFor } from "./steps"
+import { button, codeField, emailField, sendCodeTo, signInAs } from "../support/steps"
 
 const EMAIL = "ada@example.com"
+
+const wrongFor = (code: string) => (code === "111111" ? "222222" : "111111")
 
 test("acceptance 1: the emailed code signs in, and five wrong ones call for a new code", async ({
   world,

@@ -1,6 +1,7 @@
 import { ok } from "../../../backend/src/tests/support/http"
 import { test } from "../support/fixtures"
-import { button, inspectFully, openTab, see } from "./steps"
+import { inspectFully } from "../support/largeText"
+import { button, openTab, see } from "../support/steps"
 
 const LINK = `https://example.com/${"venue-guide-".repeat(3)}${"x".repeat(60)}`
 const SHIFT = {

@@ -1,8 +1,13 @@
+import type { Page } from "@playwright/test"
+
 import { ok } from "../../../backend/src/tests/support/http"
 import { expect, test } from "../support/fixtures"
-import { button, field, inspectFully, openTab, recipient, see } from "./steps"
+import { inspectFully } from "../support/largeText"
+import { button, field, openTab, see } from "../support/steps"
 
 const STAFF = ["Ada Lovelace", "Bo Nguyen", "Cy Okafor-Fitzgerald"]
+
+const recipient = (page: Page, { id }: { id: string }) => page.getByTestId(`recipient-${id}`)
 
 test("check 3: two of three accept, the shift fills and the third offer is withdrawn", async ({
   world,
@@ -49,7 +54,7 @@ test("check 3: two of three accept, the shift fills and the third offer is withd
   await see(phones[2], "No offers right now")
   await inspectFully(manager, "tracker-filled")
   await manager.goBack()
-  await see(manager, "2/2 booked")
+  await see(manager, "2/2 filled")
 })
 
 test("check 4: two accept the last place at once, and one is told that it has just filled", async ({

@@ -1,6 +1,7 @@
 import { ok } from "../../../backend/src/tests/support/http"
 import { expect, test } from "../support/fixtures"
-import { button, inspectFully, openTab, see } from "./steps"
+import { inspectFully } from "../support/largeText"
+import { button, openTab, see } from "../support/steps"
 
 test("check 10: a check-in made in airplane mode is synced with its time unchanged", async ({
   world,

@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test"
 
 import { ok } from "../../../backend/src/tests/support/http"
 import { expect, test } from "../support/fixtures"
-import { button, field, inspectFully, openTab, see } from "./steps"
+import { inspectFully } from "../support/largeText"
+import { button, field, openTab, see } from "../support/steps"
 
 const AFTER_THE_SHIFT = "2027-03-02T17:30:00Z"
 const HOURS = { start: "2027-03-02T09:00:00Z", end: "2027-03-02T17:00:00Z", breakMin: 30 }
@@ -182,7 +183,7 @@ test("from opening the app: one tap accepts, two submit unchanged hours, two app
   await travel(AFTER_THE_SHIFT)
   const evening = await open(firm.staff[0])
   const toSubmit = await countTaps(evening)
-  await button(evening, /Send your hours/).click()
+  await button(evening, /Submit your hours/).click()
   await expect(button(evening, "Submit")).toBeInViewport()
   await button(evening, "Submit").click()
   await expect.poll(() => world.db.timesheet.count({ where: { status: "submitted" } })).toBe(1)

@@ -1,32 +1,6 @@
-import type { Page } from "@playwright/test"
+import { expect, type Page } from "@playwright/test"
 
-import { expectNoOverflow, inspect, screenshot } from "../support/checks"
-import { expect } from "../support/fixtures"
-
-export function button(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true })
-}
-
-export function field(page: Page, name: string) {
-  return page.getByRole("textbox", { name, exact: true })
-}
-
-export function openTab(page: Page, title: string) {
-  return page.getByRole("tab", { name: new RegExp(`^${title}`) }).click()
-}
-
-/** Screens under the top one stay in the page, hidden. */
-export function shown(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first()
-}
-
-export async function see(page: Page, text: string | RegExp) {
-  await expect(shown(page, text)).toBeVisible()
-}
-
-export function recipient(page: Page, person: { id: string }) {
-  return page.getByTestId(`recipient-${person.id}`)
-}
+import { expectNoOverflow, inspect, screenshot } from "./checks"
 
 /** Text that spills out of its own box. A sideways check cannot see this inside a scroller. */
 function spiltText(page: Page) {
