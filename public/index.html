@@ -20,6 +20,12 @@
       #root {
         display: flex;
       }
+      /* Shows until the script has arrived, which takes a while on a weak signal. */
+      #opening {
+        margin: auto;
+        color: #26567b;
+        font: 16px sans-serif;
+      }
       button {
         text-align: inherit;
       }
@@ -45,6 +51,6 @@
   </head>
   <body>
     <noscript>Shift Timesheet needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="opening">Opening Shift Timesheet…</p></div>
   </body>
 </html>

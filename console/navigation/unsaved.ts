@@ -1,18 +1,16 @@
 import { useEffect } from "react"
 
+import { useUnloadWarning } from "@/utils/useUnloadWarning"
+
 let unsavedForms = 0
 
 /** While `dirty`, a link, Back, Forward, signing out and closing the tab all ask first. */
 export function useUnsaved(dirty: boolean): void {
+  useUnloadWarning(dirty)
   useEffect(() => {
     if (!dirty) return undefined
-    const warn = (event: Event): void => event.preventDefault()
-    window.addEventListener("beforeunload", warn)
     unsavedForms++
-    return () => {
-      window.removeEventListener("beforeunload", warn)
-      unsavedForms--
-    }
+    return () => void unsavedForms--
   }, [dirty])
 }
 

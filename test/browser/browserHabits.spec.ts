@@ -91,3 +91,22 @@ test("a check-in made while the server is down is sent once it is back", async (
   await expect(page.getByText("Saved on this device")).toHaveCount(0)
   expect(await world.db.booking.count({ where: { checkInAt: { not: null } } })).toBe(1)
 })
+
+test("a reload asks before it discards typing", async ({ world, open }) => {
+  const page = await open((await world.firm()).manager, "/profile/details")
+  await field(page, "Name").click()
+  await page.keyboard.type("x")
+  const asked = page.waitForEvent("dialog").then((question) => question.dismiss())
+  await page.evaluate(() => void setTimeout(() => location.reload()))
+  await asked
+  await expect(field(page, "Name")).toHaveValue(/x/)
+})
+
+test("the page is not blank while its script is on the way", async ({ open }) => {
+  const page = await open(null)
+  await expect(field(page, "Email")).toBeVisible()
+  await expect(page.getByText(/^Opening/)).toHaveCount(0)
+  await page.route("**/*.js", () => {})
+  await page.reload({ waitUntil: "commit" })
+  await see(page, "Opening Shift Timesheet")
+})
