@@ -12,7 +12,7 @@ import { Notice } from "@/components/Common/Notice"
 import { QueryView } from "@/components/Common/QueryView"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
-import { MAX_PAGE_SIZE } from "@core/contract/common"
+import { MAX_PAGE_SIZE, recordId } from "@core/contract/common"
 import type { DateRange } from "@core/contract/payroll"
 import { type Period, periodAround } from "@core/rules/periods"
 import { addDays, formatDate, formatDay, isDate, MONTH_NAMES } from "@core/rules/time"
@@ -35,7 +35,13 @@ export function SchedulePage(): ReactElement {
   const show = (change: Params): void => go({ page, params: { ...params, ...change } })
   const period: Period = params.view === "month" ? "month" : "week"
   const range = periodAround(period, params.date && isDate(params.date) ? params.date : today)
+  const roleId = recordId.safeParse(params.role).data
   const [step, setStep] = useState<ShiftStep>()
+  useEffect(() => {
+    const close = (): void => setStep(undefined)
+    window.addEventListener("popstate", close)
+    return () => window.removeEventListener("popstate", close)
+  }, [])
 
   const roles = useRatedRoles().currentData?.items
   const needsRole = roles?.every(({ archived }) => archived)
@@ -44,7 +50,7 @@ export function SchedulePage(): ReactElement {
 
   const schedule = useSchedulePagesInfiniteQuery({
     params: { id: orgId },
-    query: { ...range, jobRoleId: params.role || undefined, limit: MAX_PAGE_SIZE },
+    query: { ...range, jobRoleId: roleId, limit: MAX_PAGE_SIZE },
   })
   const { hasNextPage, isFetching, isError, fetchNextPage } = schedule
   useEffect(() => {
@@ -86,12 +92,12 @@ export function SchedulePage(): ReactElement {
           <select
             className="control"
             aria-label="Filter by role"
-            value={params.role ?? ""}
+            value={roleId ?? ""}
             onChange={(event) => show({ role: event.target.value || undefined })}
           >
             <option value="">All roles</option>
-            {params.role && !roles?.some(({ id }) => id === params.role) && (
-              <option value={params.role}>{roles ? "Unknown role" : "One role"}</option>
+            {roleId && !roles?.some(({ id }) => id === roleId) && (
+              <option value={roleId}>{roles ? "Unknown role" : "One role"}</option>
             )}
             {roles?.map(({ id, name, archived }) => (
               <option key={id} value={id}>
@@ -118,7 +124,7 @@ export function SchedulePage(): ReactElement {
               )}
               {jobs.length === 0 && !needsRole && (
                 <Notice
-                  message={`No shifts ${params.role ? "for that role " : ""}in this ${period}. Add one with New shift, or with the plus on a day.`}
+                  message={`No shifts ${roleId ? "for that role " : ""}in this ${period}. Add one with New shift, or with the plus on a day.`}
                 />
               )}
               <ScheduleGrid

@@ -196,3 +196,17 @@ test("the browser's back and signing out ask before they discard a form", async 
   await answer("accept", () => button(page, "Back").click())
   await expect(page.getByRole("heading", { name: "Schedule" })).toBeVisible()
 })
+
+test("the schedule ignores a garbled filter, and Back closes its drawer", async ({
+  world,
+  open,
+}) => {
+  const firm = await world.firm()
+  await firm.shift({ date: "2027-03-09" })
+  const page = await open(firm.manager, "/console/schedule?role=abc", desk)
+  await button(page, "Next week").click()
+  await button(page, /Gala dinner/).dblclick()
+  await expect(page.getByRole("dialog")).toBeVisible()
+  await page.goBack()
+  await expect(page.getByRole("dialog")).toHaveCount(0)
+})
