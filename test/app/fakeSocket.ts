@@ -29,7 +29,7 @@ export function fakeSocket() {
       if (token === socket.token && ready) return
       socket.token = token
       ready = false
-      setTimeout(socket.reconnect)
+      setTimeout(() => ready || socket.reconnect())
     },
     isReady: () => ready,
     send(frame: any) {

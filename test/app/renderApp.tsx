@@ -49,6 +49,9 @@ export function renderApp(options: Options = {}) {
   const link = options.at ? `shifttimesheet://${options.at.replace(/^\//, "")}` : null
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link)
   const runtime = startRuntime(options)
+  // `ready` makes open screens read again. Left for later, that read would race with a test that
+  // changes the server behind the screen.
+  runtime.phone.socket.reconnect()
   const view = render(<App runtime={runtime} />)
   return {
     store: runtime.store,
