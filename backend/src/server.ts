@@ -11,6 +11,7 @@ import { type Job, schedule } from "./jobs/schedule"
 import { type Gateways, openContext } from "./openContext"
 import { codeOf, OperatorError, reasonOf } from "./operatorError"
 import { attachSockets } from "./realtime/sockets"
+import { loadZoneRules } from "./zoneRules"
 
 /** How long requests under way get to finish. Docker sends SIGKILL after 10 s. */
 const DRAIN_MS = 8_000
@@ -64,6 +65,7 @@ export async function startServer(
   config: Config,
   overrides: Overrides = {},
 ): Promise<RunningServer> {
+  await loadZoneRules()
   const database = overrides.database ?? (await openDatabase(config))
   const closeDatabase = async (): Promise<void> => {
     if (!overrides.database) await database.close()

@@ -1,15 +1,12 @@
 /** The IANA zone that `text` names, in any case and with spaces for underscores, or null. */
 export function timeZoneName(text: string): string | null {
   const typed = text.replace(/ /g, "_")
-  // A bare offset such as +01:00 knows nothing of clock changes, which pay depends on.
-  if (!/^[a-z]/i.test(typed)) return null
+  // A short name such as EST, or an offset, says nothing of clock changes, which pay depends on.
+  if (!typed.includes("/")) return typed.toUpperCase() === "UTC" ? "UTC" : null
   try {
     const known = new Intl.DateTimeFormat("en", { timeZone: typed }).resolvedOptions().timeZone
-    if (known.toLowerCase() === typed.toLowerCase()) return known
-    // Intl answers some current names with an older alias (Kolkata with Calcutta); keep theirs.
-    // A short name such as BST or EST stands for different places to different people.
-    if (!typed.includes("/")) return known === "UTC" ? known : null
-    return /^([A-Z][^/]*\/?)+$/.test(typed) && /[a-z]/.test(typed) ? typed : known
+    // A browser answers some current names with an older alias, such as Kolkata with Calcutta.
+    return known.toLowerCase() === typed.toLowerCase() ? known : typed
   } catch {
     return null
   }

@@ -66,10 +66,28 @@ export function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5))
 }
 
-function offsetMs(zone: string, at: number): number {
+function lookUpOffset(zone: string, at: number): number {
   const minutes = tzOffset(zone, new Date(at))
   if (Number.isNaN(minutes)) throw new RangeError(`The time zone ${zone} is not known here`)
   return minutes * MINUTE_MS
+}
+
+const MAX_DAYS_REMEMBERED = 20_000
+const offsetsByDay = new Map<string, number>()
+
+function offsetAsDayStarts(zone: string, day: number): number {
+  const key = `${day} ${zone}`
+  if (offsetsByDay.size > MAX_DAYS_REMEMBERED) offsetsByDay.clear()
+  const offset = offsetsByDay.get(key) ?? lookUpOffset(zone, day * DAY_MS)
+  offsetsByDay.set(key, offset)
+  return offset
+}
+
+/** A look-up is slow, so only a day on which the clocks change needs one for each instant. */
+function offsetMs(zone: string, at: number): number {
+  const day = Math.floor(at / DAY_MS)
+  const offset = offsetAsDayStarts(zone, day)
+  return offset === offsetAsDayStarts(zone, day + 1) ? offset : lookUpOffset(zone, at)
 }
 
 function wallClock(instant: Instant, zone: string): string {

@@ -6,12 +6,13 @@ const { buildSync } = require("esbuild")
 
 const { packages } = require("../../package-lock.json")
 
-const ES_MODULE_ONLY = ["node-pg-migrate"]
+const ES_MODULE_ONLY = /^(node-pg-migrate$|@formatjs\/[^/]+)/
 
 module.exports = (request, options) => {
-  if (!ES_MODULE_ONLY.includes(request)) return options.defaultResolver(request, options)
+  const [name] = ES_MODULE_ONLY.exec(request) ?? []
+  if (!name) return options.defaultResolver(request, options)
   const root = join(__dirname, "..", "..")
-  const { version } = packages[`node_modules/${request}`]
+  const { version } = packages[`node_modules/${name}`]
   const bundle = join(root, "node_modules", ".cache", "commonjs", `${request}-${version}.cjs`)
   if (!existsSync(bundle)) {
     const outfile = `${bundle}.${process.pid}`

@@ -1,7 +1,3 @@
-import { join } from "node:path"
-
-import { buildSync } from "esbuild"
-
 import { formatMoney } from "../money"
 import { timeCases } from "./timeCases"
 
@@ -18,11 +14,8 @@ const POLYFILLS = [
   "datetimeformat/add-all-tz",
 ]
 
-beforeAll(() => {
-  // Bundled, as they are ES modules, which Jest cannot require.
-  const contents = POLYFILLS.map((name) => `import "@formatjs/intl-${name}.js"`).join("\n")
-  const stdin = { contents, resolveDir: join(__dirname, "..") }
-  new Function(buildSync({ stdin, bundle: true, write: false }).outputFiles[0].text)()
+beforeAll(async () => {
+  for (const name of POLYFILLS) await import(`@formatjs/intl-${name}.js`)
 })
 
 test("the polyfills are the ones in use, and format money as the server does", () => {

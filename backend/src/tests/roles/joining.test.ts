@@ -31,6 +31,7 @@ describe("creating an organisation", () => {
     ["timezone", "Mars/Olympus"],
     ["timezone", "+01:00"],
     ["timezone", "BST"],
+    ["timezone", "EST"],
     ["currency", "POUNDS"],
     ["name", "   "],
   ])("refuses the %s %j beside its field", async (field, value) => {
