@@ -1,7 +1,7 @@
 import fc from "fast-check"
 
-import { JOIN_CODE_ALPHABET, readJoinCode } from "../rules/joinCode"
-import { asciiDigits, isStorable, searchKey, waitInWords } from "../rules/text"
+import { JOIN_CODE_ALPHABET, readJoinCode } from "../joinCode"
+import { asciiDigits, isStorable, searchKey, waitInWords } from "../text"
 
 const seeded = { seed: 20270106 }
 

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs"
 import { join } from "node:path"
 
-import { type Action, can, judge, PERMISSIONS } from "../rules/permissions"
+import { type Action, can, judge, PERMISSIONS } from "../permissions"
 
 const ACTIONS = Object.keys(PERMISSIONS) as Action[]
 const MEMBERSHIPS = (["staff", "manager"] as const).flatMap((role) =>
@@ -23,7 +23,7 @@ it.each(ACTIONS)("gives a deactivated manager no more of %s than deactivated sta
 })
 
 it("is the table that the manual prints", () => {
-  const page = readFileSync(join(__dirname, "../../docs/permissions.md"), "utf8")
+  const page = readFileSync(join(__dirname, "../../../docs/permissions.md"), "utf8")
   const printed = page
     .split("\n")
     .map((line) => line.split("|").map((cell) => cell.trim()))

@@ -1,7 +1,7 @@
 import fc from "fast-check"
 
-import { periodAround, periodBefore, weeksOver } from "../rules/periods"
-import { addDays, weekdayOf } from "../rules/time"
+import { periodAround, periodBefore, weeksOver } from "../periods"
+import { addDays, weekdayOf } from "../time"
 
 const anyDate = fc.nat(36_000).map((days) => addDays("2000-02-01", days))
 
