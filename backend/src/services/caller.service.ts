@@ -1,8 +1,11 @@
+import DataLoader from "dataloader"
+
 import type { Membership, User } from "@core/contract/me"
 import { DAY_MS } from "@core/rules/time"
 
 import type { Context } from "../context"
 import { Prisma } from "../database/client"
+import { perNode } from "../perNode"
 import { signedOut } from "../refusal"
 import { sessionIsLive } from "./session.service"
 import { mayHaveHours } from "./work/hoursOwed"
@@ -40,11 +43,14 @@ interface Found {
   memberships: Membership[]
 }
 
-/** Runs on every request and socket frame, so it is one round trip with one value to decode. */
-export async function identify({ db, clock }: Context, tokenHash: string): Promise<Caller> {
+/** The sub-select hides how many hashes there are, or PostgreSQL would plan afresh each time. */
+async function findSessions(
+  { db, clock }: Context,
+  hashes: readonly string[],
+): Promise<(Found | undefined)[]> {
   const now = clock.now()
-  const [row] = await db.$queryRaw<{ found: string }[]>`
-    SELECT json_build_object(
+  const rows = await db.$queryRaw<{ tokenHash: string; found: string }[]>`
+    SELECT s."tokenHash", json_build_object(
       'sessionId', s.id,
       'lastUsedAt', s."lastUsedAt",
       'user', ${USER_JSON},
@@ -66,13 +72,33 @@ export async function identify({ db, clock }: Context, tokenHash: string): Promi
         WHERE m."userId" = u.id ORDER BY m."joinedAt", o.id)
     )::text AS found
     FROM "Session" s JOIN "User" u ON u.id = s."userId"
-    WHERE s."tokenHash" = ${tokenHash} AND u."deletedAt" IS NULL
+    WHERE s."tokenHash" = ANY ((SELECT ${hashes}::text[])::text[]) AND u."deletedAt" IS NULL
       AND ${sessionIsLive(now)}`
-  if (!row) throw signedOut()
+  const byHash = new Map(
+    rows.map(({ tokenHash, found }) => [tokenHash, JSON.parse(found) as Found]),
+  )
+  return hashes.map((hash) => byHash.get(hash))
+}
 
-  const { sessionId, lastUsedAt, user, memberships } = JSON.parse(row.found) as Found
+/** Requests that arrive together share one query. Nothing is cached, so every answer is current. */
+const sessionsOf = perNode(
+  (ctx: Context) =>
+    new DataLoader((hashes: readonly string[]) => findSessions(ctx, hashes), {
+      cache: false,
+      maxBatchSize: 200,
+      batchScheduleFn: setImmediate,
+    }),
+)
+
+/** Runs on every request and socket frame. */
+export async function identify(ctx: Context, tokenHash: string): Promise<Caller> {
+  const found = await sessionsOf(ctx).load(tokenHash)
+  if (!found) throw signedOut()
+
+  const { sessionId, lastUsedAt, user, memberships } = found
+  const now = ctx.clock.now()
   if (now.getTime() - Date.parse(lastUsedAt) >= TOUCH_EVERY_MS) {
-    await db.session.updateMany({ where: { id: sessionId }, data: { lastUsedAt: now } })
+    await ctx.db.session.updateMany({ where: { id: sessionId }, data: { lastUsedAt: now } })
   }
   return {
     sessionId,

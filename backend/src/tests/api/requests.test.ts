@@ -31,6 +31,15 @@ describe("the route table", () => {
   })
 })
 
+it("tells apart callers whose requests arrive together, live and dead", async () => {
+  const people = await Promise.all(Array.from({ length: 20 }, () => world.person()))
+  const callers = [...people, world.withToken("dead"), ...people]
+  const replies = await Promise.all(callers.map((caller) => caller.get("/me")))
+  expect(replies.map(({ status, body }) => body.user?.id ?? status)).toEqual(
+    callers.map((caller) => caller.id ?? 401),
+  )
+})
+
 describe("refusals", () => {
   it.each([
     ["broken JSON", "/orgs", Buffer.from("{"), 422, /JSON/],
