@@ -25,6 +25,8 @@ interface PagedListProps<Item> {
   header?: ReactNode
   footer?: ReactNode
   gap?: number
+  /** How many rows the first frame draws. A list of tall cards appears sooner with fewer. */
+  firstRows?: number
 }
 
 export function PagedList<Item>({
@@ -35,6 +37,7 @@ export function PagedList<Item>({
   header,
   footer,
   gap = SPACE.md,
+  firstRows = 12,
 }: PagedListProps<Item>): ReactElement {
   const data = showableData(query)
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data])
@@ -73,7 +76,7 @@ export function PagedList<Item>({
         if (query.hasNextPage && !query.isFetchingNextPage && !query.error) query.fetchNextPage()
       }}
       onEndReachedThreshold={2}
-      initialNumToRender={12}
+      initialNumToRender={firstRows}
       windowSize={9}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

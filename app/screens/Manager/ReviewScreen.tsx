@@ -49,6 +49,7 @@ export function ReviewScreen(): ReactElement {
       footer={refusal ?? (offline && isQueue && <OfflineNote to="approve or return hours" />)}
     >
       <PagedList
+        firstRows={3}
         key={status}
         query={isQueue ? steady : live}
         keyOf={(sheet) => sheet.id}

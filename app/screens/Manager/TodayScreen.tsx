@@ -34,6 +34,7 @@ export function TodayScreen(): ReactElement {
   return (
     <Page scroll={false} header={<GreetingHeader />}>
       <PagedList
+        firstRows={3}
         query={jobs}
         keyOf={(job) => job.shiftId}
         header={

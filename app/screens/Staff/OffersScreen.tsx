@@ -71,6 +71,7 @@ export function OffersScreen(): ReactElement {
       footer={refusal ?? (cannotAnswer && <OfflineNote to="answer offers" />)}
     >
       <PagedList
+        firstRows={3}
         query={withRows(openQuery, open)}
         keyOf={(offer) => offer.id}
         renderItem={card}
