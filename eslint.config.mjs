@@ -50,6 +50,11 @@ const ZONES = [
     message: "Routes use services, never the reverse.",
   },
   {
+    target: "./backend/src/services",
+    from: "./backend/src/middleware",
+    message: "Middleware uses services, never the reverse.",
+  },
+  {
     target: ["./backend/src/gateways", "./backend/src/database"],
     from: "./backend/src/services",
     message: "Services use gateways and the database, never the reverse.",
@@ -59,7 +64,7 @@ const ZONES = [
 const RAW_TEXT = {
   regex: "^(react-native|tamagui)$",
   importNames: ["Text", "Paragraph", "SizableText"],
-  message: "Use Copy or Heading.",
+  message: "Use AppText or Heading.",
 }
 const DEVICE = {
   regex:
@@ -154,6 +159,6 @@ export default defineConfig(
   forbid(FRONT_END, [RAW_TEXT, WHOLE_LIBRARY, DEVICE]),
   forbid(["app/services/{gateways,offline}/**"], [RAW_TEXT, WHOLE_LIBRARY]),
   forbid(["app/components/**"], [RAW_TEXT, WHOLE_LIBRARY, DEVICE, FETCHING]),
-  forbid(["app/components/Common/{Copy,Heading}.tsx"], [WHOLE_LIBRARY, DEVICE, FETCHING]),
+  forbid(["app/components/Common/{AppText,Heading}.tsx"], [WHOLE_LIBRARY, DEVICE, FETCHING]),
   { files: TESTS, rules: { "@typescript-eslint/no-explicit-any": "off" } },
 )

@@ -5,7 +5,7 @@ import { TabStrip } from "@/components/Home/TabStrip"
 import type { TabName } from "@/screens/ScreenProps"
 import { useHomeCounts } from "@/services/hooks/useHomeCounts"
 import { useWorkForOffline } from "@/services/offline/useWorkForOffline"
-import type { Standing } from "@core/rules/permissions"
+import type { EffectiveRole } from "@core/rules/permissions"
 
 import { ScreenChrome } from "./ScreenChrome"
 import { TAB_SETS, TABS } from "./tabSets"
@@ -33,7 +33,7 @@ function LiveTabStrip({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 interface HomeTabsProps {
-  side: Standing
+  side: EffectiveRole
 }
 
 export function HomeTabs({ side }: HomeTabsProps): ReactElement {

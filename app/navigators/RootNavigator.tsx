@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from "react"
 
-import { OpeningScreen } from "@/screens/Account/OpeningScreen"
+import { OpeningScreen } from "@/screens/Account/Opening/OpeningScreen"
 import { useAppSelector } from "@/store/hooks"
 import { selectUserId } from "@/store/sessionSlice"
 import { selectMe, selectMembership, selectSide } from "@/store/workspaceSlice"

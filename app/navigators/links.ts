@@ -4,7 +4,7 @@ import { getStateFromPath, type LinkingOptions, type PathConfigMap } from "@reac
 import type { RootParams } from "@/screens/ScreenProps"
 import type { RootState } from "@/store/types"
 import { selectMembership } from "@/store/workspaceSlice"
-import { can, type Standing } from "@core/rules/permissions"
+import { can, type EffectiveRole } from "@core/rules/permissions"
 
 import type { Audience, ScreenEntry } from "./screenList"
 import { screensFor } from "./screens"
@@ -28,7 +28,7 @@ export function launchLink(): Promise<string> {
   })
 }
 
-export function hasTabs(audience: Audience): audience is Standing {
+export function hasTabs(audience: Audience): audience is EffectiveRole {
   return audience in TAB_SETS
 }
 
@@ -51,7 +51,7 @@ export function homeState(audience: Audience, state: RootState): StackState {
 }
 
 /** Home, showing the tab whose address the screen's own begins with, if there is one. */
-function homeUnder({ path }: ScreenEntry, side: Standing): StackState["routes"][number] {
+function homeUnder({ path }: ScreenEntry, side: EffectiveRole): StackState["routes"][number] {
   const tab = TAB_SETS[side].find((name) => path.startsWith(`${TABS[name].path}/`))
   return { name: "Home", state: tab && { routes: [{ name: tab }] } }
 }

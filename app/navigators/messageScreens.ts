@@ -1,8 +1,7 @@
-import { AddPeopleScreen } from "@/screens/Messages/AddPeopleScreen"
-import { ConversationMembersScreen } from "@/screens/Messages/ConversationMembersScreen"
-import { MessagesScreen } from "@/screens/Messages/MessagesScreen"
-import { NewConversationScreen } from "@/screens/Messages/NewConversationScreen"
-import { ThreadScreen } from "@/screens/Messages/ThreadScreen"
+import { NewConversationScreen } from "@/screens/Messages/Conversations/NewConversationScreen"
+import { AddPeopleScreen } from "@/screens/Messages/Members/AddPeopleScreen"
+import { ConversationMembersScreen } from "@/screens/Messages/Members/ConversationMembersScreen"
+import { ThreadScreen } from "@/screens/Messages/Thread/ThreadScreen"
 
 import type { ScreenList } from "./screenList"
 
@@ -41,5 +40,3 @@ export const MESSAGE_SCREENS: ScreenList<MessageParams> = {
     component: NewConversationScreen,
   },
 }
-
-export const MESSAGE_TABS = { Messages: MessagesScreen }

@@ -2,10 +2,10 @@ import type { ComponentType } from "react"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { RootParams } from "@/screens/ScreenProps"
-import type { Action, Standing } from "@core/rules/permissions"
+import type { Action, EffectiveRole } from "@core/rules/permissions"
 
 /** Who is looking. A `newcomer` is signed in but belongs to no organisation. */
-export type Audience = "signedOut" | "newcomer" | Standing
+export type Audience = "signedOut" | "newcomer" | EffectiveRole
 
 export interface ScreenEntry<Screen = object> {
   /** Its address, such as `shifts/:shiftId`. */

@@ -8,15 +8,18 @@ import MessageCircle from "lucide-react-native/icons/message-circle"
 import Sun from "lucide-react-native/icons/sun"
 
 import type { IconShape } from "@/components/Common/Icon"
-import { OwnProfileScreen } from "@/screens/Account/OwnProfileScreen"
-import { TodayScreen } from "@/screens/Manager/TodayScreen"
+import { OwnProfileScreen } from "@/screens/Account/Profile/OwnProfileScreen"
+import { ShiftsScreen } from "@/screens/Manager/Shifts/ShiftsScreen"
+import { ReviewScreen } from "@/screens/Manager/Timesheets/ReviewScreen"
+import { TodayScreen } from "@/screens/Manager/Today/TodayScreen"
+import { MessagesScreen } from "@/screens/Messages/Conversations/MessagesScreen"
 import type { TabName } from "@/screens/ScreenProps"
-import { AccessEndedScreen } from "@/screens/Staff/AccessEndedScreen"
+import { AccessEndedScreen } from "@/screens/Staff/AccessEnded/AccessEndedScreen"
+import { OffersScreen } from "@/screens/Staff/Offers/OffersScreen"
+import { RotaScreen } from "@/screens/Staff/Rota/RotaScreen"
+import { MyTimesheetsScreen } from "@/screens/Staff/Timesheets/MyTimesheetsScreen"
 import type { HomeCounts } from "@/services/hooks/useHomeCounts"
-import type { Standing } from "@core/rules/permissions"
-
-import { MESSAGE_TABS } from "./messageScreens"
-import { WORK_TABS } from "./workScreens"
+import type { EffectiveRole } from "@core/rules/permissions"
 
 interface TabEntry {
   path: string
@@ -32,15 +35,15 @@ export const TABS: Record<TabName, TabEntry> = {
     path: "offers",
     title: "Offers",
     icon: BriefcaseBusiness,
-    component: WORK_TABS.Offers,
+    component: OffersScreen,
     badge: ["offersToAnswer", "to answer"],
   },
-  Rota: { path: "rota", title: "Rota", icon: CalendarDays, component: WORK_TABS.Rota },
+  Rota: { path: "rota", title: "Rota", icon: CalendarDays, component: RotaScreen },
   MyTimesheets: {
     path: "timesheets",
     title: "Timesheets",
     icon: Clock,
-    component: WORK_TABS.MyTimesheets,
+    component: MyTimesheetsScreen,
     badge: ["hoursToSend", "to submit"],
   },
   Today: { path: "today", title: "Today", icon: Sun, component: TodayScreen },
@@ -48,28 +51,28 @@ export const TABS: Record<TabName, TabEntry> = {
     path: "shifts",
     title: "Shifts",
     icon: CalendarDays,
-    component: WORK_TABS.Shifts,
+    component: ShiftsScreen,
     badge: ["openPlaces", "to fill"],
   },
   Review: {
     path: "review",
     title: "Timesheets",
     icon: Clock,
-    component: WORK_TABS.Review,
+    component: ReviewScreen,
     badge: ["sheetsToReview", "to review"],
   },
   Messages: {
     path: "messages",
     title: "Messages",
     icon: MessageCircle,
-    component: MESSAGE_TABS.Messages,
+    component: MessagesScreen,
     badge: ["unreadMessages", "unread"],
   },
   Profile: { path: "profile", title: "Profile", icon: CircleUser, component: OwnProfileScreen },
   Access: { path: "home", title: "Home", icon: House, component: AccessEndedScreen },
 }
 
-export const TAB_SETS: Record<Standing, readonly TabName[]> = {
+export const TAB_SETS: Record<EffectiveRole, readonly TabName[]> = {
   staff: ["Offers", "Rota", "MyTimesheets", "Messages", "Profile"],
   manager: ["Today", "Shifts", "Review", "Messages", "Profile"],
   former: ["Access", "MyTimesheets", "Profile"],

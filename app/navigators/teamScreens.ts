@@ -1,27 +1,32 @@
-import { AlertsScreen } from "@/screens/Account/AlertsScreen"
-import { DetailsScreen } from "@/screens/Account/DetailsScreen"
-import { JoinScreen } from "@/screens/Account/JoinScreen"
-import { MemberScreen } from "@/screens/Manager/MemberScreen"
-import { TeamScreen } from "@/screens/Manager/TeamScreen"
+import { DetailsScreen } from "@/screens/Account/Details/DetailsScreen"
+import { JoinScreen } from "@/screens/Account/Join/JoinScreen"
+import { MemberScreen } from "@/screens/Manager/Member/MemberScreen"
+import { TeamScreen } from "@/screens/Manager/Team/TeamScreen"
+import { AvailabilityScreen } from "@/screens/Staff/Availability/AvailabilityScreen"
 
 import { MEMBERS, type ScreenList, SIGNED_IN } from "./screenList"
 
 export type TeamParams = {
   Join: undefined
-  Alerts: undefined
   Details: undefined
+  Availability: undefined
   Team: { show?: string } | undefined
   Member: { userId: string }
 }
 
 export const TEAM_SCREENS: ScreenList<TeamParams> = {
   Join: { path: "join", title: "Join organisation", audiences: SIGNED_IN, component: JoinScreen },
-  Alerts: { path: "alerts", title: "Alerts", audiences: MEMBERS, component: AlertsScreen },
   Details: {
     path: "profile/details",
     title: "Your details",
     audiences: MEMBERS,
     component: DetailsScreen,
+  },
+  Availability: {
+    path: "profile/availability",
+    title: "Availability",
+    audiences: ["staff", "manager"],
+    component: AvailabilityScreen,
   },
   Team: { path: "team", title: "Team", audiences: ["manager"], component: TeamScreen },
   Member: {

@@ -1,8 +1,8 @@
 import { configureStore, isAnyOf, isRejectedWithValue, type Middleware } from "@reduxjs/toolkit"
 
+import { accountApi } from "@/services/api/accountApi"
 import { api } from "@/services/api/api"
 import { asFailure } from "@/services/api/failure"
-import { meApi } from "@/services/api/meApi"
 import type { Gateways } from "@/services/gateways/gateways"
 import { keepForOffline } from "@/services/offline/savedQueries"
 
@@ -14,8 +14,8 @@ import { stopAll } from "./watch"
 import { meReceived } from "./workspaceSlice"
 
 const carriesMe = isAnyOf(
-  meApi.endpoints.readMe.matchFulfilled,
-  meApi.endpoints.editMe.matchFulfilled,
+  accountApi.endpoints.readMe.matchFulfilled,
+  accountApi.endpoints.editMe.matchFulfilled,
 )
 
 /** Copies the profile into the workspace, where it outlives a purge of the cache. */

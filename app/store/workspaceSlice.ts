@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 
-import type { Me, Membership } from "@core/contract/me"
-import { hasOwnWork, type Standing, standingOf } from "@core/rules/permissions"
+import type { Me } from "@core/contract/account"
+import type { Membership } from "@core/contract/members"
+import { hasOwnWork, type EffectiveRole, effectiveRoleOf } from "@core/rules/permissions"
 
 import { signedOut } from "./sessionSlice"
 
@@ -18,7 +19,7 @@ export interface Workspace {
   /** A manager has switched to the staff tabs. */
   myWork: boolean
   /** Organisations where their role changed, until they dismiss the news. */
-  roleChanges: Record<string, { from: Standing; to: Standing }>
+  roleChanges: Record<string, { from: EffectiveRole; to: EffectiveRole }>
 }
 
 interface WorkspaceState extends Workspace {
@@ -44,10 +45,10 @@ export function membershipIn(me: Me | null, orgId: string | null): Membership | 
 }
 
 /** The organisations where the user is no longer what they were, or no longer belongs. */
-export function orgsWithNewStanding(before: Me | null, after: Me | null): string[] {
+export function orgsWithChangedRole(before: Me | null, after: Me | null): string[] {
   return (before?.memberships ?? []).flatMap((was) => {
     const now = membershipIn(after, was.orgId)
-    return now && standingOf(now) === standingOf(was) ? [] : [was.orgId]
+    return now && effectiveRoleOf(now) === effectiveRoleOf(was) ? [] : [was.orgId]
   })
 }
 
@@ -65,11 +66,11 @@ export const workspaceSlice = createSlice({
     meReceived: (state, { payload: me }: PayloadAction<Me>) => {
       for (const membership of me.memberships) {
         const before = membershipIn(state.me, membership.orgId)
-        const to = standingOf(membership)
+        const to = effectiveRoleOf(membership)
         const lostOwnWork = before && hasOwnWork(before) && !hasOwnWork(membership)
         if (lostOwnWork && membership.orgId === state.orgId) state.myWork = false
-        if (!before || standingOf(before) === to) continue
-        state.roleChanges[membership.orgId] = { from: standingOf(before), to }
+        if (!before || effectiveRoleOf(before) === to) continue
+        state.roleChanges[membership.orgId] = { from: effectiveRoleOf(before), to }
         if (membership.orgId === state.orgId) state.myWork = false
       }
       state.me = me
@@ -99,9 +100,9 @@ export const workspaceSlice = createSlice({
     selectMe: (state) => state.me,
     selectMembership: currentMembership,
     /** Whose tabs are showing. */
-    selectSide: (state): Standing | undefined => {
+    selectSide: (state): EffectiveRole | undefined => {
       const membership = currentMembership(state)
-      const standing = membership && standingOf(membership)
+      const standing = membership && effectiveRoleOf(membership)
       return standing === "manager" && state.myWork ? "staff" : standing
     },
   },

@@ -1,3 +1,4 @@
+import { formatSpan } from "@core/rules/localTimes"
 import {
   addDays,
   dateIn,
@@ -10,7 +11,6 @@ import {
   WEEKDAY_NAMES,
   weekdayOf,
 } from "@core/rules/time"
-import { formatSpan } from "@core/rules/wallSpan"
 
 export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const
 
@@ -55,25 +55,25 @@ export function dayInWords(date: string, today: string): string {
   return date === addDays(today, -1) ? "Yesterday" : dayName(date, today)
 }
 
-interface WallTimes {
+interface LocalTimes {
   start: string
   end: string
 }
 
 /** "22:00–06:00 next day". Ending at midnight is not worth the words. */
-export function wallTimes({ start, end }: WallTimes): string {
+export function localTimes({ start, end }: LocalTimes): string {
   return `${start}–${end}${end <= start && end !== "00:00" ? " next day" : ""}`
 }
 
-export function shiftWhen(shift: WallTimes & { date: string }, today: string): string {
-  return `${dayInWords(shift.date, today)}, ${wallTimes(shift)}`
+export function shiftWhen(shift: LocalTimes & { date: string }, today: string): string {
+  return `${dayInWords(shift.date, today)}, ${localTimes(shift)}`
 }
 
 export function shiftDay(shift: { date: string; timezone: string }, now: Instant): string {
   return dayName(shift.date, dateIn(now, shift.timezone))
 }
 
-/** As `wallTimes`, for instants, which can also tell the two sides of a clock change apart. */
+/** As `localTimes`, for instants, which can also tell the two sides of a clock change apart. */
 export function clockTimes(span: Span, zone: string): string {
   const runsOver =
     dateIn(span.endsAt, zone) !== dateIn(span.startsAt, zone) &&

@@ -1,7 +1,7 @@
 import { type ReactElement, useId } from "react"
 import { YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { FieldError } from "@/components/Common/FieldError"
 
 export interface LabelProps {
@@ -28,9 +28,9 @@ export function Labelled({ label, hint, error, children }: LabelledProps): React
   return (
     <YStack gap={6} maxWidth="100%">
       <label htmlFor={id}>
-        <Copy bold size="large">
+        <AppText bold size="large">
           {label}
-        </Copy>
+        </AppText>
       </label>
       {children({
         id,

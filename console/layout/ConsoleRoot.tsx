@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from "react"
 
-import { OpeningScreen } from "@/screens/Account/OpeningScreen"
+import { OpeningScreen } from "@/screens/Account/Opening/OpeningScreen"
 import { SignInFlow } from "@/screens/SignIn/SignInFlow"
 import { useMe } from "@/services/hooks/useMe"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
@@ -12,9 +12,9 @@ import { amend, NEW_ORGANISATION, useAddress } from "../navigation/address"
 import { PAGES } from "../navigation/pages"
 import { ManagersOnlyPage } from "../pages/ManagersOnlyPage"
 import { NewOrganisationPage } from "../pages/Organisation/NewOrganisationPage"
-import { Desk } from "./Desk"
+import { ConsoleLayout } from "./ConsoleLayout"
 
-/** The address names the organisation, so a bookmark never opens on another firm's figures. */
+/** The address names the organisation, so a bookmark never opens on another organisation's figures. */
 function SignedIn(): ReactElement | null {
   const dispatch = useAppDispatch()
   const { memberships } = useMe()
@@ -38,15 +38,15 @@ function SignedIn(): ReactElement | null {
   if (!settled) return null
   if (isNew || !orgId) {
     return (
-      <Desk managed={managed} title={isNew ? "Create an organisation" : "For managers"}>
+      <ConsoleLayout managed={managed} title={isNew ? "Create an organisation" : "For managers"}>
         {isNew ? <NewOrganisationPage /> : <ManagersOnlyPage managed={managed} />}
-      </Desk>
+      </ConsoleLayout>
     )
   }
   return (
-    <Desk managed={managed} orgId={orgId} title={page.title}>
+    <ConsoleLayout managed={managed} orgId={orgId} title={page.title}>
       <page.component key={orgId} />
-    </Desk>
+    </ConsoleLayout>
   )
 }
 

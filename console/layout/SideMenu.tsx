@@ -4,13 +4,13 @@ import Plus from "lucide-react-native/icons/plus"
 import Smartphone from "lucide-react-native/icons/smartphone"
 import { XStack, YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { Icon, type IconShape } from "@/components/Common/Icon"
 import { Logo } from "@/components/Common/Logo"
 import { useMe } from "@/services/hooks/useMe"
 import { useAppDispatch } from "@/store/hooks"
 import { signOut } from "@/store/sessionThunks"
-import type { Membership } from "@core/contract/me"
+import type { Membership } from "@core/contract/members"
 
 import {
   type Address,
@@ -70,7 +70,7 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
         <Logo size={44} />
         <YStack flex={1}>
           <span className="brand">Shift Timesheet</span>
-          {managed.length === 1 && <Copy tone="inverse">{org?.orgName}</Copy>}
+          {managed.length === 1 && <AppText tone="inverse">{org?.orgName}</AppText>}
         </YStack>
       </XStack>
       {managed.length > 1 && (
@@ -115,12 +115,12 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
           >
             <Icon of={LogOut} colour="onBar" />
             <YStack flex={1} minWidth={0} paddingVertical="$xs">
-              <Copy bold tone="inverse">
+              <AppText bold tone="inverse">
                 Sign out
-              </Copy>
-              <Copy size="small" tone="inverse" numberOfLines={1}>
+              </AppText>
+              <AppText size="small" tone="inverse" numberOfLines={1}>
                 {user.email}
-              </Copy>
+              </AppText>
             </YStack>
           </button>
         </li>

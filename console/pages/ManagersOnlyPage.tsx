@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import Lock from "lucide-react-native/icons/lock"
 
 import { StateMessage } from "@/components/Common/StateMessage"
-import type { Membership } from "@core/contract/me"
+import type { Membership } from "@core/contract/members"
 
 import { go } from "../navigation/address"
 

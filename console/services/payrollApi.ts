@@ -12,8 +12,8 @@ const HOURS = [...JOBS, "timesheets"] as const
 export const payrollApi = api.injectEndpoints({
   endpoints: (build) => ({
     createOrg: mutationEndpoint(build, orgRoutes.createOrg, ["me"]),
-    orgSettings: queryEndpoint(build, payrollRoutes.readSettings, ["org", "shifts"], UNSAVED),
-    editOrg: mutationEndpoint(build, payrollRoutes.editOrg, ["org", "me", "jobRoles"]),
+    orgSettings: queryEndpoint(build, orgRoutes.readSettings, ["org", "shifts"], UNSAVED),
+    editOrg: mutationEndpoint(build, orgRoutes.editOrg, ["org", "me", "jobRoles"]),
     rates: queryEndpoint(build, payrollRoutes.listRates, ["jobRoles"], UNSAVED),
     createJobRole: mutationEndpoint(build, payrollRoutes.createJobRole, ["jobRoles"]),
     editJobRole: mutationEndpoint(build, payrollRoutes.editJobRole, ["jobRoles"]),

@@ -1,9 +1,24 @@
 import { z } from "zod"
 
-import { instant, nothing, pageOf, pageQuery } from "./common"
-import { me } from "./me"
+import { instant, nothing, pageOf, pageQuery, typedLine } from "./common"
+import { membership } from "./members"
+import { personName, phoneNumber } from "./personFields"
 import { defineRoute } from "./route"
-import { addressForm, codeSent, emailedCode } from "./signIn"
+import { addressForm, codeSent, emailedCode } from "./signInFields"
+
+export const user = z.object({
+  id: z.string(),
+  email: z.string(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  notificationsOn: z.boolean(),
+  pushTokens: z.array(z.string()),
+  createdAt: instant,
+})
+export type User = z.output<typeof user>
+
+export const me = z.object({ user, memberships: z.array(membership) })
+export type Me = z.output<typeof me>
 
 export const device = z.object({
   id: z.string(),
@@ -47,6 +62,31 @@ const deletionPreview = z.object({
 export type DeletionPreview = z.output<typeof deletionPreview>
 
 export const accountRoutes = {
+  readMe: defineRoute({
+    method: "GET",
+    path: "/me",
+    summary: "The caller and their memberships",
+    access: "signedIn",
+    reply: me,
+  }),
+  editMe: defineRoute({
+    method: "PATCH",
+    path: "/me",
+    summary: "Change the caller's name, phone or notification toggle",
+    access: "signedIn",
+    body: z
+      .object({ name: personName, phone: phoneNumber.nullable(), notificationsOn: z.boolean() })
+      .partial(),
+    reply: me,
+  }),
+  setPushToken: defineRoute({
+    method: "PUT",
+    path: "/me/push-token",
+    summary: "Store this device's push token until it signs out",
+    access: "signedIn",
+    body: z.object({ token: typedLine("The push token", 4096).min(1) }),
+    reply: nothing,
+  }),
   listDevices: defineRoute({
     method: "GET",
     path: "/me/devices",

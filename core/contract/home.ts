@@ -52,7 +52,7 @@ export const managerHome = z.object({
 })
 export type ManagerHome = z.output<typeof managerHome>
 
-export const todayJob = shiftBrief.extend({
+export const todayShift = shiftBrief.extend({
   jobRoleName: z.string(),
   places: z.number(),
   filled: z.number(),
@@ -68,7 +68,7 @@ export const todayJob = shiftBrief.extend({
   ),
   timezone: z.string(),
 })
-export type TodayJob = z.output<typeof todayJob>
+export type TodayShift = z.output<typeof todayShift>
 
 export const homeRoutes = {
   readStaffHome: defineRoute({
@@ -91,6 +91,6 @@ export const homeRoutes = {
     summary: "Every sent job that touches the organisation's day, by start",
     access: { action: "shift.manage", on: "org" },
     query: pageQuery,
-    reply: pageOf(todayJob),
+    reply: pageOf(todayShift),
   }),
 }

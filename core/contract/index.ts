@@ -3,8 +3,8 @@ import { alertRoutes } from "./alerts"
 import { availabilityRoutes } from "./availability"
 import { bookingRoutes } from "./bookings"
 import { chatRoutes } from "./chat"
+import { healthRoutes } from "./health"
 import { homeRoutes } from "./home"
-import { meRoutes } from "./me"
 import { memberRoutes } from "./members"
 import { offerRoutes } from "./offers"
 import { orgRoutes } from "./orgs"
@@ -17,7 +17,7 @@ import { timesheetRoutes } from "./timesheets"
 /** Every route, by area. For the server and tests: the apps import only the areas they use. */
 export const ROUTE_AREAS: Record<string, Record<string, Route>> = {
   "Sign-in": signInRoutes,
-  Account: { ...meRoutes, ...accountRoutes },
+  Account: accountRoutes,
   Organisations: orgRoutes,
   Team: memberRoutes,
   Home: homeRoutes,
@@ -29,6 +29,7 @@ export const ROUTE_AREAS: Record<string, Record<string, Route>> = {
   Alerts: alertRoutes,
   Messages: chatRoutes,
   Payroll: payrollRoutes,
+  Health: healthRoutes,
 }
 
 export const ALL_ROUTES: Route[] = Object.values(ROUTE_AREAS).flatMap(Object.values)

@@ -66,3 +66,19 @@ export const memberRoutes = {
     reply: z.object({ changed: z.number() }),
   }),
 }
+
+export const membership = z.object({
+  orgId: z.string(),
+  orgName: z.string(),
+  timezone: z.string(),
+  currency: z.string(),
+  role,
+  jobRoles: z.array(z.string()),
+  jobRoleNames: z.array(z.string()),
+  active: z.boolean(),
+  /** They left by choice. It stays listed only while they have hours to settle there. */
+  left: z.boolean(),
+  /** A leaver, or a manager with no job role, still has a booking or unapproved hours there. */
+  unsettled: z.boolean(),
+})
+export type Membership = z.output<typeof membership>

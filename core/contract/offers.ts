@@ -1,6 +1,7 @@
 import { z } from "zod"
 
-import { OFFER_CLOSURES, OFFER_STATUSES, TIMESHEET_STATUSES } from "../rules/work"
+import { OFFER_CLOSURES, OFFER_STATUSES } from "../rules/offers"
+import { TIMESHEET_STATUSES } from "../rules/timesheets"
 import { instant, pageOf, pageQuery, recordId, typedLine } from "./common"
 import { MAX_PEOPLE_AT_ONCE } from "./members"
 import { defineRoute } from "./route"

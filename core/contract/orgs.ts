@@ -3,7 +3,8 @@ import { z } from "zod"
 import { readJoinCode } from "../rules/joinCode"
 import { currencyCode, timeZoneName } from "../rules/region"
 import { nothing, pageOf, pageQuery, typedLine } from "./common"
-import { membership, personName } from "./me"
+import { membership } from "./members"
+import { personName } from "./personFields"
 import { defineRoute } from "./route"
 
 export const orgFields = z.object({
@@ -24,6 +25,12 @@ export const organisation = z.object({
   currency: z.string(),
 })
 export type Organisation = z.output<typeof organisation>
+
+export const orgSettings = organisation.extend({
+  /** True once there is a shift. */
+  currencyFixed: z.boolean(),
+})
+export type OrgSettings = z.output<typeof orgSettings>
 
 /** A job role as the phone app knows it. */
 export const jobRole = z.object({
@@ -54,6 +61,21 @@ export const orgRoutes = {
     path: "/orgs/:id",
     summary: "The organisation, with its join code",
     access: { action: "org.manage", on: "org" },
+    reply: organisation,
+  }),
+  readSettings: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/settings",
+    summary: "The organisation, and whether its currency can still change",
+    access: { action: "org.manage", on: "org" },
+    reply: orgSettings,
+  }),
+  editOrg: defineRoute({
+    method: "PATCH",
+    path: "/orgs/:id",
+    summary: "Change the name, the time zone or, until there is a shift, the currency",
+    access: { action: "org.manage", on: "org" },
+    body: orgFields.partial(),
     reply: organisation,
   }),
   replaceJoinCode: defineRoute({

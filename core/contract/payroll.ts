@@ -1,16 +1,10 @@
 import { z } from "zod"
 
-import { SHIFT_STATUSES } from "../rules/work"
+import { SHIFT_STATUSES } from "../rules/shifts"
 import { nothing, pageOf, pageQuery, recordId, typedLine } from "./common"
-import { jobRole, organisation, orgFields } from "./orgs"
+import { jobRole } from "./orgs"
 import { defineRoute } from "./route"
 import { hourlyRate } from "./workFields"
-
-export const orgSettings = organisation.extend({
-  /** True once there is a shift. */
-  currencyFixed: z.boolean(),
-})
-export type OrgSettings = z.output<typeof orgSettings>
 
 export const jobRoleFields = z.object({
   name: typedLine("The name", 60).min(1, "Enter the role's name"),
@@ -43,12 +37,12 @@ const job = z.object({
   roleName: z.string(),
 })
 
-const scheduledJob = job.extend({
+const scheduledShift = job.extend({
   status: z.enum(SHIFT_STATUSES),
   places: z.number(),
   booked: z.array(z.object({ userId: z.string(), name: z.string() })),
 })
-export type ScheduledJob = z.output<typeof scheduledJob>
+export type ScheduledShift = z.output<typeof scheduledShift>
 
 /** Bookings whose hours are not approved yet, by what they wait for. */
 export const outstanding = z.object({
@@ -69,7 +63,7 @@ const approvedHours = z.object({
   pay: z.number(),
 })
 
-const jobProfit = job.extend({
+const shiftProfit = job.extend({
   ...approvedHours.shape,
   /** Null when the shift has none, and then so are `charge` and `margin`. */
   chargeRate: z.number().nullable(),
@@ -77,7 +71,7 @@ const jobProfit = job.extend({
   margin: z.number().nullable(),
   outstanding,
 })
-export type JobProfit = z.output<typeof jobProfit>
+export type ShiftProfit = z.output<typeof shiftProfit>
 
 const personPay = approvedHours.extend({
   userId: z.string(),
@@ -107,21 +101,6 @@ export function hoursFilename({ from, to }: DateRange): string {
 const onOrg = { action: "payroll.manage", on: "org" } as const
 
 export const payrollRoutes = {
-  readSettings: defineRoute({
-    method: "GET",
-    path: "/orgs/:id/settings",
-    summary: "The organisation, and whether its currency can still change",
-    access: { action: "org.manage", on: "org" },
-    reply: orgSettings,
-  }),
-  editOrg: defineRoute({
-    method: "PATCH",
-    path: "/orgs/:id",
-    summary: "Change the name, the time zone or, until there is a shift, the currency",
-    access: { action: "org.manage", on: "org" },
-    body: orgFields.partial(),
-    reply: organisation,
-  }),
   listRates: defineRoute({
     method: "GET",
     path: "/orgs/:id/rates",
@@ -161,7 +140,7 @@ export const payrollRoutes = {
     summary: "Shifts in a date range, with who is booked",
     access: onOrg,
     query: pagedRange.safeExtend({ jobRoleId: recordId.optional() }),
-    reply: pageOf(scheduledJob),
+    reply: pageOf(scheduledShift),
   }),
   listProfit: defineRoute({
     method: "GET",
@@ -169,7 +148,7 @@ export const payrollRoutes = {
     summary: "Charge, pay and margin for each job with bookings in a date range",
     access: onOrg,
     query: pagedRange,
-    reply: pageOf(jobProfit),
+    reply: pageOf(shiftProfit),
   }),
   listPayroll: defineRoute({
     method: "GET",

@@ -1,7 +1,7 @@
 import { z } from "zod"
 
-import { OCCURRENCES } from "../rules/wallSpan"
-import { MAX_PLACES, SHIFT_MODES, SHIFT_STATUSES } from "../rules/work"
+import { OCCURRENCES } from "../rules/localTimes"
+import { MAX_PLACES, SHIFT_MODES, SHIFT_STATUSES } from "../rules/shifts"
 import { instant, pageOf, pageQuery, recordId, typedLine, typedText } from "./common"
 import { defineRoute } from "./route"
 import { hourlyRate, typedDate, typedTime } from "./workFields"

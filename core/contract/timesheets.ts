@@ -1,6 +1,6 @@
 import { z } from "zod"
 
-import { TIMESHEET_STATUSES } from "../rules/work"
+import { TIMESHEET_STATUSES } from "../rules/timesheets"
 import { instant, pageOf, pageQuery, typedText } from "./common"
 import { defineRoute } from "./route"
 import { shift } from "./shifts"

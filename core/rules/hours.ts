@@ -1,3 +1,4 @@
+import { spanOn, type SpanResult, type LocalTimes } from "./localTimes"
 import {
   addDays,
   DAY_MS,
@@ -10,7 +11,6 @@ import {
   overlaps,
   type Span,
 } from "./time"
-import { spanOn, type SpanResult, type WallTimes } from "./wallSpan"
 
 const MAX_DRIVING_MIN = 600
 const DAY_MIN = 24 * 60
@@ -78,7 +78,7 @@ interface Scheduled extends Span {
  * The instants of the clock times typed on a timesheet. They start on the shift's date, except
  * that 23:45 for a shift from 00:00 is the evening before, and 00:15 for one from 23:30 the day after.
  */
-export function workedSpan(shift: Scheduled, times: WallTimes): SpanResult {
+export function workedSpan(shift: Scheduled, times: LocalTimes): SpanResult {
   const length = minutesBetween(shift.startsAt, shift.endsAt)
   const distance = (days: number): number => {
     const late = days * DAY_MIN + minuteOfDay(times.start) - minuteOfDay(shift.start)

@@ -1,12 +1,12 @@
 export type Role = "staff" | "manager"
 
 /** Where a person stands in one organisation. `former` is deactivated, or left. */
-export type Standing = Role | "former"
+export type EffectiveRole = Role | "former"
 
 /** `own` reaches only a person's own records, and conversations that they are in. */
 export type Reach = "any" | "own" | "none"
 
-export interface Permission extends Record<Standing, Reach> {
+export interface Permission extends Record<EffectiveRole, Reach> {
   label: string
 }
 
@@ -51,34 +51,38 @@ export const PERMISSIONS = {
 
 export type Action = keyof typeof PERMISSIONS
 
-export interface Belonging {
+export interface MemberStatus {
   role: Role
   active: boolean
 }
 
-export function standingOf({ role, active }: Belonging): Standing {
+export function effectiveRoleOf({ role, active }: MemberStatus): EffectiveRole {
   return active ? role : "former"
 }
 
 /** Whether a screen should offer the action at all. */
-export function can(membership: Belonging | undefined, action: Action): boolean {
-  return membership !== undefined && PERMISSIONS[action][standingOf(membership)] !== "none"
+export function can(membership: MemberStatus | undefined, action: Action): boolean {
+  return membership !== undefined && PERMISSIONS[action][effectiveRoleOf(membership)] !== "none"
 }
 
 /** `hidden` must look the same as a record that does not exist. */
 export type Verdict = "allowed" | "forbidden" | "hidden"
 
-export function judge(membership: Belonging | undefined, action: Action, isOwn: boolean): Verdict {
+export function judge(
+  membership: MemberStatus | undefined,
+  action: Action,
+  isOwn: boolean,
+): Verdict {
   if (!membership) return "hidden"
-  const reach: Reach = PERMISSIONS[action][standingOf(membership)]
+  const reach: Reach = PERMISSIONS[action][effectiveRoleOf(membership)]
   if (reach === "none") return "forbidden"
   return reach === "any" || isOwn ? "allowed" : "hidden"
 }
 
 /** Whether a membership has staff tabs: all staff, and managers with a job role or work to settle. */
 export function hasOwnWork(
-  membership: Belonging & { jobRoles: readonly string[]; unsettled?: boolean },
+  membership: MemberStatus & { jobRoles: readonly string[]; unsettled?: boolean },
 ): boolean {
   const { jobRoles, unsettled = false } = membership
-  return standingOf(membership) !== "manager" || jobRoles.length > 0 || unsettled
+  return effectiveRoleOf(membership) !== "manager" || jobRoles.length > 0 || unsettled
 }

@@ -6,6 +6,8 @@ import { tzOffset } from "@date-fns/tz/tzOffset"
 export const MINUTE_MS = 60_000
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
+/** The longest shift or timesheet. A database constraint holds the same limit. */
+export const MAX_SHIFT_MS = DAY_MS
 
 export const FIRST_DATE = "2000-01-01"
 export const LAST_DATE = "2099-12-31"

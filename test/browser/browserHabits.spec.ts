@@ -2,9 +2,9 @@ import { expect, test } from "./support/fixtures"
 import { button, expectOn, field, openTab, press, see } from "./support/steps"
 
 test("a double click on a row does not press what opens under it", async ({ world, open }) => {
-  const firm = await world.firm()
-  await firm.offer()
-  const page = await open(firm.manager, "/shifts")
+  const org = await world.org()
+  await org.offer()
+  const page = await open(org.manager, "/shifts")
   const row = button(page, /Gala dinner/)
   await row.click()
   const cancel = (await button(page, "Cancel shift").boundingBox())!
@@ -23,7 +23,7 @@ test("a double click on a row does not press what opens under it", async ({ worl
 })
 
 test("Back can be clicked twice in a row", async ({ world, open }) => {
-  const page = await open((await world.firm()).manager)
+  const page = await open((await world.org()).manager)
   await openTab(page, "Profile")
   await press(page, "Devices")
   await see(page, "This device")
@@ -32,7 +32,7 @@ test("Back can be clicked twice in a row", async ({ world, open }) => {
 })
 
 test("the browser's back takes a tab's sheet away with it", async ({ world, open }) => {
-  const page = await open((await world.firm()).staff[0]!)
+  const page = await open((await world.org()).staff[0]!)
   await openTab(page, "Profile")
   await press(page, "Leave organisation")
   await expect(page.getByRole("dialog")).toBeVisible()
@@ -47,9 +47,9 @@ test("back returns the keyboard to its row, and after a reload to its tab", asyn
   world,
   open,
 }) => {
-  const firm = await world.firm()
-  await firm.offer()
-  const page = await open(firm.manager, "/shifts")
+  const org = await world.org()
+  await org.offer()
+  const page = await open(org.manager, "/shifts")
   await button(page, /Gala dinner/).press("Enter")
   await see(page, "Replies")
   await button(page, "Back").press("Enter")
@@ -64,7 +64,7 @@ test("back returns the keyboard to its row, and after a reload to its tab", asyn
 
 test("a small screen scrolls a refused field's error into view", async ({ world, open }) => {
   const viewport = { width: 320, height: 568 }
-  const page = await open((await world.firm()).manager, "/shifts/edit", { viewport })
+  const page = await open((await world.org()).manager, "/shifts/edit", { viewport })
   await field(page, "Title").fill("Gala dinner")
   await field(page, "Venue address").fill("1 Quay Street")
   await field(page, "Date").fill("2027-03-02")
@@ -78,10 +78,10 @@ test("a check-in made while the server is down is sent once it is back", async (
   open,
   travel,
 }) => {
-  const firm = await world.firm()
-  const { shift } = await firm.book(firm.staff[0]!)
+  const org = await world.org()
+  const { shift } = await org.book(org.staff[0]!)
   await travel("2027-03-02T08:50:00Z")
-  const page = await open(firm.staff[0]!, `/shift/${shift.id}`)
+  const page = await open(org.staff[0]!, `/shift/${shift.id}`)
   await see(page, "Check in")
   await world.restart(async () => {
     await see(page, "Offline")
@@ -93,7 +93,7 @@ test("a check-in made while the server is down is sent once it is back", async (
 })
 
 test("a reload asks before it discards typing", async ({ world, open }) => {
-  const page = await open((await world.firm()).manager, "/profile/details")
+  const page = await open((await world.org()).manager, "/profile/details")
   await field(page, "Name").click()
   await page.keyboard.type("x")
   const asked = page.waitForEvent("dialog").then((question) => question.dismiss())

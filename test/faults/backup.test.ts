@@ -45,7 +45,7 @@ test.each(STORES.flatMap((from) => STORES.map((to) => [from, to] as const)))(
   "a backup of a running server on %s restores whole onto %s",
   async (fromKind, toKind) => {
     const [from, to] = [await newStore(fromKind), await newStore(toKind)]
-    const firm = await seed(from, async (world) => {
+    const org = await seed(from, async (world) => {
       const made = await firmWithHistory(world)
       // More than one batch, and no work left for the jobs to do during the comparison.
       const users = Array.from({ length: 4500 }, (_, n) => ({ email: `${n}@example.com` }))
@@ -54,7 +54,7 @@ test.each(STORES.flatMap((from) => STORES.map((to) => [from, to] as const)))(
       await world.runJobs()
       return made
     })
-    const [zoe] = firm.staff
+    const [zoe] = org.staff
     const running = await serve(from)
     const file = await backUp(from)
     expect(statSync(file).mode & 0o777).toBe(0o600)
@@ -66,11 +66,11 @@ test.each(STORES.flatMap((from) => STORES.map((to) => [from, to] as const)))(
     expect(secretOf(to)).toBe(secretOf(from))
 
     const restored = await serve(to)
-    expect(await ok(zoe.on(restored).get(`/uploads/${firm.uploadPath}`))).toBe(FILE_TEXT)
+    expect(await ok(zoe.on(restored).get(`/uploads/${org.uploadPath}`))).toBe(FILE_TEXT)
     // New alerts are numbered after the old ones, and approved hours are still locked.
-    const [offer] = (await ok(zoe.on(restored).get(`/orgs/${firm.id}/offers`))).items
+    const [offer] = (await ok(zoe.on(restored).get(`/orgs/${org.id}/offers`))).items
     await ok(zoe.on(restored).post(`/offers/${offer.id}/accept`))
-    const [latest] = (await ok(firm.manager.on(restored).get("/notifications"))).items
+    const [latest] = (await ok(org.manager.on(restored).get("/notifications"))).items
     expect(latest).toMatchObject({ type: "accept", shiftId: offer.shiftId })
     await expect(lookInto(to, (pool) => pool.query('DELETE FROM "Timesheet"'))).rejects.toThrow()
   },
@@ -82,7 +82,7 @@ test.each(STORES)(
     const env = await newStore(kind)
     await seed(env, firmWithHistory)
     const [earlier, file] = [await lookInto(env, everyRow), await backUp(env)]
-    await seed(env, (world) => world.firm({ name: "Added since" }))
+    await seed(env, (world) => world.org({ name: "Added since" }))
 
     const server = await serve(env)
     expect(await command(["restore", file, "--replace"], env)).toEqual(refusal(/Stop (it|that)/))
@@ -117,14 +117,14 @@ test.each(STORES)(
   },
 )
 
-test("a firm moves to PostgreSQL in place, keeping its folder and its uploads", async () => {
+test("an organisation moves to PostgreSQL in place, keeping its folder and its uploads", async () => {
   const embedded = await newStore("embedded")
-  const firm = await seed(embedded, firmWithHistory)
+  const org = await seed(embedded, firmWithHistory)
   const grown = { ...(await newStore("PostgreSQL")), ...embedded }
   await (await serve(grown)).stop()
   await restore(grown, await backUp(embedded))
-  const zoe = firm.staff[0].on(await serve(grown))
-  expect(await ok(zoe.get(`/uploads/${firm.uploadPath}`))).toBe(FILE_TEXT)
+  const zoe = org.staff[0].on(await serve(grown))
+  expect(await ok(zoe.get(`/uploads/${org.uploadPath}`))).toBe(FILE_TEXT)
 })
 
 test("neither command harms what is not its own, or passes off nothing as a backup", async () => {

@@ -53,14 +53,14 @@ interface Write {
 
 /** For each kill: ended shifts awaiting hours, and offers with fewer places than takers. */
 async function prepare(world: World) {
-  const firm = await world.firm({ staff: 4 })
+  const org = await world.org({ staff: 4 })
   const dateIn = (days: number) => new Date(Date.now() + days * DAY).toISOString().slice(0, 10)
   const writes: Write[][] = Array.from({ length: KILLS }, () => [])
   for (let n = 0; n < SHIFTS; n++) {
-    const past = await firm.offer({ date: dateIn(-2 - n), places: 4 })
-    const coming = await firm.offer({ date: dateIn(2 + n), places: 3 })
+    const past = await org.offer({ date: dateIn(-2 - n), places: 4 })
+    const coming = await org.offer({ date: dateIn(2 + n), places: 3 })
     const hours = { start: past.shift.startsAt, end: past.shift.endsAt, breakMin: 30 }
-    for (const who of firm.staff) {
+    for (const who of org.staff) {
       const { bookingId } = await ok(who.post(`/offers/${past.offerId(who)}/accept`))
       const offerId = coming.offerId(who)
       writes[n % KILLS].push(
@@ -69,9 +69,9 @@ async function prepare(world: World) {
       )
     }
   }
-  const talk = { title: "All", memberIds: firm.staff.map((one) => one.id) }
-  const { id } = await ok(firm.manager.post(`/orgs/${firm.id}/conversations`, talk))
-  return { writes, talker: firm.manager, conversationId: id }
+  const talk = { title: "All", memberIds: org.staff.map((one) => one.id) }
+  const { id } = await ok(org.manager.post(`/orgs/${org.id}/conversations`, talk))
+  return { writes, talker: org.manager, conversationId: id }
 }
 
 async function audit(pool: Pool, acknowledged: string[]) {

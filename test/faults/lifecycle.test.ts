@@ -97,7 +97,7 @@ describe.each(STORES)("on %s", (kind) => {
 
   test("the operator's commands work beside a running server", async () => {
     const env = await newStore(kind)
-    const { joinCode, staff } = await seed(env, (world) => world.firm())
+    const { joinCode, staff } = await seed(env, (world) => world.org())
     const [ada] = staff
     const server = await serve(env)
     const socket = await ada.socket(server.url)

@@ -19,12 +19,12 @@ async function firmOnPostgres() {
   const made = await seed(
     env,
     async (world) => {
-      const firm = await world.firm()
-      return { firm, ...(await firm.offer()) }
+      const org = await world.org()
+      return { org, ...(await org.offer()) }
     },
     0,
   )
-  const [ada] = made.firm.staff
+  const [ada] = made.org.staff
   return { ...made, cluster, env, ada, accept: `/offers/${made.offerId(ada)}/accept` }
 }
 
@@ -60,9 +60,9 @@ async function cuttableLine(port: number) {
 test.each(["fast", "immediate"] as const)(
   "through a %s stop of the database, both nodes answer 503, then act as one again",
   async (mode) => {
-    const { cluster, env, firm, ada, accept } = await firmOnPostgres()
+    const { cluster, env, org, ada, accept } = await firmOnPostgres()
     const [one, two] = [await serve(env), await serve(env)]
-    const before = await firm.manager.socket(two.url)
+    const before = await org.manager.socket(two.url)
 
     // Requests are in flight as it goes down.
     let busy = true
@@ -93,8 +93,8 @@ test.each(["fast", "immediate"] as const)(
     await ok(ada.on(one).post(accept))
     // Until a node listens again, it owes a socket either the news or a call to reconnect.
     await until(async () => {
-      const after = await firm.manager.socket(two.url)
-      await ok(firm.manager.on(one).patch("/me", { name: `Morgan ${performance.now()}` }))
+      const after = await org.manager.socket(two.url)
+      await ok(org.manager.on(one).patch("/me", { name: `Morgan ${performance.now()}` }))
       const heard = () => after.frames.some(({ type }) => type === "data.changed")
       await until(() => heard() || after.ws.readyState === after.ws.CLOSED)
       return heard()
@@ -104,11 +104,11 @@ test.each(["fast", "immediate"] as const)(
 )
 
 test("a database that falls silent gets 503s, not a hang, and is found again", async () => {
-  const { cluster, env, firm, ada, accept } = await firmOnPostgres()
+  const { cluster, env, org, ada, accept } = await firmOnPostgres()
   const line = await cuttableLine(cluster.port)
   const DATABASE_URL = Object.assign(new URL(cluster.url), { port: line.port }).href
   const server = await serve({ ...env, DATABASE_URL })
-  const before = await firm.manager.socket(server.url)
+  const before = await org.manager.socket(server.url)
 
   line.isCut = true
   const burst = Array.from({ length: 30 }, () => ada.on(server).post(accept))
@@ -118,7 +118,7 @@ test("a database that falls silent gets 503s, not a hang, and is found again", a
   line.isCut = false
   expect(await before.closed).toBe(1012)
   await recovers(() => ada.on(server).get("/me"))
-  const after = await firm.manager.socket(server.url)
+  const after = await org.manager.socket(server.url)
   await ok(ada.on(server).post(accept))
   await after.next("notification.new")
 })

@@ -55,11 +55,11 @@ test("a reminder that is due is raised once and mailed once", async () => {
   const staff = await seed(
     env,
     async (world) => {
-      const firm = await world.firm({ staff: 5 })
-      const { offerId } = await firm.offer({ places: 5 })
-      for (const who of firm.staff) await ok(who.post(`/offers/${offerId(who)}/accept`))
+      const org = await world.org({ staff: 5 })
+      const { offerId } = await org.offer({ places: 5 })
+      for (const who of org.staff) await ok(who.post(`/offers/${offerId(who)}/accept`))
       await world.db.notification.deleteMany()
-      return firm.staff
+      return org.staff
     },
     4,
   )
@@ -83,23 +83,23 @@ test("a reminder that is due is raised once and mailed once", async () => {
 
 test("alerts, messages, files, role changes and sign-outs cross from one to the other", async () => {
   const { env, startBoth } = await sharedSettings()
-  const { firm, shift } = await seed(
+  const { org, shift } = await seed(
     env,
     async (world) => {
-      const made = await world.firm({ staff: 8 })
-      return { firm: made, shift: await made.shift({ places: 3 }) }
+      const made = await world.org({ staff: 8 })
+      return { org: made, shift: await made.shift({ places: 3 }) }
     },
     0,
   )
   const [one, two] = await startBoth()
-  const [ada] = firm.staff
-  const manager = firm.manager.on(one)
-  const [atOne, atTwo] = [await firm.manager.socket(one.url), await ada.socket(two.url)]
+  const [ada] = org.staff
+  const manager = org.manager.on(one)
+  const [atOne, atTwo] = [await org.manager.socket(one.url), await ada.socket(two.url)]
 
   const offers = await ok(manager.post(`/shifts/${shift.id}/offers`))
   await atTwo.next("notification.new", ({ notification }) => notification.type === "offer")
   const answers = await Promise.all(
-    firm.staff.map((who, n) => {
+    org.staff.map((who, n) => {
       const offer = offers.items.find(({ userId }: any) => userId === who.id)
       return who.on(n % 2 ? one : two).post(`/offers/${offer.id}/accept`)
     }),
@@ -109,7 +109,7 @@ test("alerts, messages, files, role changes and sign-outs cross from one to the 
   ])
 
   const talk = { title: "Kitchen", memberIds: [ada.id] }
-  const { id: conversationId } = await ok(manager.post(`/orgs/${firm.id}/conversations`, talk))
+  const { id: conversationId } = await ok(manager.post(`/orgs/${org.id}/conversations`, talk))
   const form = new FormData()
   form.set("file", new Blob([FILE_TEXT]), "menu.txt")
   const attachment = await ok(manager.post("/uploads", form))
@@ -117,9 +117,9 @@ test("alerts, messages, files, role changes and sign-outs cross from one to the 
   const { message } = await atTwo.next("message.new")
   expect(await ok(ada.on(two).get(`/uploads/${message.attachment.path}`))).toBe(FILE_TEXT)
 
-  expect((await ada.on(two).get(`/orgs/${firm.id}/members`)).status).toBe(403)
-  await ok(manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { role: "manager" }))
-  await ok(ada.on(two).get(`/orgs/${firm.id}/members`))
+  expect((await ada.on(two).get(`/orgs/${org.id}/members`)).status).toBe(403)
+  await ok(manager.patch(`/orgs/${org.id}/members/${ada.id}`, { role: "manager" }))
+  await ok(ada.on(two).get(`/orgs/${org.id}/members`))
   await atTwo.next("data.changed", ({ topics }) => topics.includes("me"))
 
   await ok(ada.on(one).post("/auth/sign-out"))

@@ -60,11 +60,11 @@ test.each(SOURCES)(
     afterTest(inbox.stop)
     // The installed server runs on the real clock, so the ended shift is booked beforehand.
     const env = { DATA_DIR: scratchFolder() }
-    const { firm, worked } = await seed(
+    const { org, worked } = await seed(
       env,
       async (world) => {
-        const made = await world.firm()
-        return { firm: made, worked: await made.book(made.staff[0]) }
+        const made = await world.org()
+        return { org: made, worked: await made.book(made.staff[0]) }
       },
       3,
     )
@@ -77,12 +77,12 @@ test.each(SOURCES)(
       const { token } = await ok(server.api.post("/auth/verify", { email, code }))
       return httpClient(() => server.url, token)
     }
-    const [manager, ada] = [await signIn(firm.manager.email), await signIn(firm.staff[0].email)]
+    const [manager, ada] = [await signIn(org.manager.email), await signIn(org.staff[0].email)]
 
     const { title, address, start, end, jobRoleId, places, mode } = worked.shift
     const date = new Date(Date.now() + 3 * DAY).toISOString().slice(0, 10)
     const fields = { title, address, date, start, end, jobRoleId, places, mode }
-    const shift = await ok(manager.post(`/orgs/${firm.id}/shifts`, fields))
+    const shift = await ok(manager.post(`/orgs/${org.id}/shifts`, fields))
     const [offer] = (await ok(manager.post(`/shifts/${shift.id}/offers`))).items
     expect(await ok(ada.post(`/offers/${offer.id}/accept`))).toMatchObject({ status: "accepted" })
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { XStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { dayName } from "@/utils/dates"
 import { addDays } from "@core/rules/time"
 
@@ -21,7 +21,7 @@ export function DayBand({ date, today }: DayBandProps): ReactElement {
       borderRadius="$sm"
       backgroundColor={isToday ? "$primary" : "$sunken"}
     >
-      <Copy
+      <AppText
         role="heading"
         aria-level={2}
         bold
@@ -31,7 +31,7 @@ export function DayBand({ date, today }: DayBandProps): ReactElement {
         letterSpacing={0.6}
       >
         {nearby + dayName(date, today)}
-      </Copy>
+      </AppText>
     </XStack>
   )
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { Platform } from "react-native"
 import { XStack, YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { Tappable } from "@/components/Common/Tappable"
 import { COLOURS, RADIUS } from "@/tamagui.config"
 import { formatMonth, monthOf } from "@/utils/dates"
@@ -54,14 +54,14 @@ export function DayCell({
         opacity: disabled ? 0.35 : 1,
       }}
     >
-      <Copy
+      <AppText
         bold={chosen || isToday || shifts > 0}
         tone={chosen ? "inverse" : "ink"}
         whiteSpace="nowrap"
         maxFontSizeMultiplier={1.8}
       >
         {day}
-      </Copy>
+      </AppText>
       <XStack position="absolute" bottom={3} gap={2}>
         {Array.from({ length: Math.min(shifts, MOST_DOTS) }, (_, dot) => (
           <YStack

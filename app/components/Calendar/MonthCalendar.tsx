@@ -6,7 +6,7 @@ import type { DateData } from "react-native-calendars"
 import Calendar from "react-native-calendars/src/calendar"
 import { XStack, YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { Heading } from "@/components/Common/Heading"
 import { IconButton } from "@/components/Common/IconButton"
 import { COLOURS, TOUCH_TARGET } from "@/tamagui.config"
@@ -86,9 +86,9 @@ export function MonthCalendar({
       </XStack>
       <XStack aria-hidden>
         {WEEK_FROM_MONDAY.map((weekday) => (
-          <Copy key={weekday} flex={1} size="small" tone="quiet" textAlign="center">
+          <AppText key={weekday} flex={1} size="small" tone="quiet" textAlign="center">
             {WEEKDAY_NAMES[weekday].slice(0, 2)}
-          </Copy>
+          </AppText>
         ))}
       </XStack>
       <DaysContext value={days}>

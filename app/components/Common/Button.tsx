@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from "react-native"
 
 import { type Colour, COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Icon, type IconShape } from "./Icon"
 import { Tappable } from "./Tappable"
 
@@ -82,9 +82,9 @@ export function Button({
       ) : (
         icon && <Icon of={icon} size={18} colour={paint.ink} />
       )}
-      <Copy bold size={compact ? "medium" : "large"} color={`$${paint.ink}`} textAlign="center">
+      <AppText bold size={compact ? "medium" : "large"} color={`$${paint.ink}`} textAlign="center">
         {label}
-      </Copy>
+      </AppText>
     </Tappable>
   )
 }

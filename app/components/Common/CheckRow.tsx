@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react"
 import { XStack, YStack } from "tamagui"
 
+import { AppText } from "./AppText"
 import { CheckMark } from "./CheckMark"
-import { Copy } from "./Copy"
 import { ROW } from "./rowStyle"
 import { Tappable } from "./Tappable"
 
@@ -34,8 +34,8 @@ export function CheckRow({
       <CheckMark checked={checked} />
       <XStack flex={1} flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$xs">
         <YStack flexShrink={1}>
-          <Copy size="large">{label}</Copy>
-          {hint ? <Copy tone="quiet">{hint}</Copy> : null}
+          <AppText size="large">{label}</AppText>
+          {hint ? <AppText tone="quiet">{hint}</AppText> : null}
         </YStack>
         {trailing ? <YStack maxWidth="100%">{trailing}</YStack> : null}
       </XStack>

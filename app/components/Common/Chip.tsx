@@ -3,7 +3,7 @@ import Check from "lucide-react-native/icons/check"
 
 import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 import { Tappable } from "./Tappable"
 
@@ -42,9 +42,9 @@ export function Chip({
       }}
     >
       {selected && <Icon of={Check} size={16} colour="onBar" />}
-      <Copy bold tone={selected ? "inverse" : "ink"}>
+      <AppText bold tone={selected ? "inverse" : "ink"}>
         {label}
-      </Copy>
+      </AppText>
     </Tappable>
   )
 }

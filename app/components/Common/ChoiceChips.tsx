@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 import { XStack, YStack } from "tamagui"
 
+import { AppText } from "./AppText"
 import { Chip } from "./Chip"
-import { Copy } from "./Copy"
 import { FieldError } from "./FieldError"
 
 export interface ChoiceChipsProps<Value> {
@@ -24,9 +24,9 @@ export function ChoiceChips<Value>({
 }: ChoiceChipsProps<Value>): ReactElement {
   return (
     <YStack gap={6}>
-      <Copy bold size="large">
+      <AppText bold size="large">
         {label}
-      </Copy>
+      </AppText>
       <XStack role="radiogroup" aria-label={label} flexWrap="wrap" gap="$sm">
         {options.map((option) => (
           <Chip

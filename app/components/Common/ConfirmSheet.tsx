@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 
+import { AppText } from "./AppText"
 import { Button } from "./Button"
-import { Copy } from "./Copy"
 import { FailureNotice } from "./FailureNotice"
 import { Sheet } from "./Sheet"
 
@@ -53,7 +53,7 @@ export function ConfirmSheet({
       }
     >
       <FailureNotice error={error} />
-      <Copy size="large">{message}</Copy>
+      <AppText size="large">{message}</AppText>
       {children}
     </Sheet>
   )

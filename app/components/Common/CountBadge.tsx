@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { XStack } from "tamagui"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 
 interface CountBadgeProps {
   count: number
@@ -26,9 +26,9 @@ export function CountBadge({ count, top, left }: CountBadgeProps): ReactElement 
       borderRadius="$full"
       backgroundColor="$yellowGround"
     >
-      <Copy bold fontSize={11} lineHeight={14} flexShrink={0} maxFontSizeMultiplier={1}>
+      <AppText bold fontSize={11} lineHeight={14} flexShrink={0} maxFontSizeMultiplier={1}>
         {count > 99 ? "99+" : count}
-      </Copy>
+      </AppText>
     </XStack>
   )
 }

@@ -4,7 +4,7 @@ import { YStack } from "tamagui"
 
 import { COLOURS, FONTS, RADIUS, SPACE, textLength, TOUCH_TARGET } from "@/tamagui.config"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { FieldError } from "./FieldError"
 
 export const INPUT_STYLE: TextStyle = {
@@ -38,9 +38,9 @@ export function Field({ label, hint, error, trailing, style, ...input }: FieldPr
       : { accessibilityHint: note }
   return (
     <YStack gap={6}>
-      <Copy bold size="large">
+      <AppText bold size="large">
         {label}
-      </Copy>
+      </AppText>
       <YStack>
         <TextInput
           aria-label={label}

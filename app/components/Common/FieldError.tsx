@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { useAnnouncement } from "./useAnnouncement"
 
 interface FieldErrorProps {
@@ -14,13 +14,13 @@ export function FieldError({ id, message, hint }: FieldErrorProps): ReactElement
   useAnnouncement(message)
   if (!message)
     return hint ? (
-      <Copy id={id} tone="quiet">
+      <AppText id={id} tone="quiet">
         {hint}
-      </Copy>
+      </AppText>
     ) : null
   return (
-    <Copy id={id} role="alert" aria-live="polite" tone="danger">
+    <AppText id={id} role="alert" aria-live="polite" tone="danger">
       {message}
-    </Copy>
+    </AppText>
   )
 }

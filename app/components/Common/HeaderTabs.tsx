@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { barText, COLOURS, SPACE } from "@/tamagui.config"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Tappable } from "./Tappable"
 
 interface HeaderTabsProps<Value extends string> {
@@ -39,9 +39,9 @@ export function HeaderTabs<Value extends string>({
               borderBottomColor: selected ? COLOURS.onBarActive : "transparent",
             }}
           >
-            <Copy bold color={selected ? "$onBarActive" : "$onBar"} {...barText(14, 20)}>
+            <AppText bold color={selected ? "$onBarActive" : "$onBar"} {...barText(14, 20)}>
               {option.label}
-            </Copy>
+            </AppText>
           </Tappable>
         )
       })}

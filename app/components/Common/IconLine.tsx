@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { XStack } from "tamagui"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Icon, type IconShape } from "./Icon"
 import type { TextTone } from "./textTones"
 
@@ -15,7 +15,7 @@ export function IconLine({ icon, tone = "ink", children }: IconLineProps): React
   return (
     <XStack gap="$sm" alignItems="center" flexShrink={1}>
       <Icon of={icon} size={16} colour={tone === "inverse" ? "onBarActive" : "bar"} />
-      <Copy tone={tone}>{children}</Copy>
+      <AppText tone={tone}>{children}</AppText>
     </XStack>
   )
 }

@@ -3,7 +3,7 @@ import { YStack } from "tamagui"
 
 import { initialsOf } from "@/utils/names"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 
 interface InitialsProps {
   name: string
@@ -21,7 +21,7 @@ export function Initials({ name, size = 44 }: InitialsProps): ReactElement {
       borderRadius="$full"
       backgroundColor="$blueGround"
     >
-      <Copy
+      <AppText
         fontFamily="$headline"
         fontSize={Math.round(size * 0.36)}
         lineHeight={Math.round(size * 0.5)}
@@ -29,7 +29,7 @@ export function Initials({ name, size = 44 }: InitialsProps): ReactElement {
         maxFontSizeMultiplier={1}
       >
         {initialsOf(name)}
-      </Copy>
+      </AppText>
     </YStack>
   )
 }

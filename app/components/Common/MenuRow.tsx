@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { YStack } from "tamagui"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Icon, type IconShape } from "./Icon"
 import { Row } from "./Row"
 
@@ -18,10 +18,10 @@ export function MenuRow({ icon, label, value, onPress, danger }: MenuRowProps): 
     <Row onPress={onPress}>
       <Icon of={icon} colour={danger ? "danger" : "bar"} />
       <YStack flex={1}>
-        <Copy size="large" tone={danger ? "danger" : "ink"}>
+        <AppText size="large" tone={danger ? "danger" : "ink"}>
           {label}
-        </Copy>
-        {value ? <Copy tone="quiet">{value}</Copy> : null}
+        </AppText>
+        {value ? <AppText tone="quiet">{value}</AppText> : null}
       </YStack>
     </Row>
   )

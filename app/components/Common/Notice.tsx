@@ -5,8 +5,8 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import X from "lucide-react-native/icons/x"
 import { XStack, YStack } from "tamagui"
 
+import { AppText } from "./AppText"
 import { Button } from "./Button"
-import { Copy } from "./Copy"
 import { Icon } from "./Icon"
 import { IconButton } from "./IconButton"
 import { useAnnouncement } from "./useAnnouncement"
@@ -41,8 +41,8 @@ export function Notice({
         <Icon of={icon} colour={colour} />
         <YStack flex={1} gap="$sm">
           <YStack role={tone === "error" ? "alert" : "status"} aria-live="polite" gap={2}>
-            {title ? <Copy bold>{title}</Copy> : null}
-            <Copy>{message}</Copy>
+            {title ? <AppText bold>{title}</AppText> : null}
+            <AppText>{message}</AppText>
           </YStack>
           {action && (
             <Button compact kind="secondary" label={action.label} onPress={action.onPress} />

@@ -4,7 +4,7 @@ import { XStack } from "tamagui"
 
 import { RADIUS, SPACE } from "@/tamagui.config"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 import { OfflineContext } from "./PageChrome"
 
@@ -25,9 +25,9 @@ export function OfflineBanner(): ReactElement | null {
       backgroundColor="$yellowGround"
     >
       <Icon of={WifiOff} size={16} colour="yellowInk" />
-      <Copy bold color="$yellowInk">
+      <AppText bold color="$yellowInk">
         Offline
-      </Copy>
+      </AppText>
     </XStack>
   )
 }

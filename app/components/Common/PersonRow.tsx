@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { XStack, YStack } from "tamagui"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Initials } from "./Initials"
 import { Row } from "./Row"
 
@@ -19,9 +19,9 @@ export function PersonRow({ name, children, trailing, onPress }: PersonRowProps)
       <Initials name={name} />
       <XStack flex={1} flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$xs">
         <YStack flexShrink={1} gap={2}>
-          <Copy bold size="large">
+          <AppText bold size="large">
             {name}
-          </Copy>
+          </AppText>
           {children}
         </YStack>
         {trailing ? <YStack maxWidth="100%">{trailing}</YStack> : null}

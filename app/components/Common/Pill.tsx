@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { XStack } from "tamagui"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Icon, type IconShape } from "./Icon"
 
 export type PillTone = "green" | "yellow" | "red" | "blue" | "grey"
@@ -26,9 +26,9 @@ export function Pill({ label, tone, icon }: PillProps): ReactElement {
       backgroundColor={`$${tone}Ground`}
     >
       {icon && <Icon of={icon} size={14} colour={`${tone}Ink`} />}
-      <Copy bold size="small" color={`$${tone}Ink`}>
+      <AppText bold size="small" color={`$${tone}Ink`}>
         {label}
-      </Copy>
+      </AppText>
     </XStack>
   )
 }

@@ -4,8 +4,8 @@ import { XStack, YStack } from "tamagui"
 
 import type { Colour } from "@/tamagui.config"
 
+import { AppText } from "./AppText"
 import { Button } from "./Button"
-import { Copy } from "./Copy"
 import { Heading } from "./Heading"
 import { Icon, type IconShape } from "./Icon"
 
@@ -41,9 +41,9 @@ export function StateMessage({
       </Heading>
       {hint ? (
         <XStack maxWidth={300}>
-          <Copy tone="quiet" textAlign="center">
+          <AppText tone="quiet" textAlign="center">
             {hint}
-          </Copy>
+          </AppText>
         </XStack>
       ) : null}
       {action && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { XStack, YStack } from "tamagui"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Icon, type IconShape } from "./Icon"
 import { ROW } from "./rowStyle"
 import { Tappable } from "./Tappable"
@@ -36,8 +36,8 @@ export function SwitchRow({
     >
       {icon && <Icon of={icon} colour="bar" />}
       <YStack flex={1}>
-        <Copy size="large">{label}</Copy>
-        {hint ? <Copy tone="quiet">{hint}</Copy> : null}
+        <AppText size="large">{label}</AppText>
+        {hint ? <AppText tone="quiet">{hint}</AppText> : null}
       </YStack>
       <XStack
         width={48}

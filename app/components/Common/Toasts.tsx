@@ -9,7 +9,7 @@ import { XStack } from "tamagui"
 
 import { CARD_SHADOW, HEADER_HEIGHT, SPACE } from "@/tamagui.config"
 
-import { Copy } from "./Copy"
+import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 import { useAnnouncement } from "./useAnnouncement"
 
@@ -53,7 +53,7 @@ function ToastCard({ message, kind }: ToastCardProps): ReactElement {
           boxShadow={CARD_SHADOW}
         >
           <Icon of={KINDS[kind].icon} colour={KINDS[kind].colour} />
-          <Copy bold>{message}</Copy>
+          <AppText bold>{message}</AppText>
         </XStack>
       ) : null}
     </View>

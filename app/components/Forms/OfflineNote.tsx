@@ -1,6 +1,6 @@
 import { type ReactElement, useContext } from "react"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { OfflineContext } from "@/components/Common/PageChrome"
 
 interface OfflineNoteProps {
@@ -12,8 +12,8 @@ interface OfflineNoteProps {
 export function OfflineNote({ to }: OfflineNoteProps): ReactElement | null {
   if (!useContext(OfflineContext)) return null
   return (
-    <Copy tone="quiet" textAlign="center">
+    <AppText tone="quiet" textAlign="center">
       You need a connection to {to}.
-    </Copy>
+    </AppText>
   )
 }

@@ -3,7 +3,7 @@ import type { UseFormReturn } from "react-hook-form"
 
 import { ChoiceField } from "@/components/Common/ChoiceField"
 import { TextField } from "@/components/Common/TextField"
-import type { SpanResult } from "@core/rules/wallSpan"
+import type { SpanResult } from "@core/rules/localTimes"
 
 import { Columns } from "./Columns"
 import type { TimeTexts } from "./timeTexts"

@@ -1,12 +1,12 @@
 import { z } from "zod"
 
 import { typedTime } from "@core/contract/workFields"
+import { OCCURRENCES, type TimeProblem, type LocalTimes } from "@core/rules/localTimes"
 import { readTime } from "@core/rules/typedTime"
-import { OCCURRENCES, type TimeProblem, type WallTimes } from "@core/rules/wallSpan"
 
 // The start and end that the shift form and the timesheet form share.
 
-export type TimeTexts = Record<keyof WallTimes, string>
+export type TimeTexts = Record<keyof LocalTimes, string>
 
 const occurrence = z.string().transform((text) => OCCURRENCES.find((known) => known === text))
 
@@ -17,13 +17,13 @@ export const timeShape = {
   endOccurrence: occurrence,
 }
 
-export function timeTextsOf(times: WallTimes): TimeTexts {
+export function timeTextsOf(times: LocalTimes): TimeTexts {
   const { start, end, startOccurrence = "", endOccurrence = "" } = times
   return { start, end, startOccurrence, endOccurrence }
 }
 
 /** The times so far, once both can be read. */
-export function readTimeTexts(texts: TimeTexts): WallTimes | undefined {
+export function readTimeTexts(texts: TimeTexts): LocalTimes | undefined {
   const start = readTime(texts.start).value
   const end = readTime(texts.end).value
   if (!start || !end) return undefined

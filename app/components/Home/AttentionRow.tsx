@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { Icon, type IconShape } from "@/components/Common/Icon"
 import { ROW } from "@/components/Common/rowStyle"
 import { Tappable } from "@/components/Common/Tappable"
@@ -41,8 +41,8 @@ export function AttentionRow({
         <Icon of={icon} colour={urgent ? "danger" : "bar"} />
       </YStack>
       <YStack flex={1}>
-        <Copy bold>{title}</Copy>
-        {detail ? <Copy>{detail}</Copy> : null}
+        <AppText bold>{title}</AppText>
+        {detail ? <AppText>{detail}</AppText> : null}
       </YStack>
       <Icon of={ChevronRight} colour="bar" />
     </Tappable>

@@ -3,8 +3,8 @@ import Bell from "lucide-react-native/icons/bell"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { XStack, YStack } from "tamagui"
 
+import { AppText } from "@/components/Common/AppText"
 import { BackButton } from "@/components/Common/BackButton"
-import { Copy } from "@/components/Common/Copy"
 import { HeaderBar } from "@/components/Common/HeaderBar"
 import { Heading } from "@/components/Common/Heading"
 import { Icon } from "@/components/Common/Icon"
@@ -44,14 +44,14 @@ export function HomeHeader({
           style={{ flex: 1, justifyContent: "center" }}
         >
           <XStack alignItems="center" gap="$xs">
-            <Copy bold tone="inverse" numberOfLines={2} {...barText(16, 22)}>
+            <AppText bold tone="inverse" numberOfLines={2} {...barText(16, 22)}>
               {orgName}
-            </Copy>
+            </AppText>
             <Icon of={ChevronDown} size={18} colour="onBarActive" />
           </XStack>
-          <Copy color="$onBarActive" {...barText(12, 16)}>
+          <AppText color="$onBarActive" {...barText(12, 16)}>
             {role}
-          </Copy>
+          </AppText>
         </Tappable>
         <IconButton
           icon={Bell}
@@ -75,9 +75,9 @@ export function HomeHeader({
           <Heading level={1} size="display" tone="inverse">
             {greeting}
           </Heading>
-          <Copy tone="inverse" {...barText(14, 20)}>
+          <AppText tone="inverse" {...barText(14, 20)}>
             {date}
-          </Copy>
+          </AppText>
         </YStack>
         {aside}
       </XStack>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { XStack, YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { Tappable } from "@/components/Common/Tappable"
 import { barText, COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 
@@ -26,9 +26,9 @@ export function MyWorkToggle({ on, onChange }: MyWorkToggleProps): ReactElement 
         backgroundColor: COLOURS.barPressed,
       }}
     >
-      <Copy bold tone="inverse" {...barText(12, 16)}>
+      <AppText bold tone="inverse" {...barText(12, 16)}>
         My work
-      </Copy>
+      </AppText>
       <XStack
         width={32}
         padding={2}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { CountBadge } from "@/components/Common/CountBadge"
 import { Icon, type IconShape } from "@/components/Common/Icon"
 import { Tappable } from "@/components/Common/Tappable"
@@ -75,7 +75,7 @@ export function TabStrip({ tabs }: TabStripProps): ReactElement {
               <Icon of={icon} size={24} colour={selected ? "onBarActive" : "onBar"} />
               <CountBadge count={count} top={-3} left={29} />
             </View>
-            <Copy
+            <AppText
               bold
               fontSize={11}
               lineHeight={14}
@@ -84,7 +84,7 @@ export function TabStrip({ tabs }: TabStripProps): ReactElement {
               color={selected ? "$onBarActive" : "$onBar"}
             >
               {title}
-            </Copy>
+            </AppText>
           </Tappable>
         ))}
       </View>

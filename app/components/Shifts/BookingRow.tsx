@@ -4,7 +4,7 @@ import MapPin from "lucide-react-native/icons/map-pin"
 
 import { IconLine } from "@/components/Common/IconLine"
 import type { Booking } from "@core/contract/bookings"
-import { bookingActions } from "@core/rules/work"
+import { bookingActions } from "@core/rules/bookings"
 
 import { ShiftRow } from "./ShiftRow"
 import { BOOKED_PILL, HOURS_DUE_PILL, type StatusPill, TIMESHEET_PILLS } from "./statuses"

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { XStack, YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { Icon, type IconShape } from "@/components/Common/Icon"
 
 interface FactProps {
@@ -18,12 +18,12 @@ export function Fact({ icon, label, value, children }: FactProps): ReactElement 
       <Icon of={icon} colour="bar" />
       <YStack flex={1} gap="$sm">
         <YStack gap={2}>
-          <Copy size="small" tone="quiet">
+          <AppText size="small" tone="quiet">
             {label}
-          </Copy>
-          <Copy size="large" userSelect="text">
+          </AppText>
+          <AppText size="large" userSelect="text">
             {value}
-          </Copy>
+          </AppText>
         </YStack>
         {children}
       </YStack>

@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { Button } from "@/components/Common/Button"
 import { Columns } from "@/components/Forms/Columns"
 
-export type Answer = "accept" | "available" | "decline"
+export type OfferChoice = "accept" | "available" | "decline"
 
 const BUTTONS = [
   { answer: "decline", label: "Decline", kind: "secondary" },
@@ -14,10 +14,10 @@ const BUTTONS = [
 interface OfferButtonsProps {
   /** Tells one offer's buttons from the next for a screen reader. */
   about: string
-  allowed: Record<Answer, boolean>
-  busy: Answer | undefined
+  allowed: Record<OfferChoice, boolean>
+  busy: OfferChoice | undefined
   disabled: boolean
-  onAnswer: (answer: Answer) => void
+  onAnswer: (answer: OfferChoice) => void
 }
 
 export function OfferButtons({

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 
 interface PayPanelProps {
   label: string
@@ -12,13 +12,13 @@ interface PayPanelProps {
 export function PayPanel({ label, figure, note }: PayPanelProps): ReactElement {
   return (
     <YStack gap={2} padding="$md" borderRadius="$md" backgroundColor="$payPanel">
-      <Copy tone="brand" textAlign="center">
+      <AppText tone="brand" textAlign="center">
         {label}
-      </Copy>
-      <Copy fontFamily="$headline" size="large" tone="brand" textAlign="center">
+      </AppText>
+      <AppText fontFamily="$headline" size="large" tone="brand" textAlign="center">
         {figure}
-      </Copy>
-      <Copy textAlign="center">{note}</Copy>
+      </AppText>
+      <AppText textAlign="center">{note}</AppText>
     </YStack>
   )
 }

@@ -3,7 +3,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days"
 import Clock from "lucide-react-native/icons/clock"
 import { XStack, YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { Heading } from "@/components/Common/Heading"
 import { IconLine } from "@/components/Common/IconLine"
 import { Pill } from "@/components/Common/Pill"
@@ -43,11 +43,11 @@ export function ShiftHeading({ shift, now, pill }: ShiftHeadingProps): ReactElem
             borderRadius="$sm"
             backgroundColor="$sunken"
           >
-            {icon ? <IconLine icon={icon}>{text}</IconLine> : <Copy>{text}</Copy>}
+            {icon ? <IconLine icon={icon}>{text}</IconLine> : <AppText>{text}</AppText>}
           </XStack>
         ))}
       </XStack>
-      {note ? <Copy tone="quiet">{note}</Copy> : null}
+      {note ? <AppText tone="quiet">{note}</AppText> : null}
     </YStack>
   )
 }

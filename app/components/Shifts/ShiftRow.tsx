@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react"
 import Clock from "lucide-react-native/icons/clock"
 import { XStack, YStack } from "tamagui"
 
+import { AppText } from "@/components/Common/AppText"
 import { Card } from "@/components/Common/Card"
-import { Copy } from "@/components/Common/Copy"
 import { IconLine } from "@/components/Common/IconLine"
 import type { Colour } from "@/tamagui.config"
 import { clockTimes } from "@/utils/dates"
@@ -35,9 +35,9 @@ export function ShiftRow({ shift, day, pill, children, ...card }: ShiftRowProps)
           <TitleLine title={shift.title} pill={pill} />
           <IconLine icon={Clock}>
             {day ? (
-              <Copy bold>
+              <AppText bold>
                 {day}, {times}
-              </Copy>
+              </AppText>
             ) : (
               times
             )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { XStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { Pill } from "@/components/Common/Pill"
 
 import type { StatusPill } from "./statuses"
@@ -15,9 +15,9 @@ interface TitleLineProps {
 export function TitleLine({ title, pill }: TitleLineProps): ReactElement {
   return (
     <XStack flexWrap="wrap" justifyContent="space-between" columnGap="$sm" rowGap="$xs">
-      <Copy bold size="large">
+      <AppText bold size="large">
         {title}
-      </Copy>
+      </AppText>
       {pill && <Pill {...pill} />}
     </XStack>
   )

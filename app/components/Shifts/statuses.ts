@@ -13,15 +13,15 @@ import X from "lucide-react-native/icons/x"
 import type { IconShape } from "@/components/Common/Icon"
 import type { PillTone } from "@/components/Common/Pill"
 import type { AvailabilityHint } from "@core/contract/offers"
-import { counted } from "@core/rules/text"
+import type { OfferStatus } from "@core/rules/offers"
 import {
-  type OfferStatus,
   type ShiftMode,
   type ShiftState,
   type ShiftStatus,
   shiftStatusAt,
-  type TimesheetStatus,
-} from "@core/rules/work"
+} from "@core/rules/shifts"
+import { counted } from "@core/rules/text"
+import type { TimesheetStatus } from "@core/rules/timesheets"
 
 export interface StatusPill {
   label: string

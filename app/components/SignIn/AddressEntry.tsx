@@ -8,7 +8,7 @@ import { Notice } from "@/components/Common/Notice"
 import { TextField } from "@/components/Common/TextField"
 import type { Failure } from "@/services/api/failure"
 import type { Attempt } from "@/services/session/awaitCode"
-import { addressForm } from "@core/contract/signIn"
+import { addressForm } from "@core/contract/signInFields"
 
 import { failureTitle } from "./failureTitle"
 

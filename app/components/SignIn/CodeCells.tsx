@@ -1,9 +1,9 @@
 import { type ReactElement, type Ref, useReducer, useState } from "react"
 import { Platform, StyleSheet, TextInput, type TextStyle, View } from "react-native"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
-import { CODE_DIGITS } from "@core/rules/codeLedger"
+import { CODE_DIGITS } from "@core/rules/codeAttempts"
 
 const onWeb = Platform.OS === "web"
 
@@ -48,9 +48,9 @@ export function CodeCells({
               index === active && styles.active,
             ]}
           >
-            <Copy bold fontSize={24} lineHeight={30} maxFontSizeMultiplier={1.5}>
+            <AppText bold fontSize={24} lineHeight={30} maxFontSizeMultiplier={1.5}>
               {digits[index] ?? ""}
-            </Copy>
+            </AppText>
           </View>
         ))}
       </View>

@@ -2,8 +2,8 @@ import { type ReactElement, useId, useRef } from "react"
 import type { TextInput } from "react-native"
 import { YStack } from "tamagui"
 
+import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
-import { Copy } from "@/components/Common/Copy"
 import { Heading } from "@/components/Common/Heading"
 import type { AwaitedCode } from "@/store/awaitedCodeSlice"
 import { waitInWords } from "@core/rules/text"
@@ -42,12 +42,12 @@ export function CodeEntry({
         <Heading size="large" textAlign="center" marginBottom="$xs">
           {title}
         </Heading>
-        <Copy size="large" tone="quiet" textAlign="center">
+        <AppText size="large" tone="quiet" textAlign="center">
           Enter the code that we sent to
-        </Copy>
-        <Copy size="large" bold textAlign="center">
+        </AppText>
+        <AppText size="large" bold textAlign="center">
           {awaited.email}
-        </Copy>
+        </AppText>
       </YStack>
       <YStack gap="$md">
         <CodeCells

@@ -2,13 +2,13 @@ import type { ReactElement } from "react"
 import { ActivityIndicator } from "react-native"
 import { XStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { FieldError } from "@/components/Common/FieldError"
 import { Notice } from "@/components/Common/Notice"
 import { useAnnouncement } from "@/components/Common/useAnnouncement"
 import type { AwaitedCode } from "@/store/awaitedCodeSlice"
 import { COLOURS } from "@/tamagui.config"
-import { CODE_LIFE_SECONDS } from "@core/rules/codeLedger"
+import { CODE_LIFE_SECONDS } from "@core/rules/codeAttempts"
 
 import { failureTitle } from "./failureTitle"
 import type { CodeNews } from "./useCodeEntry"
@@ -35,7 +35,7 @@ export function CodeStatus({ checking, news, heldBack, onRetry }: CodeStatusProp
     return (
       <XStack role="status" gap="$sm" alignItems="center">
         <ActivityIndicator aria-hidden size={16} color={COLOURS.primary} />
-        <Copy tone="quiet">Checking your code…</Copy>
+        <AppText tone="quiet">Checking your code…</AppText>
       </XStack>
     )
   }
@@ -59,8 +59,8 @@ export function CodeStatus({ checking, news, heldBack, onRetry }: CodeStatusProp
   }
   if (info) return <Notice message={info} />
   return (
-    <Copy tone="quiet">
+    <AppText tone="quiet">
       It works for {CODE_LIFE_SECONDS / 60} minutes. If it has not come, look in your spam folder.
-    </Copy>
+    </AppText>
   )
 }

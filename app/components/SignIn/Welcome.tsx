@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { YStack } from "tamagui"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { Heading } from "@/components/Common/Heading"
 import { Logo } from "@/components/Common/Logo"
 
@@ -19,9 +19,9 @@ export function Welcome({ title, intro }: WelcomeProps): ReactElement {
       <Heading size="display" textAlign="center" maxFontSizeMultiplier={1.5}>
         {title}
       </Heading>
-      <Copy size="large" tone="quiet" textAlign="center">
+      <AppText size="large" tone="quiet" textAlign="center">
         {intro}
-      </Copy>
+      </AppText>
     </YStack>
   )
 }

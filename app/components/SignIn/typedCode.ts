@@ -1,4 +1,4 @@
-import { CODE_DIGITS } from "@core/rules/codeLedger"
+import { CODE_DIGITS } from "@core/rules/codeAttempts"
 import { bareCode } from "@core/rules/text"
 
 /**

@@ -2,7 +2,7 @@ import { useRef, useState } from "react"
 
 import type { Failure } from "@/services/api/failure"
 import type { Attempt } from "@/services/session/awaitCode"
-import { CODE_DIGITS } from "@core/rules/codeLedger"
+import { CODE_DIGITS } from "@core/rules/codeAttempts"
 
 import { digitsAfterEdit } from "./typedCode"
 

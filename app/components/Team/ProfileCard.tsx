@@ -6,12 +6,12 @@ import { Initials } from "@/components/Common/Initials"
 import { Pill } from "@/components/Common/Pill"
 import { RowGroup } from "@/components/Common/RowGroup"
 import { textLength } from "@/tamagui.config"
-import { standingLabel } from "@/utils/standingLabel"
-import type { Belonging } from "@core/rules/permissions"
+import { effectiveRoleLabel } from "@/utils/effectiveRoleLabel"
+import type { MemberStatus } from "@core/rules/permissions"
 
 interface ProfileCardProps {
   name: string
-  belonging: Belonging
+  belonging: MemberStatus
   /** The rows under the name. */
   children: ReactNode
 }
@@ -23,7 +23,7 @@ export function ProfileCard({ name, belonging, children }: ProfileCardProps): Re
         <Initials name={name} size={72} />
         <YStack flexGrow={1} flexShrink={1} flexBasis={textLength(140)} gap={6}>
           <Heading size="large">{name}</Heading>
-          <Pill label={standingLabel(belonging)} tone={belonging.active ? "blue" : "grey"} />
+          <Pill label={effectiveRoleLabel(belonging)} tone={belonging.active ? "blue" : "grey"} />
         </YStack>
       </XStack>
       {children}

@@ -2,8 +2,8 @@ import type { ReactElement } from "react"
 import FileClock from "lucide-react-native/icons/file-clock"
 import { XStack, YStack } from "tamagui"
 
+import { AppText } from "@/components/Common/AppText"
 import { Card } from "@/components/Common/Card"
-import { Copy } from "@/components/Common/Copy"
 import { Icon } from "@/components/Common/Icon"
 import { HOURS_DUE_PILL, TIMESHEET_PILLS } from "@/components/Shifts/statuses"
 import { TitleLine } from "@/components/Shifts/TitleLine"
@@ -13,7 +13,7 @@ import type { BareTimesheet } from "@core/contract/timesheets"
 import { formatMoney } from "@core/rules/money"
 import { formatMinutes } from "@core/rules/time"
 
-import { claimedTimes } from "./sheetWords"
+import { claimedTimes } from "./timesheetWords"
 
 interface TimesheetRowProps {
   shift: Shift
@@ -48,16 +48,16 @@ export function TimesheetRow({
         </YStack>
         <YStack flex={1} gap={2}>
           <TitleLine title={person ?? shift.title} pill={pill} />
-          {person ? <Copy>{shift.title}</Copy> : null}
-          <Copy>
+          {person ? <AppText>{shift.title}</AppText> : null}
+          <AppText>
             {shiftDay(shift, now)}, {times}
-          </Copy>
+          </AppText>
           {sheet && (
-            <Copy tone="quiet">
+            <AppText tone="quiet">
               {formatMinutes(sheet.paidMinutes)} paid · {formatMoney(sheet.pay, shift.currency)}
-            </Copy>
+            </AppText>
           )}
-          {sheet?.status === "returned" && <Copy tone="danger">{sheet.returnReason}</Copy>}
+          {sheet?.status === "returned" && <AppText tone="danger">{sheet.returnReason}</AppText>}
         </YStack>
       </XStack>
     </Card>

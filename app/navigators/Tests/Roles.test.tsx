@@ -22,27 +22,27 @@ const expectOn = (name: string) =>
   screen.findByRole("tab", { name: new RegExp(`^${name}`), selected: true })
 
 test("staff get their five tabs, with a badge that follows the offers", async () => {
-  const firm = await world.firm()
-  renderApp({ as: firm.staff[0], live: true })
+  const org = await world.org()
+  renderApp({ as: org.staff[0], live: true })
   await expectTabs(STAFF_TABS)
 
-  await firm.offer()
+  await org.offer()
   expect(await screen.findByLabelText("Offers, 1 to answer")).toBeOnTheScreen()
   expect(await screen.findByLabelText("Alerts, 2 unread")).toBeOnTheScreen()
 })
 
 test("managers get theirs, with a badge that follows the open places", async () => {
-  const firm = await world.firm()
-  renderApp({ as: firm.manager, live: true })
+  const org = await world.org()
+  renderApp({ as: org.manager, live: true })
   await expectTabs(MANAGER_TABS)
   expect(screen.queryByRole("switch", { name: "My work" })).toBeNull()
 
-  await firm.offer({ places: 3 })
+  await org.offer({ places: 3 })
   expect(await screen.findByLabelText("Shifts, 3 to fill")).toBeOnTheScreen()
 })
 
 test("back is disabled at first, then retraces every tab that was visited", async () => {
-  renderApp({ as: (await world.firm()).staff[0] })
+  renderApp({ as: (await world.org()).staff[0] })
   await expectOn("Offers")
   expect(backButton()).toBeDisabled()
 
@@ -55,25 +55,25 @@ test("back is disabled at first, then retraces every tab that was visited", asyn
 })
 
 test("a link opens its screen over home, and the other role's link lands on home", async () => {
-  const firm = await world.firm()
-  const { kill } = renderApp({ as: firm.manager, at: "/team" })
+  const org = await world.org()
+  const { kill } = renderApp({ as: org.manager, at: "/team" })
   await screen.findByLabelText("Search the team")
   await press("Back")
   await expectOn("Today")
   kill()
 
-  const { phone } = renderApp({ as: firm.staff[0], at: "/team" })
+  const { phone } = renderApp({ as: org.staff[0], at: "/team" })
   await expectOn("Offers")
   expect(phone.wire.requests.filter(({ line }) => line.includes("/members"))).toEqual([])
 })
 
 test("a promotion swaps the tabs of an open app and says so", async () => {
-  const firm = await world.firm()
-  const [ada] = firm.staff
+  const org = await world.org()
+  const [ada] = org.staff
   renderApp({ as: ada, live: true })
   await openTab("Profile")
 
-  await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { role: "manager" })
+  await org.manager.patch(`/orgs/${org.id}/members/${ada.id}`, { role: "manager" })
   await expectTabs(MANAGER_TABS)
   await see("You are now a manager")
   expect(backButton()).toBeDisabled()
@@ -83,13 +83,13 @@ test("a promotion swaps the tabs of an open app and says so", async () => {
 })
 
 test("a demotion takes the team out of memory and off the disk", async () => {
-  const firm = await world.firm({ staff: ["Colleague Zed"] })
-  const bo = await firm.hire({ name: "Bo", role: "manager" })
+  const org = await world.org({ staff: ["Colleague Zed"] })
+  const bo = await org.hire({ name: "Bo", role: "manager" })
   const { phone, store } = renderApp({ as: bo, at: "/team", live: true })
   const onDisk = () => JSON.stringify(phone.storage.keys().map(phone.storage.read))
   await waitFor(() => expect(onDisk()).toContain("Colleague Zed"))
 
-  await firm.manager.patch(`/orgs/${firm.id}/members/${bo.id}`, { role: "staff" })
+  await org.manager.patch(`/orgs/${org.id}/members/${bo.id}`, { role: "staff" })
   await see("You are now staff")
   await expectTabs(STAFF_TABS)
   expect(JSON.stringify(store.getState())).not.toContain("Colleague Zed")
@@ -97,25 +97,25 @@ test("a demotion takes the team out of memory and off the disk", async () => {
 })
 
 test("someone deactivated is told, and keeps the way to hours already worked", async () => {
-  const firm = await world.firm()
-  const [ada] = firm.staff
-  await firm.book(ada)
+  const org = await world.org()
+  const [ada] = org.staff
+  await org.book(ada)
   await world.travel("2027-03-02T18:00:00Z")
   renderApp({ as: ada, live: true })
   await expectTabs(STAFF_TABS)
 
-  await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { active: false })
+  await org.manager.patch(`/orgs/${org.id}/members/${ada.id}`, { active: false })
   await see("Harbour Events has deactivated you")
   await expectTabs(["Home", "Timesheets", "Profile"])
   await see("Submit your hours")
 
-  await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { active: true })
+  await org.manager.patch(`/orgs/${org.id}/members/${ada.id}`, { active: true })
   await see("Welcome back")
 })
 
 test("a manager with a job role switches to the staff tabs, and the app remembers", async () => {
-  const firm = await world.firm({ staff: 0 })
-  const { phone, kill } = renderApp({ as: await firm.hire({ role: "manager" }) })
+  const org = await world.org({ staff: 0 })
+  const { phone, kill } = renderApp({ as: await org.hire({ role: "manager" }) })
   await press("My work", "switch")
   await expectTabs(STAFF_TABS)
   kill()
@@ -126,10 +126,10 @@ test("a manager with a job role switches to the staff tabs, and the app remember
   await expectTabs(MANAGER_TABS)
 })
 
-describe("a manager in one firm who is staff in another", () => {
+describe("a manager in one organisation who is staff in another", () => {
   async function twoFirms() {
-    const own = await world.firm({ staff: 0 })
-    const other = await world.firm({ name: "Summit Bars", staff: 0 })
+    const own = await world.org({ staff: 0 })
+    const other = await world.org({ name: "Summit Bars", staff: 0 })
     const both = own.manager
     await both.post("/join", { joinCode: other.joinCode })
     await other.manager.patch(`/orgs/${other.id}/members/${both.id}`, {
@@ -155,7 +155,7 @@ describe("a manager in one firm who is staff in another", () => {
     expect(await screen.findByLabelText(/^Summit Bars, Staff/)).toBeOnTheScreen()
   })
 
-  test("opens an alert in the firm that it came from, and marks it read", async () => {
+  test("opens an alert in the organisation that it came from, and marks it read", async () => {
     const { other, both } = await twoFirms()
     await other.offer({ title: "Rooftop party", notes: "Use the side door" })
     renderApp({ as: both })
@@ -174,22 +174,22 @@ describe("a manager in one firm who is staff in another", () => {
 })
 
 test("with no socket, the first refused call brings a demotion to light", async () => {
-  const firm = await world.firm()
-  const bo = await firm.hire({ role: "manager" })
+  const org = await world.org()
+  const bo = await org.hire({ role: "manager" })
   const { phone } = renderApp({ as: bo })
   await see("No jobs today")
   phone.socket.drop()
-  await firm.manager.patch(`/orgs/${firm.id}/members/${bo.id}`, { role: "staff" })
+  await org.manager.patch(`/orgs/${org.id}/members/${bo.id}`, { role: "staff" })
 
   phone.socket.emit({ type: "data.changed", topics: ["shifts"] })
   expect(await see("You are now staff")).toBeOnTheScreen()
 })
 
 test("a manager with no job role left can still open their own shift, and get back", async () => {
-  const firm = await world.firm()
-  const [ada] = firm.staff
-  await firm.book(ada, { notes: "Use the side door" })
-  await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { role: "manager", jobRoles: [] })
+  const org = await world.org()
+  const [ada] = org.staff
+  await org.book(ada, { notes: "Use the side door" })
+  await org.manager.patch(`/orgs/${org.id}/members/${ada.id}`, { role: "manager", jobRoles: [] })
   renderApp({ as: ada, live: true })
   await press(/^Alerts/)
   await press(/Gala dinner/)
@@ -205,7 +205,7 @@ test("a manager with no job role left can still open their own shift, and get ba
 
 test("a screen that breaks leaves the tabs working, and recovers on a retry", async () => {
   const quiet = jest.spyOn(console, "error").mockImplementation(() => {})
-  const { phone } = renderApp({ as: (await world.firm()).manager })
+  const { phone } = renderApp({ as: (await world.org()).manager })
   const mend = phone.wire.fail({ status: 200, body: { items: [{ shiftId: "x" }] } }, /today/)
   await see("Something went wrong")
   await expectTabs(MANAGER_TABS)
@@ -217,12 +217,12 @@ test("a screen that breaks leaves the tabs working, and recovers on a retry", as
 })
 
 test("a link to a new conversation opens for a manager in My work, and not for staff", async () => {
-  const firm = await world.firm()
-  const staff = renderApp({ as: firm.staff[0], at: "/new-conversation" })
+  const org = await world.org()
+  const staff = renderApp({ as: org.staff[0], at: "/new-conversation" })
   await expectOn("Offers")
   staff.kill()
 
-  const { phone, kill } = renderApp({ as: await firm.hire({ role: "manager" }) })
+  const { phone, kill } = renderApp({ as: await org.hire({ role: "manager" }) })
   await press("My work", "switch")
   await expectTabs(STAFF_TABS)
   kill()
@@ -233,7 +233,7 @@ test("a link to a new conversation opens for a manager in My work, and not for s
 })
 
 test("a link to something that is not there offers the way back, not a retry", async () => {
-  renderApp({ as: (await world.firm()).manager, at: `/shifts/${randomUUID()}` })
+  renderApp({ as: (await world.org()).manager, at: `/shifts/${randomUUID()}` })
   await see("Not available")
   expect(screen.queryByText("Try again")).toBeNull()
   await press("Go back")

@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from "react"
 
 import { PageChromeContext } from "@/components/Common/PageChrome"
+import { CodePanel } from "@/screens/SignIn/Code/CodePanel"
+import { EmailPanel, type EmailPanelProps } from "@/screens/SignIn/Email/EmailPanel"
 import { codeAbandoned, selectAwaitedCode } from "@/store/awaitedCodeSlice"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
-
-import { CodePanel } from "./CodePanel"
-import { EmailPanel, type EmailPanelProps } from "./EmailPanel"
 
 type SignInFlowProps = Pick<EmailPanelProps, "title" | "intro">
 

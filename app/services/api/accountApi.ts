@@ -5,6 +5,9 @@ import { mutationEndpoint, pagedEndpoint, queryEndpoint } from "./endpoints"
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
+    // The workspace slice keeps the copy that screens read and that is saved.
+    readMe: queryEndpoint(build, accountRoutes.readMe, ["me"], { saved: false }),
+    editMe: mutationEndpoint(build, accountRoutes.editMe, ["me"]),
     devicePages: pagedEndpoint(build, accountRoutes.listDevices, ["devices"]),
     signOutDevice: mutationEndpoint(build, accountRoutes.signOutDevice, ["devices"]),
     signOutOtherDevices: mutationEndpoint(build, accountRoutes.signOutOtherDevices, ["devices"]),
@@ -18,6 +21,8 @@ export const accountApi = api.injectEndpoints({
 })
 
 export const {
+  useReadMeQuery,
+  useEditMeMutation,
   useDevicePagesInfiniteQuery,
   useSignOutDeviceMutation,
   useSignOutOtherDevicesMutation,

@@ -1,6 +1,6 @@
 import { useAppSelector } from "@/store/hooks"
 import { selectMe } from "@/store/workspaceSlice"
-import type { Me } from "@core/contract/me"
+import type { Me } from "@core/contract/account"
 
 export function useMe(): Me {
   const me = useAppSelector(selectMe)

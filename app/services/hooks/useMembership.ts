@@ -1,6 +1,6 @@
 import { useAppSelector } from "@/store/hooks"
 import { selectMembership } from "@/store/workspaceSlice"
-import type { Membership } from "@core/contract/me"
+import type { Membership } from "@core/contract/members"
 
 /** The membership of the organisation that is showing. */
 export function useMembership(): Membership {

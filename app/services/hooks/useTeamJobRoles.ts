@@ -1,5 +1,5 @@
 import type { QueryState } from "@/components/Common/queryState"
-import { useTeamJobRolesQuery } from "@/services/api/teamApi"
+import { useTeamJobRolesQuery } from "@/services/api/orgsApi"
 import { MAX_JOB_ROLES } from "@core/contract/members"
 import type { JobRole } from "@core/contract/orgs"
 

@@ -5,7 +5,8 @@ import { selectToken } from "@/store/sessionSlice"
 import { restoreSession } from "@/store/sessionThunks"
 import type { Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
-import { meRoutes } from "@core/contract/me"
+import { accountRoutes } from "@core/contract/account"
+import { healthRoutes } from "@core/contract/health"
 import { type ServerFrame, type Topic, TOPICS } from "@core/contract/socket"
 
 const PROBE_EVERY_MS = 3000
@@ -39,7 +40,7 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
 
   /** Any call settles whether the server can be reached; this is the cheapest. */
   function probe(): void {
-    if (lifecycle.isActive()) void store.dispatch(callRoute(meRoutes.health, {}))
+    if (lifecycle.isActive()) void store.dispatch(callRoute(healthRoutes.health, {}))
   }
 
   const polling = setInterval(() => {
@@ -62,7 +63,7 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
     push.onReceive(() => refresh(["alerts"])),
     socket.onDrop(({ deadToken }) => {
       // The 401 that this earns signs out, with the server's own reason.
-      if (deadToken) void store.dispatch(callRoute(meRoutes.readMe, {}))
+      if (deadToken) void store.dispatch(callRoute(accountRoutes.readMe, {}))
       else if (!selectIsOffline(store.getState())) probe()
     }),
     watch(store, selectToken, connect),

@@ -3,7 +3,7 @@ import type { AppThunk } from "@/store/types"
 import { type Destination, membershipIn, moved } from "@/store/workspaceSlice"
 import type { Alert } from "@core/contract/alerts"
 import { ALERT_KINDS } from "@core/rules/alertKinds"
-import { standingOf } from "@core/rules/permissions"
+import { effectiveRoleOf } from "@core/rules/permissions"
 
 const HOME: Destination = { screen: "Home" }
 
@@ -40,7 +40,7 @@ export function openAlert(alert: Alert): AppThunk {
     if (!membership) return
     const { side } = ALERT_KINDS[alert.type]
     const staysOnMyWork = side === "both" && workspace.orgId === alert.orgId && workspace.myWork
-    const myWork = standingOf(membership) === "manager" && (side === "staff" || staysOnMyWork)
+    const myWork = effectiveRoleOf(membership) === "manager" && (side === "staff" || staysOnMyWork)
     dispatch(moved({ orgId: alert.orgId, myWork, destination: destinationOf(alert) }))
   }
 }

@@ -2,7 +2,7 @@ import { callRoute } from "@/services/api/client"
 import { onSessionEnd } from "@/store/onSessionEnd"
 import type { RootState, Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
-import { meRoutes } from "@core/contract/me"
+import { accountRoutes } from "@core/contract/account"
 
 import { openAlert } from "./openAlert"
 
@@ -24,7 +24,7 @@ export const pushAlerts: Service = (store, { push, socket }) => {
     if (state.session.token !== session || state.workspace.me?.user.pushTokens.includes(token)) {
       return
     }
-    await store.dispatch(callRoute(meRoutes.setPushToken, { body: { token } }))
+    await store.dispatch(callRoute(accountRoutes.setPushToken, { body: { token } }))
   }
 
   return stopAll(

@@ -4,7 +4,7 @@ import { onSessionEnd } from "@/store/onSessionEnd"
 import type { Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
 import {
-  orgsWithNewStanding,
+  orgsWithChangedRole,
   selectMe,
   type Workspace,
   workspaceRestored,
@@ -43,7 +43,7 @@ export const offlineCache: Service = (store, { storage, lifecycle }) => {
 
   return stopAll(
     watch(store, selectMe, (me, before) => {
-      if (!me || orgsWithNewStanding(before, me).length === 0) return
+      if (!me || orgsWithChangedRole(before, me).length === 0) return
       store.dispatch(api.util.resetApiState())
       saveQueries()
     }),

@@ -5,7 +5,7 @@ import { shareRestored, type ShareState } from "@/store/shareSlice"
 import { PAGE_SIZE, type Thread, threadActions, UNREAD_THREAD } from "@/store/threadsSlice"
 import type { AppThunk, RootState, Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
-import { orgsWithNewStanding, selectMe } from "@/store/workspaceSlice"
+import { orgsWithChangedRole, selectMe } from "@/store/workspaceSlice"
 
 import { ifThisRelease, saveAfterChanges, saveOrForget, type Stamped, stamped } from "./saving"
 
@@ -91,7 +91,7 @@ export const savedChats: Service = (store, { storage, lifecycle, media }) => {
       (changed) => save("share", changed),
     ),
     watch(store, selectMe, (me, before) => {
-      for (const orgId of orgsWithNewStanding(before, me)) {
+      for (const orgId of orgsWithChangedRole(before, me)) {
         store.dispatch(threadActions.threadsPurged(orgId))
       }
     }),

@@ -3,14 +3,14 @@ import { shiftsApi } from "@/services/api/shiftsApi"
 import { timesheetsApi } from "@/services/api/timesheetsApi"
 import { useMe } from "@/services/hooks/useMe"
 import { useMembership } from "@/services/hooks/useMembership"
-import { hasOwnWork, type Standing } from "@core/rules/permissions"
+import { hasOwnWork, type EffectiveRole } from "@core/rules/permissions"
 
 const { upcomingPages, hoursDuePages } = bookingsApi.endpoints
 const { shiftPages } = shiftsApi.endpoints
 const { timesheetPages } = timesheetsApi.endpoints
 
 /** Keeps the tabs' lists saved and fresh, so that they open offline even if never visited. */
-export function useWorkForOffline(side: Standing): void {
+export function useWorkForOffline(side: EffectiveRole): void {
   const params = { id: useMembership().orgId }
   const worksSomewhere = useMe().memberships.some(hasOwnWork)
   const forWorkers = { skip: side === "manager" }

@@ -1,8 +1,8 @@
 import type { Failure } from "@/services/api/failure"
 import type { Outcome } from "@/services/api/readReply"
 import type { AwaitedCode } from "@/store/awaitedCodeSlice"
-import type { CodeSent } from "@core/contract/signIn"
-import { CODE_LIFE_SECONDS } from "@core/rules/codeLedger"
+import type { CodeSent } from "@core/contract/signInFields"
+import { CODE_LIFE_SECONDS } from "@core/rules/codeAttempts"
 
 /** A step of a flow settles with what went wrong, or with nothing once it has moved on. */
 export type Attempt = Promise<Failure | undefined>

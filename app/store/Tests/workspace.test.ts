@@ -9,7 +9,7 @@ import {
   selectSide,
   workspaceSlice,
 } from "@/store/workspaceSlice"
-import { standingOf } from "@core/rules/permissions"
+import { effectiveRoleOf } from "@core/rules/permissions"
 
 const orgId = fc.constantFrom("a", "b", "c")
 const membership = fc.record({
@@ -27,7 +27,7 @@ const action = fc.oneof(
   fc.record({ orgId, myWork: fc.boolean() }).map((move) => moved(move)),
 )
 
-test("whatever happens, the tabs are of a firm they are in, and never above their standing", () => {
+test("whatever happens, the tabs are of an organisation they are in, and never above their standing", () => {
   fc.assert(
     fc.property(fc.array(action, { maxLength: 30 }), (actions) => {
       let workspace = workspaceSlice.getInitialState()
@@ -38,7 +38,7 @@ test("whatever happens, the tabs are of a firm they are in, and never above thei
         if (!workspace.me?.memberships.length) expect(side).toBeUndefined()
         else {
           expect(workspace.me.memberships).toContain(current)
-          const standing = standingOf(current!)
+          const standing = effectiveRoleOf(current!)
           expect(standing === "manager" ? ["manager", "staff"] : [standing]).toContain(side)
         }
       }

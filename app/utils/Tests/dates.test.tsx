@@ -9,7 +9,7 @@ import {
   monthAfter,
   monthBefore,
   monthOf,
-  wallTimes,
+  localTimes,
 } from "../dates"
 
 test("months cover the calendar with no gap and no overlap", () => {
@@ -36,5 +36,5 @@ test.each([
   ["2027-03-02T02:00:00Z", "16:00–02:00 next day"],
 ])("a shift that ends at %s reads %s", (endsAt, words) => {
   expect(clockTimes({ startsAt: "2027-03-01T16:00:00Z", endsAt }, "Europe/London")).toBe(words)
-  expect(wallTimes({ start: "16:00", end: endsAt.slice(11, 16) })).toBe(words)
+  expect(localTimes({ start: "16:00", end: endsAt.slice(11, 16) })).toBe(words)
 })

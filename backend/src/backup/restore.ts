@@ -77,7 +77,7 @@ async function makeRoom(client: ClientBase, settings: Settings, replace: boolean
   if (isOurs) await client.query("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
 }
 
-/** A file that is there already, as when a firm moves to PostgreSQL in place, is left as it is. */
+/** A file that is there already, as when an organisation moves to PostgreSQL in place, is left as it is. */
 function placeUploads(from: string, uploadsDir: string, replace: boolean): void {
   const toCopy = filesIn(from).filter((name) => {
     const there = join(uploadsDir, name)

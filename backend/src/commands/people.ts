@@ -5,8 +5,8 @@ import { withExistingData } from "../database/existing"
 import { migrationNames } from "../database/migrationNames"
 import { openContext } from "../openContext"
 import { OperatorError } from "../operatorError"
-import { clearSignInWait } from "../services/signInWait.service"
-import { appointManager } from "../services/successor.service"
+import { appointManager } from "../services/members/successor.service"
+import { clearSignInWait } from "../services/signIn/signInWait.service"
 
 function withContext<T>(env: Environment, work: (ctx: Context) => Promise<T>): Promise<T> {
   return withExistingData(readSettings(env), async (engine, migrations) => {

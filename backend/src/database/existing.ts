@@ -10,7 +10,7 @@ import { refuseUnknownMigrations } from "./migrationNames"
 
 /**
  * Opens data as it is, for a command, even while a server runs on it. A mistyped setting must not
- * pass for an empty firm, so nothing is created.
+ * pass for an empty organisation, so nothing is created.
  */
 export async function withExistingData<T>(
   settings: Settings,

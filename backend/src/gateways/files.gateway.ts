@@ -49,3 +49,9 @@ export function createFileStore({ uploadsDir: folder }: Config): FileStore {
     },
   }
 }
+
+export interface ReceivedFile {
+  /** Where it is on this machine's disk. */
+  file: string
+  name: string
+}

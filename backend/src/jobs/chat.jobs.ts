@@ -1,5 +1,5 @@
-import { eraseExpiredShares } from "../services/shares.service"
-import { sweepUploads } from "../services/uploads.service"
+import { eraseExpiredShares } from "../services/chat/shares.service"
+import { sweepUploads } from "../services/chat/uploads.service"
 import type { Job } from "./schedule"
 
 export const chatJobs: Job[] = [

@@ -1,12 +1,12 @@
 import { recordId } from "@core/contract/common"
-import type { Membership } from "@core/contract/me"
+import type { Membership } from "@core/contract/members"
 import type { Guard, Subject } from "@core/contract/route"
-import { type Action, type Belonging, can, judge } from "@core/rules/permissions"
+import { judge } from "@core/rules/permissions"
 
 import { Prisma, type Tx } from "../database/client"
-import { forbidden, notFound, type Refusal } from "../refusal"
-import type { Actor } from "../services/actor"
-import type { Caller } from "../services/caller.service"
+import { notFound } from "../refusal"
+import type { Caller } from "../services/shared/caller.service"
+import { wrongRole } from "../services/shared/roleCheck"
 
 type Lookup = (id: string, userId: string) => Prisma.Sql
 
@@ -33,12 +33,6 @@ const LOOKUPS: Record<Exclude<Subject, "org">, Lookup> = {
     FROM "Conversation" c WHERE id = ${id}::uuid`,
 }
 
-export function wrongRole({ active }: { active: boolean }): Refusal {
-  return active
-    ? forbidden("managers_only", "Only a manager can do that")
-    : forbidden("not_active", "You are no longer an active member of this organisation")
-}
-
 /** An id from a path. A malformed one names nothing. */
 export function pathId(text: unknown): string {
   const { data } = recordId.safeParse(text)
@@ -62,15 +56,4 @@ export async function authorise(
   if (!membership || verdict === "hidden") throw notFound()
   if (verdict === "forbidden") throw wrongRole(membership)
   return membership
-}
-
-/** For a transaction that has waited its turn, during which the actor may have lost their role. */
-export async function authoriseAgain(
-  tx: Tx,
-  { orgId, userId }: Actor,
-  action: Action,
-): Promise<Belonging> {
-  const held = await tx.membership.findUniqueOrThrow({ where: { orgId_userId: { orgId, userId } } })
-  if (!can(held, action)) throw wrongRole(held)
-  return held
 }

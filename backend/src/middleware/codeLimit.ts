@@ -1,7 +1,8 @@
 import type { Request } from "express"
 
 import type { Context } from "../context"
-import { addressOf, type Limit, spend } from "./limits"
+import { type Limit, spend } from "../services/shared/limits"
+import { addressOf } from "./clientAddress"
 
 /** Room for a venue of 150 to ask four times each, and little for mailing strangers. */
 const CODES_PER_NETWORK: Limit = {

@@ -5,16 +5,11 @@ import multer, { MulterError } from "multer"
 
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from "@core/rules/chat"
 
+import type { ReceivedFile } from "../gateways/files.gateway"
 import { invalid, type Refusal, tooLarge } from "../refusal"
 
 /** Room for the form's boundaries and headers. */
 const ENVELOPE_BYTES = 64 * 1024
-
-export interface ReceivedFile {
-  /** Where it is on this machine's disk. */
-  file: string
-  name: string
-}
 
 function notOneFile(): Refusal {
   return invalid("bad_upload", "Send one file, as the multipart field named file", "file")

@@ -1,25 +1,30 @@
 import { accountRoutes as routes } from "@core/contract/account"
 
 import { spendCodeRequest } from "../middleware/codeLimit"
+import { describeCaller, editProfile, savePushToken } from "../services/account/account.service"
 import {
   deleteAccount,
   deleteByProof,
   previewDeletion,
   proveDeletion,
-} from "../services/accountDeletion.service"
+} from "../services/account/accountDeletion.service"
 import {
   changeAddress,
   proveOldAddress,
   sendNewAddressCode,
   sendOldAddressCode,
-} from "../services/addressChange.service"
-import { identify } from "../services/caller.service"
-import { sendCode } from "../services/codes.service"
-import { listDevices, signOutDevice, signOutOthers } from "../services/devices.service"
-import { describeCaller } from "../services/me.service"
+} from "../services/account/addressChange.service"
+import { listDevices, signOutDevice, signOutOthers } from "../services/account/devices.service"
+import { identify } from "../services/shared/caller.service"
+import { sendCode } from "../services/signIn/codes.service"
 import { type Endpoint, handle } from "./handle"
 
 export const accountEndpoints: Endpoint[] = [
+  handle(routes.readMe, ({ caller }) => describeCaller(caller)),
+  handle(routes.editMe, ({ ctx, caller, body }) => editProfile(ctx, caller, body)),
+  handle(routes.setPushToken, ({ ctx, caller, body }) =>
+    savePushToken(ctx.db, caller.sessionId, body.token),
+  ),
   handle(routes.listDevices, ({ ctx, caller, query }) => listDevices(ctx, caller, query)),
   handle(routes.signOutDevice, ({ ctx, caller, params }) => signOutDevice(ctx, caller, params.id)),
   handle(routes.signOutOtherDevices, ({ ctx, caller }) => signOutOthers(ctx, caller)),

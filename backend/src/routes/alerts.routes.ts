@@ -1,6 +1,6 @@
 import { alertRoutes } from "@core/contract/alerts"
 
-import { listAlerts, markAlertsRead } from "../services/alerts.service"
+import { listAlerts, markAlertsRead } from "../services/alerts/alerts.service"
 import { type Endpoint, handle } from "./handle"
 
 export const alertEndpoints: Endpoint[] = [

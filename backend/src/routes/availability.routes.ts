@@ -1,6 +1,6 @@
 import { availabilityRoutes } from "@core/contract/availability"
 
-import { editAvailability, readAvailability } from "../services/availability.service"
+import { editAvailability, readAvailability } from "../services/availability/availability.service"
 import { type Endpoint, handle } from "./handle"
 
 export const availabilityEndpoints: Endpoint[] = [

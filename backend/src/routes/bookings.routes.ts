@@ -1,13 +1,13 @@
 import { bookingRoutes } from "@core/contract/bookings"
 
-import { actorOf } from "../services/actor"
 import {
-  checkIn,
   listBookings,
   listHoursDue,
   readBooking,
   readOwnShift,
-} from "../services/bookings.service"
+} from "../services/bookings/bookings.service"
+import { checkIn } from "../services/bookings/checkIn.service"
+import { actorOf } from "../services/shared/actor"
 import { type Endpoint, handle } from "./handle"
 
 export const bookingEndpoints: Endpoint[] = [

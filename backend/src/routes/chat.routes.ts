@@ -5,23 +5,23 @@ import { chatRoutes } from "@core/contract/chat"
 import { receiveFile } from "../middleware/multipart"
 import { notFound } from "../refusal"
 import {
-  createConversation,
-  editConversation,
-  openManagersLine,
-} from "../services/conversationChanges.service"
-import {
   listConversations,
   listParticipants,
   readConversation,
-} from "../services/conversations.service"
-import { listMessages } from "../services/messages.service"
-import { moveShare, stopShare } from "../services/shares.service"
+} from "../services/chat/chat.service"
+import {
+  createConversation,
+  editConversation,
+  openManagersLine,
+} from "../services/chat/conversationChanges.service"
+import { listMessages } from "../services/chat/messages.service"
+import { moveShare, stopShare } from "../services/chat/shares.service"
 import {
   admitUpload,
   findDownload,
   type StoredFile,
   storeUpload,
-} from "../services/uploads.service"
+} from "../services/chat/uploads.service"
 import { type Endpoint, handle } from "./handle"
 
 /** Only a real raster image gets its own media type. No file can run as a page of this site. */

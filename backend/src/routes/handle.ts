@@ -1,11 +1,11 @@
 import type { Request, Response } from "express"
 import type { z } from "zod"
 
-import type { Membership } from "@core/contract/me"
+import type { Membership } from "@core/contract/members"
 import type { Guard, ParamsOf, Route } from "@core/contract/route"
 
 import type { Context } from "../context"
-import type { Caller } from "../services/caller.service"
+import type { Caller } from "../services/shared/caller.service"
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined
 
@@ -36,7 +36,7 @@ export interface Endpoint {
   run: (call: unknown) => unknown
 }
 
-type Answer<R extends Route> = keyof z.input<R["reply"]> extends never
+type HandlerResult<R extends Route> = keyof z.input<R["reply"]> extends never
   ? void
   : string extends keyof z.input<R["reply"]>
     ? void
@@ -45,7 +45,7 @@ type Answer<R extends Route> = keyof z.input<R["reply"]> extends never
 /** Pairs a route of the contract with the code that serves it. */
 export function handle<R extends Route>(
   route: R,
-  run: (call: Call<R>) => Answer<R> | Promise<Answer<R>>,
+  run: (call: Call<R>) => HandlerResult<R> | Promise<HandlerResult<R>>,
 ): Endpoint {
   return { route, run: run as Endpoint["run"] }
 }

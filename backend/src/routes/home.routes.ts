@@ -1,7 +1,7 @@
 import { homeRoutes } from "@core/contract/home"
 
-import { readManagerHome, readStaffHome } from "../services/home.service"
-import { listToday } from "../services/today.service"
+import { readManagerHome, readStaffHome } from "../services/home/home.service"
+import { listToday } from "../services/home/today.service"
 import { type Endpoint, handle } from "./handle"
 
 export const homeEndpoints: Endpoint[] = [

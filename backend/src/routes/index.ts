@@ -13,8 +13,8 @@ import { availabilityEndpoints } from "./availability.routes"
 import { bookingEndpoints } from "./bookings.routes"
 import { chatEndpoints } from "./chat.routes"
 import type { Endpoint } from "./handle"
+import { healthEndpoints } from "./health.routes"
 import { homeEndpoints } from "./home.routes"
-import { meEndpoints } from "./me.routes"
 import { memberEndpoints } from "./members.routes"
 import { offerEndpoints } from "./offers.routes"
 import { openApiDocument } from "./openApi"
@@ -26,7 +26,7 @@ import { signInEndpoints } from "./signIn.routes"
 import { timesheetEndpoints } from "./timesheets.routes"
 
 export const ENDPOINTS: Endpoint[] = [
-  ...meEndpoints,
+  ...healthEndpoints,
   ...signInEndpoints,
   ...accountEndpoints,
   ...homeEndpoints,

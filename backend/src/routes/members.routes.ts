@@ -1,7 +1,7 @@
 import { memberRoutes } from "@core/contract/members"
 
-import { editMember, giveJobRoles } from "../services/memberChanges.service"
-import { listMembers, readMember } from "../services/members.service"
+import { editMember, giveJobRoles } from "../services/members/memberChanges.service"
+import { listMembers, readMember } from "../services/members/members.service"
 import { type Endpoint, handle } from "./handle"
 
 export const memberEndpoints: Endpoint[] = [

@@ -1,14 +1,19 @@
 import { offerRoutes } from "@core/contract/offers"
 
-import { acceptOffer } from "../services/accept.service"
-import { actorOf } from "../services/actor"
-import { declineOffer, markAvailable } from "../services/offerAnswers.service"
-import { listCandidates, listOwnOffers, trackOffers } from "../services/offerLists.service"
-import { sendOffers } from "../services/offerSend.service"
-import type { Answer } from "../services/work/answers"
+import { acceptOffer } from "../services/offers/accept.service"
+import type { OfferAnswer } from "../services/offers/answerRefusals"
+import { declineOffer, markAvailable } from "../services/offers/offerAnswers.service"
+import { listCandidates, listOwnOffers, trackOffers } from "../services/offers/offerLists.service"
+import { sendOffers } from "../services/offers/offers.service"
+import { actorOf } from "../services/shared/actor"
 import { type Call, type Endpoint, handle } from "./handle"
 
-function answerOf({ orgId, caller, params, body }: Call<typeof offerRoutes.acceptOffer>): Answer {
+function answerOf({
+  orgId,
+  caller,
+  params,
+  body,
+}: Call<typeof offerRoutes.acceptOffer>): OfferAnswer {
   return { orgId, userId: caller.userId, offerId: params.id, shiftVersion: body.shiftVersion }
 }
 

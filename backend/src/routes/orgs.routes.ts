@@ -1,8 +1,9 @@
 import { orgRoutes } from "@core/contract/orgs"
 
-import { leave } from "../services/departure.service"
-import { findByJoinCode, join } from "../services/joining.service"
-import { createOrg, listJobRoles, readOrg, replaceJoinCode } from "../services/orgs.service"
+import { leave } from "../services/members/departure.service"
+import { findByJoinCode, join } from "../services/orgs/joining.service"
+import { createOrg, listJobRoles, readOrg, replaceJoinCode } from "../services/orgs/orgs.service"
+import { editOrg, readSettings } from "../services/orgs/orgSettings.service"
 import { type Endpoint, handle } from "./handle"
 
 export const orgEndpoints: Endpoint[] = [
@@ -10,6 +11,8 @@ export const orgEndpoints: Endpoint[] = [
     createOrg(ctx, caller.userId, newId, body),
   ),
   handle(orgRoutes.readOrg, ({ ctx, orgId }) => readOrg(ctx.db, orgId)),
+  handle(orgRoutes.readSettings, ({ ctx, orgId }) => readSettings(ctx.db, orgId)),
+  handle(orgRoutes.editOrg, ({ ctx, orgId, body }) => editOrg(ctx, orgId, body)),
   handle(orgRoutes.replaceJoinCode, ({ ctx, orgId, newId }) => replaceJoinCode(ctx, orgId, newId)),
   handle(orgRoutes.listJobRoles, ({ ctx, orgId, query }) => listJobRoles(ctx.db, orgId, query)),
   handle(orgRoutes.previewJoin, ({ ctx, caller, body }) =>

@@ -1,12 +1,12 @@
 import { hoursFilename, payrollRoutes } from "@core/contract/payroll"
 
-import { type Limit, spend } from "../middleware/limits"
-import { createJobRole, editJobRole, fillChargeRate } from "../services/jobRoles.service"
-import { listJobRoles } from "../services/orgs.service"
-import { editOrg, readSettings } from "../services/orgSettings.service"
-import { listPayroll, listProfit, readRangeTotals } from "../services/payroll/figures.service"
+import { listJobRoles } from "../services/orgs/orgs.service"
+import { fillChargeRate } from "../services/payroll/chargeRate.service"
 import { hoursFile } from "../services/payroll/hoursFile.service"
+import { createJobRole, editJobRole } from "../services/payroll/jobRoles.service"
+import { listPayroll, listProfit, readRangeTotals } from "../services/payroll/payroll.service"
 import { listSchedule } from "../services/payroll/schedule.service"
+import { type Limit, spend } from "../services/shared/limits"
 import { type Endpoint, handle } from "./handle"
 import { sendDownload } from "./sendDownload"
 
@@ -19,8 +19,6 @@ const EXPORTS: Limit = {
 }
 
 export const payrollEndpoints: Endpoint[] = [
-  handle(payrollRoutes.readSettings, ({ ctx, orgId }) => readSettings(ctx.db, orgId)),
-  handle(payrollRoutes.editOrg, ({ ctx, orgId, body }) => editOrg(ctx, orgId, body)),
   handle(payrollRoutes.listRates, ({ ctx, orgId, query }) => listJobRoles(ctx.db, orgId, query)),
   handle(payrollRoutes.createJobRole, ({ ctx, orgId, newId, body }) =>
     createJobRole(ctx, orgId, newId, body),

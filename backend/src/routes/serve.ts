@@ -5,12 +5,13 @@ import express, { type Request, type RequestHandler } from "express"
 
 import type { Context } from "../context"
 import { authorise, pathId } from "../middleware/authorise"
+import { addressOf } from "../middleware/clientAddress"
 import { MAX_BODY_KB } from "../middleware/errors"
-import { addressOf, PER_ADDRESS, PER_TOKEN, spend } from "../middleware/limits"
 import { validate } from "../middleware/validate"
 import { invalid, Refusal } from "../refusal"
-import { type Caller, identify } from "../services/caller.service"
-import { hashToken } from "../services/session.service"
+import { type Caller, identify } from "../services/shared/caller.service"
+import { PER_ADDRESS, PER_TOKEN, spend } from "../services/shared/limits"
+import { hashToken } from "../services/signIn/session.service"
 import type { Endpoint } from "./handle"
 
 const MAX_KEY_LENGTH = 255

@@ -1,10 +1,12 @@
 import { shiftRoutes } from "@core/contract/shifts"
 
-import { actorOf } from "../services/actor"
-import { editShift } from "../services/shiftEdit.service"
-import { createShift, listShifts } from "../services/shifts.service"
-import { cancelShift, confirmTeam, takeOffShift } from "../services/staffing.service"
-import { readShift } from "../services/work/shiftRows"
+import { actorOf } from "../services/shared/actor"
+import { cancelShift } from "../services/shifts/cancelShift.service"
+import { confirmTeam } from "../services/shifts/confirmTeam.service"
+import { editShift } from "../services/shifts/shiftEdit.service"
+import { readShift } from "../services/shifts/shifts.queries"
+import { createShift, listShifts } from "../services/shifts/shifts.service"
+import { takeOffShift } from "../services/shifts/takeOff.service"
 import { type Endpoint, handle } from "./handle"
 
 export const shiftEndpoints: Endpoint[] = [

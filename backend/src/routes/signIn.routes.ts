@@ -1,9 +1,9 @@
 import { signInRoutes as routes } from "@core/contract/signIn"
 
 import { spendCodeRequest } from "../middleware/codeLimit"
-import { sendCode } from "../services/codes.service"
-import { endToken } from "../services/session.service"
-import { signIn } from "../services/signIn.service"
+import { sendCode } from "../services/signIn/codes.service"
+import { endToken } from "../services/signIn/session.service"
+import { signIn } from "../services/signIn/signIn.service"
 import { type Endpoint, handle } from "./handle"
 
 export const signInEndpoints: Endpoint[] = [

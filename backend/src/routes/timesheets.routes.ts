@@ -1,9 +1,9 @@
 import { timesheetRoutes } from "@core/contract/timesheets"
 
-import { actorOf } from "../services/actor"
-import { reviewTimesheet } from "../services/review.service"
-import { listTimesheets, readTimesheet } from "../services/timesheetLists.service"
-import { recallTimesheet, submitTimesheet } from "../services/timesheets.service"
+import { actorOf } from "../services/shared/actor"
+import { reviewTimesheet } from "../services/timesheets/review.service"
+import { listTimesheets, readTimesheet } from "../services/timesheets/timesheetLists.service"
+import { recallTimesheet, submitTimesheet } from "../services/timesheets/timesheets.service"
 import { type Endpoint, handle } from "./handle"
 
 export const timesheetEndpoints: Endpoint[] = [

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from "react"
 import UserPlus from "lucide-react-native/icons/user-plus"
 import { YStack } from "tamagui"
 
+import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
-import { Copy } from "@/components/Common/Copy"
 import { Heading } from "@/components/Common/Heading"
-import { JoinCodeSheet } from "@/screens/Manager/JoinCodeSheet"
+import { JoinCodeSheet } from "@/screens/Manager/Team/JoinCodeSheet"
 
 interface JoinCodeCardProps {
   joinCode: string
@@ -19,7 +19,9 @@ export function JoinCodeCard({ joinCode }: JoinCodeCardProps): ReactElement {
       <span className="join-code" data-testid="join-code">
         {joinCode}
       </span>
-      <Copy>Staff sign in to the app and enter this code. You then give them job roles there.</Copy>
+      <AppText>
+        Staff sign in to the app and enter this code. You then give them job roles there.
+      </AppText>
       <Button
         compact
         kind="secondary"

@@ -6,13 +6,14 @@ import { YStack } from "tamagui"
 import { Button } from "@/components/Common/Button"
 import { Notice } from "@/components/Common/Notice"
 import { TextField } from "@/components/Common/TextField"
+import { useEditMeMutation } from "@/services/api/accountApi"
 import { callRoute } from "@/services/api/client"
-import { useEditMeMutation } from "@/services/api/meApi"
 import { useMe } from "@/services/hooks/useMe"
 import { useAppDispatch } from "@/store/hooks"
 import { meReceived } from "@/store/workspaceSlice"
-import { meRoutes, personName } from "@core/contract/me"
+import { accountRoutes } from "@core/contract/account"
 import { orgFields } from "@core/contract/orgs"
+import { personName } from "@core/contract/personFields"
 
 import { FormRefusal } from "../../components/FormRefusal"
 import { amend, NEW_ORGANISATION } from "../../navigation/address"
@@ -42,7 +43,7 @@ export function NewOrganisationPage(): ReactElement {
     try {
       if (ownName !== user.name) await editMe({ body: { name: ownName } }).unwrap()
       const { id } = await createOrg({ body }).unwrap()
-      const { data: me } = await dispatch(callRoute(meRoutes.readMe, {}))
+      const { data: me } = await dispatch(callRoute(accountRoutes.readMe, {}))
       if (me) dispatch(meReceived(me))
       amend({ page: "", params: { org: id } })
     } catch (error) {

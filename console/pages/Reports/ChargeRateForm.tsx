@@ -3,11 +3,11 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
 import { z } from "zod"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { TextField } from "@/components/Common/TextField"
 import { showToast } from "@/components/Common/Toasts"
 import { useMembership } from "@/services/hooks/useMembership"
-import type { JobProfit } from "@core/contract/payroll"
+import type { ShiftProfit } from "@core/contract/payroll"
 import { readWith } from "@core/contract/workFields"
 import { readRate } from "@core/rules/money"
 import { formatDate } from "@core/rules/time"
@@ -17,7 +17,7 @@ import { useFillChargeRateMutation } from "../../services/payrollApi"
 import { showRefusal } from "../../services/showRefusal"
 
 interface ChargeRateFormProps {
-  job: JobProfit
+  job: ShiftProfit
   onClose: () => void
 }
 
@@ -45,9 +45,9 @@ export function ChargeRateForm({ job, onClose }: ChargeRateFormProps): ReactElem
       onSave={save}
       onClose={onClose}
     >
-      <Copy size="large">
+      <AppText size="large">
         {job.title}, {job.roleName}, {formatDate(job.date)}
-      </Copy>
+      </AppText>
       <TextField
         control={form.control}
         name="chargeRate"

@@ -5,8 +5,8 @@ import { XStack } from "tamagui"
 import { Button } from "@/components/Common/Button"
 import { Pill } from "@/components/Common/Pill"
 import { useMembership } from "@/services/hooks/useMembership"
-import { wallTimes } from "@/utils/dates"
-import type { DateRange, JobProfit } from "@core/contract/payroll"
+import { localTimes } from "@/utils/dates"
+import type { DateRange, ShiftProfit } from "@core/contract/payroll"
 import { formatMoney, formatRate } from "@core/rules/money"
 import { formatDate, formatMinutes } from "@core/rules/time"
 
@@ -20,7 +20,7 @@ import { TotalsPanel } from "./TotalsPanel"
 
 const NONE_YET = "–"
 
-function statusPills(job: JobProfit): ReactElement {
+function statusPills(job: ShiftProfit): ReactElement {
   const open = outstandingParts(job.outstanding)
   if (job.chargeRate === null) open.push("No charge rate")
   return (
@@ -40,7 +40,7 @@ interface ProfitReportProps {
 function ProfitReport({ range }: ProfitReportProps): ReactElement {
   const { orgId, currency } = useMembership()
   const jobs = useProfitPagesInfiniteQuery({ params: { id: orgId }, query: range })
-  const [unrated, setUnrated] = useState<JobProfit>()
+  const [unrated, setUnrated] = useState<ShiftProfit>()
 
   /** With no approved sheet there is no figure yet, which is not the same as nothing. */
   function money({ sheets }: { sheets: number }, amount: number | null): string {
@@ -58,8 +58,8 @@ function ProfitReport({ range }: ProfitReportProps): ReactElement {
     )
   }
 
-  const columns: Column<JobProfit>[] = [
-    { title: "Date", cell: (job) => withAside(formatDate(job.date), wallTimes(job)) },
+  const columns: Column<ShiftProfit>[] = [
+    { title: "Date", cell: (job) => withAside(formatDate(job.date), localTimes(job)) },
     { title: "Job", kind: "name", cell: (job) => withAside(job.title, job.roleName) },
     { title: "Approved hours", kind: "figure", cell: hours },
     {

@@ -5,12 +5,12 @@ import { useForm } from "react-hook-form"
 import { TextField } from "@/components/Common/TextField"
 import { showToast } from "@/components/Common/Toasts"
 import { useMembership } from "@/services/hooks/useMembership"
+import { changedOnly } from "@/utils/changedOnly"
 import { jobRoleFields, type RatedRole } from "@core/contract/payroll"
 import { readWith } from "@core/contract/workFields"
 import { formatAmount, readRate } from "@core/rules/money"
 
 import { FormDrawer } from "../../components/FormDrawer"
-import { changedOnly } from "../../services/changedOnly"
 import { useCreateJobRoleMutation, useEditJobRoleMutation } from "../../services/payrollApi"
 import { showRefusal } from "../../services/showRefusal"
 

@@ -3,8 +3,8 @@ import Plus from "lucide-react-native/icons/plus"
 import Tags from "lucide-react-native/icons/tags"
 import { XStack } from "tamagui"
 
+import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
-import { Copy } from "@/components/Common/Copy"
 import { FailureNotice } from "@/components/Common/FailureNotice"
 import { Pill } from "@/components/Common/Pill"
 import { QueryView } from "@/components/Common/QueryView"
@@ -82,10 +82,10 @@ export function RolesPage(): ReactElement {
   return (
     <>
       <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$lg">
-        <Copy tone="quiet" maxWidth={560}>
+        <AppText tone="quiet" maxWidth={560}>
           New shifts take these rates, and keep them when you change them here. An archived role
           gets no new shifts; those it has stay as they are.
-        </Copy>
+        </AppText>
         <Button compact icon={Plus} label="Add role" onPress={() => setForm({})} />
       </XStack>
       <FailureNotice error={archiving.error} onDismiss={archiving.reset} />

@@ -3,11 +3,11 @@ import Plus from "lucide-react-native/icons/plus"
 import { XStack } from "tamagui"
 
 import { Icon } from "@/components/Common/Icon"
-import type { DateRange, ScheduledJob } from "@core/contract/payroll"
+import type { DateRange, ScheduledShift } from "@core/contract/payroll"
 import { type Period, weeksOver } from "@core/rules/periods"
 import { formatDate, WEEKDAY_NAMES } from "@core/rules/time"
 
-import { JobTile } from "./JobTile"
+import { ShiftTile } from "./ShiftTile"
 
 const FROM_MONDAY = [...WEEKDAY_NAMES.slice(1), WEEKDAY_NAMES[0]]
 
@@ -16,8 +16,8 @@ interface ScheduleGridProps {
   period: Period
   range: DateRange
   today: string
-  jobs: ScheduledJob[]
-  onOpen: (job: ScheduledJob) => void
+  jobs: ScheduledShift[]
+  onOpen: (job: ScheduledShift) => void
   onAdd: (date: string) => void
 }
 
@@ -53,7 +53,7 @@ export function ScheduleGrid({
         {jobs
           .filter((job) => job.date === date)
           .map((job) => (
-            <JobTile
+            <ShiftTile
               key={job.id}
               job={job}
               brief={period === "month"}

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 
-import { SendOfferPanel } from "@/screens/Manager/SendOfferPanel"
-import { ShiftFormPanel } from "@/screens/Manager/ShiftFormPanel"
-import { TrackerPanel } from "@/screens/Manager/TrackerPanel"
+import { SendOfferPanel } from "@/screens/Manager/SendOffer/SendOfferPanel"
+import { ShiftFormPanel } from "@/screens/Manager/ShiftForm/ShiftFormPanel"
+import { TrackerPanel } from "@/screens/Manager/Tracker/TrackerPanel"
 
 import { Drawer } from "../../components/Drawer"
 import { useReturnFocus } from "../../components/useReturnFocus"

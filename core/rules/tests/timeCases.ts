@@ -1,8 +1,8 @@
 import fc from "fast-check"
 
 import { paidMinutesOf, workedSpan } from "../hours"
+import { formatSpan, occurrenceOf, spanOn, localTimesOf } from "../localTimes"
 import { addDays, dateIn, dayBounds, instantsAt, MINUTE_MS, minutesBetween, timeIn } from "../time"
-import { formatSpan, occurrenceOf, spanOn, wallTimesOf } from "../wallSpan"
 
 const LONDON = "Europe/London"
 const SEEDED = { seed: 20270327, numRuns: 150 }
@@ -116,7 +116,7 @@ export function timeCases() {
     fc.assert(
       fc.property(nearAChange, fc.integer({ min: 61, max: 23 * 60 }), ({ zone, at }, minutes) => {
         const span = { startsAt: at, endsAt: new Date(at.getTime() + minutes * MINUTE_MS) }
-        const times = wallTimesOf(span, zone)
+        const times = localTimesOf(span, zone)
         const shift = { ...span, date: dateIn(at, zone), start: times.start, timezone: zone }
         expect(workedSpan(shift, times).span).toEqual(span)
       }),

@@ -9,8 +9,8 @@ test("staff get a plain explanation, and so does a manager who is demoted", asyn
   world,
   open,
 }) => {
-  const firm = await world.firm()
-  const staffPage = await open(firm.staff[0], "/console/profit", desk)
+  const org = await world.org()
+  const staffPage = await open(org.staff[0], "/console/profit", desk)
   await expect(
     staffPage.getByRole("heading", { name: "This web app is for managers" }),
   ).toBeVisible()
@@ -18,10 +18,10 @@ test("staff get a plain explanation, and so does a manager who is demoted", asyn
   await expect(staffPage.getByRole("link", { name: "Open the app" })).toHaveAttribute("href", "/")
   await look(staffPage, "staff")
 
-  const deputy = await firm.hire({ role: "manager" })
+  const deputy = await org.hire({ role: "manager" })
   const page = await open(deputy, "/console/roles", desk)
   await expect(page.getByText("£20.00/h")).toBeVisible()
-  await ok(firm.manager.patch(`/orgs/${firm.id}/members/${deputy.id}`, { role: "staff" }))
+  await ok(org.manager.patch(`/orgs/${org.id}/members/${deputy.id}`, { role: "staff" }))
   await expect(page.getByRole("heading", { name: "This web app is for managers" })).toBeVisible()
   await expect(page.getByText("£20.00/h")).toHaveCount(0)
 })
@@ -31,12 +31,12 @@ test("a bookmark survives signing in, and opens its own organisation", async ({
   open,
   inbox,
 }) => {
-  const firm = await world.firm({ staff: 0 })
-  const page = await open(firm.manager, "/console/new", desk)
+  const org = await world.org({ staff: 0 })
+  const page = await open(org.manager, "/console/new", desk)
   await createOrganisation(page, { name: "Tokyo Crew", timezone: "Asia/Tokyo", currency: "JPY" })
   await addRole(page, "Rigger", "1,800")
   const bookmark = page.url()
-  await page.getByLabel("Switch organisation").selectOption({ label: firm.name })
+  await page.getByLabel("Switch organisation").selectOption({ label: org.name })
   await expect(page.getByRole("rowheader")).toHaveText(["Waiter"])
   await button(page, "Back").click()
   await expect(page.getByRole("rowheader")).toHaveText(["Rigger"])
@@ -44,10 +44,10 @@ test("a bookmark survives signing in, and opens its own organisation", async ({
   await button(page, /^Sign out/).click()
   await expect(page).toHaveURL(/\/console$/)
   await page.goto(bookmark)
-  await signInAs(page, inbox, firm.manager.email)
+  await signInAs(page, inbox, org.manager.email)
   await expect(cellsOf(page, "Rigger")).toContainText(["¥1,800/h", "Not set"])
 
-  const stranger = await open((await world.firm({ staff: 0 })).manager, bookmark, desk)
+  const stranger = await open((await world.org({ staff: 0 })).manager, bookmark, desk)
   await expect(stranger.getByText("You do not manage this organisation")).toBeVisible()
 })
 
@@ -55,8 +55,8 @@ test("settings and roles are edited by keyboard, and a refusal loses nothing", a
   world,
   open,
 }) => {
-  const firm = await world.firm({ staff: 0 })
-  const page = await open(firm.manager, "/console", desk)
+  const org = await world.org({ staff: 0 })
+  const page = await open(org.manager, "/console", desk)
   await page.getByLabel("Currency").selectOption("JPY")
   await page.getByLabel("Organisation name").fill("Quay Events")
   await page.keyboard.press("Enter")
@@ -97,7 +97,7 @@ test("settings and roles are edited by keyboard, and a refusal loses nothing", a
   await openPage(page, "Organisation")
   await page.getByLabel("Currency").selectOption("USD")
   const { id } = await world.db.jobRole.findFirstOrThrow({ where: { archived: false } })
-  await firm.shift({ jobRoleId: id })
+  await org.shift({ jobRoleId: id })
   await expect(page.getByLabel("Currency")).toBeDisabled()
   await expect(page.getByLabel("Currency")).toHaveValue("EUR")
 })
@@ -106,24 +106,24 @@ test("the schedule shows a week or a month for a role, all in the address", asyn
   world,
   open,
 }) => {
-  const firm = await world.firm({
+  const org = await world.org({
     staff: ["Ada Byrne", "Bo Lindqvist", "Cy Okafor", "Maximiliana Featherstonehaugh"],
   })
   const chef = await ok(
-    firm.manager.post(`/orgs/${firm.id}/job-roles`, { name: "Chef", defaultPayRate: 1800 }),
+    org.manager.post(`/orgs/${org.id}/job-roles`, { name: "Chef", defaultPayRate: 1800 }),
   )
-  const { offerId } = await firm.offer({ places: 6 })
-  for (const who of firm.staff) await ok(who.post(`/offers/${offerId(who)}/accept`, {}))
-  await firm.book(firm.staff[0], { title: "Wedding lunch", date: "2027-03-05" })
-  await firm.shift({
+  const { offerId } = await org.offer({ places: 6 })
+  for (const who of org.staff) await ok(who.post(`/offers/${offerId(who)}/accept`, {}))
+  await org.book(org.staff[0], { title: "Wedding lunch", date: "2027-03-05" })
+  await org.shift({
     title: "Kitchen prep",
     date: "2027-03-05",
     start: "06:00",
     jobRoleId: chef.id,
   })
-  const { id } = await firm.shift({ title: "Spring fair", date: "2027-03-20" })
+  const { id } = await org.shift({ title: "Spring fair", date: "2027-03-20" })
 
-  const page = await open(firm.manager, "/console/schedule", desk)
+  const page = await open(org.manager, "/console/schedule", desk)
   const titles = page.getByRole("table").locator("b")
   await expect(titles).toHaveText(["Gala dinner", "Kitchen prep", "Wedding lunch"])
   await expect(button(page, /Gala dinner/)).toContainText(/4\/6 filled.*Featherstonehaugh/)
@@ -158,9 +158,9 @@ test("the schedule shows a week or a month for a role, all in the address", asyn
 })
 
 test("every page fits a narrow window", async ({ world, open }) => {
-  const firm = await world.firm()
-  await firm.book(firm.staff[0])
-  const page = await open(firm.manager, "/console", { viewport: { width: 320, height: 1000 } })
+  const org = await world.org()
+  await org.book(org.staff[0])
+  const page = await open(org.manager, "/console", { viewport: { width: 320, height: 1000 } })
   for (const name of ["Organisation", "Roles and rates", "Schedule", "Profit per job", "Export"]) {
     await openPage(page, name)
     await expect(page.getByRole("heading", { name, level: 1 })).toBeVisible()
@@ -173,7 +173,7 @@ test("the browser's back and signing out ask before they discard a form", async 
   world,
   open,
 }) => {
-  const page = await open((await world.firm()).manager, "/console/schedule", desk)
+  const page = await open((await world.org()).manager, "/console/schedule", desk)
   async function answer(choice: "accept" | "dismiss", leave: () => Promise<unknown>) {
     await Promise.all([page.waitForEvent("dialog").then((question) => question[choice]()), leave()])
   }
@@ -201,9 +201,9 @@ test("the schedule ignores a garbled filter, and Back closes its drawer", async 
   world,
   open,
 }) => {
-  const firm = await world.firm()
-  await firm.shift({ date: "2027-03-09" })
-  const page = await open(firm.manager, "/console/schedule?role=abc", desk)
+  const org = await world.org()
+  await org.shift({ date: "2027-03-09" })
+  const page = await open(org.manager, "/console/schedule?role=abc", desk)
   await button(page, "Next week").click()
   await button(page, /Gala dinner/).dblclick()
   await expect(page.getByRole("dialog")).toBeVisible()

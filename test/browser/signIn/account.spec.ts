@@ -17,10 +17,10 @@ test("acceptance 12: deleting signs out, and the address then starts afresh", as
   inbox,
   travel,
 }) => {
-  const firm = await world.firm({ staff: ["Ada Okafor"] })
-  const [ada] = firm.staff
-  const { shift, bookingId } = await firm.book(ada)
-  for (const date of ["2027-03-03", "2027-03-20"]) await firm.book(ada, { date })
+  const org = await world.org({ staff: ["Ada Okafor"] })
+  const [ada] = org.staff
+  const { shift, bookingId } = await org.book(ada)
+  for (const date of ["2027-03-03", "2027-03-20"]) await org.book(ada, { date })
   await travel("2027-03-05T08:00:00Z")
   const hours = { start: shift.startsAt, end: shift.endsAt, breakMin: 30 }
   await ada.post(`/bookings/${bookingId}/timesheet`, hours)
@@ -44,8 +44,8 @@ test("acceptance 12: deleting signs out, and the address then starts afresh", as
 })
 
 test("a last manager hands over before deleting", async ({ world, open }) => {
-  const firm = await world.firm({ staff: ["Ada Okafor", "Bo Chen"] })
-  const page = await open(firm.manager, "/profile/delete")
+  const org = await world.org({ staff: ["Ada Okafor", "Bo Chen"] })
+  const page = await open(org.manager, "/profile/delete")
   await expect(button(page, "Choose a new manager")).toBeVisible()
   await inspect(page, "delete-sole-manager")
   await button(page, "Choose a new manager").click()
@@ -56,7 +56,7 @@ test("a last manager hands over before deleting", async ({ world, open }) => {
   await expect(page.getByText("You are the only manager")).toBeHidden()
   await confirmDeletion(page)
   await expect(emailField(page)).toBeVisible()
-  expect((await firm.staff[1].get("/me")).body.memberships[0].role).toBe("manager")
+  expect((await org.staff[1].get("/me")).body.memberships[0].role).toBe("manager")
 })
 
 test("the public page deletes with only a code, and makes no account", async ({
@@ -64,7 +64,7 @@ test("the public page deletes with only a code, and makes no account", async ({
   open,
   inbox,
 }) => {
-  const { manager } = await world.firm()
+  const { manager } = await world.org()
   const page = await open(null, "/delete-account")
   await expect(page.getByText("Delete your account")).toBeVisible()
   await inspect(page, "public")
@@ -88,7 +88,7 @@ test("signing another device out reaches it at once, and it is told why", async 
   inbox,
   travel,
 }) => {
-  const [ada] = (await world.firm()).staff
+  const [ada] = (await world.org()).staff
   await world.device(ada, "iPad Air")
   await travel(50 * HOUR)
   const lost = await open(null)
@@ -107,7 +107,7 @@ test("signing another device out reaches it at once, and it is told why", async 
 })
 
 test("the address changes after a code to each", async ({ world, open, inbox }) => {
-  const [ada] = (await world.firm()).staff
+  const [ada] = (await world.org()).staff
   const page = await open(ada)
   await page.getByRole("tab", { name: /^Profile/ }).click()
   await button(page, /^Email/).click()

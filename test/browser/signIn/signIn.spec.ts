@@ -12,7 +12,7 @@ test("acceptance 1: the emailed code signs in, and five wrong ones call for a ne
   inbox,
   travel,
 }) => {
-  const [{ email }] = (await world.firm({ staff: ["Ada Okafor"] })).staff
+  const [{ email }] = (await world.org({ staff: ["Ada Okafor"] })).staff
   const page = await open(null)
   await expect(emailField(page)).toBeVisible()
   await inspect(page, "email")
@@ -176,7 +176,7 @@ test("a signed-in start never shows sign-in, under a strict content security pol
   world,
   open,
 }) => {
-  const page = await open((await world.firm()).staff[0])
+  const page = await open((await world.org()).staff[0])
   await expect(page.getByText("No offers right now")).toBeVisible()
   await page.route("**/api/**", (route) => route.abort())
   await page.addInitScript(() => {
@@ -191,7 +191,7 @@ test("a signed-in start never shows sign-in, under a strict content security pol
 })
 
 test("both steps fit at double text size, in the web app too", async ({ world, open, inbox }) => {
-  const { manager } = await world.firm()
+  const { manager } = await world.org()
   const page = await open(null, "/console")
   await page.evaluate(() => (document.documentElement.style.fontSize = "200%"))
   await emailField(page).fill(manager.email)

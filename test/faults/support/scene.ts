@@ -9,27 +9,27 @@ import type { World } from "../../../backend/src/tests/support/world"
 /** Routes that the staff member calls. The manager calls the rest. */
 const STAFF_PATHS = /^\/(offers|bookings|me|join)|recall|mine|leave|availability/
 
-/** A new firm, with just the records that `route` needs in order to succeed. */
+/** A new organisation, with just the records that `route` needs in order to succeed. */
 export async function sceneFor(world: World, { method, path }: Pick<Route, "method" | "path">) {
   world.clock.set(TEST_EPOCH)
-  const firm = await world.firm()
-  const { manager } = firm
-  const [ada] = firm.staff
-  const params: Record<string, string> = { id: firm.id, userId: ada.id, path: "unknown" }
+  const org = await world.org()
+  const { manager } = org
+  const [ada] = org.staff
+  const params: Record<string, string> = { id: org.id, userId: ada.id, path: "unknown" }
   const known: Record<string, unknown> = {
     ...{ userId: ada.id, userIds: [ada.id], memberIds: [ada.id], ids: [randomUUID()] },
     ...{ add: [ada.id], remove: [ada.id], cursor: undefined },
-    ...{ jobRoleId: firm.jobRoleId, jobRoles: [firm.jobRoleId], joinCode: firm.joinCode },
+    ...{ jobRoleId: org.jobRoleId, jobRoles: [org.jobRoleId], joinCode: org.joinCode },
     ...{ date: "2027-03-05", start: "09:00", end: "17:00", from: "2027-03-01", to: "2027-03-31" },
     ...{ timezone: "Europe/London", currency: "GBP", phone: "+44 7700 900123" },
     ...{ email: `${randomUUID()}@example.com`, code: "123456", confirm: "DELETE" },
     tokenDigest: "0".repeat(64),
   }
 
-  if (path.startsWith("/job-roles")) params.id = firm.jobRoleId
+  if (path.startsWith("/job-roles")) params.id = org.jobRoleId
   if (/^\/(shifts|offers)/.test(path)) {
     const mode = /confirm|available/.test(path) ? "confirm" : "first"
-    const { shift, offerId } = await firm.offer({ mode })
+    const { shift, offerId } = await org.offer({ mode })
     if (/confirm/.test(path)) await ok(ada.post(`/offers/${offerId(ada)}/available`))
     if (/take-off/.test(path)) await ok(ada.post(`/offers/${offerId(ada)}/accept`))
     if (/charge-rate/.test(path)) {
@@ -38,7 +38,7 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
     params.id = path.startsWith("/shifts") ? shift.id : offerId(ada)
   }
   if (/^\/(bookings\/|timesheets)/.test(path)) {
-    const { shift, bookingId } = await firm.book(ada)
+    const { shift, bookingId } = await org.book(ada)
     world.clock.advance(2 * DAY)
     const hours = { start: shift.startsAt, end: shift.endsAt, breakMin: 30 }
     Object.assign(known, hours, { at: shift.startsAt })
@@ -48,7 +48,7 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
   }
   if (path.startsWith("/conversations")) {
     const talk = { title: "Kitchen", memberIds: [ada.id] }
-    params.id = (await ok(manager.post(`/orgs/${firm.id}/conversations`, talk))).id
+    params.id = (await ok(manager.post(`/orgs/${org.id}/conversations`, talk))).id
   }
   if (path.includes(":messageId")) {
     const socket = await manager.socket()

@@ -1,19 +1,20 @@
 import { renderPart } from "@test/app/renderApp"
 import { screen } from "@testing-library/react-native"
 
-import { Copy } from "@/components/Common/Copy"
 import { Heading } from "@/components/Common/Heading"
 import { Initials } from "@/components/Common/Initials"
 import { FONT_FILES } from "@/config/fonts"
+
+import { AppText } from "../AppText"
 
 test("a phone draws text in the loaded fonts, at sizes that it can scale", () => {
   renderPart(
     <>
       <Heading size="large">Title</Heading>
-      <Copy>Plain</Copy>
-      <Copy bold size="large" tone="danger">
+      <AppText>Plain</AppText>
+      <AppText bold size="large" tone="danger">
         Strong
-      </Copy>
+      </AppText>
     </>,
   )
   const [regular, semiBold, bold] = Object.keys(FONT_FILES)

@@ -20,7 +20,7 @@ test("the list shows the last message and the unread count, and follows new ones
 })
 
 test("a newcomer sees nobody, and can message the managers", async () => {
-  const { firm, cy } = await barTeam(world)
+  const { org, cy } = await barTeam(world)
   renderApp({ as: cy, live: true })
   await openTab("Messages")
   await see("No conversations yet")
@@ -31,13 +31,13 @@ test("a newcomer sees nobody, and can message the managers", async () => {
   await type("Message", "When do I start?")
   await press("Send")
   await see("08:00")
-  const { body } = await firm.manager.get(`/orgs/${firm.id}/conversations`)
+  const { body } = await org.manager.get(`/orgs/${org.id}/conversations`)
   expect(body.items[0]).toMatchObject({ title: "Cy", lastMessage: { preview: "When do I start?" } })
 })
 
 test("a manager starts a conversation with the people they tick", async () => {
-  const { firm, ada, cy } = await barTeam(world)
-  renderApp({ as: firm.manager })
+  const { org, ada, cy } = await barTeam(world)
+  renderApp({ as: org.manager })
   await openTab("Messages")
   await press("New conversation")
   await press("Cy", "checkbox")
@@ -48,13 +48,13 @@ test("a manager starts a conversation with the people they tick", async () => {
   await press("Start conversation (1)")
   await see("No messages yet")
   const titles = async (who: any) =>
-    (await who.get(`/orgs/${firm.id}/conversations`)).body.items.map((one: any) => one.title)
+    (await who.get(`/orgs/${org.id}/conversations`)).body.items.map((one: any) => one.title)
   expect([await titles(cy), await titles(ada)]).toEqual([["Kitchen"], ["Bar team"]])
 })
 
 test("a manager renames, adds and removes", async () => {
-  const { firm, ada, cy, conversationId, openThread } = await barTeam(world)
-  await openThread({ as: firm.manager })
+  const { org, ada, cy, conversationId, openThread } = await barTeam(world)
+  await openThread({ as: org.manager })
   await press("Members")
   await press(/^Rename/)
   await type("Title", "Bar crew")
@@ -69,7 +69,7 @@ test("a manager renames, adds and removes", async () => {
   await press("Add (1)")
   await screen.findByRole("button", { name: "Remove Cy" })
   const { body } = await ada.get(`/conversations/${conversationId}`)
-  expect(body.memberIds.sort()).toEqual([firm.manager.id, ada.id, cy.id].sort())
+  expect(body.memberIds.sort()).toEqual([org.manager.id, ada.id, cy.id].sort())
 })
 
 test("staff see who is in a conversation, and cannot change it", async () => {
@@ -81,10 +81,10 @@ test("staff see who is in a conversation, and cannot change it", async () => {
 })
 
 test("a removal closes the open thread and takes it off the device", async () => {
-  const { firm, ada, bo, conversationId, store, openThread } = await barTeam(world)
+  const { org, ada, bo, conversationId, store, openThread } = await barTeam(world)
   await store(bo, "For members only")
   const { phone, kill } = await openThread()
-  await firm.manager.patch(`/conversations/${conversationId}`, { remove: [ada.id] })
+  await org.manager.patch(`/conversations/${conversationId}`, { remove: [ada.id] })
   phone.socket.emit({ type: "data.changed", topics: ["conversations"] })
 
   await see("That could not be found. It may have been removed.")

@@ -3,7 +3,7 @@ import { startRuntime } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
 import { screen, waitFor } from "@testing-library/react-native"
 
-import { Copy } from "@/components/Common/Copy"
+import { AppText } from "@/components/Common/AppText"
 import { signOut } from "@/store/sessionThunks"
 import { MINUTE_MS } from "@core/rules/time"
 
@@ -95,15 +95,15 @@ test("signing out ends the reading", async () => {
 })
 
 test("a deactivation ends the reading without waiting for a fix", async () => {
-  const { firm, ada, location } = await sharing()
-  await firm.manager.patch(`/orgs/${firm.id}/members/${ada.id}`, { active: false })
+  const { org, ada, location } = await sharing()
+  await org.manager.patch(`/orgs/${org.id}/members/${ada.id}`, { active: false })
   await waitFor(() => expect(location.following).toBe(false))
 })
 
 test("a removal while the socket is closed ends the reading at the next fix", async () => {
-  const { firm, ada, conversationId, phone, location } = await sharing()
+  const { org, ada, conversationId, phone, location } = await sharing()
   phone.lifecycle.set(false)
-  await firm.manager.patch(`/conversations/${conversationId}`, { remove: [ada.id] })
+  await org.manager.patch(`/conversations/${conversationId}`, { remove: [ada.id] })
   await location.move(THERE)
   expect(location.following).toBe(false)
 })
@@ -132,7 +132,7 @@ test("a viewer follows the point, sees its age, opens it in Maps and sees it end
   await press("Open in Maps")
   expect(decodeURIComponent(phone.links.open.mock.calls[0]![0])).toContain("51.50000, -2.60000")
 
-  phone.location.Map = ({ lat }: { lat: number }) => <Copy>Pin at {lat}</Copy>
+  phone.location.Map = ({ lat }: { lat: number }) => <AppText>Pin at {lat}</AppText>
   const moved = { ...liveLocation, lat: 52 }
   phone.socket.emit({
     type: "location.update",

@@ -3,11 +3,11 @@ import { randomUUID } from "node:crypto"
 import { renderApp } from "@test/app/renderApp"
 import { screen, waitFor, within } from "@testing-library/react-native"
 
-/** A firm whose manager, Ada and Bo share a conversation that Cy is not in. */
+/** An organisation whose manager, Ada and Bo share a conversation that Cy is not in. */
 export async function barTeam(world: any) {
-  const firm = await world.firm({ staff: ["Ada", "Bo", "Cy"] })
-  const [ada, bo, cy] = firm.staff
-  const made = await firm.manager.post(`/orgs/${firm.id}/conversations`, {
+  const org = await world.org({ staff: ["Ada", "Bo", "Cy"] })
+  const [ada, bo, cy] = org.staff
+  const made = await org.manager.post(`/orgs/${org.id}/conversations`, {
     title: "Bar team",
     memberIds: [ada.id, bo.id],
   })
@@ -27,7 +27,7 @@ export async function barTeam(world: any) {
     }))
     await world.db.message.createMany({ data })
     await world.db.conversation.update({ where: { id: conversationId }, data: { lastSeq } })
-    const page = await firm.manager.get(`/conversations/${conversationId}/messages?after=${after}`)
+    const page = await org.manager.get(`/conversations/${conversationId}/messages?after=${after}`)
     return page.body.items.map((message: object) => ({ type: "message.new", message }))
   }
 
@@ -39,7 +39,7 @@ export async function barTeam(world: any) {
     return app
   }
 
-  return { firm, ada, bo, cy, conversationId, store, openThread }
+  return { org, ada, bo, cy, conversationId, store, openThread }
 }
 
 /** The texts that match, oldest first, as a person reads down the thread. */

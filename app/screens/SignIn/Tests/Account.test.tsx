@@ -43,7 +43,7 @@ describe("changing the address", () => {
   }
 
   test("takes a code to each, and Profile then shows the new one", async () => {
-    const [ada] = (await world.firm()).staff
+    const [ada] = (await world.org()).staff
     const email = newAddress()
     renderApp({ as: ada })
     await openTab("Profile")
@@ -79,10 +79,10 @@ describe("deleting the account", () => {
   }
 
   test("says first what stays and what is at stake, and needs the word", async () => {
-    const firm = await world.firm()
-    const [ada] = firm.staff
-    await firm.book(ada)
-    await firm.book(ada, { date: "2027-03-20" })
+    const org = await world.org()
+    const [ada] = org.staff
+    await org.book(ada)
+    await org.book(ada, { date: "2027-03-20" })
     await world.travel("2027-03-03T08:00:00Z")
     const { phone } = renderApp({ as: ada, live: true })
     phone.storage.write(`kept.${ada.id}`, "something that outlasts a sign-out")
@@ -117,8 +117,8 @@ describe("deleting the account", () => {
   })
 
   test("offers a last manager a hand-over", async () => {
-    const firm = await world.firm({ staff: ["Ada Okafor", "Bo Chen"] })
-    renderApp({ as: firm.manager, at: "/profile/delete" })
+    const org = await world.org({ staff: ["Ada Okafor", "Bo Chen"] })
+    renderApp({ as: org.manager, at: "/profile/delete" })
     await see("You are the only manager of Harbour Events")
     await press("Choose a new manager")
     await type("Search the team", "chen")
@@ -129,7 +129,7 @@ describe("deleting the account", () => {
     expect(shownModal() === chooser).toBe(true)
     await press("Make manager")
     await gone("You are the only manager of Harbour Events")
-    expect((await firm.staff[1].get("/me")).body.memberships[0].role).toBe("manager")
+    expect((await org.staff[1].get("/me")).body.memberships[0].role).toBe("manager")
   })
 
   test("works on the public page with only the code", async () => {

@@ -6,7 +6,7 @@ import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { callRoute } from "@/services/api/client"
 import { beginSession, signOut } from "@/store/sessionThunks"
-import { meRoutes } from "@core/contract/me"
+import { accountRoutes } from "@core/contract/account"
 
 import { signIn } from "./signingIn"
 
@@ -22,11 +22,11 @@ const endedOnServer = (person) =>
   waitFor(async () => expect((await person.get("/me")).status).toBe(401))
 
 async function signedIn(options = {}) {
-  const firm = await world.firm({ staff: ["Ada Okafor"] })
-  const [ada] = firm.staff
+  const org = await world.org({ staff: ["Ada Okafor"] })
+  const [ada] = org.staff
   const app = renderApp({ as: ada, ...options })
   await see("No offers right now")
-  return { ...app, firm, ada }
+  return { ...app, org, ada }
 }
 
 async function signOutFromProfile() {
@@ -61,7 +61,7 @@ test.each([
   const ada = await world.person()
   const { store, phone } = startRuntime({ as: ada })
   phone.wire.fail(fault as never)
-  expect((await store.dispatch(callRoute(meRoutes.readMe, {}))).error).toBeDefined()
+  expect((await store.dispatch(callRoute(accountRoutes.readMe, {}))).error).toBeDefined()
   expect([store.getState().session.token, phone.token.stored]).toEqual([ada.token, ada.token])
 })
 
@@ -70,7 +70,7 @@ test("a late 401 for the last person's token does not sign the next one out", as
   const { store, phone } = startRuntime({ as: ada })
   await ada.post("/auth/sign-out")
   const release = phone.wire.hold(/GET \/me/)
-  const late = store.dispatch(callRoute(meRoutes.readMe, {}))
+  const late = store.dispatch(callRoute(accountRoutes.readMe, {}))
   store.dispatch(signOut())
   store.dispatch(beginSession({ token: bo.token, userId: bo.id }))
   release()
@@ -133,15 +133,15 @@ test("an offline sign-out leaves no token, and reaches the server after a restar
 })
 
 test("the next person sees nothing of the last, late replies included", async () => {
-  const { phone, store, firm, ada } = await signedIn()
-  await firm.offer({ title: "Secret gala" })
+  const { phone, store, org, ada } = await signedIn()
+  await org.offer({ title: "Secret gala" })
   const release = phone.wire.hold(/^GET/)
   const asked = phone.wire.requests.length
   act(() => phone.socket.emit({ type: "data.changed", topics: ["offers", "me"] }))
   await waitFor(() => expect(phone.wire.requests.length).toBeGreaterThan(asked))
   await signOutFromProfile()
 
-  const next = await world.firm({ name: "Quay Catering", staff: ["Bo Chen"] })
+  const next = await world.org({ name: "Quay Catering", staff: ["Bo Chen"] })
   await signIn(world, next.staff[0].email)
   await waitFor(() => expect(store.getState().session.userId).toBe(next.staff[0].id))
   release()
@@ -154,9 +154,9 @@ test("the next person sees nothing of the last, late replies included", async ()
 })
 
 test("an unsynced check-in outlasts a sign-out, and is sent only as its owner", async () => {
-  const firm = await world.firm({ staff: ["Ada Okafor", "Bo Chen"] })
-  const [ada, bo] = firm.staff
-  const { shift, bookingId } = await firm.book(ada)
+  const org = await world.org({ staff: ["Ada Okafor", "Bo Chen"] })
+  const [ada, bo] = org.staff
+  const { shift, bookingId } = await org.book(ada)
   await world.travel(shift.startsAt)
   const { phone, store } = renderApp({ as: ada, at: `/shift/${shift.id}` })
   await screen.findByRole("button", { name: "Check in" })

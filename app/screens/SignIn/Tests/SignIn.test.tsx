@@ -30,7 +30,7 @@ test("a newcomer goes from email to code to Join, with the token in the keychain
 })
 
 test("staff and managers land on their own homes", async () => {
-  const { staff, manager } = await world.firm()
+  const { staff, manager } = await world.org()
   const first = renderApp()
   await signIn(world, staff[0].email)
   await see("No offers right now")

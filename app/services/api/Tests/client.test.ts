@@ -69,13 +69,13 @@ test("a retry after a lost reply creates once, and a later identical call create
   const { store, phone } = startRuntime({ as: ada })
   const body = { name: "Harbour Events", timezone: "Europe/London", currency: "GBP" }
   const create = () => store.dispatch(callRoute(orgRoutes.createOrg, { body }))
-  const firms = async () => (await ada.get("/me")).body.memberships.length
+  const orgs = async () => (await ada.get("/me")).body.memberships.length
 
   const mend = phone.wire.fail("lostReply")
   await create()
   mend()
   await create()
-  expect(await firms()).toBe(1)
+  expect(await orgs()).toBe(1)
   await create()
-  expect(await firms()).toBe(2)
+  expect(await orgs()).toBe(2)
 })

@@ -10,7 +10,7 @@ import { api } from "@/services/api/api"
 const world = standInWorld()
 
 test("the device's push token reaches the server", async () => {
-  const [ada] = (await world.firm()).staff
+  const [ada] = (await world.org()).staff
   renderApp({ as: ada })
   await waitFor(async () =>
     expect((await ada.get("/me")).body.user.pushTokens).toEqual([LOCAL_PUSH_TOKEN]),
@@ -18,9 +18,9 @@ test("the device's push token reaches the server", async () => {
 })
 
 test("an alert is displayed unless the switch is off, and a tap on it opens the shift", async () => {
-  const firm = await world.firm()
-  const [ada] = firm.staff
-  await firm.offer({ notes: "Use the side door" })
+  const org = await world.org()
+  const [ada] = org.staff
+  await org.offer({ notes: "Use the side door" })
   const [notification] = (await ada.get("/notifications")).body.items
   const { phone, store } = renderApp({ as: ada, at: "/profile" })
   await see("Notifications")
@@ -62,19 +62,19 @@ test("a blocked socket is made up for by a slow poll, in the foreground only", (
 })
 
 test("the socket closes in the background, and what changed meanwhile shows on return", async () => {
-  const firm = await world.firm()
-  const { phone } = renderApp({ as: firm.staff[0] })
+  const org = await world.org()
+  const { phone } = renderApp({ as: org.staff[0] })
   await see("No offers right now")
   act(() => phone.lifecycle.set(false))
   expect(phone.socket.token).toBeNull()
 
-  await firm.offer()
+  await org.offer()
   act(() => phone.lifecycle.set(true))
   expect(await screen.findByLabelText("Offers, 1 to answer")).toBeOnTheScreen()
 })
 
 test("a session that is ended elsewhere signs the open app out", async () => {
-  const [ada] = (await world.firm()).staff
+  const [ada] = (await world.org()).staff
   const { store } = renderApp({ as: ada, live: true })
   await see("No offers right now")
   await ada.post("/auth/sign-out")

@@ -13,9 +13,9 @@ jest.mock("@/config/version", () => ({ appVersion: jest.fn(() => "1.0.0") }))
 const world = standInWorld()
 
 test("a restart shows the saved lists before the server has answered anything", async () => {
-  const firm = await world.firm()
-  await firm.book(firm.staff[0], { date: "2027-03-01" })
-  const { phone, kill } = renderApp({ as: firm.manager })
+  const org = await world.org()
+  await org.book(org.staff[0], { date: "2027-03-01" })
+  const { phone, kill } = renderApp({ as: org.manager })
   await see("Gala dinner")
   kill()
 
@@ -26,8 +26,8 @@ test("a restart shows the saved lists before the server has answered anything", 
 })
 
 test("another release drops the saved replies, and keeps what is the user's own", async () => {
-  const firm = await world.firm()
-  const { phone, store, kill } = renderApp({ as: firm.staff[0] })
+  const org = await world.org()
+  const { phone, store, kill } = renderApp({ as: org.staff[0] })
   await see("No offers right now")
   act(() => {
     phone.network.set(false)
@@ -45,14 +45,14 @@ test("another release drops the saved replies, and keeps what is the user's own"
   const updated = startRuntime({ phone }).store
   const { api, threads, workspace, session, checkIns } = updated.getState()
   expect([api.queries, threads, workspace.me]).toEqual([{}, {}, null])
-  expect([session.token, workspace.orgId]).toEqual([firm.staff[0].token, firm.id])
+  expect([session.token, workspace.orgId]).toEqual([org.staff[0].token, org.id])
   expect(checkIns.booking?.state).toBe("waiting")
   expect(updated.dispatch(readDraft("chat"))).toBe("Running late")
 })
 
 test("offline, a list that was invalidated out of sight still opens, and catches up later", async () => {
-  const firm = await world.firm({ staff: ["Ada Okafor"] })
-  const { phone } = renderApp({ as: firm.manager, at: "/team" })
+  const org = await world.org({ staff: ["Ada Okafor"] })
+  const { phone } = renderApp({ as: org.manager, at: "/team" })
   await see("Ada Okafor")
   await press("Back")
   await gone("Ada Okafor")
@@ -66,14 +66,14 @@ test("offline, a list that was invalidated out of sight still opens, and catches
   await see("Offline")
   await see("Ada Okafor")
 
-  await firm.hire({ name: "Bo Lund" })
+  await org.hire({ name: "Bo Lund" })
   act(() => phone.network.set(true))
   await see("Bo Lund")
   expect(screen.queryByText("Offline")).toBeNull()
 })
 
 test("offline with nothing saved says so, and is not taken for an empty list", async () => {
-  const { phone } = renderApp({ as: (await world.firm()).manager })
+  const { phone } = renderApp({ as: (await world.org()).manager })
   await see("No jobs today")
   act(() => phone.network.set(false))
   await press(/^Alerts/)
@@ -82,7 +82,7 @@ test("offline with nothing saved says so, and is not taken for an empty list", a
 })
 
 test("a full disk does not stop the app", async () => {
-  const { phone } = renderApp({ as: (await world.firm()).manager })
+  const { phone } = renderApp({ as: (await world.org()).manager })
   phone.storage.write = () => {
     throw new Error("The disk is full")
   }
@@ -90,11 +90,11 @@ test("a full disk does not stop the app", async () => {
 })
 
 test("signing out leaves nothing of the team in memory or on the disk", async () => {
-  const firm = await world.firm()
-  const { phone, store } = renderApp({ as: firm.manager, at: "/profile" })
+  const org = await world.org()
+  const { phone, store } = renderApp({ as: org.manager, at: "/profile" })
   const onDisk = () => JSON.stringify(phone.storage.keys().map(phone.storage.read))
   await waitFor(() => expect(onDisk()).toContain("managerHome"))
   await press("Sign out")
   await waitFor(() => expect(onDisk()).not.toMatch(/managerHome|Harbour/))
-  expect(JSON.stringify(store.getState())).not.toContain(firm.id)
+  expect(JSON.stringify(store.getState())).not.toContain(org.id)
 })

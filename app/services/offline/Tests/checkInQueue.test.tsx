@@ -13,9 +13,9 @@ const world = standInWorld()
 const CHECK_IN = /check-in/
 
 async function arrived() {
-  const firm = await world.firm({ staff: 2 })
-  const [ada, bo] = firm.staff
-  const { bookingId } = await firm.book(ada)
+  const org = await world.org({ staff: 2 })
+  const [ada, bo] = org.staff
+  const { bookingId } = await org.book(ada)
   await world.travel("2027-03-02T08:55:00Z")
   const phone = fakeGateways()
   const waiting = () => readCheckIns(phone.storage, ada.id)

@@ -6,8 +6,8 @@ import { shownName } from "@core/rules/text"
 import { dateIn, timeIn } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
-import { NAME_UNLESS_DELETED, publicName } from "../names"
-import { BOOKINGS_OF_SHIFT, SHIFT_ORDER, type ShiftKey, shiftsIn } from "./fragments"
+import { NAME_UNLESS_DELETED, publicName } from "../shared/names"
+import { BOOKINGS_OF_SHIFT, SHIFT_ORDER, type ShiftKey, shiftsIn } from "./payroll.queries"
 
 export const BATCH_ROWS = 500
 

@@ -1,21 +1,21 @@
 import type { Page } from "@core/contract/common"
-import type { DateRange, ScheduledJob } from "@core/contract/payroll"
+import type { DateRange, ScheduledShift } from "@core/contract/payroll"
+import { shiftStatusAt } from "@core/rules/shifts"
 import { shownName } from "@core/rules/text"
-import { shiftStatusAt } from "@core/rules/work"
 
 import type { Context } from "../../context"
 import { Prisma } from "../../database/client"
 import { notFound } from "../../refusal"
-import { type PageRequest, toPage } from "../paging"
-import { JOB_COLUMNS, nextShifts, type ShiftKey, shiftKey, shiftsIn } from "./fragments"
+import { type PageRequest, toPage } from "../shared/paging"
+import { JOB_COLUMNS, nextShifts, type ShiftKey, shiftKey, shiftsIn } from "./payroll.queries"
 
 export async function listSchedule(
   { db, clock }: Context,
   orgId: string,
   { jobRoleId, cursor, limit, ...range }: DateRange & PageRequest & { jobRoleId?: string },
-): Promise<Page<ScheduledJob>> {
+): Promise<Page<ScheduledShift>> {
   if (jobRoleId && !(await db.jobRole.count({ where: { id: jobRoleId, orgId } }))) throw notFound()
-  const rows = await db.$queryRaw<(ScheduledJob & ShiftKey & { endsAt: Date })[]>`
+  const rows = await db.$queryRaw<(ScheduledShift & ShiftKey & { endsAt: Date })[]>`
     SELECT ${JOB_COLUMNS}, s."endsAt", s.status::text, s.places,
       to_json(ARRAY(
         SELECT json_build_object(

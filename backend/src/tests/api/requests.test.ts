@@ -1,7 +1,7 @@
 import { ALL_ROUTES } from "@core/contract"
 import { nothing } from "@core/contract/common"
 
-import { addressOf } from "../../middleware/limits"
+import { addressOf } from "../../middleware/clientAddress"
 import { apiRouter, ENDPOINTS } from "../../routes"
 import { ok } from "../support/http"
 import { describeOnPostgres, sharedWorld } from "../support/suite"

@@ -1,7 +1,7 @@
 import { CLOSE_SIGNED_OUT } from "@core/contract/socket"
 
-import { raiseAlerts } from "../../services/alerts.service"
-import { transact } from "../../services/transaction"
+import { raiseAlerts } from "../../services/alerts/alerts.service"
+import { transact } from "../../services/shared/transaction"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
 import { until } from "../support/until"
@@ -47,12 +47,12 @@ describe("saying hello", () => {
 
 describe("alerts", () => {
   it("carry an offer to staff and its answer to the manager", async () => {
-    const firm = await world.firm()
-    const [ada] = firm.staff
-    const [hers, managers] = [await ada.socket(), await firm.manager.socket()]
-    const { shift, offerId } = await firm.offer()
+    const org = await world.org()
+    const [ada] = org.staff
+    const [hers, managers] = [await ada.socket(), await org.manager.socket()]
+    const { shift, offerId } = await org.offer()
     const { notification } = await hers.next("notification.new")
-    expect(notification).toMatchObject({ type: "offer", orgId: firm.id, shiftId: shift.id })
+    expect(notification).toMatchObject({ type: "offer", orgId: org.id, shiftId: shift.id })
     await hers.next("data.changed", ({ topics }) => topics.includes("offers"))
     expect((await ok(ada.get("/notifications"))).items[0]).toEqual(notification)
 
@@ -61,11 +61,11 @@ describe("alerts", () => {
   })
 
   it("are neither stored nor sent when their transaction fails", async () => {
-    const firm = await world.firm()
-    const [ada] = firm.staff
+    const org = await world.org()
+    const [ada] = org.staff
     const socket = await ada.socket()
     const raise = (tx, now, text) =>
-      raiseAlerts(tx, now, { orgId: firm.id, to: [ada.id], type: "offer", refId: firm.id, text })
+      raiseAlerts(tx, now, { orgId: org.id, to: [ada.id], type: "offer", refId: org.id, text })
     const failing = transact(world.ctx, async (tx, now) => {
       await raise(tx, now, "lost")
       throw new Error("rolled back")
@@ -77,35 +77,35 @@ describe("alerts", () => {
   })
 
   it("stay due for email until a socket proves that it received them", async () => {
-    const firm = await world.firm({ staff: 2 })
-    const [awake, asleep] = firm.staff
+    const org = await world.org({ staff: 2 })
+    const [awake, asleep] = org.staff
     await awake.socket()
     const deaf = await asleep.socket()
     deaf.ws.pause()
-    await firm.offer()
+    await org.offer()
     await until(async () => (await offerAlerts(awake))[0].emailDueAt === null)
     expect((await offerAlerts(asleep))[0].emailDueAt).not.toBeNull()
     deaf.ws.terminate()
   })
 
   it("are listed but silent while the toggle is off", async () => {
-    const firm = await world.firm()
-    const [ada] = firm.staff
+    const org = await world.org()
+    const [ada] = org.staff
     await ok(ada.patch("/me", { notificationsOn: false }))
     const socket = await ada.socket()
-    await firm.offer()
+    await org.offer()
     await socket.next("data.changed", ({ topics }) => topics.join() === "alerts")
     expect(socket.frames.map(({ type }) => type)).not.toContain("notification.new")
     expect(await offerAlerts(ada)).toMatchObject([{ emailDueAt: null, read: false }])
   })
 
   it("are marked read only by their owner, one or all", async () => {
-    const firm = await world.firm()
-    const [ada] = firm.staff
-    await firm.offer()
+    const org = await world.org()
+    const [ada] = org.staff
+    await org.offer()
     const read = async () => (await ok(ada.get("/notifications"))).items.map((item) => item.read)
     const ids = [(await offerAlerts(ada))[0].id]
-    await ok(firm.manager.post("/notifications/read", { ids }))
+    await ok(org.manager.post("/notifications/read", { ids }))
     expect(await read()).toEqual([false, false])
     await ok(ada.post("/notifications/read", { ids }))
     expect(await read()).toEqual([true, false])

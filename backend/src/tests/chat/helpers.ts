@@ -6,15 +6,15 @@ import type { SocketClient } from "../support/socket"
 import { until } from "../support/until"
 import type { World } from "../support/world"
 
-/** A firm whose manager, Ada and Bo share a conversation that Cy is not in. */
+/** An organisation whose manager, Ada and Bo share a conversation that Cy is not in. */
 export async function team(world: World) {
-  const firm = await world.firm({ staff: ["Ada", "Bo", "Cy"] })
-  const [ada, bo, cy] = firm.staff as [Person, Person, Person]
+  const org = await world.org({ staff: ["Ada", "Bo", "Cy"] })
+  const [ada, bo, cy] = org.staff as [Person, Person, Person]
   const body = { title: "Bar team", memberIds: [ada.id, bo.id] }
-  const { id } = await ok(firm.manager.post(`/orgs/${firm.id}/conversations`, body))
+  const { id } = await ok(org.manager.post(`/orgs/${org.id}/conversations`, body))
   const change = (who: Person, fields: object) =>
-    ok(firm.manager.patch(`/orgs/${firm.id}/members/${who.id}`, fields))
-  return { firm, manager: firm.manager, ada, bo, cy, id, change }
+    ok(org.manager.patch(`/orgs/${org.id}/members/${who.id}`, fields))
+  return { org, manager: org.manager, ada, bo, cy, id, change }
 }
 
 /** Sends a message, and gives the frame that answers it: its own copy or an error. */

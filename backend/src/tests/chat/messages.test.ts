@@ -140,12 +140,12 @@ describe("alerts", () => {
   })
 
   test("reading clears the count and the alert, and never runs backwards or ahead", async () => {
-    const { firm, ada, bo, id } = await team(world)
+    const { org, ada, bo, id } = await team(world)
     const bos = await bo.socket()
     async function unreadAfter(seq: number) {
       bos.send({ type: "conversation.read", conversationId: id, seq })
       await settled(bos)
-      return (await conversationsOf(bo, firm.id))[0].unread
+      return (await conversationsOf(bo, org.id))[0].unread
     }
     for (const text of ["One", "Two"]) await say(ada, id, text)
     expect(await unreadAfter(1)).toBe(1)

@@ -69,7 +69,7 @@ const ENDINGS: Record<string, (share: Awaited<ReturnType<typeof sharing>>) => Pr
   removal: ({ manager, ada, id }) =>
     ok(manager.patch(`/conversations/${id}`, { remove: [ada.id] })),
   deactivation: ({ ada, change }) => change(ada, { active: false }),
-  leaving: ({ ada, firm }) => ok(ada.post(`/orgs/${firm.id}/leave`)),
+  leaving: ({ ada, org }) => ok(ada.post(`/orgs/${org.id}/leave`)),
   "deleting the account": ({ ada }) => ok(ada.delete("/me", { confirm: "DELETE" })),
 }
 

@@ -57,7 +57,7 @@ test("a name field outranks the part's own name", async () => {
 })
 
 test("only the uploader attaches it, and only current members fetch it", async () => {
-  const { firm, manager, ada, bo, cy, id, change } = await team(world)
+  const { org, manager, ada, bo, cy, id, change } = await team(world)
   const attachment = await ok(ada.post("/uploads", formWith("Rota", "rota.txt")))
   const statuses = (...people: any[]) =>
     Promise.all(people.map(async (who) => (await download(world, who, attachment.path)).status))
@@ -65,7 +65,7 @@ test("only the uploader attaches it, and only current members fetch it", async (
   expect((await answerTo(await bo.socket(), id, { attachment })).error.code).toBe("not_found")
 
   await say(ada, id, { attachment })
-  const outsiders = [cy, await firm.hire({ role: "manager" }), await world.person()]
+  const outsiders = [cy, await org.hire({ role: "manager" }), await world.person()]
   expect(await statuses(bo, manager, ...outsiders)).toEqual([200, 200, 404, 404, 404])
   expect((await answerTo(await bo.socket(), id, { attachment })).error.code).toBe("not_found")
   expect((await world.api.get(`/uploads/${attachment.path}`)).status).toBe(401)
@@ -235,9 +235,9 @@ test("the sweep takes what was never attached within a day, and what a crash lef
 })
 
 test("a deleted account's words stay under Deleted user, and its name, files and alerts go", async () => {
-  const { firm, manager, ada, bo, id } = await team(world)
+  const { org, manager, ada, bo, id } = await team(world)
   const attachment = await ok(ada.post("/uploads", formWith("CV", "Ada's CV.pdf")))
-  const line = await ok(ada.post(`/orgs/${firm.id}/conversations/managers`))
+  const line = await ok(ada.post(`/orgs/${org.id}/conversations/managers`))
   await say(ada, line.id, "Hello")
   await say(ada, id, "Goodbye")
   await say(ada, id, { attachment })
@@ -250,7 +250,7 @@ test("a deleted account's words stay under Deleted user, and its name, files and
   ])
   const seen = [
     messages,
-    await conversationsOf(manager, firm.id),
+    await conversationsOf(manager, org.id),
     await ok(manager.get("/notifications")),
   ]
   expect(JSON.stringify(seen)).not.toContain("Ada")

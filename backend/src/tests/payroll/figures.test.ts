@@ -3,7 +3,7 @@ import fc from "fast-check"
 import { MAX_RATE, payFor } from "@core/rules/money"
 
 import { Prisma } from "../../database/client"
-import { priceSql } from "../../services/payroll/fragments"
+import { priceSql } from "../../services/payroll/payroll.queries"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
 import { MARCH, reports, work } from "./steps"
@@ -13,26 +13,26 @@ const NONE = { upcoming: 0, missing: 0, submitted: 0, returned: 0 }
 
 describe("profit", () => {
   test("rounds once per sheet, and not once per total", async () => {
-    const firm = await world.firm()
-    await ok(firm.manager.patch(`/job-roles/${firm.jobRoleId}`, { chargeRate: 2001 }))
+    const org = await world.org()
+    await ok(org.manager.patch(`/job-roles/${org.jobRoleId}`, { chargeRate: 2001 }))
     for (const date of ["2027-03-02", "2027-03-03"]) {
-      await work(world, firm, firm.staff[0], { shift: { date, payRate: 1001 }, minutes: 30 })
+      await work(world, org, org.staff[0], { shift: { date, payRate: 1001 }, minutes: 30 })
     }
     const job = { sheets: 1, pay: 501, charge: 1001, margin: 500, outstanding: NONE }
-    expect(await reports(firm).jobs()).toMatchObject([job, job])
-    expect(await reports(firm).totals()).toMatchObject({ pay: 1002, charge: 2002, margin: 1000 })
+    expect(await reports(org).jobs()).toMatchObject([job, job])
+    expect(await reports(org).totals()).toMatchObject({ pay: 1002, charge: 2002, margin: 1000 })
   })
 
   test("counts what is still outstanding, a draft as missing", async () => {
-    const firm = await world.firm({ staff: 5 })
+    const org = await world.org({ staff: 5 })
     const stages = ["booked", "recalled", "submitted", "returned", "approved"] as const
-    for (const [n, until] of stages.entries()) await work(world, firm, firm.staff[n], { until })
-    await firm.book(firm.staff[0], { date: "2027-03-20" })
+    for (const [n, until] of stages.entries()) await work(world, org, org.staff[n], { until })
+    await org.book(org.staff[0], { date: "2027-03-20" })
     world.clock.set("2027-03-04T08:00:00Z")
 
     const outstanding = { upcoming: 1, missing: 2, submitted: 1, returned: 1 }
-    expect(await reports(firm).totals()).toMatchObject({ sheets: 1, pay: 10000, outstanding })
-    const jobs = await reports(firm).jobs()
+    expect(await reports(org).totals()).toMatchObject({ sheets: 1, pay: 10000, outstanding })
+    const jobs = await reports(org).jobs()
     expect(
       jobs.map(
         (job) => job.sheets + Object.values<number>(job.outstanding).reduce((a, b) => a + b),
@@ -42,38 +42,38 @@ describe("profit", () => {
   })
 
   test("leaves out drafts, unanswered offers and bookings that were called off", async () => {
-    const firm = await world.firm()
-    await firm.shift()
-    await firm.offer()
-    const { shift } = await firm.book(firm.staff[0])
-    await ok(firm.manager.post(`/shifts/${shift.id}/cancel`, { reason: "Rained off" }))
+    const org = await world.org()
+    await org.shift()
+    await org.offer()
+    const { shift } = await org.book(org.staff[0])
+    await ok(org.manager.post(`/shifts/${shift.id}/cancel`, { reason: "Rained off" }))
     world.clock.set("2027-03-04T08:00:00Z")
-    expect(await reports(firm).jobs()).toEqual([])
-    expect(await reports(firm).totals()).toMatchObject({ sheets: 0, outstanding: NONE })
+    expect(await reports(org).jobs()).toEqual([])
+    expect(await reports(org).totals()).toMatchObject({ sheets: 0, outstanding: NONE })
   })
 
   test("stops counting a no-show's sheet as missing once they are taken off", async () => {
-    const firm = await world.firm()
-    const { shift } = await firm.book(firm.staff[0])
+    const org = await world.org()
+    const { shift } = await org.book(org.staff[0])
     world.clock.set("2027-03-04T08:00:00Z")
-    expect((await reports(firm).totals()).outstanding.missing).toBe(1)
-    await ok(firm.manager.post(`/shifts/${shift.id}/take-off`, { userId: firm.staff[0].id }))
-    expect((await reports(firm).totals()).outstanding).toEqual(NONE)
+    expect((await reports(org).totals()).outstanding.missing).toBe(1)
+    await ok(org.manager.post(`/shifts/${shift.id}/take-off`, { userId: org.staff[0].id }))
+    expect((await reports(org).totals()).outstanding).toEqual(NONE)
   })
 
   test("never passes a missing charge rate as zero", async () => {
-    const firm = await world.firm({ staff: 2 })
+    const org = await world.org({ staff: 2 })
     const setRate = (chargeRate: number | null) =>
-      ok(firm.manager.patch(`/job-roles/${firm.jobRoleId}`, { chargeRate }))
+      ok(org.manager.patch(`/job-roles/${org.jobRoleId}`, { chargeRate }))
     await setRate(null)
-    await work(world, firm, firm.staff[0])
+    await work(world, org, org.staff[0])
     const unknown = { pay: 10000, charge: null, margin: null }
-    expect(await reports(firm).jobs()).toMatchObject([unknown])
-    expect(await reports(firm).totals()).toMatchObject({ ...unknown, unratedJobs: 1 })
+    expect(await reports(org).jobs()).toMatchObject([unknown])
+    expect(await reports(org).totals()).toMatchObject({ ...unknown, unratedJobs: 1 })
 
     await setRate(2000)
-    await work(world, firm, firm.staff[1])
-    expect(await reports(firm).totals()).toMatchObject({
+    await work(world, org, org.staff[1])
+    expect(await reports(org).totals()).toMatchObject({
       pay: 20000,
       charge: 16000,
       margin: 6000,
@@ -83,10 +83,10 @@ describe("profit", () => {
   })
 
   test("takes a charge rate of zero as a rate", async () => {
-    const firm = await world.firm()
-    await ok(firm.manager.patch(`/job-roles/${firm.jobRoleId}`, { chargeRate: 0 }))
-    await work(world, firm, firm.staff[0])
-    expect(await reports(firm).totals()).toMatchObject({
+    const org = await world.org()
+    await ok(org.manager.patch(`/job-roles/${org.jobRoleId}`, { chargeRate: 0 }))
+    await work(world, org, org.staff[0])
+    expect(await reports(org).totals()).toMatchObject({
       charge: 0,
       margin: -10000,
       unratedJobs: 0,
@@ -129,14 +129,14 @@ describe("for any hours and rates", () => {
       fc.constantFrom("GBP", "JPY", "KWD"),
       fc.array(sheet, { minLength: 3, maxLength: 7 }),
       async (currency, sheets) => {
-        const firm = await world.firm({ currency, staff: ["Sam", "Sam", "Émile"] })
+        const org = await world.org({ currency, staff: ["Sam", "Sam", "Émile"] })
         for (const [n, { who, payRate, ...hours }] of sheets.entries()) {
-          await work(world, firm, firm.staff[who], {
+          await work(world, org, org.staff[who], {
             ...hours,
             shift: { date: `2027-03-0${n + 2}`, payRate },
           })
         }
-        const read = reports(firm)
+        const read = reports(org)
         const [rows, totals, jobs, people] = await Promise.all([
           read.rows(),
           read.totals(),
@@ -165,14 +165,14 @@ describe("for any hours and rates", () => {
 
 describe("the schedule", () => {
   test("lists a range in order, with cover and names, a page at a time", async () => {
-    const firm = await world.firm({ staff: ["Ada", "Bo"] })
-    await firm.shift({ title: "Late", date: "2027-03-31", start: "18:00", end: "02:00" })
-    await firm.shift({ title: "Early", date: "2027-03-31", start: "06:00" })
-    await firm.shift({ title: "April", date: "2027-04-01" })
-    await firm.book(firm.staff[0], { places: 3 })
-    const { shift } = await firm.book(firm.staff[1], { title: "Lunch", start: "12:00" })
-    await ok(firm.manager.post(`/shifts/${shift.id}/take-off`, { userId: firm.staff[1].id }))
-    expect(await reports(firm).schedule(1)).toMatchObject([
+    const org = await world.org({ staff: ["Ada", "Bo"] })
+    await org.shift({ title: "Late", date: "2027-03-31", start: "18:00", end: "02:00" })
+    await org.shift({ title: "Early", date: "2027-03-31", start: "06:00" })
+    await org.shift({ title: "April", date: "2027-04-01" })
+    await org.book(org.staff[0], { places: 3 })
+    const { shift } = await org.book(org.staff[1], { title: "Lunch", start: "12:00" })
+    await ok(org.manager.post(`/shifts/${shift.id}/take-off`, { userId: org.staff[1].id }))
+    expect(await reports(org).schedule(1)).toMatchObject([
       {
         title: "Gala dinner",
         roleName: "Waiter",
@@ -187,16 +187,16 @@ describe("the schedule", () => {
   })
 
   test("filters by a role of this organisation, and by no other's", async () => {
-    const [firm, other] = [await world.firm({ staff: 0 }), await world.firm({ staff: 0 })]
+    const [org, other] = [await world.org({ staff: 0 }), await world.org({ staff: 0 })]
     const chef = await ok(
-      firm.manager.post(`/orgs/${firm.id}/job-roles`, { name: "Chef", defaultPayRate: 1 }),
+      org.manager.post(`/orgs/${org.id}/job-roles`, { name: "Chef", defaultPayRate: 1 }),
     )
-    await firm.shift()
-    await firm.shift({ jobRoleId: chef.id })
-    expect(await reports(firm, `${MARCH}&jobRoleId=${chef.id}`).schedule()).toMatchObject([
+    await org.shift()
+    await org.shift({ jobRoleId: chef.id })
+    expect(await reports(org, `${MARCH}&jobRoleId=${chef.id}`).schedule()).toMatchObject([
       { roleName: "Chef" },
     ])
-    await expect(reports(firm, `${MARCH}&jobRoleId=${other.jobRoleId}`).schedule()).rejects.toThrow(
+    await expect(reports(org, `${MARCH}&jobRoleId=${other.jobRoleId}`).schedule()).rejects.toThrow(
       "404",
     )
   })

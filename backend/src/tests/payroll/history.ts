@@ -10,7 +10,7 @@ interface History {
 /** Adds `days × shiftsPerDay × places` approved sheets straight to the tables, in UTC. */
 export async function addHistory(
   db: Db,
-  firm: { id: string; jobRoleId: string; manager: { id: string } },
+  org: { id: string; jobRoleId: string; manager: { id: string } },
   { firstDate, days, shiftsPerDay, places }: History,
 ) {
   const people = await db.$queryRaw<{ id: string }[]>`
@@ -28,13 +28,13 @@ export async function addHistory(
       shifts AS (
         INSERT INTO "Shift" (id, "orgId", title, address, date, start, "end", timezone, "startsAt",
           "endsAt", "jobRoleId", places, "payRate", "chargeRate", mode, status, "createdBy", "createdAt")
-        SELECT id, ${firm.id}::uuid, 'Sample job ' || n, '1 Quay Street', day::text, '09:00', '17:00',
-          'UTC', at, at + interval '8 hours', ${firm.jobRoleId}::uuid, ${places}::int, 1250, 2000,
-          'first', 'completed', ${firm.manager.id}::uuid, at FROM plan),
+        SELECT id, ${org.id}::uuid, 'Sample job ' || n, '1 Quay Street', day::text, '09:00', '17:00',
+          'UTC', at, at + interval '8 hours', ${org.jobRoleId}::uuid, ${places}::int, 1250, 2000,
+          'first', 'completed', ${org.manager.id}::uuid, at FROM plan),
       bookings AS (
         INSERT INTO "Booking" (id, "orgId", "shiftId", "userId", "startsAt", "endsAt", "hoursIn",
           "payRate", "createdAt")
-        SELECT gen_random_uuid(), ${firm.id}::uuid, id, (${ids}::uuid[])[n * ${places}::int + place],
+        SELECT gen_random_uuid(), ${org.id}::uuid, id, (${ids}::uuid[])[n * ${places}::int + place],
           at, at + interval '8 hours', true, 1250, at
         FROM plan, generate_series(1, ${places}::int) place RETURNING *),
       offers AS (
@@ -43,6 +43,6 @@ export async function addHistory(
       INSERT INTO "Timesheet" (id, "orgId", "bookingId", "userId", start, "end", "breakMin",
         "paidMinutes", "payRate", status, "reviewedBy", "reviewedAt")
       SELECT gen_random_uuid(), "orgId", id, "userId", "startsAt", "endsAt", 30, 450, 1250,
-        'approved', ${firm.manager.id}::uuid, "endsAt" FROM bookings`
+        'approved', ${org.manager.id}::uuid, "endsAt" FROM bookings`
   }
 }

@@ -9,7 +9,7 @@ const CHEF = { name: "Chef", defaultPayRate: 1800, chargeRate: 3000 }
 
 describe("job roles", () => {
   test("only the web app's list carries charge rates", async () => {
-    const { id, manager } = await world.firm({ staff: 0 })
+    const { id, manager } = await world.org({ staff: 0 })
     const chef = await ok(manager.post(`/orgs/${id}/job-roles`, CHEF))
     expect(chef).toMatchObject({ ...CHEF, orgId: id, archived: false })
     expect((await ok(manager.get(`/orgs/${id}/rates`))).items[0]).toEqual(chef)
@@ -19,7 +19,7 @@ describe("job roles", () => {
   })
 
   test("a charge rate may be left out, and cleared", async () => {
-    const { id, manager, jobRoleId } = await world.firm({ staff: 0 })
+    const { id, manager, jobRoleId } = await world.org({ staff: 0 })
     const porter = await ok(
       manager.post(`/orgs/${id}/job-roles`, { name: "Porter", defaultPayRate: 0 }),
     )
@@ -29,13 +29,13 @@ describe("job roles", () => {
   })
 
   test("a repeated request makes one role", async () => {
-    const { id, manager } = await world.firm({ staff: 0 })
+    const { id, manager } = await world.org({ staff: 0 })
     const send = () => ok(manager.post(`/orgs/${id}/job-roles`, CHEF, { "Idempotency-Key": "k" }))
     expect(await send()).toEqual(await send())
   })
 
   test("names are unique in an organisation, whatever their case or spacing", async () => {
-    const { id, manager, jobRoleId } = await world.firm({ staff: 0 })
+    const { id, manager, jobRoleId } = await world.org({ staff: 0 })
     const create = (name: string) => manager.post(`/orgs/${id}/job-roles`, { ...CHEF, name })
     const cook = await ok(create("Повар"))
     for (const name of [" wAITER ", "ПОВАР"]) {
@@ -51,7 +51,7 @@ describe("job roles", () => {
   })
 
   test.each([-1, 12.5, "1250", 2 ** 31])("%p is not a rate", async (defaultPayRate) => {
-    const { id, manager } = await world.firm({ staff: 0 })
+    const { id, manager } = await world.org({ staff: 0 })
     const { status, body } = await manager.post(`/orgs/${id}/job-roles`, {
       ...CHEF,
       defaultPayRate,
@@ -60,7 +60,7 @@ describe("job roles", () => {
   })
 
   test("there is a most that an organisation can have", async () => {
-    const { id, manager } = await world.firm({ staff: 0 })
+    const { id, manager } = await world.org({ staff: 0 })
     const data = Array.from({ length: MAX_JOB_ROLES - 2 }, (_, n) => ({
       ...CHEF,
       orgId: id,
@@ -75,38 +75,36 @@ describe("job roles", () => {
   })
 
   test("an archived role keeps its past work, takes no new shift, and can be restored", async () => {
-    const firm = await world.firm()
-    await work(world, firm, firm.staff[0])
-    await ok(firm.manager.patch(`/job-roles/${firm.jobRoleId}`, { archived: true }))
-    expect(await reports(firm).rows()).toMatchObject([{ Role: "Waiter", Pay: "100.00" }])
-    await expect(firm.shift()).rejects.toThrow(/archived/)
-    await ok(firm.manager.patch(`/job-roles/${firm.jobRoleId}`, { archived: false }))
-    expect((await firm.shift()).status).toBe("draft")
+    const org = await world.org()
+    await work(world, org, org.staff[0])
+    await ok(org.manager.patch(`/job-roles/${org.jobRoleId}`, { archived: true }))
+    expect(await reports(org).rows()).toMatchObject([{ Role: "Waiter", Pay: "100.00" }])
+    await expect(org.shift()).rejects.toThrow(/archived/)
+    await ok(org.manager.patch(`/job-roles/${org.jobRoleId}`, { archived: false }))
+    expect((await org.shift()).status).toBe("draft")
   })
 
   test("a shift keeps the rates that it was made with", async () => {
-    const firm = await world.firm()
-    await work(world, firm, firm.staff[0])
-    await ok(
-      firm.manager.patch(`/job-roles/${firm.jobRoleId}`, { defaultPayRate: 1, chargeRate: 2 }),
-    )
-    expect(await reports(firm).jobs()).toMatchObject([{ pay: 10000, charge: 16000, margin: 6000 }])
+    const org = await world.org()
+    await work(world, org, org.staff[0])
+    await ok(org.manager.patch(`/job-roles/${org.jobRoleId}`, { defaultPayRate: 1, chargeRate: 2 }))
+    expect(await reports(org).jobs()).toMatchObject([{ pay: 10000, charge: 16000, margin: 6000 }])
   })
 
   test("a missing charge rate can be filled in, and one that is there is kept", async () => {
-    const firm = await world.firm()
-    await ok(firm.manager.patch(`/job-roles/${firm.jobRoleId}`, { chargeRate: null }))
-    const { shift } = await work(world, firm, firm.staff[0])
+    const org = await world.org()
+    await ok(org.manager.patch(`/job-roles/${org.jobRoleId}`, { chargeRate: null }))
+    const { shift } = await work(world, org, org.staff[0])
     const fill = async (chargeRate: number) =>
-      (await firm.manager.put(`/shifts/${shift.id}/charge-rate`, { chargeRate })).status
+      (await org.manager.put(`/shifts/${shift.id}/charge-rate`, { chargeRate })).status
     expect([await fill(1000), await fill(1000), await fill(3000)]).toEqual([200, 200, 409])
-    expect(await reports(firm).jobs()).toMatchObject([{ charge: 8000, margin: -2000 }])
+    expect(await reports(org).jobs()).toMatchObject([{ charge: 8000, margin: -2000 }])
   })
 })
 
 describeOnPostgres("job roles made at the same moment", () => {
   test("get a name once", async () => {
-    const { id, manager } = await world.firm({ staff: 0 })
+    const { id, manager } = await world.org({ staff: 0 })
     const names = ["chef", "Chef", "CHEF", "cHef", "chEf", "cheF"]
     const replies = await Promise.all(
       names.map((name) => manager.post(`/orgs/${id}/job-roles`, { ...CHEF, name })),

@@ -1,6 +1,6 @@
 import { parse } from "csv-parse/sync"
 
-import type { Firm, Person } from "../support/builders"
+import type { TestOrg, Person } from "../support/builders"
 import { DAY, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import type { World } from "../support/world"
@@ -17,9 +17,9 @@ interface Work {
 }
 
 /** Takes one person through one shift, by the API, and leaves the clock where it was. */
-export async function work(world: World, firm: Firm, who: Person, options: Work = {}) {
+export async function work(world: World, org: TestOrg, who: Person, options: Work = {}) {
   const { minutes, breakMin = 0, drivingMin, until = "approved" } = options
-  const { shift, bookingId } = await firm.book(who, options.shift)
+  const { shift, bookingId } = await org.book(who, options.shift)
   if (until === "booked") return { shift, bookingId }
 
   const before = world.clock.now()
@@ -32,14 +32,14 @@ export async function work(world: World, firm: Firm, who: Person, options: Work 
   const path = `/timesheets/${sheet.id}`
   const { version } = sheet
   if (until === "recalled") await ok(who.post(`${path}/recall`))
-  if (until === "returned") await ok(firm.manager.post(`${path}/return`, { version, reason: "No" }))
-  if (until === "approved") await ok(firm.manager.post(`${path}/approve`, { version }))
+  if (until === "returned") await ok(org.manager.post(`${path}/return`, { version, reason: "No" }))
+  if (until === "approved") await ok(org.manager.post(`${path}/approve`, { version }))
   world.clock.set(before)
   return { shift, bookingId, sheet }
 }
 
-/** What the manager of `firm` reads for a range. */
-export function reports({ id, manager }: Firm, range = MARCH) {
+/** What the manager of `organisation` reads for a range. */
+export function reports({ id, manager }: TestOrg, range = MARCH) {
   async function everyPage(list: string, limit: number) {
     const items = []
     let cursor = ""

@@ -22,40 +22,40 @@ describe("a file of several batches", () => {
     ["exactly two batches", { days: 2, shiftsPerDay: BATCH_ROWS / 50, places: 50 }],
     ["one sheet to a shift", { days: 11, shiftsPerDay: 100, places: 1 }],
   ])("has each sheet once, in date order: %s", async (_, size) => {
-    const firm = await world.firm({ staff: 0 })
-    await addHistory(world.db, firm, { firstDate, ...size })
+    const org = await world.org({ staff: 0 })
+    await addHistory(world.db, org, { firstDate, ...size })
     const count = size.days * size.shiftsPerDay * size.places
-    const rows = await reports(firm).rows()
+    const rows = await reports(org).rows()
     const dates = rows.map((row) => row.Date)
     expect([rows.length, new Set(rows.map((row) => row["Timesheet ID"])).size]).toEqual([
       count,
       count,
     ])
     expect(dates).toEqual([...dates].sort())
-    expect(await reports(firm).totals()).toMatchObject({ sheets: count, pay: count * 9375 })
+    expect(await reports(org).totals()).toMatchObject({ sheets: count, pay: count * 9375 })
   })
 
   test("reads on past more than a batch of shifts with no hours", async () => {
-    const firm = await world.firm({ staff: 0 })
-    const { id } = await firm.shift()
+    const org = await world.org({ staff: 0 })
+    const { id } = await org.shift()
     const draft = await world.db.shift.findUniqueOrThrow({ where: { id } })
     await world.db.shift.createMany({
       data: Array(BATCH_ROWS * 2).fill({ ...draft, id: undefined }),
     })
-    await addHistory(world.db, firm, {
+    await addHistory(world.db, org, {
       firstDate: "2027-03-09",
       days: 1,
       shiftsPerDay: 1,
       places: 2,
     })
-    expect(await reports(firm).rows()).toHaveLength(2)
+    expect(await reports(org).rows()).toHaveLength(2)
   })
 
   test("holds no connection between batches", async () => {
-    const firm = await world.firm({ staff: 0 })
-    await addHistory(world.db, firm, { firstDate, days: 2, shiftsPerDay: 6, places: 50 })
+    const org = await world.org({ staff: 0 })
+    await addHistory(world.db, org, { firstDate, days: 2, shiftsPerDay: 6, places: 50 })
     const request = {
-      orgId: firm.id,
+      orgId: org.id,
       currency: "GBP",
       dialect: "comma",
       from: firstDate,
@@ -63,7 +63,7 @@ describe("a file of several batches", () => {
     } as const
     const paused = Array.from({ length: 30 }, () => hoursFile(world.db, request))
     for (const file of paused) expect((await file.next()).done).toBe(false)
-    expect((await firm.manager.get("/me")).status).toBe(200)
+    expect((await org.manager.get("/me")).status).toBe(200)
   })
 })
 

@@ -32,9 +32,9 @@ test("a job runs at once and again after a failure, and stopping waits for it", 
 })
 
 test("alerts are swept after 90 days, and not before", async () => {
-  const firm = await world.firm()
-  const alerts = async () => (await ok(firm.staff[0].get("/notifications"))).items.length
-  await firm.offer()
+  const org = await world.org()
+  const alerts = async () => (await ok(org.staff[0].get("/notifications"))).items.length
+  await org.offer()
   const raised = await alerts()
   expect(raised).toBeGreaterThan(0)
 

@@ -3,14 +3,14 @@ import { describeOnPostgres, sharedWorld } from "../support/suite"
 
 const world = sharedWorld()
 
-test("people, their firm and their sign-in outlast a restart", async () => {
-  const firm = await world.firm({ staff: ["Ada"] })
-  const socket = await firm.staff[0].socket()
+test("people, their organisation and their sign-in outlast a restart", async () => {
+  const org = await world.org({ staff: ["Ada"] })
+  const socket = await org.staff[0].socket()
   await world.restart()
   await socket.closed
-  expect(await ok(firm.staff[0].get("/me"))).toMatchObject({
+  expect(await ok(org.staff[0].get("/me"))).toMatchObject({
     user: { name: "Ada" },
-    memberships: [{ orgId: firm.id, role: "staff", jobRoles: [firm.jobRoleId] }],
+    memberships: [{ orgId: org.id, role: "staff", jobRoles: [org.jobRoleId] }],
   })
 })
 

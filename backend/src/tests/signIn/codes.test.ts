@@ -1,10 +1,10 @@
 import { createHash } from "node:crypto"
 
-import { newCode } from "../../services/codes.service"
+import { newCode } from "../../services/signIn/codes.service"
 import { MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
-import { door, everythingStored, newAddress, otherThan, tablesHolding } from "./door"
+import { door, everythingStored, newAddress, otherThan, tablesHolding } from "./signInSteps"
 
 const world = sharedWorld()
 

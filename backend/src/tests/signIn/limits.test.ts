@@ -1,9 +1,9 @@
 import { MailError } from "../../gateways/mail.gateway"
-import { clearSignInWait } from "../../services/signInWait.service"
+import { clearSignInWait } from "../../services/signIn/signInWait.service"
 import { DAY, HOUR, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
-import { door, otherThan } from "./door"
+import { door, otherThan } from "./signInSteps"
 
 const world = sharedWorld({ env: { RATE_LIMIT_SCALE: "1" } })
 

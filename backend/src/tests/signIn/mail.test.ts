@@ -10,7 +10,7 @@ import { codeIn, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { until } from "../support/until"
 import { startWorld, type World } from "../support/world"
-import { door } from "./door"
+import { door } from "./signInSteps"
 
 const refusal = (responseCode: number, message: string) =>
   Object.assign(new Error(message), { responseCode })

@@ -2,7 +2,7 @@ import { MINUTE } from "../support/fakes"
 import { ok, type Reply } from "../support/http"
 import { describeOnPostgres, sharedWorld } from "../support/suite"
 import type { World } from "../support/world"
-import { door, newAddress, otherThan } from "./door"
+import { door, newAddress, otherThan } from "./signInSteps"
 
 describeOnPostgres("on two nodes", () => {
   const world = sharedWorld()
@@ -96,7 +96,7 @@ describeOnPostgres("on two nodes", () => {
   })
 
   it("leaves nothing live on an account that is deleted while it signs in and joins", async () => {
-    const { joinCode } = await world.firm({ staff: 0 })
+    const { joinCode } = await world.org({ staff: 0 })
     for (let round = 0; round < 10; round++) {
       const ada = await world.person()
       const { here, there } = doors(ada.email)

@@ -3,7 +3,7 @@ import { createHash, randomUUID } from "node:crypto"
 import { DAY, HOUR } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
-import { door, otherThan, tablesHolding } from "./door"
+import { door, otherThan, tablesHolding } from "./signInSteps"
 
 const world = sharedWorld()
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 
 import type { Db } from "../../database/client"
 import type { Clock } from "../../gateways/clock.gateway"
-import { openSession } from "../../services/session.service"
+import { openSession } from "../../services/signIn/session.service"
 import { DAY } from "./fakes"
 import { httpClient, ok } from "./http"
 import { socketClient } from "./socket"
@@ -14,8 +14,8 @@ export interface Site {
   clock: Clock
 }
 
-export interface FirmOptions {
-  /** How many staff, or their names. All have the firm's job role. */
+export interface OrgOptions {
+  /** How many staff, or their names. All have the organisation's job role. */
   staff?: number | string[]
   name?: string
   managerName?: string
@@ -53,7 +53,7 @@ export function builders(site: Site) {
     return device({ ...data, id })
   }
 
-  async function firm(options: FirmOptions = {}) {
+  async function org(options: OrgOptions = {}) {
     const { name = "Harbour Events", timezone = "Europe/London", currency = "GBP" } = options
     const manager = await person({ name: options.managerName ?? "Morgan Manager" })
     const { id, joinCode } = await ok(manager.post("/orgs", { name, timezone, currency }))
@@ -115,9 +115,9 @@ export function builders(site: Site) {
     return { ...ids, name, manager, staff, hire, shift, offer, book }
   }
 
-  return { api: httpClient(site.url), person, device, firm }
+  return { api: httpClient(site.url), person, device, org }
 }
 
 type Builders = ReturnType<typeof builders>
 export type Person = Awaited<ReturnType<Builders["person"]>>
-export type Firm = Awaited<ReturnType<Builders["firm"]>>
+export type TestOrg = Awaited<ReturnType<Builders["organisation"]>>

@@ -7,27 +7,27 @@ import type { World } from "./world"
 export const AWKWARD_TEXT = `Zoë said "5 o'clock" \\ 明日 👩🏽‍🍳\n\u2028next line`
 export const FILE_TEXT = "Menu: soup, then fish"
 
-/** A firm with something in every area: approved hours, an open offer, a message with a file. */
+/** An organisation with something in every area: approved hours, an open offer, a message with a file. */
 export async function firmWithHistory(world: World) {
-  const firm = await world.firm({ staff: ["Zoë Sample", "Bo Sample"] })
-  const { manager, staff } = firm
+  const org = await world.org({ staff: ["Zoë Sample", "Bo Sample"] })
+  const { manager, staff } = org
   const [zoe] = staff
-  const { shift, bookingId } = await firm.book(zoe, { notes: AWKWARD_TEXT, lat: 51.4, lng: -2.597 })
+  const { shift, bookingId } = await org.book(zoe, { notes: AWKWARD_TEXT, lat: 51.4, lng: -2.597 })
   world.clock.advance(2 * DAY)
   await ok(zoe.post(`/bookings/${bookingId}/check-in`, { at: shift.startsAt }))
   const hours = { start: shift.startsAt, end: shift.endsAt, breakMin: 30, drivingMin: 20 }
   const sheet = await ok(zoe.post(`/bookings/${bookingId}/timesheet`, hours))
   await ok(manager.post(`/timesheets/${sheet.id}/approve`, { version: sheet.version }))
-  await firm.offer()
+  await org.offer()
   await ok(
-    zoe.patch(`/orgs/${firm.id}/availability`, {
+    zoe.patch(`/orgs/${org.id}/availability`, {
       weekly: [{ weekday: 0, available: false }],
       exceptions: [{ date: "2030-01-01", available: false }],
     }),
   )
 
   const talk = { title: "Kitchen", memberIds: staff.map((one) => one.id) }
-  const { id: conversationId } = await ok(manager.post(`/orgs/${firm.id}/conversations`, talk))
+  const { id: conversationId } = await ok(manager.post(`/orgs/${org.id}/conversations`, talk))
   const form = new FormData()
   form.set("file", new Blob([FILE_TEXT]), "menu.txt")
   const upload = await ok(zoe.post("/uploads", form))
@@ -38,7 +38,7 @@ export async function firmWithHistory(world: World) {
     await socket.next("message.new")
   }
   await socket.close()
-  return { ...firm, conversationId, uploadPath: upload.path as string }
+  return { ...org, conversationId, uploadPath: upload.path as string }
 }
 
 /** Every row of every table, in a form that compares equal across databases. */

@@ -7,7 +7,7 @@ export const describeOnPostgres = POSTGRES_URL ? describe : describe.skip
 
 /**
  * One world for the tests of a file or a `describe`. Before each test its clock goes back to the
- * start and its mail is emptied. Rows stay, so each test makes its own firm.
+ * start and its mail is emptied. Rows stay, so each test makes its own organisation.
  */
 export function sharedWorld(options: WorldOptions = {}) {
   let world: World

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react"
+import Bell from "lucide-react-native/icons/bell"
+import CheckCheck from "lucide-react-native/icons/check-check"
+
+import { FailureNotice } from "@/components/Common/FailureNotice"
+import { IconButton } from "@/components/Common/IconButton"
+import { Page } from "@/components/Common/Page"
+import { PagedList } from "@/components/Common/PagedList"
+import { useAlertPagesInfiniteQuery, useMarkAlertsReadMutation } from "@/services/api/alertsApi"
+import { useHomeCounts } from "@/services/hooks/useHomeCounts"
+import { useMe } from "@/services/hooks/useMe"
+import { useMembership } from "@/services/hooks/useMembership"
+import { useOrgClock } from "@/services/hooks/useOrgClock"
+import { openAlert } from "@/services/live/openAlert"
+import { useAppDispatch } from "@/store/hooks"
+import { dayInWords } from "@/utils/dates"
+import type { Alert } from "@core/contract/alerts"
+import { dateIn, timeIn } from "@core/rules/time"
+
+import { AlertRow } from "./AlertRow"
+
+export function AlertsScreen(): ReactElement {
+  const dispatch = useAppDispatch()
+  const { memberships } = useMe()
+  const { orgId, timezone } = useMembership()
+  const { today } = useOrgClock()
+  const { unreadAlerts } = useHomeCounts()
+  const alerts = useAlertPagesInfiniteQuery({})
+  const [markRead, marking] = useMarkAlertsReadMutation()
+  const markAll = (): void => void markRead({ body: {} })
+
+  function captionOf(alert: Alert): string {
+    const day = dayInWords(dateIn(alert.createdAt, timezone), today)
+    const when = `${day}, ${timeIn(alert.createdAt, timezone)}`
+    return memberships.length > 1 || alert.orgId !== orgId ? `${when} · ${alert.orgName}` : when
+  }
+
+  return (
+    <Page
+      scroll={false}
+      action={
+        <IconButton
+          icon={CheckCheck}
+          colour="onBar"
+          label="Mark all read"
+          disabled={unreadAlerts === 0 || marking.isLoading}
+          onPress={markAll}
+        />
+      }
+    >
+      <PagedList
+        query={alerts}
+        gap={0}
+        keyOf={(alert) => alert.id}
+        header={marking.error && <FailureNotice error={marking.error} onRetry={markAll} />}
+        renderItem={(alert) => (
+          <AlertRow
+            alert={alert}
+            caption={captionOf(alert)}
+            onPress={() => dispatch(openAlert(alert))}
+          />
+        )}
+        empty={{
+          icon: Bell,
+          title: "No alerts yet",
+          hint: "News of offers, replies, hours and messages arrives here.",
+        }}
+      />
+    </Page>
+  )
+}

@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from "react"
+import { zodResolver } from "@hookform/resolvers/zod"
+import Building from "lucide-react-native/icons/building"
+import LogOut from "lucide-react-native/icons/log-out"
+import Trash from "lucide-react-native/icons/trash"
+import { useForm } from "react-hook-form"
+import { YStack } from "tamagui"
+
+import { Button } from "@/components/Common/Button"
+import { FailureNotice } from "@/components/Common/FailureNotice"
+import { MenuRow } from "@/components/Common/MenuRow"
+import { Page } from "@/components/Common/Page"
+import { RowGroup } from "@/components/Common/RowGroup"
+import { TextField } from "@/components/Common/TextField"
+import { Welcome } from "@/components/SignIn/Welcome"
+import type { ScreenProps } from "@/screens/ScreenProps"
+import { asFailure } from "@/services/api/failure"
+import { usePreviewJoinMutation } from "@/services/api/orgsApi"
+import { useHandOff } from "@/services/hooks/useHandOff"
+import { useMe } from "@/services/hooks/useMe"
+import { useAppDispatch } from "@/store/hooks"
+import { signOut } from "@/store/sessionThunks"
+import { FONTS, textLength } from "@/tamagui.config"
+import { orgRoutes } from "@core/contract/orgs"
+
+import { JoinConfirmation } from "./JoinConfirmation"
+
+export function JoinScreen({ navigation }: ScreenProps<"Join">): ReactElement {
+  const dispatch = useAppDispatch()
+  const { user, memberships } = useMe()
+  const { openConsole } = useHandOff()
+  const [preview, previewing] = usePreviewJoinMutation()
+  const [found, setFound] = useState<{ joinCode: string; orgName: string }>()
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(orgRoutes.previewJoin.body),
+    defaultValues: { joinCode: "" },
+  })
+  const submit = handleSubmit(async (body) => {
+    const { data } = await preview({ body })
+    if (data) setFound({ ...body, ...data })
+  })
+
+  if (found) return <JoinConfirmation {...found} onWrongOne={() => setFound(undefined)} />
+
+  const failure = previewing.error && asFailure(previewing.error)
+  const aboutTheCode = failure?.kind === "refused" && failure.status !== 429
+  return (
+    <Page>
+      <Welcome title="Join your team" intro="Ask your manager for the 8-character code." />
+      <TextField
+        control={control}
+        name="joinCode"
+        label="Join code"
+        error={aboutTheCode ? failure.message : undefined}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChangeText={() => previewing.isError && previewing.reset()}
+        onSubmitEditing={() => void submit()}
+        style={{
+          minHeight: 56,
+          fontFamily: FONTS.strong,
+          fontSize: textLength(20),
+          letterSpacing: 3,
+          textAlign: "center",
+        }}
+      />
+      {!aboutTheCode && <FailureNotice error={failure} />}
+      <Button label="Continue" busy={previewing.isLoading} onPress={() => void submit()} />
+      {memberships.length === 0 && (
+        <YStack flexGrow={1} justifyContent="flex-end" paddingTop="$lg">
+          <RowGroup>
+            <MenuRow
+              icon={Building}
+              label="Setting up an organisation?"
+              value="Create it in the web app"
+              onPress={openConsole}
+            />
+            <MenuRow
+              icon={LogOut}
+              label="Sign out"
+              value={user.email}
+              onPress={() => void dispatch(signOut())}
+            />
+            <MenuRow
+              danger
+              icon={Trash}
+              label="Delete account"
+              onPress={() => navigation.navigate("DeleteAccount")}
+            />
+          </RowGroup>
+        </YStack>
+      )}
+    </Page>
+  )
+}

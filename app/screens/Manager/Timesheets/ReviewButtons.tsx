@@ -1,0 +1,47 @@
+import type { ReactElement } from "react"
+
+import { AppText } from "@/components/Common/AppText"
+import { Button } from "@/components/Common/Button"
+import { Columns } from "@/components/Forms/Columns"
+import type { Timesheet } from "@core/contract/timesheets"
+
+interface ReviewButtonsProps {
+  sheet: Timesheet
+  busy: boolean
+  disabled: boolean
+  onApprove: () => void
+  onReturn: () => void
+}
+
+export function ReviewButtons({
+  sheet,
+  busy,
+  disabled,
+  onApprove,
+  onReturn,
+}: ReviewButtonsProps): ReactElement {
+  if (!sheet.canReview)
+    return <AppText tone="quiet">Another manager reviews your own hours.</AppText>
+  const about = `${sheet.userName}, ${sheet.shift.title}`
+  return (
+    <Columns>
+      {sheet.status === "submitted" && (
+        <Button
+          kind="secondary"
+          label="Return"
+          accessibilityLabel={`Return: ${about}`}
+          disabled={disabled || busy}
+          onPress={onReturn}
+        />
+      )}
+      <Button
+        kind="accept"
+        label="Approve"
+        accessibilityLabel={`Approve: ${about}`}
+        busy={busy}
+        disabled={disabled}
+        onPress={onApprove}
+      />
+    </Columns>
+  )
+}

@@ -1,0 +1,128 @@
+import { type ReactElement, useEffect, useState } from "react"
+import { Image, StyleSheet, View } from "react-native"
+
+import { AppText } from "@/components/Common/AppText"
+import { Button } from "@/components/Common/Button"
+import { FieldError } from "@/components/Common/FieldError"
+import { Loading } from "@/components/Common/Loading"
+import { Sheet } from "@/components/Common/Sheet"
+import { Tappable } from "@/components/Common/Tappable"
+import { formatSize } from "@/components/Messages/wording"
+import { fetchAttachment, openAttachment } from "@/services/chat/attachments"
+import { useIsOffline } from "@/services/hooks/useIsOffline"
+import { useAppDispatch } from "@/store/hooks"
+import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+import type { Attachment } from "@core/contract/chat"
+
+import { FileLine } from "./FileLine"
+
+interface SharedProps {
+  attachment: Attachment
+}
+
+function useOpening(attachment: Attachment): { busy: boolean; problem?: string; open(): void } {
+  const dispatch = useAppDispatch()
+  const [state, setState] = useState<"idle" | "busy" | "failed">("idle")
+  return {
+    busy: state === "busy",
+    problem:
+      state === "failed"
+        ? "It could not be opened. Check your connection and try again."
+        : undefined,
+    open() {
+      setState("busy")
+      dispatch(openAttachment(attachment)).then(
+        () => setState("idle"),
+        () => setState("failed"),
+      )
+    },
+  }
+}
+
+export function SharedFile({ attachment }: SharedProps): ReactElement {
+  const { busy, problem, open } = useOpening(attachment)
+  const { name, sizeBytes } = attachment
+  return (
+    <>
+      <Tappable label={`Open ${name}, ${formatSize(sizeBytes)}`} disabled={busy} onPress={open}>
+        <FileLine name={name} sizeBytes={sizeBytes} busy={busy} />
+      </Tappable>
+      <FieldError message={problem} />
+    </>
+  )
+}
+
+export function SharedPhoto({ attachment }: SharedProps): ReactElement {
+  const dispatch = useAppDispatch()
+  const offline = useIsOffline()
+  const opening = useOpening(attachment)
+  /** Null once the download has failed. */
+  const [uri, setUri] = useState<string | null>()
+  const [tries, setTries] = useState(0)
+  const [enlarged, setEnlarged] = useState(false)
+
+  useEffect(() => {
+    dispatch(fetchAttachment(attachment)).then(setUri, () => setUri(null))
+  }, [dispatch, attachment, offline, tries])
+
+  function retry(): void {
+    setUri(undefined)
+    setTries(tries + 1)
+  }
+
+  const { name, width, height } = attachment
+  const aspectRatio = width && height ? width / height : 1
+  // The frame has its final size from the start, so the thread does not jump as photos load.
+  const frame = [styles.frame, { aspectRatio: Math.min(1.6, Math.max(0.75, aspectRatio)) }]
+  if (uri === undefined) {
+    return (
+      <View style={frame}>
+        <Loading />
+      </View>
+    )
+  }
+  if (uri === null) {
+    return (
+      <Tappable onPress={retry} style={frame}>
+        <AppText textAlign="center" padding={SPACE.md}>
+          This photo did not load. Tap to try again.
+        </AppText>
+      </Tappable>
+    )
+  }
+  return (
+    <>
+      <Tappable label={`View photo ${name}`} onPress={() => setEnlarged(true)} style={frame}>
+        <Image source={{ uri }} style={StyleSheet.absoluteFill} onError={() => setUri(null)} />
+      </Tappable>
+      <Sheet
+        open={enlarged}
+        title="Photo"
+        onClose={() => setEnlarged(false)}
+        footer={
+          <>
+            <FieldError message={opening.problem} />
+            <Button
+              kind="secondary"
+              label="Save or share"
+              busy={opening.busy}
+              onPress={opening.open}
+            />
+          </>
+        }
+      >
+        <Image source={{ uri }} accessibilityLabel={name} style={{ width: "100%", aspectRatio }} />
+      </Sheet>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: "100%",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: RADIUS.md,
+    backgroundColor: COLOURS.chip,
+  },
+})

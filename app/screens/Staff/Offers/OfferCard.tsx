@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from "react"
+import Banknote from "lucide-react-native/icons/banknote"
+import Briefcase from "lucide-react-native/icons/briefcase"
+import Hourglass from "lucide-react-native/icons/hourglass"
+import MapPin from "lucide-react-native/icons/map-pin"
+
+import { AppText } from "@/components/Common/AppText"
+import { IconLine } from "@/components/Common/IconLine"
+import { ShiftRow } from "@/components/Shifts/ShiftRow"
+import { OFFER_PILLS } from "@/components/Shifts/statuses"
+import type { OwnOffer } from "@core/contract/offers"
+import { formatRate } from "@core/rules/money"
+import { counted } from "@core/rules/text"
+
+interface OfferCardProps {
+  offer: OwnOffer
+  day: string
+  buttons: ReactNode
+  onPress: () => void
+}
+
+export function OfferCard({ offer, day, buttons, onPress }: OfferCardProps): ReactElement {
+  const { shift, status } = offer
+  const isWaiting = status === "available"
+  const pendingGround = status === "pending" ? "openRow" : "card"
+  return (
+    <ShiftRow
+      shift={shift}
+      day={day}
+      pill={status === "pending" ? undefined : OFFER_PILLS[status]}
+      ground={isWaiting ? "waitingRow" : pendingGround}
+      footer={buttons}
+      onPress={onPress}
+    >
+      <IconLine icon={MapPin}>{shift.address}</IconLine>
+      <IconLine icon={Briefcase}>
+        {shift.jobRoleName} · {counted(shift.placesLeft, "place")} left
+      </IconLine>
+      <IconLine icon={Banknote}>
+        <AppText bold>{formatRate(shift.payRate, shift.currency)}</AppText>
+      </IconLine>
+      {isWaiting && <IconLine icon={Hourglass}>Your manager will pick the team</IconLine>}
+    </ShiftRow>
+  )
+}

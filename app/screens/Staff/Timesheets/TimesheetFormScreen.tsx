@@ -1,0 +1,56 @@
+import type { ReactElement } from "react"
+import FileClock from "lucide-react-native/icons/file-clock"
+
+import { Page } from "@/components/Common/Page"
+import { StateMessage } from "@/components/Common/StateMessage"
+import { QueryGate } from "@/components/Forms/QueryGate"
+import { ShiftHeading } from "@/components/Shifts/ShiftHeading"
+import { TIMESHEET_PILLS } from "@/components/Shifts/statuses"
+import type { ScreenProps } from "@/screens/ScreenProps"
+import { useMinute } from "@/services/hooks/useMinute"
+import { useWorked } from "@/services/offline/savedWork"
+import { bookingActions } from "@core/rules/bookings"
+import { hoursAreIn, mayHaveWorked } from "@core/rules/timesheets"
+
+import { HoursForm } from "./HoursForm"
+import { SentHours } from "./SentHours"
+
+const NOT_YET = { title: "This shift has not ended", hint: "Submit your hours once it has." }
+const NOT_WORKED = { title: "No hours to submit", hint: "You are no longer booked on this shift." }
+
+export function TimesheetFormScreen({ route }: ScreenProps<"TimesheetForm">): ReactElement {
+  const now = useMinute()
+  const query = useWorked(route.params.bookingId)
+  return (
+    <QueryGate query={query}>
+      {(worked, staleNotice) => {
+        const { id, shift, timesheet } = worked
+        const heading = (
+          <>
+            {staleNotice}
+            <ShiftHeading
+              shift={shift}
+              now={now}
+              pill={timesheet ? TIMESHEET_PILLS[timesheet.status] : undefined}
+            />
+          </>
+        )
+        if (bookingActions(worked, shift, now).submit) {
+          // Newer times start the form again, under whatever has been typed.
+          const key = [id, shift.version, timesheet?.version].join()
+          return <HoursForm key={key} worked={worked} now={now} heading={heading} />
+        }
+        return (
+          <Page onRefresh={query.refetch}>
+            {heading}
+            {timesheet && hoursAreIn(timesheet) ? (
+              <SentHours sheet={timesheet} shift={shift} />
+            ) : (
+              <StateMessage icon={FileClock} {...(mayHaveWorked(worked) ? NOT_YET : NOT_WORKED)} />
+            )}
+          </Page>
+        )
+      }}
+    </QueryGate>
+  )
+}

@@ -1,0 +1,28 @@
+model Organisation {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  name      String
+  joinCode  String   @unique
+  timezone  String
+  currency  String
+  createdAt DateTime @db.Timestamptz(3)
+
+  memberships   Membership[]
+  jobRoles      JobRole[]
+  notifications Notification[]
+  shifts        Shift[]
+  conversations Conversation[]
+}
+
+model JobRole {
+  id             String  @id @default(uuid(7)) @db.Uuid
+  orgId          String  @db.Uuid
+  name           String
+  defaultPayRate Int
+  chargeRate     Int?
+  archived       Boolean @default(false)
+
+  org    Organisation @relation(fields: [orgId], references: [id])
+  shifts Shift[]
+
+  @@index([orgId])
+}

@@ -1,0 +1,62 @@
+import type { z } from "zod"
+
+import type { me, accountRoutes } from "@core/contract/account"
+import { searchKey } from "@core/rules/text"
+
+import type { Context } from "../../context"
+import type { Tx } from "../../database/client"
+import { announce } from "../../realtime/signals"
+import { signedOut } from "../../refusal"
+import { type Caller, identify } from "../shared/caller.service"
+import { transact } from "../shared/transaction"
+
+type ProfileChange = z.output<typeof accountRoutes.editMe.body>
+
+export function describeCaller({ user, memberships }: Caller): z.input<typeof me> {
+  return { user, memberships: memberships.filter(({ left, unsettled }) => !left || unsettled) }
+}
+
+/** Holds the account until the transaction ends, so that it cannot be deleted meanwhile. */
+export async function lockAccount(tx: Tx, userId: string): Promise<{ name: string }> {
+  const [account] = await tx.$queryRaw<{ name: string }[]>`
+    SELECT name FROM "User" WHERE id = ${userId}::uuid AND "deletedAt" IS NULL FOR NO KEY UPDATE`
+  if (!account) throw signedOut()
+  return account
+}
+
+export async function saveProfile(tx: Tx, userId: string, change: ProfileChange): Promise<void> {
+  if (Object.keys(change).length === 0) return
+  const { name, phone, notificationsOn } = change
+  const { count } = await tx.user.updateMany({
+    where: { id: userId, deletedAt: null },
+    data: { name, phone: phone === "" ? null : phone, notificationsOn },
+  })
+  if (count === 0) throw signedOut()
+  await announce(tx, { topics: ["me"], userIds: [userId] })
+  if (notificationsOn === false) {
+    await tx.notification.updateMany({
+      where: { userId, emailDueAt: { not: null } },
+      data: { emailDueAt: null },
+    })
+  }
+  if (name === undefined && phone === undefined) return
+
+  if (name)
+    await tx.membership.updateMany({ where: { userId }, data: { nameKey: searchKey(name) } })
+  for (const { orgId } of await tx.membership.findMany({ where: { userId, leftAt: null } })) {
+    await announce(tx, { topics: ["members", "shifts", "timesheets"], managersOf: orgId })
+  }
+}
+
+export async function editProfile(
+  ctx: Context,
+  caller: Caller,
+  change: ProfileChange,
+): Promise<z.input<typeof me>> {
+  await transact(ctx, (tx) => saveProfile(tx, caller.userId, change))
+  return describeCaller(await identify(ctx, caller.tokenHash))
+}
+
+export async function savePushToken(db: Tx, sessionId: string, pushToken: string): Promise<void> {
+  await db.session.updateMany({ where: { id: sessionId }, data: { pushToken } })
+}

@@ -1,0 +1,137 @@
+import type { z } from "zod"
+
+import type { sendFrame } from "@core/contract/chat"
+import { previewOf } from "@core/rules/chat"
+import { shownName } from "@core/rules/text"
+
+import type { Context } from "../../context"
+import type { Tx } from "../../database/client"
+import { publish } from "../../realtime/signals"
+import { invalid, notFound } from "../../refusal"
+import { raiseAlerts } from "../alerts/alerts.service"
+import type { Caller } from "../shared/caller.service"
+import { type Limit, spend } from "../shared/limits"
+import { wrongRole } from "../shared/roleCheck"
+import { transact } from "../shared/transaction"
+import { CURRENT_MEMBERS } from "./chat.service"
+import { startShare } from "./shares.service"
+import { claimUpload } from "./uploads.service"
+
+const MESSAGES: Limit = {
+  name: "messages",
+  points: 600,
+  seconds: 60,
+  scaled: true,
+  message: "You are sending messages too quickly.",
+}
+
+type Sent = z.output<typeof sendFrame>
+
+interface Locked {
+  id: string
+  orgId: string
+  title: string
+  staffId: string | null
+  lastSeq: number
+}
+
+/**
+ * Senders take turns on the conversation's row, so `seq` has no gaps and is the order of commits.
+ * The share lock on the membership makes a deactivation come wholly before or after.
+ */
+async function takeTurn(tx: Tx, orgId: string, userId: string, id: string): Promise<Locked> {
+  const active = await tx.$executeRaw`
+    SELECT FROM "Membership"
+    WHERE "orgId" = ${orgId}::uuid AND "userId" = ${userId}::uuid AND active FOR SHARE`
+  if (active === 0) throw wrongRole({ active: false })
+  const [locked] = await tx.$queryRaw<Locked[]>`
+    SELECT id, "orgId", title, "staffId", "lastSeq" FROM "Conversation"
+    WHERE id = ${id}::uuid FOR NO KEY UPDATE`
+  if (!locked) throw notFound()
+  return locked
+}
+
+/** Each person keeps one alert for a conversation: that of its latest message. */
+async function alertMembers(
+  tx: Tx,
+  now: Date,
+  { id, orgId, title, staffId }: Locked,
+  { userId, user }: Caller,
+  preview: string,
+): Promise<void> {
+  const away = await tx.$queryRaw<{ userId: string }[]>`
+    WITH present AS (
+      SELECT "userId" FROM "ConversationMember" WHERE "conversationId" = ${id}::uuid
+        AND ("userId" = ${userId}::uuid OR "openUntil" > ${now})
+    ), replaced AS (
+      DELETE FROM "Notification" WHERE type = 'message' AND "refId" = ${id}::uuid
+        AND "userId" NOT IN (SELECT "userId" FROM present)
+    )
+    SELECT cm."userId" FROM ${CURRENT_MEMBERS}
+    WHERE c.id = ${id}::uuid AND cm."userId" NOT IN (SELECT "userId" FROM present)`
+  await raiseAlerts(tx, now, {
+    orgId,
+    to: away.map((member) => member.userId),
+    type: "message",
+    refId: id,
+    actorId: userId,
+    text: `${shownName(user.name)}${staffId ? "" : ` in ${title}`}: ${preview}`,
+  })
+}
+
+function kindOf({ text, attachment, liveLocation }: Sent): "text" | "attachment" | "location" {
+  if (attachment && liveLocation) {
+    throw invalid("invalid", "A message can have an attachment or a live location, but not both")
+  }
+  if (attachment) return "attachment"
+  if (liveLocation) return "location"
+  if (text) return "text"
+  throw invalid("empty_message", "A message needs text, an attachment or a live location", "text")
+}
+
+/** `repeated` means that this `clientId` was posted before, and nothing was done this time. */
+export async function sendMessage(
+  ctx: Context,
+  caller: Caller,
+  orgId: string,
+  sent: Sent,
+): Promise<{ id: string; repeated: boolean }> {
+  const { userId } = caller
+  const { conversationId, clientId } = sent
+  const kind = kindOf(sent)
+  const text = sent.text || null
+  await spend(ctx, MESSAGES, userId)
+
+  return transact(ctx, async (tx, now) => {
+    const conversation = await takeTurn(tx, orgId, userId, conversationId)
+    const key = { senderId: userId, conversationId, clientId }
+    const earlier = await tx.message.findUnique({
+      where: { senderId_conversationId_clientId: key },
+      select: { id: true },
+    })
+    if (earlier) return { id: earlier.id, repeated: true }
+
+    const seq = conversation.lastSeq + 1
+    const stillIn = await tx.$executeRaw`
+      WITH moved AS (
+        UPDATE "Conversation" SET "lastSeq" = ${seq}, "activeAt" = ${now}
+        WHERE id = ${conversationId}::uuid)
+      UPDATE "ConversationMember" SET "readSeq" = "readSeq" + 1
+      WHERE "conversationId" = ${conversationId}::uuid AND "userId" = ${userId}::uuid`
+    if (stillIn === 0) throw notFound()
+
+    const attachment = sent.attachment
+      ? await claimUpload(tx, now, userId, sent.attachment.path)
+      : null
+    const { id } = await tx.message.create({
+      data: { ...key, seq, kind, text, uploadPath: attachment?.path, sentAt: now },
+      select: { id: true },
+    })
+    if (sent.liveLocation) {
+      await startShare(tx, now, caller, { conversationId, messageId: id }, sent.liveLocation)
+    }
+    await publish(tx, { kind: "message", messageId: id })
+    await alertMembers(tx, now, conversation, caller, previewOf({ kind, text, attachment }))
+    return { id, repeated: false }
+  })
+}

@@ -1,0 +1,109 @@
+import { shiftObstacle } from "@core/rules/shifts"
+
+import type { Context } from "../../context"
+import { Prisma, type Tx } from "../../database/client"
+import { conflict, invalid, notFound, Refusal } from "../../refusal"
+import type { Actor } from "../shared/actor"
+import { nameList } from "../shared/names"
+import { transact } from "../shared/transaction"
+import { blocked } from "../shifts/obstacleRefusal"
+import { settleShift } from "../shifts/settleShift"
+import { alertAbout } from "../shifts/shiftAlerts"
+import { lockShift, type ShiftRow } from "../shifts/shifts.queries"
+import { offerLabel } from "../shifts/shiftWording"
+import { type OfferRow, offersOn } from "./offers.queries"
+
+/** Offers `f` that a shortlist sends again: closed ones, and declines of terms since changed. */
+export const CAN_BE_RESENT = Prisma.sql`
+  (f."closedBy" IS NOT NULL OR (f.status = 'declined' AND f.outdated))`
+
+interface Addressee {
+  userId: string
+  name: string
+  active: boolean
+  jobRoles: string[]
+}
+
+/** The shortlist, or all in the shift's role, kept from being deactivated until the commit. */
+function holdAddressees(
+  tx: Tx,
+  orgId: string,
+  shiftId: string,
+  shortlist: string[] | undefined,
+): Promise<Addressee[]> {
+  const chosen = shortlist
+    ? Prisma.sql`m."userId" = ANY (${shortlist}::uuid[])`
+    : Prisma.sql`m.active AND m."jobRoles" @> ARRAY(
+        SELECT "jobRoleId" FROM "Shift" WHERE id = ${shiftId}::uuid)`
+  // The user comes first, as it does when an account is deleted, so that the two cannot deadlock.
+  return tx.$queryRaw`
+    SELECT m."userId", u.name, m.active, m."jobRoles"::text[]
+    FROM "User" u JOIN "Membership" m ON m."userId" = u.id
+    WHERE m."orgId" = ${orgId}::uuid AND ${chosen}
+    ORDER BY u.id FOR KEY SHARE OF u FOR SHARE OF m`
+}
+
+function checkAddressees(people: Addressee[], shift: ShiftRow, shortlist?: string[]): void {
+  if (shortlist && people.length < new Set(shortlist).size) throw notFound()
+  if (people.length === 0) {
+    const message = `Nobody has the ${shift.jobRoleName} role yet. Give it to someone in Team first.`
+    throw invalid("nobody_in_role", message)
+  }
+  const unfit = people.filter(
+    ({ active, jobRoles }) => !active || !jobRoles.includes(shift.jobRoleId),
+  )
+  if (unfit.length === 0) return
+  // Everyone in the role was eligible when read, so the shift's role changed just before the lock.
+  if (!shortlist) throw conflict("shift_changed", "This shift's role has just changed. Try again.")
+  throw new Refusal(
+    422,
+    "not_eligible",
+    `Nothing was sent. Only active members with the ${shift.jobRoleName} role can be offered ` +
+      `this shift, which leaves out ${nameList(unfit)}.`,
+    { userIds: unfit.map(({ userId }) => userId) },
+  )
+}
+
+export function sendOffers(
+  ctx: Context,
+  actor: Actor,
+  shiftId: string,
+  shortlist?: string[],
+): Promise<{ items: OfferRow[]; nextCursor: null; sent: number }> {
+  return transact(ctx, async (tx, now) => {
+    const people = await holdAddressees(tx, actor.orgId, shiftId, shortlist)
+    const shift = await lockShift(tx, now, shiftId)
+    const obstacle = shiftObstacle(shift, now)
+    if (obstacle && obstacle !== "shift_filled") throw blocked(obstacle)
+    checkAddressees(people, shift, shortlist)
+    const userIds = people.map(({ userId }) => userId)
+
+    if (obstacle) {
+      // A repeat after a lost reply may find that its own offers have filled the shift.
+      const items = await offersOn(tx, shiftId, userIds)
+      if (items.length === userIds.length) return { items, nextCursor: null, sent: 0 }
+      throw conflict(obstacle, "This shift is full. Add a place before offering it to more people.")
+    }
+
+    const sent = await tx.$queryRaw<{ userId: string }[]>`
+      INSERT INTO "Offer" AS f (id, "orgId", "shiftId", "userId", "sentAt")
+      SELECT gen_random_uuid(), ${actor.orgId}::uuid, ${shiftId}::uuid, unnest(${userIds}::uuid[]),
+        ${now}::timestamptz
+      ON CONFLICT ("shiftId", "userId") DO UPDATE
+      SET status = 'pending', "closedBy" = NULL, "respondedAt" = NULL, outdated = false, "sentAt" = ${now}
+      WHERE ${CAN_BE_RESENT} AND (${shortlist !== undefined}
+        OR f."closedBy" IS NULL OR f."closedBy" NOT IN ('passedOver', 'takenOff'))
+      RETURNING "userId"`
+    if (sent.length > 0) {
+      await tx.shift.update({ where: { id: shiftId }, data: { status: "offered" } })
+      await alertAbout(tx, now, shift, {
+        to: sent.map(({ userId }) => userId),
+        type: "offer",
+        text: `New offer: ${offerLabel(shift)}`,
+        actorId: actor.userId,
+      })
+      await settleShift(tx, now, shiftId)
+    }
+    return { items: await offersOn(tx, shiftId, userIds), nextCursor: null, sent: sent.length }
+  })
+}

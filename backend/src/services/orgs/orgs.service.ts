@@ -1,0 +1,89 @@
+import { createHmac } from "node:crypto"
+
+import type { z } from "zod"
+
+import type { Page } from "@core/contract/common"
+import type { Organisation, orgFields } from "@core/contract/orgs"
+import type { RatedRole } from "@core/contract/payroll"
+import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from "@core/rules/joinCode"
+import { searchKey } from "@core/rules/text"
+
+import type { Context } from "../../context"
+import type { Tx } from "../../database/client"
+import { announce } from "../../realtime/signals"
+import { lockAccount } from "../account/account.service"
+import { type Limit, spend } from "../shared/limits"
+import { nextRows, type PageRequest, toPage } from "../shared/paging"
+import { authoriseAgain } from "../shared/roleCheck"
+import { transact } from "../shared/transaction"
+
+const NEW_ORGANISATIONS: Limit = {
+  name: "orgs",
+  points: 50,
+  seconds: 86_400,
+  scaled: true,
+  message: "You have created too many organisations today.",
+}
+
+/** Unguessable without the server's secret, and the same when a request is repeated. */
+function joinCodeFor({ config }: Context, requestId: string): string {
+  const bytes = createHmac("sha256", config.secret).update(`join code ${requestId}`).digest()
+  return Array.from({ length: JOIN_CODE_LENGTH }, (_, place) =>
+    JOIN_CODE_ALPHABET.charAt(bytes.readUInt32BE(place * 4) % JOIN_CODE_ALPHABET.length),
+  ).join("")
+}
+
+export function readOrg(db: Tx, id: string): Promise<Organisation> {
+  return db.organisation.findUniqueOrThrow({ where: { id } })
+}
+
+export async function createOrg(
+  ctx: Context,
+  userId: string,
+  id: string,
+  fields: z.output<typeof orgFields>,
+): Promise<Organisation> {
+  await spend(ctx, NEW_ORGANISATIONS, userId)
+  return transact(ctx, async (tx, now) => {
+    const { name } = await lockAccount(tx, userId)
+    const { count } = await tx.organisation.createMany({
+      data: { ...fields, id, joinCode: joinCodeFor(ctx, id), createdAt: now },
+      skipDuplicates: true,
+    })
+    if (count === 1) {
+      await tx.membership.create({
+        data: { orgId: id, userId, role: "manager", nameKey: searchKey(name), joinedAt: now },
+      })
+      await announce(tx, { topics: ["me"], userIds: [userId] })
+    } else {
+      // A repeat can come long after, and its reply holds today's join code.
+      await authoriseAgain(tx, { orgId: id, userId }, "org.manage")
+    }
+    return readOrg(tx, id)
+  })
+}
+
+export function replaceJoinCode(
+  ctx: Context,
+  id: string,
+  requestId: string,
+): Promise<Organisation> {
+  return transact(ctx, async (tx) => {
+    await announce(tx, { topics: ["org"], managersOf: id })
+    return tx.organisation.update({
+      where: { id },
+      data: { joinCode: joinCodeFor(ctx, requestId) },
+    })
+  })
+}
+
+export async function listJobRoles(
+  db: Tx,
+  orgId: string,
+  { cursor, limit }: PageRequest,
+): Promise<Page<RatedRole>> {
+  const rows = await db.$queryRaw<RatedRole[]>`
+    SELECT * FROM "JobRole" WHERE "orgId" = ${orgId}::uuid
+      ${nextRows({ cursor, limit }, { name: "text", id: "id" })}`
+  return toPage(rows, limit, ({ name, id }) => [name, id])
+}

@@ -1,0 +1,22 @@
+import { DELETED_USER } from "@core/rules/chat"
+import { shownName } from "@core/rules/text"
+
+import { Prisma } from "../../database/client"
+
+// A deleted account keeps its name for its own hours. Everywhere else is named through these.
+
+/** The name of the user `u`, or null for a deleted account. `publicName` words it. */
+export const NAME_UNLESS_DELETED = Prisma.sql`CASE WHEN u."deletedAt" IS NULL THEN u.name END`
+
+export function publicName(name: string | null): string {
+  return name === null ? DELETED_USER : shownName(name)
+}
+
+const MAX_NAMED = 50
+
+/** "Ada, Bo and Cy". */
+export function nameList(people: { name: string }[]): string {
+  const names = people.slice(0, MAX_NAMED).map(({ name }) => shownName(name))
+  if (people.length > MAX_NAMED) names.push(`${people.length - MAX_NAMED} more`)
+  return new Intl.ListFormat("en-GB").format(names)
+}

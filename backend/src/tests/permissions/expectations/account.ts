@@ -1,0 +1,35 @@
+import {
+  type Expectations,
+  anAddress,
+  ANYONE,
+  guess,
+  NEEDS_CODE,
+  NEEDS_PROOF,
+  on,
+  OWNER,
+  SIGNED_IN,
+  SIGNED_IN_WITH_CODE,
+  SIGNED_IN_WITH_PROOF,
+  withBody,
+} from "../callers"
+
+export const EXPECTATIONS: Expectations = {
+  "POST /account-deletion/code": [ANYONE, withBody(anAddress)],
+  "POST /account-deletion/proof": [
+    NEEDS_CODE,
+    (s) => ({ body: { ...guess, email: s.owner.email } }),
+  ],
+  "POST /account-deletion": [NEEDS_PROOF, withBody({ ...guess, confirm: "DELETE" })],
+  "GET /me": [SIGNED_IN],
+  "PATCH /me": [SIGNED_IN, withBody({ notificationsOn: false })],
+  "DELETE /me": [SIGNED_IN, withBody({ confirm: "DELETE" })],
+  "PUT /me/push-token": [SIGNED_IN, withBody({ token: "push" })],
+  "GET /me/deletion": [SIGNED_IN],
+  "GET /me/devices": [SIGNED_IN],
+  "DELETE /me/devices/:id": [OWNER, on((s) => s.tablet.id)()],
+  "POST /me/devices/sign-out-others": [SIGNED_IN],
+  "POST /me/email/old-code": [SIGNED_IN],
+  "POST /me/email/proof": [SIGNED_IN_WITH_CODE, withBody(guess)],
+  "POST /me/email/new-code": [SIGNED_IN_WITH_PROOF, withBody({ ...guess, ...anAddress() })],
+  "PUT /me/email": [SIGNED_IN_WITH_PROOF, withBody({ ...guess, ...anAddress() })],
+}

@@ -1,0 +1,20 @@
+import {
+  type Expectations,
+  ACTIVE_OWNER,
+  ANY_MEMBER,
+  MANAGER,
+  offeredShift,
+  on,
+  onOrg,
+  openOffer,
+} from "../callers"
+
+export const EXPECTATIONS: Expectations = {
+  "GET /shifts/:id/candidates": [MANAGER, on((s) => s.clashing.shift.id)()],
+  "GET /shifts/:id/offers": [MANAGER, on((s) => s.clashing.shift.id)()],
+  "POST /shifts/:id/offers": [MANAGER, offeredShift()],
+  "GET /orgs/:id/offers": [ANY_MEMBER, onOrg()],
+  "POST /offers/:id/accept": [ACTIVE_OWNER, openOffer()],
+  "POST /offers/:id/decline": [ACTIVE_OWNER, openOffer()],
+  "POST /offers/:id/available": [ACTIVE_OWNER, on((s) => s.toConfirm.offerId(s.owner))()],
+}

@@ -1,0 +1,13 @@
+import { type Expectations, MANAGER, march, on, onOrg } from "../callers"
+
+export const EXPECTATIONS: Expectations = {
+  "GET /orgs/:id/rates": [MANAGER, onOrg()],
+  "POST /orgs/:id/job-roles": [MANAGER, onOrg({ name: "Chef", defaultPayRate: 1500 })],
+  "PATCH /job-roles/:id": [MANAGER, on((s) => s.org.jobRoleId)({ defaultPayRate: 9900 })],
+  "PUT /shifts/:id/charge-rate": [MANAGER, on((s) => s.unrated.id)({ chargeRate: 2500 })],
+  "GET /orgs/:id/schedule": [MANAGER, march],
+  "GET /orgs/:id/profit": [MANAGER, march],
+  "GET /orgs/:id/payroll": [MANAGER, march],
+  "GET /orgs/:id/payroll/totals": [MANAGER, march],
+  "GET /orgs/:id/hours.csv": [MANAGER, march],
+}

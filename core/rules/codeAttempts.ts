@@ -1,0 +1,212 @@
+// Every rule about emailed codes, as pure steps on one address's ledger. Times are milliseconds.
+
+export const CODE_DIGITS = 6
+export const CODE_LIFE_SECONDS = 600
+export const RESEND_SECONDS = 60
+const TRIES_PER_CODE = 5
+const LIVE_CODES = 2
+const CODES_PER_HOUR = 10
+export const MISSES_PER_DAY = 20
+const REPEAT_SECONDS = 120
+
+const HOUR = 3_600_000
+const DAY = 24 * HOUR
+
+/** A code serves one purpose. The hourly and daily limits span them all. */
+export type Purpose = "signIn" | "deleteAccount" | "oldAddress" | "newAddress"
+
+interface Secret {
+  purpose: Purpose
+  hash: string
+  at: number
+  misses: number
+}
+
+interface Code extends Secret {
+  /** The request that last missed, so that repeating it after a lost reply costs nothing. */
+  missedBy?: string
+}
+
+/** A used code, which the request that used it may present again. */
+interface Receipt extends Secret {
+  requestKey: string
+  grantId: string
+}
+
+export interface CodeAttempts {
+  /** Oldest first, as is every list here. */
+  codes: Code[]
+  receipts: Receipt[]
+  sent: number[]
+  missed: number[]
+  warned: number[]
+}
+
+export const NO_ATTEMPTS: CodeAttempts = {
+  codes: [],
+  receipts: [],
+  sent: [],
+  missed: [],
+  warned: [],
+}
+
+/** With no `next`, the step changed nothing. */
+export interface Step<Outcome> {
+  outcome: Outcome
+  next?: CodeAttempts
+}
+
+export interface Wait {
+  kind: "tooSoon" | "tooManyCodes" | "paused"
+  seconds: number
+}
+
+export type Verdict =
+  | { kind: "right" | "repeat"; grantId: string }
+  | { kind: "wrong"; attemptsLeft: number }
+  | { kind: "expired" }
+  /** `wait` is what stands between the user and a new code. */
+  | { kind: "locked"; wait: Wait | null }
+  | Wait
+
+export interface Guess {
+  purpose: Purpose
+  hash: string
+  requestKey?: string
+  /** Names what a right guess is given, such as a session, so that a repeat can find it. */
+  grantId: string
+}
+
+function withoutExpired(ledger: CodeAttempts, now: number): CodeAttempts {
+  return {
+    codes: ledger.codes.filter(({ at }) => now < at + CODE_LIFE_SECONDS * 1000),
+    receipts: ledger.receipts.filter(({ at }) => now <= at + REPEAT_SECONDS * 1000),
+    sent: ledger.sent.filter((at) => now < at + HOUR),
+    missed: ledger.missed.filter((at) => now < at + DAY),
+    warned: ledger.warned.filter((at) => now < at + DAY),
+  }
+}
+
+/** After this, the ledger says no more than an empty one. */
+export function emptyAfter({ codes, receipts, sent, missed, warned }: CodeAttempts): number {
+  const hourly = [...sent, ...[...codes, ...receipts].map(({ at }) => at)].map((at) => at + HOUR)
+  return Math.max(0, ...hourly, ...[...missed, ...warned].map((at) => at + DAY))
+}
+
+function waitFor(kind: Wait["kind"], since: number | undefined, span: number, now: number): Wait[] {
+  const seconds = since === undefined ? 0 : Math.ceil((since + span - now) / 1000)
+  return seconds > 0 ? [{ kind, seconds }] : []
+}
+
+function pauseOf({ missed }: CodeAttempts, now: number): Wait[] {
+  return waitFor("paused", missed[missed.length - MISSES_PER_DAY], DAY, now)
+}
+
+function codesFor({ codes }: CodeAttempts, purpose: Purpose): Code[] {
+  return codes.filter((code) => code.purpose === purpose)
+}
+
+/** The longest of the waits before another code may be sent. */
+function waitToSend(ledger: CodeAttempts, purpose: Purpose, now: number): Wait | null {
+  const waits = [
+    ...pauseOf(ledger, now),
+    ...waitFor("tooManyCodes", ledger.sent[ledger.sent.length - CODES_PER_HOUR], HOUR, now),
+    ...waitFor("tooSoon", codesFor(ledger, purpose).pop()?.at, RESEND_SECONDS * 1000, now),
+  ]
+  return waits.sort((a, b) => b.seconds - a.seconds)[0] ?? null
+}
+
+export function addCode(
+  stored: CodeAttempts,
+  { purpose, hash }: Pick<Secret, "purpose" | "hash">,
+  now: number,
+): Step<Wait | null> {
+  const ledger = withoutExpired(stored, now)
+  const wait = waitToSend(ledger, purpose, now)
+  if (wait) return { outcome: wait }
+  // The code that this one displaces is kept, so that it can return if the mail fails.
+  const dropped = codesFor(ledger, purpose).slice(0, -LIVE_CODES)
+  const codes = ledger.codes.filter((code) => !dropped.includes(code))
+  codes.push({ purpose, hash, at: now, misses: 0 })
+  return { outcome: null, next: { ...ledger, codes, sent: [...ledger.sent, now] } }
+}
+
+/** Undoes `addCode` for a code whose mail did not go. Wrong tries made meanwhile still count. */
+export function withdrawCode(ledger: CodeAttempts, hash: string, at: number): Step<void> {
+  const entry = ledger.sent.indexOf(at)
+  const codes = ledger.codes.filter((code) => code.hash !== hash || code.at !== at)
+  const sent = ledger.sent.filter((_, index) => index !== entry)
+  return { outcome: undefined, next: { ...ledger, codes, sent } }
+}
+
+function hasTries({ misses }: Secret): boolean {
+  return misses < TRIES_PER_CODE
+}
+
+function liveCodes(ledger: CodeAttempts, purpose: Purpose): Code[] {
+  return codesFor(ledger, purpose).slice(-LIVE_CODES).filter(hasTries)
+}
+
+/** What someone who has not given a right code is told. It never depends on what they gave. */
+function refusalOf(ledger: CodeAttempts, purpose: Purpose, now: number): Verdict {
+  const live = liveCodes(ledger, purpose)
+  if (live.length === 0 && codesFor(ledger, purpose).length > 0) {
+    return { kind: "locked", wait: waitToSend(ledger, purpose, now) }
+  }
+  const [pause] = pauseOf(ledger, now)
+  if (pause) return pause
+  if (live.length === 0) return { kind: "expired" }
+  const onCode = TRIES_PER_CODE - Math.min(...live.map(({ misses }) => misses))
+  return { kind: "wrong", attemptsLeft: Math.min(onCode, MISSES_PER_DAY - ledger.missed.length) }
+}
+
+export function judgeGuess(stored: CodeAttempts, guess: Guess, now: number): Step<Verdict> {
+  const { purpose, hash, requestKey, grantId } = guess
+  const ledger = withoutExpired(stored, now)
+  const live = liveCodes(ledger, purpose)
+  const receipts = ledger.receipts.filter(
+    (receipt) => receipt.purpose === purpose && receipt.requestKey === requestKey,
+  )
+  const judged: Secret[] = [...live, ...receipts.filter(hasTries)]
+  const missedBy = requestKey && requestKey + hash
+  const alreadyMissed = missedBy !== undefined && live[live.length - 1]?.missedBy === missedBy
+  if (judged.length === 0 || alreadyMissed || pauseOf(ledger, now).length > 0) {
+    return { outcome: refusalOf(ledger, purpose, now) }
+  }
+
+  if (live.some((code) => code.hash === hash)) {
+    const receipt = requestKey ? [{ purpose, hash, at: now, misses: 0, requestKey, grantId }] : []
+    const codes = ledger.codes.filter((code) => code.purpose !== purpose)
+    const next = { ...ledger, codes, receipts: [...ledger.receipts, ...receipt] }
+    return { outcome: { kind: "right", grantId }, next }
+  }
+  const repeated = receipts.find((receipt) => hasTries(receipt) && receipt.hash === hash)
+  if (repeated) return { outcome: { kind: "repeat", grantId: repeated.grantId } }
+
+  const counted = <Kept extends Secret>(kept: Kept, extra?: object): Kept =>
+    judged.includes(kept) ? { ...kept, ...extra, misses: kept.misses + 1 } : kept
+  const next = {
+    ...ledger,
+    codes: ledger.codes.map((code) => counted(code, { missedBy })),
+    receipts: ledger.receipts.map((receipt) => counted(receipt)),
+    missed: [...ledger.missed, now],
+  }
+  return { outcome: refusalOf(next, purpose, now), next }
+}
+
+/** True for the one caller in a day who should tell the owner that their address is paused. */
+export function claimWarning(stored: CodeAttempts, now: number): Step<boolean> {
+  const ledger = withoutExpired(stored, now)
+  if (pauseOf(ledger, now).length === 0 || ledger.warned.length > 0) return { outcome: false }
+  return { outcome: true, next: { ...ledger, warned: [now] } }
+}
+
+export function releaseWarning(ledger: CodeAttempts): Step<void> {
+  return { outcome: undefined, next: { ...ledger, warned: [] } }
+}
+
+/** Forgets the counts and the codes that were guessed at. True if there was a wait to clear. */
+export function clearWaits(stored: CodeAttempts, now: number): Step<boolean> {
+  const wait = waitToSend(withoutExpired(stored, now), "signIn", now)
+  return { outcome: wait !== null, next: NO_ATTEMPTS }
+}
