@@ -6,8 +6,6 @@ import { version } from "./package.json"
 const NAVY = "#26567B"
 const APP_ID = process.env.APP_ID ?? "com.example.shifttimesheet"
 const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY
-/** scripts/build-web sets this for the managers' web app, which is a second export. */
-const isConsole = process.env.WEB_TARGET === "console"
 
 const CAMERA_REASON = "The camera takes the photos that you send in messages."
 
@@ -16,6 +14,8 @@ const config: ExpoConfig = {
   slug: "shift-timesheet",
   scheme: "shifttimesheet",
   version,
+  // scripts/build-web makes the browser build.
+  platforms: ["ios", "android"],
   orientation: "default",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
@@ -42,8 +42,6 @@ const config: ExpoConfig = {
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
-  web: { output: "single", favicon: "./assets/favicon.png", themeColor: NAVY, lang: "en" },
-  experiments: { baseUrl: isConsole ? "/console" : undefined },
   extra: { hasMapsKey: Boolean(MAPS_KEY) },
   plugins: [
     "expo-dev-client",

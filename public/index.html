@@ -1,12 +1,14 @@
 <!doctype html>
-<html lang="%LANG_ISO_CODE%">
+<html lang="en">
   <head>
     <meta charset="utf-8" />
     <meta
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <title>%WEB_TITLE%</title>
+    <meta name="theme-color" content="#26567b" />
+    <title>Shift Timesheet</title>
+    <link rel="icon" href="/favicon.png" />
     <style>
       html,
       body,

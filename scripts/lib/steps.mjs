@@ -48,10 +48,10 @@ function fingerprint(inputs) {
   return hash.digest("hex")
 }
 
-/** Runs `work` unless `folder` was made from these very inputs. */
-async function step(label, folder, inputs, work) {
+/** Runs `work` unless `folder` was made from these very inputs, with this very setting. */
+async function step(label, folder, inputs, work, setting = "") {
   const stamp = join(ROOT, folder, ".built-from")
-  const wanted = fingerprint(inputs)
+  const wanted = fingerprint(inputs) + setting
   if (existsSync(stamp) && readFileSync(stamp, "utf8") === wanted) return
   await announce(label, work)
   writeFileSync(stamp, wanted)
@@ -111,11 +111,8 @@ export async function buildServer() {
 
 export async function buildWeb() {
   await setUp()
-  const inputs = [
-    ...["app", "assets", "console", "core", "public", "index.tsx", "scripts/build-web"],
-    ...["app.config.ts", "babel.config.js", "metro.config.js"],
-  ]
-  await step("Building the app and the console (a few minutes)", "dist/web", inputs, () =>
-    run(process.execPath, ["scripts/build-web", "--out", "dist/web"], { stdio: ["ignore", 2, 2] }),
-  )
+  const inputs = ["app", "assets", "console", "core", "public", "scripts", "index.tsx"]
+  const work = () =>
+    run(process.execPath, ["scripts/build-web", "--out", "dist/web"], { stdio: ["ignore", 2, 2] })
+  await step("Building the app and the web app", "dist/web", inputs, work, process.env.WEB_COMPRESS)
 }

@@ -4,11 +4,10 @@ import { extname, join } from "node:path"
 import { type ErrorRequestHandler, Router } from "express"
 import expressStaticGzip from "express-static-gzip"
 
-/** Expo puts a hash of a file's content in its name, so that name never changes meaning. */
-const HASHED = /[.-][0-9a-f]{32}[.@]/
-
-function setCacheHeaders(response: ServerResponse, path: string): void {
-  const cache = HASHED.test(path) ? "public, max-age=31536000, immutable" : "no-cache"
+/** The build puts a hash of its content in the name of every file in `static`, so none changes. */
+function setCacheHeaders(response: ServerResponse): void {
+  const hashed = response.req.url?.split("?")[0]?.includes("/static/")
+  const cache = hashed ? "public, max-age=31536000, immutable" : "no-cache"
   response.setHeader("Cache-Control", cache)
 }
 
@@ -31,7 +30,7 @@ const plainError: ErrorRequestHandler = (error, _request, response, next) => {
   response.sendStatus((error as { status?: number }).status ?? 500)
 }
 
-/** The console at /console, and the phone app's browser build everywhere else. */
+/** The web app at /console, and the phone app's browser build everywhere else. */
 export function webPages(webDir: string): Router {
   return Router()
     .use("/console", site(join(webDir, "console")))
