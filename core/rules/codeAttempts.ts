@@ -1,4 +1,5 @@
-// Every rule about emailed codes, as pure steps on one address's ledger. Times are milliseconds.
+// Every rule about emailed codes, as pure functions of one address's attempts.
+// Times are in milliseconds.
 
 export const CODE_DIGITS = 6
 export const CODE_LIFE_SECONDS = 600
@@ -77,17 +78,17 @@ export interface Guess {
   grantId: string
 }
 
-function withoutExpired(ledger: CodeAttempts, now: number): CodeAttempts {
+function withoutExpired(attempts: CodeAttempts, now: number): CodeAttempts {
   return {
-    codes: ledger.codes.filter(({ at }) => now < at + CODE_LIFE_SECONDS * 1000),
-    receipts: ledger.receipts.filter(({ at }) => now <= at + REPEAT_SECONDS * 1000),
-    sent: ledger.sent.filter((at) => now < at + HOUR),
-    missed: ledger.missed.filter((at) => now < at + DAY),
-    warned: ledger.warned.filter((at) => now < at + DAY),
+    codes: attempts.codes.filter(({ at }) => now < at + CODE_LIFE_SECONDS * 1000),
+    receipts: attempts.receipts.filter(({ at }) => now <= at + REPEAT_SECONDS * 1000),
+    sent: attempts.sent.filter((at) => now < at + HOUR),
+    missed: attempts.missed.filter((at) => now < at + DAY),
+    warned: attempts.warned.filter((at) => now < at + DAY),
   }
 }
 
-/** After this, the ledger says no more than an empty one. */
+/** The time after which everything in these attempts has expired, so they can be deleted. */
 export function emptyAfter({ codes, receipts, sent, missed, warned }: CodeAttempts): number {
   const hourly = [...sent, ...[...codes, ...receipts].map(({ at }) => at)].map((at) => at + HOUR)
   return Math.max(0, ...hourly, ...[...missed, ...warned].map((at) => at + DAY))
@@ -107,11 +108,11 @@ function codesFor({ codes }: CodeAttempts, purpose: Purpose): Code[] {
 }
 
 /** The longest of the waits before another code may be sent. */
-function waitToSend(ledger: CodeAttempts, purpose: Purpose, now: number): Wait | null {
+function waitToSend(attempts: CodeAttempts, purpose: Purpose, now: number): Wait | null {
   const waits = [
-    ...pauseOf(ledger, now),
-    ...waitFor("tooManyCodes", ledger.sent[ledger.sent.length - CODES_PER_HOUR], HOUR, now),
-    ...waitFor("tooSoon", codesFor(ledger, purpose).pop()?.at, RESEND_SECONDS * 1000, now),
+    ...pauseOf(attempts, now),
+    ...waitFor("tooManyCodes", attempts.sent[attempts.sent.length - CODES_PER_HOUR], HOUR, now),
+    ...waitFor("tooSoon", codesFor(attempts, purpose).pop()?.at, RESEND_SECONDS * 1000, now),
   ]
   return waits.sort((a, b) => b.seconds - a.seconds)[0] ?? null
 }
@@ -121,63 +122,63 @@ export function addCode(
   { purpose, hash }: Pick<Secret, "purpose" | "hash">,
   now: number,
 ): Step<Wait | null> {
-  const ledger = withoutExpired(stored, now)
-  const wait = waitToSend(ledger, purpose, now)
+  const attempts = withoutExpired(stored, now)
+  const wait = waitToSend(attempts, purpose, now)
   if (wait) return { outcome: wait }
   // The code that this one displaces is kept, so that it can return if the mail fails.
-  const dropped = codesFor(ledger, purpose).slice(0, -LIVE_CODES)
-  const codes = ledger.codes.filter((code) => !dropped.includes(code))
+  const dropped = codesFor(attempts, purpose).slice(0, -LIVE_CODES)
+  const codes = attempts.codes.filter((code) => !dropped.includes(code))
   codes.push({ purpose, hash, at: now, misses: 0 })
-  return { outcome: null, next: { ...ledger, codes, sent: [...ledger.sent, now] } }
+  return { outcome: null, next: { ...attempts, codes, sent: [...attempts.sent, now] } }
 }
 
 /** Undoes `addCode` for a code whose mail did not go. Wrong tries made meanwhile still count. */
-export function withdrawCode(ledger: CodeAttempts, hash: string, at: number): Step<void> {
-  const entry = ledger.sent.indexOf(at)
-  const codes = ledger.codes.filter((code) => code.hash !== hash || code.at !== at)
-  const sent = ledger.sent.filter((_, index) => index !== entry)
-  return { outcome: undefined, next: { ...ledger, codes, sent } }
+export function withdrawCode(attempts: CodeAttempts, hash: string, at: number): Step<void> {
+  const entry = attempts.sent.indexOf(at)
+  const codes = attempts.codes.filter((code) => code.hash !== hash || code.at !== at)
+  const sent = attempts.sent.filter((_, index) => index !== entry)
+  return { outcome: undefined, next: { ...attempts, codes, sent } }
 }
 
 function hasTries({ misses }: Secret): boolean {
   return misses < TRIES_PER_CODE
 }
 
-function liveCodes(ledger: CodeAttempts, purpose: Purpose): Code[] {
-  return codesFor(ledger, purpose).slice(-LIVE_CODES).filter(hasTries)
+function liveCodes(attempts: CodeAttempts, purpose: Purpose): Code[] {
+  return codesFor(attempts, purpose).slice(-LIVE_CODES).filter(hasTries)
 }
 
 /** What someone who has not given a right code is told. It never depends on what they gave. */
-function refusalOf(ledger: CodeAttempts, purpose: Purpose, now: number): Verdict {
-  const live = liveCodes(ledger, purpose)
-  if (live.length === 0 && codesFor(ledger, purpose).length > 0) {
-    return { kind: "locked", wait: waitToSend(ledger, purpose, now) }
+function refusalOf(attempts: CodeAttempts, purpose: Purpose, now: number): Verdict {
+  const live = liveCodes(attempts, purpose)
+  if (live.length === 0 && codesFor(attempts, purpose).length > 0) {
+    return { kind: "locked", wait: waitToSend(attempts, purpose, now) }
   }
-  const [pause] = pauseOf(ledger, now)
+  const [pause] = pauseOf(attempts, now)
   if (pause) return pause
   if (live.length === 0) return { kind: "expired" }
   const onCode = TRIES_PER_CODE - Math.min(...live.map(({ misses }) => misses))
-  return { kind: "wrong", attemptsLeft: Math.min(onCode, MISSES_PER_DAY - ledger.missed.length) }
+  return { kind: "wrong", attemptsLeft: Math.min(onCode, MISSES_PER_DAY - attempts.missed.length) }
 }
 
 export function judgeGuess(stored: CodeAttempts, guess: Guess, now: number): Step<Verdict> {
   const { purpose, hash, requestKey, grantId } = guess
-  const ledger = withoutExpired(stored, now)
-  const live = liveCodes(ledger, purpose)
-  const receipts = ledger.receipts.filter(
+  const attempts = withoutExpired(stored, now)
+  const live = liveCodes(attempts, purpose)
+  const receipts = attempts.receipts.filter(
     (receipt) => receipt.purpose === purpose && receipt.requestKey === requestKey,
   )
   const judged: Secret[] = [...live, ...receipts.filter(hasTries)]
   const missedBy = requestKey && requestKey + hash
   const alreadyMissed = missedBy !== undefined && live[live.length - 1]?.missedBy === missedBy
-  if (judged.length === 0 || alreadyMissed || pauseOf(ledger, now).length > 0) {
-    return { outcome: refusalOf(ledger, purpose, now) }
+  if (judged.length === 0 || alreadyMissed || pauseOf(attempts, now).length > 0) {
+    return { outcome: refusalOf(attempts, purpose, now) }
   }
 
   if (live.some((code) => code.hash === hash)) {
     const receipt = requestKey ? [{ purpose, hash, at: now, misses: 0, requestKey, grantId }] : []
-    const codes = ledger.codes.filter((code) => code.purpose !== purpose)
-    const next = { ...ledger, codes, receipts: [...ledger.receipts, ...receipt] }
+    const codes = attempts.codes.filter((code) => code.purpose !== purpose)
+    const next = { ...attempts, codes, receipts: [...attempts.receipts, ...receipt] }
     return { outcome: { kind: "right", grantId }, next }
   }
   const repeated = receipts.find((receipt) => hasTries(receipt) && receipt.hash === hash)
@@ -186,23 +187,23 @@ export function judgeGuess(stored: CodeAttempts, guess: Guess, now: number): Ste
   const counted = <Kept extends Secret>(kept: Kept, extra?: object): Kept =>
     judged.includes(kept) ? { ...kept, ...extra, misses: kept.misses + 1 } : kept
   const next = {
-    ...ledger,
-    codes: ledger.codes.map((code) => counted(code, { missedBy })),
-    receipts: ledger.receipts.map((receipt) => counted(receipt)),
-    missed: [...ledger.missed, now],
+    ...attempts,
+    codes: attempts.codes.map((code) => counted(code, { missedBy })),
+    receipts: attempts.receipts.map((receipt) => counted(receipt)),
+    missed: [...attempts.missed, now],
   }
   return { outcome: refusalOf(next, purpose, now), next }
 }
 
 /** True for the one caller in a day who should tell the owner that their address is paused. */
 export function claimWarning(stored: CodeAttempts, now: number): Step<boolean> {
-  const ledger = withoutExpired(stored, now)
-  if (pauseOf(ledger, now).length === 0 || ledger.warned.length > 0) return { outcome: false }
-  return { outcome: true, next: { ...ledger, warned: [now] } }
+  const attempts = withoutExpired(stored, now)
+  if (pauseOf(attempts, now).length === 0 || attempts.warned.length > 0) return { outcome: false }
+  return { outcome: true, next: { ...attempts, warned: [now] } }
 }
 
-export function releaseWarning(ledger: CodeAttempts): Step<void> {
-  return { outcome: undefined, next: { ...ledger, warned: [] } }
+export function releaseWarning(attempts: CodeAttempts): Step<void> {
+  return { outcome: undefined, next: { ...attempts, warned: [] } }
 }
 
 /** Forgets the counts and the codes that were guessed at. True if there was a wait to clear. */

@@ -1,11 +1,40 @@
 import { type ReactElement, type Ref, useReducer, useState } from "react"
-import { Platform, StyleSheet, TextInput, type TextStyle, View } from "react-native"
+import { Platform, TextInput, type TextStyle } from "react-native"
+import { styled, XStack, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
-import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 import { CODE_DIGITS } from "@core/rules/codeAttempts"
 
 const onWeb = Platform.OS === "web"
+
+const Cell = styled(YStack, {
+  flex: 1,
+  minHeight: 56,
+  alignItems: "center",
+  justifyContent: "center",
+  borderWidth: 1,
+  borderRadius: "$sm",
+  borderColor: "$fieldBorder",
+  variants: {
+    state: {
+      busy: { backgroundColor: "$sunken" },
+      invalid: { borderColor: "$danger", backgroundColor: "$dangerGround" },
+      active: { borderWidth: 2, borderColor: "$primary", backgroundColor: "$page" },
+    },
+  } as const,
+})
+
+const INVISIBLE_INPUT = {
+  position: "absolute",
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+  color: "transparent",
+  fontSize: 16,
+  // A phone offers no paste menu on a field whose opacity is 0 or whose caret is hidden.
+  ...(onWeb ? { caretColor: "transparent", outlineStyle: "none" } : { opacity: 0.02 }),
+} as TextStyle
 
 interface CodeCellsProps {
   ref: Ref<TextInput>
@@ -35,25 +64,18 @@ export function CodeCells({
   // A render puts the unseen caret back at the end, where the cells show it.
   const [, returnCaret] = useReducer((renders: number) => renders + 1, 0)
   const active = focused && !busy ? Math.min(digits.length, CODE_DIGITS - 1) : -1
+  const restingState = invalid ? "invalid" : busy ? "busy" : undefined
   return (
-    <View {...(onWeb ? { dir: "ltr" } : { style: styles.leftToRight })}>
-      <View aria-hidden testID="code-cells" style={styles.row}>
+    <YStack {...(onWeb ? { dir: "ltr" } : { direction: "ltr" })}>
+      <XStack aria-hidden testID="code-cells" gap="$sm">
         {Array.from({ length: CODE_DIGITS }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.cell,
-              busy && styles.busy,
-              invalid && styles.invalid,
-              index === active && styles.active,
-            ]}
-          >
+          <Cell key={index} state={index === active ? "active" : restingState}>
             <AppText bold fontSize={24} lineHeight={30} maxFontSizeMultiplier={1.5}>
               {digits[index] ?? ""}
             </AppText>
-          </View>
+          </Cell>
         ))}
-      </View>
+      </XStack>
       <TextInput
         ref={ref}
         aria-label="Six-digit code"
@@ -74,31 +96,8 @@ export function CodeCells({
         textContentType="oneTimeCode"
         autoComplete={Platform.OS === "android" ? "email-otp" : "one-time-code"}
         selectionColor="transparent"
-        style={[StyleSheet.absoluteFill, styles.input, UNSEEN]}
+        style={INVISIBLE_INPUT}
       />
-    </View>
+    </YStack>
   )
 }
-
-// A phone offers no paste menu on a field whose opacity is 0 or whose caret is hidden.
-const UNSEEN = (
-  onWeb ? { caretColor: "transparent", outlineStyle: "none" } : { opacity: 0.02 }
-) as TextStyle
-
-const styles = StyleSheet.create({
-  leftToRight: onWeb ? {} : { direction: "ltr" },
-  row: { flexDirection: "row", gap: SPACE.sm },
-  cell: {
-    flex: 1,
-    minHeight: 56,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 1,
-    borderRadius: RADIUS.sm,
-    borderColor: COLOURS.fieldBorder,
-  },
-  busy: { backgroundColor: COLOURS.sunken },
-  invalid: { borderColor: COLOURS.danger, backgroundColor: COLOURS.dangerGround },
-  active: { borderWidth: 2, borderColor: COLOURS.primary, backgroundColor: COLOURS.page },
-  input: { color: "transparent", fontSize: 16 },
-})

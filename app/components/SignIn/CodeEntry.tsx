@@ -29,10 +29,10 @@ export function CodeEntry({
   const input = useRef<TextInput>(null)
   const statusId = useId()
   const entry = useCodeEntry(actions)
-  const { news, needsNewCode } = entry
+  const { result, needsNewCode } = entry
   const wait = useSecondsUntil(Math.max(awaited.resendAt, entry.waitEndsAt))
 
-  const isWrong = news?.kind === "failed" && news.failure.code === "wrong_code"
+  const isWrong = result?.kind === "failed" && result.failure.code === "wrong_code"
   const resendLabel = needsNewCode ? "Send a new code" : "Resend code"
   const waitLabel = wait <= 60 ? `${wait} s` : waitInWords(wait)
 
@@ -62,7 +62,7 @@ export function CodeEntry({
         <YStack id={statusId} minHeight={40}>
           <CodeStatus
             checking={entry.busy === "verify"}
-            news={news}
+            result={result}
             heldBack={awaited.heldBack}
             onRetry={() => {
               input.current?.focus()

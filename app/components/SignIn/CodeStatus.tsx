@@ -11,7 +11,7 @@ import { COLOURS } from "@/tamagui.config"
 import { CODE_LIFE_SECONDS } from "@core/rules/codeAttempts"
 
 import { failureTitle } from "./failureTitle"
-import type { CodeNews } from "./useCodeEntry"
+import type { CodeResult } from "./useCodeEntry"
 
 const HELD_BACK = {
   tooSoon: "We sent a code a moment ago. Enter that one, or wait to resend.",
@@ -21,15 +21,15 @@ const RESENT = "A new code is on its way."
 
 interface CodeStatusProps {
   checking: boolean
-  news: CodeNews | null
+  result: CodeResult | null
   heldBack: AwaitedCode["heldBack"]
   onRetry: () => void
 }
 
 /** The one line or notice under the cells. */
-export function CodeStatus({ checking, news, heldBack, onRetry }: CodeStatusProps): ReactElement {
-  const info = heldBack ? HELD_BACK[heldBack] : news?.kind === "resent" ? RESENT : undefined
-  useAnnouncement(news?.kind === "resent" ? info : undefined)
+export function CodeStatus({ checking, result, heldBack, onRetry }: CodeStatusProps): ReactElement {
+  const info = heldBack ? HELD_BACK[heldBack] : result?.kind === "resent" ? RESENT : undefined
+  useAnnouncement(result?.kind === "resent" ? info : undefined)
 
   if (checking) {
     return (
@@ -39,11 +39,11 @@ export function CodeStatus({ checking, news, heldBack, onRetry }: CodeStatusProp
       </XStack>
     )
   }
-  if (news?.kind === "notSixDigits") {
+  if (result?.kind === "notSixDigits") {
     return <FieldError message="Enter just the six digits from the email." />
   }
-  if (news?.kind === "failed") {
-    const { failure, task } = news
+  if (result?.kind === "failed") {
+    const { failure, task } = result
     if (failure.code === "wrong_code") return <FieldError message={failure.message} />
     // After a failed resend, the button below is the retry.
     const canRetry =

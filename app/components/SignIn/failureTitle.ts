@@ -14,7 +14,7 @@ const BY_KIND: Partial<Record<FailureKind, string>> = {
   portal: "No connection",
 }
 
-/** A few words above the server's own, for the failures that people meet at the door. */
+/** A short title to show above the server's message, for the failures of signing in. */
 export function failureTitle({ code = "", kind }: Failure): string | undefined {
   return BY_CODE[code] ?? BY_KIND[kind]
 }

@@ -9,7 +9,7 @@ import { digitsAfterEdit } from "./typedCode"
 type Task = "verify" | "resend"
 
 /** How the last action went. */
-export type CodeNews =
+export type CodeResult =
   { kind: "resent" } | { kind: "notSixDigits" } | { kind: "failed"; task: Task; failure: Failure }
 
 export interface CodeActions {
@@ -20,7 +20,7 @@ export interface CodeActions {
 interface CodeEntryState {
   digits: string
   busy: Task | null
-  news: CodeNews | null
+  result: CodeResult | null
   /** The server has said that no code is live, so the way on is a new one. */
   needsNewCode: boolean
   /** When a wait that the server named ends. */
@@ -35,7 +35,7 @@ const ENDS_THE_CODE = ["code_locked", "code_expired", "sign_in_paused"]
 export function useCodeEntry(actions: CodeActions): CodeEntryState {
   const [digits, setDigits] = useState("")
   const [busy, setBusy] = useState<Task | null>(null)
-  const [news, setNews] = useState<CodeNews | null>(null)
+  const [result, setResult] = useState<CodeResult | null>(null)
   const [needsNewCode, setNeedsNewCode] = useState(false)
   const [waitEndsAt, setWaitEndsAt] = useState(0)
   // Autofill can change the field twice before a render, so state would not stop a second send.
@@ -45,13 +45,13 @@ export function useCodeEntry(actions: CodeActions): CodeEntryState {
     if (underWay.current.has(task)) return
     underWay.current.add(task)
     setBusy(task)
-    setNews(null)
+    setResult(null)
     const failure = await attempt()
     underWay.current.delete(task)
     setBusy([...underWay.current][0] ?? null)
 
-    if (failure) setNews({ kind: "failed", task, failure })
-    else if (task === "resend") setNews({ kind: "resent" })
+    if (failure) setResult({ kind: "failed", task, failure })
+    else if (task === "resend") setResult({ kind: "resent" })
     if (failure?.retryAfterSeconds) setWaitEndsAt(Date.now() + failure.retryAfterSeconds * 1000)
     const isEnded = ENDS_THE_CODE.includes(failure?.code ?? "")
     const isWrong = failure?.code === "wrong_code"
@@ -61,14 +61,14 @@ export function useCodeEntry(actions: CodeActions): CodeEntryState {
   }
 
   function submit(code: string): void {
-    if (code.length < CODE_DIGITS) return setNews({ kind: "notSixDigits" })
+    if (code.length < CODE_DIGITS) return setResult({ kind: "notSixDigits" })
     void run("verify", () => actions.verify(code))
   }
 
   function edit(typed: string): void {
     if (underWay.current.has("verify")) return
     const next = digitsAfterEdit(digits, typed)
-    if (next === null) return setNews({ kind: "notSixDigits" })
+    if (next === null) return setResult({ kind: "notSixDigits" })
     setDigits(next)
     if (next.length === CODE_DIGITS && next !== digits) submit(next)
   }
@@ -78,6 +78,6 @@ export function useCodeEntry(actions: CodeActions): CodeEntryState {
     void run("resend", actions.resend)
   }
 
-  const state = { digits, busy, news, needsNewCode, waitEndsAt }
+  const state = { digits, busy, result, needsNewCode, waitEndsAt }
   return { ...state, edit, submit: () => submit(digits), resend }
 }

@@ -1,7 +1,9 @@
-/// One address's live codes and recent counts: the `Ledger` of core/rules/codeLedger.ts, as JSON.
-model CodeLedger {
+/// One address's live codes and recent counts: `CodeAttempts` in core/rules/codeAttempts.ts, as JSON.
+model CodeAttempts {
   /// A keyed hash, so that the table names nobody.
   addressKey String   @id
   state      String
   emptyAfter DateTime @db.Timestamptz(3)
+
+  @@map("CodeLedger")
 }

@@ -27,9 +27,9 @@ const action = fc.record({
 })
 const history = fc.array(action, { maxLength: 250, size: "max" })
 
-/** Plays a history, and keeps a plain diary of it to judge the ledger by. */
+/** Plays a history, and keeps a plain log of it to judge the attempts by. */
 function play(actions) {
-  let ledger: CodeAttempts = NO_ATTEMPTS
+  let attempts: CodeAttempts = NO_ATTEMPTS
   let now = DAY
   const codes: { hash: string; purpose: Purpose; at: number; misses: number; used: boolean }[] = []
   const misses: number[] = []
@@ -39,9 +39,9 @@ function play(actions) {
     now += after
     if (kind === "ask" || kind === "failedAsk") {
       const hash = `code ${index}`
-      const { next } = addCode(ledger, { purpose, hash }, now)
+      const { next } = addCode(attempts, { purpose, hash }, now)
       if (!next) return
-      ledger = kind === "ask" ? next : withdrawCode(next, hash, now).next!
+      attempts = kind === "ask" ? next : withdrawCode(next, hash, now).next!
       if (kind === "ask") codes.push({ hash, purpose, at: now, misses: 0, used: false })
       return
     }
@@ -49,16 +49,16 @@ function play(actions) {
     const own = codes.filter((code) => code.purpose === purpose)
     const live = own.slice(-2).filter((c) => !c.used && c.misses < 5 && now - c.at < 10 * MINUTE)
     const paused = misses.filter((at) => now - at < DAY).length >= 20
-    const { outcome, next } = judgeGuess(ledger, { purpose, hash, requestKey, grantId: "g" }, now)
+    const { outcome, next } = judgeGuess(attempts, { purpose, hash, requestKey, grantId: "g" }, now)
     guesses.push({ deserved: !paused && live.some((c) => c.hash === hash), kind: outcome.kind })
     if (outcome.kind === "right") own.forEach((code) => (code.used = true))
     else if (next) {
       live.forEach((code) => code.misses++)
       misses.push(now)
     }
-    ledger = JSON.parse(JSON.stringify(next ?? ledger))
+    attempts = JSON.parse(JSON.stringify(next ?? attempts))
   })
-  return { ledger, now, codes, misses, guesses }
+  return { attempts, now, codes, misses, guesses }
 }
 
 const mostWithin = (times: number[], span: number) =>
@@ -80,7 +80,7 @@ it("admits exactly the two newest unused codes of a purpose, in their time and t
 it("never passes 20 misses a day or 10 codes an hour, and stays small", () => {
   fc.assert(
     fc.property(history, (actions) => {
-      const { ledger, codes, misses } = play(actions)
+      const { attempts, codes, misses } = play(actions)
       expect(mostWithin(misses, DAY)).toBeLessThanOrEqual(20)
       expect(
         mostWithin(
@@ -88,7 +88,7 @@ it("never passes 20 misses a day or 10 codes an hour, and stays small", () => {
           HOUR,
         ),
       ).toBeLessThanOrEqual(10)
-      expect(Object.values(ledger).flat().length).toBeLessThanOrEqual(50)
+      expect(Object.values(attempts).flat().length).toBeLessThanOrEqual(50)
     }),
     SETTINGS,
   )
@@ -97,9 +97,9 @@ it("never passes 20 misses a day or 10 codes an hour, and stays small", () => {
 it("tells nothing about a guess that it does not count", () => {
   fc.assert(
     fc.property(history, (actions) => {
-      const { ledger, now, codes } = play(actions)
+      const { attempts, now, codes } = play(actions)
       const judge = (hash: string) =>
-        judgeGuess(ledger, { purpose: "signIn", hash, grantId: "g" }, now)
+        judgeGuess(attempts, { purpose: "signIn", hash, grantId: "g" }, now)
       const blind = judge("no code")
       if (blind.next) return
       for (const { hash } of codes) expect(judge(hash)).toEqual(blind)
@@ -111,8 +111,9 @@ it("tells nothing about a guess that it does not count", () => {
 it("names a wait that is exactly long enough", () => {
   fc.assert(
     fc.property(history, (actions) => {
-      const { ledger, now } = play(actions)
-      const waitAt = (at: number) => addCode(ledger, { purpose: "signIn", hash: "new" }, at).outcome
+      const { attempts, now } = play(actions)
+      const waitAt = (at: number) =>
+        addCode(attempts, { purpose: "signIn", hash: "new" }, at).outcome
       const seconds = waitAt(now)?.seconds
       if (!seconds) return
       expect(waitAt(now + (seconds - 1) * SECOND)?.seconds).toBe(1)
@@ -125,10 +126,10 @@ it("names a wait that is exactly long enough", () => {
 it("can be swept at `emptyAfter` without changing anything", () => {
   fc.assert(
     fc.property(history, (actions) => {
-      const { ledger } = play(actions)
+      const { attempts } = play(actions)
       const ask = (from: CodeAttempts) =>
-        addCode(from, { purpose: "signIn", hash: "new" }, emptyAfter(ledger))
-      expect(ask(ledger)).toEqual(ask(NO_ATTEMPTS))
+        addCode(from, { purpose: "signIn", hash: "new" }, emptyAfter(attempts))
+      expect(ask(attempts)).toEqual(ask(NO_ATTEMPTS))
     }),
     SETTINGS,
   )

@@ -7,13 +7,13 @@ import { deleteOwnAccount } from "@/services/session/signInThunks"
 import { useAppDispatch } from "@/store/hooks"
 
 import { DeletionConfirm } from "./DeletionConfirm"
-import { DeletionSummary, type Stake } from "./DeletionSummary"
+import { DeletionSummary, type AffectedOrg } from "./DeletionSummary"
 import { HandOverSheet } from "./HandOverSheet"
 
 export function DeleteAccountScreen(): ReactElement {
   const dispatch = useAppDispatch()
   const preview = usePreviewDeletionQuery({})
-  const [handingOver, setHandingOver] = useState<Stake | null>(null)
+  const [handingOver, setHandingOver] = useState<AffectedOrg | null>(null)
   return (
     <NarrowPage>
       <QueryView query={preview}>
@@ -27,7 +27,7 @@ export function DeleteAccountScreen(): ReactElement {
           </>
         )}
       </QueryView>
-      {handingOver && <HandOverSheet stake={handingOver} onClose={() => setHandingOver(null)} />}
+      {handingOver && <HandOverSheet org={handingOver} onClose={() => setHandingOver(null)} />}
     </NarrowPage>
   )
 }

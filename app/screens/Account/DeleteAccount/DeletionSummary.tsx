@@ -11,15 +11,16 @@ import { Section } from "@/components/Common/Section"
 import type { DeletionPreview } from "@core/contract/account"
 import { counted } from "@core/rules/text"
 
-export type Stake = DeletionPreview["organisations"][number]
+export type AffectedOrg = DeletionPreview["organisations"][number]
 
 interface DeletionSummaryProps extends DeletionPreview {
-  handOver: { label: string; onPress: (stake: Stake) => void }
+  handOver: { label: string; onPress: (org: AffectedOrg) => void }
 }
 
 /** What deleting an account will cost and keep, with the things to settle first at the top. */
 export function DeletionSummary({ organisations, handOver }: DeletionSummaryProps): ReactElement {
-  const having = (part: keyof Stake): Stake[] => organisations.filter((stake) => stake[part])
+  const having = (part: keyof AffectedOrg): AffectedOrg[] =>
+    organisations.filter((org) => org[part])
   return (
     <YStack gap="$lg">
       {having("unsubmittedShifts").map(({ orgId, orgName, unsubmittedShifts }) => (
@@ -30,19 +31,19 @@ export function DeletionSummary({ organisations, handOver }: DeletionSummaryProp
           message={`Hours for ${counted(unsubmittedShifts, "shift")} at ${orgName} are not submitted. Submit them from Timesheets first, or you may not be paid for them.`}
         />
       ))}
-      {having("soleManager").map((stake) => (
+      {having("soleManager").map((org) => (
         <Notice
-          key={stake.orgId}
+          key={org.orgId}
           tone="warning"
-          title={`You are the only manager of ${stake.orgName}`}
+          title={`You are the only manager of ${org.orgName}`}
           message={
-            stake.successors > 0
+            org.successors > 0
               ? "Hand over first. Otherwise nobody can offer shifts or approve hours until whoever runs the server appoints a manager."
               : "Nobody else is active there. Export any hours that you need from the web app first."
           }
           action={
-            stake.successors > 0
-              ? { label: handOver.label, onPress: () => handOver.onPress(stake) }
+            org.successors > 0
+              ? { label: handOver.label, onPress: () => handOver.onPress(org) }
               : undefined
           }
         />

@@ -13,17 +13,17 @@ import { useEditMemberMutation, useTeamPagesInfiniteQuery } from "@/services/api
 import type { Member } from "@core/contract/members"
 import { shownName } from "@core/rules/text"
 
-import type { Stake } from "./DeletionSummary"
+import type { AffectedOrg } from "./DeletionSummary"
 
 const SHOWN = 20
 
 interface HandOverSheetProps {
-  stake: Stake
+  org: AffectedOrg
   onClose: () => void
 }
 
-export function HandOverSheet({ stake, onClose }: HandOverSheetProps): ReactElement {
-  const { orgId: id, orgName } = stake
+export function HandOverSheet({ org, onClose }: HandOverSheetProps): ReactElement {
+  const { orgId: id, orgName } = org
   const [search, setSearch] = useState("")
   const [chosen, setChosen] = useState<Member | null>(null)
   const query = { show: "active", search: useDeferredValue(search), limit: SHOWN } as const

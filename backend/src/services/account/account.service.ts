@@ -9,6 +9,7 @@ import { announce } from "../../realtime/signals"
 import { signedOut } from "../../refusal"
 import { type Caller, identify } from "../shared/caller.service"
 import { transact } from "../shared/transaction"
+import { lockUser } from "./account.queries"
 
 type ProfileChange = z.output<typeof accountRoutes.editMe.body>
 
@@ -18,8 +19,7 @@ export function describeCaller({ user, memberships }: Caller): z.input<typeof me
 
 /** Holds the account until the transaction ends, so that it cannot be deleted meanwhile. */
 export async function lockAccount(tx: Tx, userId: string): Promise<{ name: string }> {
-  const [account] = await tx.$queryRaw<{ name: string }[]>`
-    SELECT name FROM "User" WHERE id = ${userId}::uuid AND "deletedAt" IS NULL FOR NO KEY UPDATE`
+  const account = await lockUser(tx, userId)
   if (!account) throw signedOut()
   return account
 }

@@ -27,9 +27,9 @@ export function sendOldAddressCode(ctx: Context, caller: Caller): Promise<CodeSe
 export async function proveOldAddress(
   ctx: Context,
   caller: Caller,
-  answer: CodeSubmission,
+  submission: CodeSubmission,
 ): Promise<{ proof: string }> {
-  await redeemCode(ctx, oldAddressOf(caller), answer)
+  await redeemCode(ctx, oldAddressOf(caller), submission)
   return { proof: issueProof(ctx, "oldAddress", caller.user) }
 }
 
@@ -47,12 +47,12 @@ export async function sendNewAddressCode(
 export async function changeAddress(
   ctx: Context,
   { userId, user, memberships }: Caller,
-  { email, proof, ...answer }: NewAddress & CodeSubmission,
+  { email, proof, ...submission }: NewAddress & CodeSubmission,
 ): Promise<void> {
-  // A repeat after a lost reply.
+  // The address has already changed, so this is a repeat after a lost reply.
   if (email === user.email) return
   checkProof(ctx, "oldAddress", user, proof)
-  await redeemCode(ctx, { purpose: "newAddress", email, userId }, answer)
+  await redeemCode(ctx, { purpose: "newAddress", email, userId }, submission)
   await transact(ctx, async (tx) => {
     const where = { id: userId, email: { in: [user.email, email] } }
     if ((await tx.user.updateMany({ where, data: { email } })).count === 0) throw proofExpired()

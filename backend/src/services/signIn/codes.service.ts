@@ -20,7 +20,8 @@ import type { Context } from "../../context"
 import { MailError } from "../../gateways/mail.gateway"
 import { invalid, Refusal, tooMany, unavailable } from "../../refusal"
 import { keyedHash } from "../shared/keyedHash"
-import { updateCodeAttempts, type Effect } from "./codeAttempts.service"
+import type { Effect } from "./codeAttempts.queries"
+import { updateCodeAttempts } from "./codeAttempts.service"
 import { codeMail, pausedMail } from "./signInMail"
 
 /** What a code is for. It is good for nothing else. */
@@ -96,15 +97,15 @@ export async function sendCode(ctx: Context, challenge: Challenge): Promise<Code
   const { email, purpose } = challenge
   const code = newCode()
   const hash = hashCode(ctx, challenge, code)
-  const { outcome: wait, now } = await updateCodeAttempts(ctx, email, (ledger, at) =>
-    addCode(ledger, { purpose, hash }, at),
+  const { outcome: wait, now } = await updateCodeAttempts(ctx, email, (attempts, at) =>
+    addCode(attempts, { purpose, hash }, at),
   )
   if (wait?.kind === "paused") await warnOwnerOnce(ctx, email)
   if (wait) throw waitRefusal(wait)
   try {
     await ctx.mail.send(codeMail(email, purpose, code))
   } catch (error) {
-    await updateCodeAttempts(ctx, email, (ledger) => withdrawCode(ledger, hash, now))
+    await updateCodeAttempts(ctx, email, (attempts) => withdrawCode(attempts, hash, now))
     throw mailRefusal(ctx, error)
   }
   return { resendInSeconds: RESEND_SECONDS, expiresInSeconds: CODE_LIFE_SECONDS }
@@ -130,7 +131,7 @@ export async function redeemCode(
   const { outcome, result } = await updateCodeAttempts(
     ctx,
     challenge.email,
-    (ledger, now) => judgeGuess(ledger, guess, now),
+    (attempts, now) => judgeGuess(attempts, guess, now),
     (verdict) => (verdict.kind === "right" && grant ? grant(verdict.grantId) : null),
   )
   if ("grantId" in outcome) return { grantId: outcome.grantId, result }

@@ -1,14 +1,12 @@
 import { createHash, randomBytes } from "node:crypto"
 
-import { DAY_MS } from "@core/rules/time"
-
 import type { Context } from "../../context"
-import { Prisma, type Tx } from "../../database/client"
+import type { Prisma, Tx } from "../../database/client"
 import { announce, publish } from "../../realtime/signals"
 import { transact } from "../shared/transaction"
+import { sessionCutoffs } from "./session.queries"
 
-const IDLE_DAYS = 90
-const LIFETIME_DAYS = 365
+export { sessionIsLive } from "./session.queries"
 
 export function hashToken(token: string): string {
   return createHash("sha256").update(token).digest("hex")
@@ -16,20 +14,6 @@ export function hashToken(token: string): string {
 
 export function newToken(): string {
   return randomBytes(32).toString("base64url")
-}
-
-/** A session is live while it was made and last used after these. */
-function sessionCutoffs(now: Date): { createdAfter: Date; usedAfter: Date } {
-  return {
-    createdAfter: new Date(now.getTime() - LIFETIME_DAYS * DAY_MS),
-    usedAfter: new Date(now.getTime() - IDLE_DAYS * DAY_MS),
-  }
-}
-
-/** Whether the session `s` is live. */
-export function sessionIsLive(now: Date): Prisma.Sql {
-  const { createdAfter, usedAfter } = sessionCutoffs(now)
-  return Prisma.sql`s."createdAt" > ${createdAfter} AND s."lastUsedAt" > ${usedAfter}`
 }
 
 export async function openSession(
@@ -45,8 +29,8 @@ export async function openSession(
   return token
 }
 
-/** Closes the sockets, on every node, of this person's tokens that are gone. */
-async function tellOfEndedTokens(tx: Tx, userId: string): Promise<void> {
+/** Has every node close this person's sockets whose sessions have ended. */
+async function announceEndedSessions(tx: Tx, userId: string): Promise<void> {
   await publish(tx, { kind: "sessionsEnded", userId })
   await announce(tx, { topics: ["devices"], userIds: [userId] })
 }
@@ -56,7 +40,7 @@ export async function endSessions(
   where: Prisma.SessionWhereInput & { userId: string },
 ): Promise<number> {
   const { count } = await tx.session.deleteMany({ where })
-  if (count > 0) await tellOfEndedTokens(tx, where.userId)
+  if (count > 0) await announceEndedSessions(tx, where.userId)
   return count
 }
 
@@ -69,7 +53,7 @@ export async function endToken(ctx: Context, tokenHash: string): Promise<void> {
 export function replaceToken(ctx: Context, id: string, tokenHash: string): Promise<boolean> {
   return transact(ctx, async (tx) => {
     const [session] = await tx.session.updateManyAndReturn({ where: { id }, data: { tokenHash } })
-    if (session) await tellOfEndedTokens(tx, session.userId)
+    if (session) await announceEndedSessions(tx, session.userId)
     return session !== undefined
   })
 }

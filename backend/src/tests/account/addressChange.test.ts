@@ -1,4 +1,4 @@
-import { door, newAddress, otherThan, tablesHolding } from "../signIn/signInSteps"
+import { signInSteps, newAddress, otherThan, tablesHolding } from "../signIn/signInSteps"
 import type { Person } from "../support/builders"
 import { MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
@@ -29,8 +29,8 @@ it("moves the account after a code to each address, and tells the old one", asyn
   })
   expect(world.mail.to(ada.email).at(-1)?.subject).toContain("address was changed")
   expect(await tablesHolding(world, ada.email)).toEqual([])
-  expect((await door(world, change.email).signIn()).user.id).toBe(ada.id)
-  expect((await door(world, ada.email).signIn()).user.id).not.toBe(ada.id)
+  expect((await signInSteps(world, change.email).signIn()).user.id).toBe(ada.id)
+  expect((await signInSteps(world, ada.email).signIn()).user.id).not.toBe(ada.id)
 })
 
 it("answers a repeat after a lost reply in the same way", async () => {
@@ -78,10 +78,10 @@ it("keeps its codes and proofs to itself", async () => {
   const [ada, bo] = [await world.person(), await world.person()]
   const { change } = await readyToChange(ada)
   const refusals = [
-    await door(world, change.email).verify(change.code),
+    await signInSteps(world, change.email).verify(change.code),
     await bo.put("/me/email", { ...change, proof: await proofFor(bo) }),
     await world.api.post("/account-deletion", { proof: change.proof, confirm: "DELETE" }),
-    await ada.post("/me/email/proof", { code: await door(world, ada.email).code() }),
+    await ada.post("/me/email/proof", { code: await signInSteps(world, ada.email).code() }),
   ]
   expect(refusals.map(({ status }) => status)).toEqual([422, 422, 409, 422])
 })

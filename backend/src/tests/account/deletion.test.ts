@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 
-import { door, newAddress, otherThan, tablesHolding } from "../signIn/signInSteps"
+import { signInSteps, newAddress, otherThan, tablesHolding } from "../signIn/signInSteps"
 import type { TestOrg, Person } from "../support/builders"
 import { DAY, MINUTE, TEST_EPOCH } from "../support/fakes"
 import { ok } from "../support/http"
@@ -55,7 +55,7 @@ describe("deleting an account", () => {
     expect([(await ada.get("/me")).status, (await tablet.get("/me")).status]).toEqual([401, 401])
     expect(await socket.closed).toBe(4401)
 
-    const { token, user } = await door(world, ada.email).signIn()
+    const { token, user } = await signInSteps(world, ada.email).signIn()
     const fresh = world.withToken(token)
     expect(user.id).not.toBe(ada.id)
     expect(await ok(fresh.get("/me"))).toMatchObject({ user: { name: "" }, memberships: [] })
@@ -216,7 +216,7 @@ describe("the public page", () => {
     const { email } = await world.person()
     const request = { proof: (await proven(email)).proof, ...CONFIRM }
     await ok(world.api.post("/account-deletion", request))
-    const { token } = await door(world, email).signIn()
+    const { token } = await signInSteps(world, email).signIn()
     await ok(world.api.post("/account-deletion", request))
     expect((await world.withToken(token).get("/me")).status).toBe(200)
   })

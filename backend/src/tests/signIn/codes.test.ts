@@ -4,13 +4,13 @@ import { newCode } from "../../services/signIn/codes.service"
 import { MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
-import { door, everythingStored, newAddress, otherThan, tablesHolding } from "./signInSteps"
+import { signInSteps, everythingStored, newAddress, otherThan, tablesHolding } from "./signInSteps"
 
 const world = sharedWorld()
 
 describe("a code", () => {
   it("signs a new address in, and makes its account only then", async () => {
-    const { email, ask, verify } = door(world)
+    const { email, ask, verify } = signInSteps(world)
     expect((await ask()).body).toEqual({ resendInSeconds: 60, expiresInSeconds: 600 })
     expect(await world.db.user.count({ where: { email } })).toBe(0)
     const { token, user } = await ok(verify(world.mail.codeFor(email)))
@@ -21,7 +21,7 @@ describe("a code", () => {
   it("signs a known address in to its own account", async () => {
     const ada = await world.person({ name: "Ada" })
     await ok(ada.put("/me/push-token", { token: "push-1" }))
-    const { user } = await door(world, ada.email).signIn()
+    const { user } = await signInSteps(world, ada.email).signIn()
     expect(user).toEqual((await ok(ada.get("/me"))).user)
   })
 
@@ -29,7 +29,7 @@ describe("a code", () => {
     [599, 200, undefined],
     [600, 422, "code_expired"],
   ])("after %i s answers %i", async (seconds, status, error) => {
-    const { code, verify } = door(world)
+    const { code, verify } = signInSteps(world)
     const right = await code()
     world.clock.advance(seconds * 1000)
     const reply = await verify(right)
@@ -37,20 +37,20 @@ describe("a code", () => {
   })
 
   it("works once", async () => {
-    const { code, verify } = door(world)
+    const { code, verify } = signInSteps(world)
     const right = await code()
     await ok(verify(right))
     expect((await verify(right)).body.error.code).toBe("code_expired")
   })
 
   it("works only for its own address", async () => {
-    const [ada, bo] = [door(world), door(world)]
+    const [ada, bo] = [signInSteps(world), signInSteps(world)]
     const adas = await ada.code()
     expect((await bo.verify(adas)).body.error.code).toBe("code_expired")
   })
 
   it("counts down from 4, locks on the fifth miss, and then refuses the right code", async () => {
-    const { code, verify, miss } = door(world)
+    const { code, verify, miss } = signInSteps(world)
     const right = await code()
     const errors = await miss(5, right)
     expect(errors.map((error) => error.attemptsLeft ?? error.code)).toEqual([
@@ -72,14 +72,14 @@ describe("a code", () => {
   })
 
   it("works on the fifth try", async () => {
-    const { code, verify, miss } = door(world)
+    const { code, verify, miss } = signInSteps(world)
     const right = await code()
     await miss(4, right)
     expect((await verify(right)).status).toBe(200)
   })
 
   it.each([0, 5])("is resent at 60 s and not at 59, after %i misses", async (misses) => {
-    const { email, ask, code, miss } = door(world)
+    const { email, ask, code, miss } = signInSteps(world)
     await miss(misses, await code())
     world.clock.advance(59_000)
     const early = await ask()
@@ -91,7 +91,7 @@ describe("a code", () => {
   })
 
   it("can be followed by another at once when it has been used", async () => {
-    const { signIn } = door(world)
+    const { signIn } = signInSteps(world)
     expect((await signIn()).user.id).toBe((await signIn()).user.id)
   })
 
@@ -103,7 +103,7 @@ describe("a code", () => {
   })
 
   it("is stored only as a keyed hash, under no address, and is in no log or reply", async () => {
-    const { email, ask } = door(world)
+    const { email, ask } = signInSteps(world)
     const { body } = await ask()
     const code = world.mail.codeFor(email)
     const { CodeLedger } = await everythingStored(world)
@@ -118,10 +118,10 @@ describe("a code", () => {
 
 describe("a slow first email", () => {
   async function twoCodes() {
-    const entrance = door(world)
-    const first = await entrance.code()
+    const steps = signInSteps(world)
+    const first = await steps.code()
     world.clock.advance(MINUTE)
-    return { ...entrance, first, second: await entrance.code() }
+    return { ...steps, first, second: await steps.code() }
   }
 
   it.each(["first", "second"] as const)("lets the %s code in, and ends both", async (which) => {
@@ -140,7 +140,7 @@ describe("a slow first email", () => {
   })
 
   it("counts a miss against both, each with its own five tries", async () => {
-    const { code, verify, miss } = door(world)
+    const { code, verify, miss } = signInSteps(world)
     const first = await code()
     await miss(3, first)
     world.clock.advance(MINUTE)
@@ -171,12 +171,12 @@ describe("what people type", () => {
     ["Devanagari digits", inScript(0x966)],
     ["full-width digits", inScript(0xff10)],
   ])("reads a code with %s", async (_, typed) => {
-    const { code, verify } = door(world)
+    const { code, verify } = signInSteps(world)
     expect((await verify(typed(await code()))).status).toBe(200)
   })
 
   it("charges no try for anything but six digits", async () => {
-    const { code, verify } = door(world)
+    const { code, verify } = signInSteps(world)
     const right = await code()
     for (const typed of ["", "12345", "1234567", "12345a", 123456, null, ["123456"], "\0"]) {
       expect((await verify(typed)).body.error).toMatchObject({
@@ -188,7 +188,7 @@ describe("what people type", () => {
   })
 
   it("treats case and spaces as one account, and dots and tags as others", async () => {
-    const { user } = await door(world, "first.name@example.com").signIn()
+    const { user } = await signInSteps(world, "first.name@example.com").signIn()
     await ok(world.api.post("/auth/code", { email: " First.Name@Example.com " }))
     const code = world.mail.codeFor("first.name@example.com")
     const again = await ok(
@@ -196,7 +196,7 @@ describe("what people type", () => {
     )
     expect(again.user.id).toBe(user.id)
     for (const other of ["firstname@example.com", "first.name+work@example.com"]) {
-      expect((await door(world, other).signIn()).user.id).not.toBe(user.id)
+      expect((await signInSteps(world, other).signIn()).user.id).not.toBe(user.id)
     }
   })
 
@@ -217,7 +217,7 @@ describe("what people type", () => {
 
   it("gives known and unknown addresses the same replies and the same mail", async () => {
     const transcript = async (email: string) => {
-      const { ask, verify, miss } = door(world, email)
+      const { ask, verify, miss } = signInSteps(world, email)
       const replies = [await verify("123456"), await ask(), await ask()]
       const code = world.mail.codeFor(email)
       const mail = world.mail.to(email).map(({ subject, text }) => (subject + text).split(code))

@@ -10,7 +10,7 @@ import { codeIn, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { until } from "../support/until"
 import { startWorld, type World } from "../support/world"
-import { door } from "./signInSteps"
+import { signInSteps } from "./signInSteps"
 
 const refusal = (responseCode: number, message: string) =>
   Object.assign(new Error(message), { responseCode })
@@ -58,7 +58,7 @@ afterAll(async () => {
 })
 
 it("mails text and HTML, with the code first, its expiry, and no links or images", async () => {
-  const { email, ask, verify } = door(world, "o'neil+work@example.com")
+  const { email, ask, verify } = signInSteps(world, "o'neil+work@example.com")
   await ok(ask())
   const [{ subject, text, html, from, to, messageId, date }] = received
   expect(subject).toBe(`${lastCode()} is your Shift Timesheet sign-in code`)
@@ -90,7 +90,7 @@ it.each([
 ])(
   "answers a recipient's %i %s with %i %s, and spends no wait",
   async (smtpCode, why, status, code) => {
-    const { ask } = door(world)
+    const { ask } = signInSteps(world)
     fault.recipient = refusal(smtpCode, why)
     const reply = await ask()
     expect([reply.status, reply.body.error.code]).toEqual([status, code])
@@ -100,7 +100,7 @@ it.each([
 )
 
 it("keeps both earlier codes and the hour's allowance through an outage, then recovers", async () => {
-  const [ada, bo] = [door(world), door(world)]
+  const [ada, bo] = [signInSteps(world), signInSteps(world)]
   await ok(ada.ask())
   const oldest = lastCode()
   world.clock.advance(MINUTE)
@@ -121,7 +121,7 @@ it("gives up on a silent server, holding no database connection meanwhile", asyn
   fault.stall = true
   let answered = 0
   const asking = Array.from({ length: 25 }, () =>
-    door(world)
+    signInSteps(world)
       .ask()
       .finally(() => answered++),
   )
@@ -133,11 +133,11 @@ it("gives up on a silent server, holding no database connection meanwhile", asyn
     "the mail server took more than 8000 ms",
   )
   fault = {}
-  expect((await door(world).ask()).status).toBe(200)
+  expect((await signInSteps(world).ask()).status).toBe(200)
 })
 
 it("keeps a refused mail's code out of the log and the reply, and out of use", async () => {
-  const { ask, verify } = door(world)
+  const { ask, verify } = signInSteps(world)
   fault.quoteSubject = true
   const { status, body } = await ask()
   expect(status).toBe(503)

@@ -2,7 +2,7 @@ import { MINUTE } from "../support/fakes"
 import { ok, type Reply } from "../support/http"
 import { describeOnPostgres, sharedWorld } from "../support/suite"
 import type { World } from "../support/world"
-import { door, newAddress, otherThan } from "./signInSteps"
+import { signInSteps, newAddress, otherThan } from "./signInSteps"
 
 describeOnPostgres("on two nodes", () => {
   const world = sharedWorld()
@@ -12,8 +12,8 @@ describeOnPostgres("on two nodes", () => {
   })
 
   function doors(email = newAddress()) {
-    const [here, there] = [door(world, email), door(world, email, node.api)]
-    const atOnce = (count: number, call: (entrance: typeof here, n: number) => Promise<Reply>) =>
+    const [here, there] = [signInSteps(world, email), signInSteps(world, email, node.api)]
+    const atOnce = (count: number, call: (steps: typeof here, n: number) => Promise<Reply>) =>
       Promise.all(Array.from({ length: count }, (_, n) => call(n % 2 ? here : there, n)))
     return { email, here, there, atOnce }
   }

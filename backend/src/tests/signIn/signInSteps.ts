@@ -10,7 +10,7 @@ export const otherThan = (...codes: string[]) =>
   ["111111", "222222", "333333", "444444"].find((guess) => !codes.includes(guess))!
 
 /** The sign-in routes, for one address. */
-export function door(world: World, email = newAddress(), api: HttpClient = world.api) {
+export function signInSteps(world: World, email = newAddress(), api: HttpClient = world.api) {
   const ask = () => api.post("/auth/code", { email })
   const verify = (code: unknown, key?: string) =>
     api.post("/auth/verify", { email, code }, key ? { "Idempotency-Key": key } : {})

@@ -3,7 +3,7 @@ import { createHash, randomUUID } from "node:crypto"
 import { DAY, HOUR } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
-import { door, otherThan, tablesHolding } from "./signInSteps"
+import { signInSteps, otherThan, tablesHolding } from "./signInSteps"
 
 const world = sharedWorld()
 
@@ -11,14 +11,14 @@ const statusOf = async (token: string) => (await world.withToken(token).get("/me
 
 describe("a token", () => {
   it("is 256 bits, and is not stored or logged", async () => {
-    const { token } = await door(world).signIn()
+    const { token } = await signInSteps(world).signIn()
     expect(Buffer.from(token, "base64url")).toHaveLength(32)
     expect(await tablesHolding(world, token)).toEqual([])
     expect(JSON.stringify(world.logs)).not.toContain(token)
   })
 
   it("ends after 90 idle days", async () => {
-    const [used, idle] = [await door(world).signIn(), await door(world).signIn()]
+    const [used, idle] = [await signInSteps(world).signIn(), await signInSteps(world).signIn()]
     world.clock.advance(90 * DAY - 1)
     expect(await statusOf(used.token)).toBe(200)
     world.clock.advance(1)
@@ -29,7 +29,7 @@ describe("a token", () => {
   })
 
   it("ends after a year, however much it is used", async () => {
-    const { token } = await door(world).signIn()
+    const { token } = await signInSteps(world).signIn()
     for (let visits = 0; visits < 7; visits++) {
       world.clock.advance(52 * DAY)
       expect(await statusOf(token)).toBe(200)
@@ -62,9 +62,9 @@ describe("a token", () => {
 
 describe("a lost reply", () => {
   async function signedIn() {
-    const entrance = door(world)
-    const [right, key] = [await entrance.code(), randomUUID()]
-    return { ...entrance, right, key, lost: await ok(entrance.verify(right, key)) }
+    const steps = signInSteps(world)
+    const [right, key] = [await steps.code(), randomUUID()]
+    return { ...steps, right, key, lost: await ok(steps.verify(right, key)) }
   }
 
   it("is made good within 2 minutes by a token that replaces the lost one", async () => {
@@ -104,7 +104,7 @@ describe("a lost reply", () => {
   })
 
   it("does not charge twice for one wrong code", async () => {
-    const { code, verify } = door(world)
+    const { code, verify } = signInSteps(world)
     const right = await code()
     const left = async (guess: string, key: string) =>
       (await verify(guess, key)).body.error.attemptsLeft
@@ -118,7 +118,7 @@ describe("a lost reply", () => {
 
 describe("devices", () => {
   it("are listed with this one first, then by last use, a page at a time", async () => {
-    const { email, code } = door(world)
+    const { email, code } = signInSteps(world)
     const { token, user } = await ok(
       world.api.post("/auth/verify", { email, code: await code(), deviceName: " Pixel  8 " }),
     )

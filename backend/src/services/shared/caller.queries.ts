@@ -1,0 +1,65 @@
+import type { User } from "@core/contract/account"
+import type { Membership } from "@core/contract/members"
+import { DAY_MS } from "@core/rules/time"
+
+import type { Context } from "../../context"
+import { Prisma } from "../../database/client"
+import { sessionIsLive } from "../signIn/session.queries"
+import { mayHaveHours } from "../timesheets/hoursDue.queries"
+
+/** How long a shift that was called off part way, and has no timesheet, counts as unsettled. */
+const CLAIM_WITHIN_MS = 90 * DAY_MS
+
+/** The user `u` as JSON, which `userFrom` reads once it is parsed. */
+export const USER_JSON = Prisma.sql`json_build_object(
+  'id', u.id, 'email', u.email, 'name', u.name, 'phone', u.phone,
+  'notificationsOn', u."notificationsOn", 'createdAt', u."createdAt",
+  'pushTokens', ARRAY(
+    SELECT DISTINCT "pushToken" FROM "Session" WHERE "userId" = u.id AND "pushToken" IS NOT NULL))`
+
+export interface FoundSession {
+  sessionId: string
+  lastUsedAt: string
+  user: User
+  memberships: Membership[]
+}
+
+/**
+ * Reads each session with its user and memberships. The hashes are wrapped in a sub-select, because
+ * PostgreSQL would otherwise plan the query again for each number of them.
+ */
+export async function findSessions(
+  { db, clock }: Context,
+  hashes: readonly string[],
+): Promise<(FoundSession | undefined)[]> {
+  const now = clock.now()
+  const rows = await db.$queryRaw<{ tokenHash: string; found: string }[]>`
+    SELECT s."tokenHash", json_build_object(
+      'sessionId', s.id,
+      'lastUsedAt', s."lastUsedAt",
+      'user', ${USER_JSON},
+      'memberships', ARRAY(
+        SELECT json_build_object(
+          'orgId', o.id, 'orgName', o.name, 'timezone', o.timezone, 'currency', o.currency,
+          'role', m.role, 'active', m.active, 'left', m."leftAt" IS NOT NULL,
+          'jobRoles', m."jobRoles",
+          'jobRoleNames', ARRAY(SELECT name FROM "JobRole" WHERE id = ANY (m."jobRoles") ORDER BY name),
+          'unsettled', (m."leftAt" IS NOT NULL OR m.role = 'manager' AND m."jobRoles" = '{}') AND COALESCE(
+            (SELECT true FROM "Booking" b
+              WHERE b."userId" = u.id AND b."orgId" = o.id AND NOT b."hoursIn"
+                AND ${mayHaveHours(new Date(now.getTime() - CLAIM_WITHIN_MS))} LIMIT 1),
+            (SELECT true FROM (
+              SELECT status FROM "Timesheet" WHERE "userId" = u.id AND "orgId" = o.id OFFSET 0) own
+              WHERE status = 'submitted' LIMIT 1),
+            false))
+        FROM "Membership" m JOIN "Organisation" o ON o.id = m."orgId"
+        WHERE m."userId" = u.id ORDER BY m."joinedAt", o.id)
+    )::text AS found
+    FROM "Session" s JOIN "User" u ON u.id = s."userId"
+    WHERE s."tokenHash" = ANY ((SELECT ${hashes}::text[])::text[]) AND u."deletedAt" IS NULL
+      AND ${sessionIsLive(now)}`
+  const byHash = new Map(
+    rows.map(({ tokenHash, found }) => [tokenHash, JSON.parse(found) as FoundSession]),
+  )
+  return hashes.map((hash) => byHash.get(hash))
+}
