@@ -102,8 +102,8 @@ export const workspaceSlice = createSlice({
     /** Whose tabs are showing. */
     selectSide: (state): EffectiveRole | undefined => {
       const membership = currentMembership(state)
-      const standing = membership && effectiveRoleOf(membership)
-      return standing === "manager" && state.myWork ? "staff" : standing
+      const role = membership && effectiveRoleOf(membership)
+      return role === "manager" && state.myWork ? "staff" : role
     },
   },
 })

@@ -88,7 +88,7 @@ export const homeRoutes = {
   listToday: defineRoute({
     method: "GET",
     path: "/orgs/:id/today",
-    summary: "Every sent job that touches the organisation's day, by start",
+    summary: "Every sent shift that touches the organisation's day, by start",
     access: { action: "shift.manage", on: "org" },
     query: pageQuery,
     reply: pageOf(todayShift),

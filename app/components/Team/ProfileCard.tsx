@@ -11,19 +11,19 @@ import type { MemberStatus } from "@core/rules/permissions"
 
 interface ProfileCardProps {
   name: string
-  belonging: MemberStatus
+  membership: MemberStatus
   /** The rows under the name. */
   children: ReactNode
 }
 
-export function ProfileCard({ name, belonging, children }: ProfileCardProps): ReactElement {
+export function ProfileCard({ name, membership, children }: ProfileCardProps): ReactElement {
   return (
     <RowGroup ground="sunken">
       <XStack flexWrap="wrap" alignItems="center" gap="$lg" paddingVertical="$lg">
         <Initials name={name} size={72} />
         <YStack flexGrow={1} flexShrink={1} flexBasis={textLength(140)} gap={6}>
           <Heading size="large">{name}</Heading>
-          <Pill label={effectiveRoleLabel(belonging)} tone={belonging.active ? "blue" : "grey"} />
+          <Pill label={effectiveRoleLabel(membership)} tone={membership.active ? "blue" : "grey"} />
         </YStack>
       </XStack>
       {children}

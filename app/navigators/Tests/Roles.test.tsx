@@ -177,7 +177,7 @@ test("with no socket, the first refused call brings a demotion to light", async 
   const org = await world.org()
   const bo = await org.hire({ role: "manager" })
   const { phone } = renderApp({ as: bo })
-  await see("No jobs today")
+  await see("No shifts today")
   phone.socket.drop()
   await org.manager.patch(`/orgs/${org.id}/members/${bo.id}`, { role: "staff" })
 
@@ -212,7 +212,7 @@ test("a screen that breaks leaves the tabs working, and recovers on a retry", as
 
   mend()
   await press("Try again")
-  await see("No jobs today")
+  await see("No shifts today")
   quiet.mockRestore()
 })
 

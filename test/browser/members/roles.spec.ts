@@ -230,7 +230,7 @@ test("the app and the web app share a browser's storage without harm", async ({ 
   await page.goto("/console")
   await expect(page.getByText("Harbour Events").first()).toBeVisible()
   await page.goto("/")
-  await expect(page.getByText("No jobs today")).toBeVisible()
+  await expect(page.getByText("No shifts today")).toBeVisible()
   expect(await saved()).not.toContain("chargeRate")
 })
 

@@ -140,7 +140,7 @@ export function OwnProfileScreen(): ReactElement {
       onRefresh={refetch}
       action={<IconButton icon={Pencil} colour="onBar" label="Edit your details" onPress={edit} />}
     >
-      <ProfileCard name={shownName(user.name)} belonging={membership}>
+      <ProfileCard name={shownName(user.name)} membership={membership}>
         <MenuRow icon={Phone} label="Phone" value={user.phone ?? "Add a number"} onPress={edit} />
         <MenuRow
           icon={Mail}

@@ -27,7 +27,7 @@ export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
           const { phone } = member
           return (
             <>
-              <ProfileCard name={shownName(member.name)} belonging={member}>
+              <ProfileCard name={shownName(member.name)} membership={member}>
                 <MenuRow
                   icon={Phone}
                   label="Phone"

@@ -21,10 +21,10 @@ export function TodayScreen(): ReactElement {
   const navigation = useNavigation()
   const { call } = useHandOff()
   const { now, today } = useOrgClock()
-  const jobs = useTodayPagesInfiniteQuery({ params: { id: useMembership().orgId } })
+  const shifts = useTodayPagesInfiniteQuery({ params: { id: useMembership().orgId } })
 
   // Midnight changes the list without anyone having changed a shift.
-  const { refetch } = jobs
+  const { refetch } = shifts
   const listedDay = useRef(today)
   useEffect(() => {
     if (listedDay.current !== today) void refetch()
@@ -35,14 +35,14 @@ export function TodayScreen(): ReactElement {
     <Page scroll={false} header={<GreetingHeader />}>
       <PagedList
         firstRows={3}
-        query={jobs}
-        keyOf={(job) => job.shiftId}
+        query={shifts}
+        keyOf={(shift) => shift.shiftId}
         header={
           <>
             <RoleChangeNotice />
             <ManagerAgenda />
             <Section
-              title="Today's jobs"
+              title="Today's shifts"
               action={
                 <Button
                   compact
@@ -55,18 +55,18 @@ export function TodayScreen(): ReactElement {
             />
           </>
         }
-        renderItem={(job) => (
+        renderItem={(shift) => (
           <TodayShiftCard
-            job={job}
+            shift={shift}
             now={now}
             today={today}
             onCall={call}
-            onPress={() => navigation.navigate("Tracker", { shiftId: job.shiftId })}
+            onPress={() => navigation.navigate("Tracker", { shiftId: shift.shiftId })}
           />
         )}
         empty={{
           icon: Sun,
-          title: "No jobs today",
+          title: "No shifts today",
           hint: "On its day, each shift shows here with who is booked and who has checked in.",
           action: { label: "New shift", onPress: () => navigation.navigate("ShiftForm") },
         }}

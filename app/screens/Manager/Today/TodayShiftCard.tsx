@@ -51,14 +51,14 @@ function BookedRow({ person, timezone, started, onCall }: BookedRowProps): React
   )
 }
 
-function CoverPill({ job, ended }: { job: TodayShift; ended: boolean }): ReactElement {
+function CoverPill({ shift, ended }: { shift: TodayShift; ended: boolean }): ReactElement {
   if (ended) return <Pill tone="grey" label="Ended" />
-  if (job.openPlaces === 0) return <Pill {...SHIFT_PILLS.filled} />
-  return <Pill {...openPlacesPill(job.openPlaces)} />
+  if (shift.openPlaces === 0) return <Pill {...SHIFT_PILLS.filled} />
+  return <Pill {...openPlacesPill(shift.openPlaces)} />
 }
 
 interface TodayShiftCardProps {
-  job: TodayShift
+  shift: TodayShift
   now: number
   today: string
   onPress: () => void
@@ -66,24 +66,24 @@ interface TodayShiftCardProps {
 }
 
 export function TodayShiftCard({
-  job,
+  shift,
   now,
   today,
   onPress,
   onCall,
 }: TodayShiftCardProps): ReactElement {
   const [showsAll, setShowsAll] = useState(false)
-  const started = Date.parse(job.startsAt) <= now
-  const checkedIn = job.booked.filter((person) => person.checkInAt).length
+  const started = Date.parse(shift.startsAt) <= now
+  const checkedIn = shift.booked.filter((person) => person.checkInAt).length
   // Whoever is missing comes first: they are the ones to call.
-  const people = [...job.booked].sort((a, b) => Number(!!a.checkInAt) - Number(!!b.checkInAt))
+  const people = [...shift.booked].sort((a, b) => Number(!!a.checkInAt) - Number(!!b.checkInAt))
   const names = (
     <YStack borderTopWidth={1} borderColor="$divider" paddingTop="$sm" marginBottom={-8}>
       {people.slice(0, showsAll ? undefined : NAMES_AT_FIRST).map((person) => (
         <BookedRow
           key={person.userId}
           person={person}
-          timezone={job.timezone}
+          timezone={shift.timezone}
           started={started}
           onCall={onCall}
         />
@@ -101,16 +101,16 @@ export function TodayShiftCard({
     <Card onPress={onPress} footer={people.length > 0 ? names : undefined}>
       <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$sm">
         <AppText bold size="large">
-          {job.title}
+          {shift.title}
         </AppText>
-        <CoverPill job={job} ended={Date.parse(job.endsAt) <= now} />
+        <CoverPill shift={shift} ended={Date.parse(shift.endsAt) <= now} />
       </XStack>
       <IconLine icon={Clock}>
-        {job.date === today ? localTimes(job) : shiftWhen(job, today)} · {job.jobRoleName}
+        {shift.date === today ? localTimes(shift) : shiftWhen(shift, today)} · {shift.jobRoleName}
       </IconLine>
-      <IconLine icon={MapPin}>{job.address}</IconLine>
+      <IconLine icon={MapPin}>{shift.address}</IconLine>
       <IconLine icon={Users}>
-        {job.filled}/{job.places} filled{checkedIn > 0 ? ` · ${checkedIn} checked in` : ""}
+        {shift.filled}/{shift.places} filled{checkedIn > 0 ? ` · ${checkedIn} checked in` : ""}
       </IconLine>
     </Card>
   )

@@ -10,11 +10,9 @@ import { closeChats } from "../chat/chatRelease.service"
 import type { Caller } from "../shared/caller.service"
 import { transact } from "../shared/transaction"
 import { type Departure, releaseWork } from "../shifts/release.service"
+import { lockTeam } from "./memberLocks.queries"
 
-/** Makes changes to one organisation's team take turns, so that each sees the one before. */
-export async function lockTeam(tx: Tx, orgId: string): Promise<void> {
-  await tx.$executeRaw`SELECT FROM "Organisation" WHERE id = ${orgId}::uuid FOR NO KEY UPDATE`
-}
+export { lockTeam }
 
 /** Call it under `lockTeam`, after a change that may have taken a manager away. */
 export async function assertManagerRemains(tx: Tx, orgId: string): Promise<void> {
@@ -22,14 +20,14 @@ export async function assertManagerRemains(tx: Tx, orgId: string): Promise<void>
   throw conflict("last_manager", "An organisation needs a manager. Make someone else one first.")
 }
 
-/** Has the person's open apps read everything again, and their managers' apps the team. */
+/** Makes the person's open apps reload everything, and their managers' apps reload the team. */
 export async function announceMembership(tx: Tx, orgId: string, userId: string): Promise<void> {
   await announce(tx, { topics: [...TOPICS], userIds: [userId] })
   await announce(tx, { topics: ["members", "timesheets"], managersOf: orgId })
 }
 
-/** Everything that follows when a membership stops being active. */
-export async function windDown(tx: Tx, now: Date, departure: Departure): Promise<void> {
+/** Frees the work and closes the conversations of a membership that has stopped being active. */
+export async function endAccess(tx: Tx, now: Date, departure: Departure): Promise<void> {
   await releaseWork(tx, now, departure)
   await closeChats(tx, departure)
 }
@@ -40,7 +38,7 @@ async function depart(tx: Tx, now: Date, departure: Departure): Promise<void> {
     where: { orgId_userId: { orgId, userId } },
     data: { active: false, leftAt: now, jobRoles: [], nameKey: "" },
   })
-  await windDown(tx, now, departure)
+  await endAccess(tx, now, departure)
   await announceMembership(tx, orgId, userId)
 }
 
@@ -63,7 +61,7 @@ export function leave(ctx: Context, { userId, user }: Caller, orgId: string): Pr
   })
 }
 
-/** For a deleted account, which even a last manager may have. */
+/** Ends every membership of a deleted account. Even a last manager may delete their account. */
 export async function leaveEverywhere(tx: Tx, now: Date, userId: string): Promise<void> {
   const held = await tx.membership.findMany({
     where: { userId, leftAt: null },

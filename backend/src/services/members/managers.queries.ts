@@ -17,11 +17,14 @@ export function noOtherManager(orgId: Id, userId: Id): Prisma.Sql {
 
 /** Only an organisation's sole manager may review their own hours. */
 export async function isSoleManager(db: Tx, { orgId, userId }: Actor): Promise<boolean> {
-  const [{ sole }] = await db.$queryRaw<[{ sole: boolean }]>`
-    SELECT ${noOtherManager(orgId, userId)} AS sole`
-  return sole
+  const other = await db.membership.findFirst({
+    where: { orgId, role: "manager", active: true, userId: { not: userId } },
+    select: { userId: true },
+  })
+  return other === null
 }
 
+/** The organisations that the person manages alone, each with its count of other active members. */
 export function soleManagerOf(
   db: Tx,
   userId: string,

@@ -14,10 +14,12 @@ import type { Actor } from "../shared/actor"
 import { authoriseAgain } from "../shared/roleCheck"
 import { transact } from "../shared/transaction"
 import { releaseOffers } from "../shifts/release.service"
-import { announceMembership, assertManagerRemains, lockTeam, windDown } from "./departure.service"
-import { type MemberRow, readMember } from "./members.service"
+import { announceMembership, assertManagerRemains, endAccess } from "./departure.service"
+import { lockTeam } from "./memberLocks.queries"
+import { addJobRoles, type MemberRow } from "./members.queries"
+import { readMember } from "./members.service"
 
-/** Gives the organisation's name. */
+/** Locks the team, checks that the actor still manages it, and returns the organisation's name. */
 async function lockTeamAs(tx: Tx, actor: Actor): Promise<string> {
   await lockTeam(tx, actor.orgId)
   await authoriseAgain(tx, actor, "team.manage")
@@ -44,7 +46,7 @@ export function roleChangeText(from: EffectiveRole, to: EffectiveRole, orgName: 
   return `You are now ${role} at ${orgName}`
 }
 
-function jobRoleNews(names: string[], orgName: string): string {
+function jobRolesGivenText(names: string[], orgName: string): string {
   return `${orgName} can now offer you shifts as ${names.join(", ")}`
 }
 
@@ -70,7 +72,7 @@ export function editMember(
     if (from === "manager") await assertManagerRemains(tx, orgId)
     if ((from === "manager") !== (to === "manager")) await syncManagersLines(tx, orgId)
     if (before.active && !after.active) {
-      await windDown(tx, now, { orgId, userId, why: "deactivated" })
+      await endAccess(tx, now, { orgId, userId, why: "deactivated" })
     }
     const taken = before.jobRoles.filter((id) => !jobRoles.includes(id))
     await releaseOffers(tx, { orgId, userId }, taken)
@@ -79,7 +81,7 @@ export function editMember(
       raiseAlerts(tx, now, { orgId, to: [userId], type: "membership", refId: orgId, text })
     if (from !== to) await tell(roleChangeText(from, to, orgName))
     if (added.length > 0 && after.active && userId !== actorId) {
-      await tell(jobRoleNews(addedNames, orgName))
+      await tell(jobRolesGivenText(addedNames, orgName))
     }
     await announceMembership(tx, orgId, userId)
     return { ...before, ...after }
@@ -95,17 +97,12 @@ export function giveJobRoles(
   return transact(ctx, async (tx, now) => {
     const orgName = await lockTeamAs(tx, actor)
     const names = await namesToGive(tx, orgId, jobRoles)
-    const known = await tx.$queryRaw<unknown[]>`
-      SELECT 1 FROM "Membership"
-      WHERE "orgId" = ${orgId}::uuid AND "userId" = ANY (${userIds}::uuid[]) AND "leftAt" IS NULL`
-    if (known.length < new Set(userIds).size) throw notFound()
+    const known = await tx.membership.count({
+      where: { orgId, userId: { in: userIds }, leftAt: null },
+    })
+    if (known < new Set(userIds).size) throw notFound()
 
-    const changed = await tx.$queryRaw<{ userId: string; active: boolean }[]>`
-      UPDATE "Membership"
-      SET "jobRoles" = ARRAY(SELECT DISTINCT unnest("jobRoles" || ${jobRoles}::uuid[]))
-      WHERE "orgId" = ${orgId}::uuid AND "userId" = ANY (${userIds}::uuid[])
-        AND NOT "jobRoles" @> ${jobRoles}::uuid[]
-      RETURNING "userId", active`
+    const changed = await addJobRoles(tx, orgId, userIds, jobRoles)
     const told = changed.filter(({ active }) => active).map(({ userId }) => userId)
     await announce(tx, { topics: ["me"], userIds: told })
     await announce(tx, { topics: ["members"], managersOf: orgId })
@@ -114,7 +111,7 @@ export function giveJobRoles(
       to: told.filter((userId) => userId !== actorId),
       type: "membership",
       refId: orgId,
-      text: jobRoleNews(names, orgName),
+      text: jobRolesGivenText(names, orgName),
     })
     return { changed: changed.length }
   })

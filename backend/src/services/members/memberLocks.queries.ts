@@ -3,6 +3,11 @@ import { shownName } from "@core/rules/text"
 import type { Tx } from "../../database/client"
 import { notFound } from "../../refusal"
 
+/** Makes changes to one organisation's team run one at a time, so that each sees the one before. */
+export async function lockTeam(tx: Tx, orgId: string): Promise<void> {
+  await tx.$executeRaw`SELECT FROM "Organisation" WHERE id = ${orgId}::uuid FOR NO KEY UPDATE`
+}
+
 export interface HeldMember {
   userId: string
   name: string
@@ -12,9 +17,9 @@ export interface HeldMember {
 }
 
 /**
- * Reads members as they are now and keeps them so until the transaction ends, which makes a
- * deactivation or deletion either come first or see the booking. Holding the user as well makes
- * one person's bookings on different shifts take turns, where they would otherwise deadlock.
+ * Reads members and locks them until the transaction ends, so that a deactivation or deletion
+ * either comes first or sees the new booking. Locking the user as well makes one person's bookings
+ * on different shifts run one at a time, where they would otherwise deadlock.
  */
 export async function holdAnyMembers(
   tx: Tx,

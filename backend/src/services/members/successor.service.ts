@@ -9,8 +9,9 @@ import { lockAccount } from "../account/account.service"
 import { raiseAlerts } from "../alerts/alerts.service"
 import { syncManagersLines } from "../chat/chatRelease.service"
 import { transact } from "../shared/transaction"
-import { announceMembership, lockTeam } from "./departure.service"
+import { announceMembership } from "./departure.service"
 import { roleChangeText } from "./memberChanges.service"
+import { lockTeam } from "./memberLocks.queries"
 
 /** For the operator: makes an existing account a manager, and gives the organisation's name. */
 export async function appointManager(

@@ -18,7 +18,7 @@ const JOIN_MISSES: Limit = {
   message: "Too many codes were not recognised.",
 }
 
-/** A try is paid for first and given back on a hit, so that guessing in parallel gains nothing. */
+/** Each try is counted first and refunded if the code is right, so parallel guesses gain nothing. */
 export async function findByJoinCode(
   ctx: Context,
   caller: Caller,

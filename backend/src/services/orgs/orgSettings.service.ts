@@ -8,6 +8,7 @@ import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
 import { conflict, type Refusal } from "../../refusal"
 import { transact } from "../shared/transaction"
+import { lockSettings } from "./orgs.queries"
 import { readOrg } from "./orgs.service"
 
 function currencyRefusal(code: string, message: string): Refusal {
@@ -22,28 +23,33 @@ async function keepRateFigures(tx: Tx, org: Organisation, currency: string): Pro
   const times = 10 ** currencyDecimals(currency)
   const over = 10 ** currencyDecimals(org.currency)
   for (const role of await tx.jobRole.findMany({ where: { orgId: org.id } })) {
-    for (const rate of [role.defaultPayRate, role.chargeRate ?? 0]) {
+    const restate = (rate: number): number => {
       const restated = (rate * times) / over
-      if (Number.isInteger(restated) && restated <= MAX_RATE) continue
+      if (Number.isInteger(restated) && restated <= MAX_RATE) return restated
       const figure = formatAmount(rate, org.currency)
       throw currencyRefusal(
         "rate_unfit",
         `${role.name} has a rate of ${figure}, which cannot be a rate in ${currency}. Change that rate first.`,
       )
     }
+    await tx.jobRole.update({
+      where: { id: role.id },
+      data: {
+        defaultPayRate: restate(role.defaultPayRate),
+        chargeRate: role.chargeRate && restate(role.chargeRate),
+      },
+    })
   }
-  await tx.$executeRaw`
-    UPDATE "JobRole" SET
-      "defaultPayRate" = "defaultPayRate"::bigint * ${times}::int / ${over}::int,
-      "chargeRate" = "chargeRate"::bigint * ${times}::int / ${over}::int
-    WHERE "orgId" = ${org.id}::uuid`
 }
 
 export async function readSettings(db: Tx, id: string): Promise<OrgSettings> {
-  const [{ currencyFixed }] = await db.$queryRaw<[{ currencyFixed: boolean }]>`
-    SELECT (SELECT date FROM "Shift" WHERE "orgId" = ${id}::uuid ORDER BY date LIMIT 1) IS NOT NULL
-      AS "currencyFixed"`
-  return { ...(await readOrg(db, id)), currencyFixed }
+  // The ordering makes PostgreSQL use the index, where it might otherwise scan for any shift.
+  const firstShift = await db.shift.findFirst({
+    where: { orgId: id },
+    orderBy: { date: "asc" },
+    select: { date: true },
+  })
+  return { ...(await readOrg(db, id)), currencyFixed: firstShift !== null }
 }
 
 export function editOrg(
@@ -52,8 +58,7 @@ export function editOrg(
   change: z.output<typeof orgRoutes.editOrg.body>,
 ): Promise<Organisation> {
   return transact(ctx, async (tx) => {
-    // Waits for any shift that is being made, and holds back the next, so a first one is seen.
-    await tx.$executeRaw`SELECT FROM "Organisation" WHERE id = ${id}::uuid FOR UPDATE`
+    await lockSettings(tx, id)
     const org = await readSettings(tx, id)
     if (change.currency && change.currency !== org.currency) {
       if (org.currencyFixed) {

@@ -13,11 +13,11 @@ import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
 import { lockAccount } from "../account/account.service"
 import { type Limit, spend } from "../shared/limits"
-import { nextRows, type PageRequest, toPage } from "../shared/paging"
+import { cursorKey, type PageRequest, readCursor, toPage } from "../shared/paging"
 import { authoriseAgain } from "../shared/roleCheck"
 import { transact } from "../shared/transaction"
 
-const NEW_ORGANISATIONS: Limit = {
+const ORGS_PER_DAY: Limit = {
   name: "orgs",
   points: 50,
   seconds: 86_400,
@@ -25,7 +25,7 @@ const NEW_ORGANISATIONS: Limit = {
   message: "You have created too many organisations today.",
 }
 
-/** Unguessable without the server's secret, and the same when a request is repeated. */
+/** The code cannot be guessed without the server's secret, and a repeated request gets the same. */
 function joinCodeFor({ config }: Context, requestId: string): string {
   const bytes = createHmac("sha256", config.secret).update(`join code ${requestId}`).digest()
   return Array.from({ length: JOIN_CODE_LENGTH }, (_, place) =>
@@ -43,7 +43,7 @@ export async function createOrg(
   id: string,
   fields: z.output<typeof orgFields>,
 ): Promise<Organisation> {
-  await spend(ctx, NEW_ORGANISATIONS, userId)
+  await spend(ctx, ORGS_PER_DAY, userId)
   return transact(ctx, async (tx, now) => {
     const { name } = await lockAccount(tx, userId)
     const { count } = await tx.organisation.createMany({
@@ -56,7 +56,7 @@ export async function createOrg(
       })
       await announce(tx, { topics: ["me"], userIds: [userId] })
     } else {
-      // A repeat can come long after, and its reply holds today's join code.
+      // A repeat can come long after, and its reply holds the join code, so check the role again.
       await authoriseAgain(tx, { orgId: id, userId }, "org.manage")
     }
     return readOrg(tx, id)
@@ -82,8 +82,12 @@ export async function listJobRoles(
   orgId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<RatedRole>> {
-  const rows = await db.$queryRaw<RatedRole[]>`
-    SELECT * FROM "JobRole" WHERE "orgId" = ${orgId}::uuid
-      ${nextRows({ cursor, limit }, { name: "text", id: "id" })}`
+  const last = readCursor(cursor, [cursorKey.text, cursorKey.id])
+  const beyond = last && [{ name: { gt: last[0] } }, { name: last[0], id: { gt: last[1] } }]
+  const rows = await db.jobRole.findMany({
+    where: { orgId, OR: beyond ?? undefined },
+    orderBy: [{ name: "asc" }, { id: "asc" }],
+    take: limit + 1,
+  })
   return toPage(rows, limit, ({ name, id }) => [name, id])
 }

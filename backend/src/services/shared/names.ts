@@ -3,7 +3,7 @@ import { shownName } from "@core/rules/text"
 
 import { Prisma } from "../../database/client"
 
-// A deleted account keeps its name for its own hours. Everywhere else is named through these.
+// A deleted account keeps its name on its timesheets only. All other lists name people with these.
 
 /** The name of the user `u`, or null for a deleted account. `publicName` words it. */
 export const NAME_UNLESS_DELETED = Prisma.sql`CASE WHEN u."deletedAt" IS NULL THEN u.name END`

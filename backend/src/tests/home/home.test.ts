@@ -90,7 +90,7 @@ describe("the manager home", () => {
     ])
   })
 
-  it("counts a manager's own sheet for them only while they are the sole manager", async () => {
+  it("counts a manager's own timesheet for them only while they are the sole manager", async () => {
     const org = await world.org({ staff: 0 })
     const { manager } = org
     await ok(manager.patch(`/orgs/${org.id}/members/${manager.id}`, { jobRoles: [org.jobRoleId] }))
@@ -105,7 +105,7 @@ describe("the manager home", () => {
 })
 
 describe("Today", () => {
-  it("holds every sent job that touches the organisation's day, and no other", async () => {
+  it("holds every sent shift that touches the organisation's day, and no other", async () => {
     const org = await world.org({ timezone: "Pacific/Auckland" })
     const offer = (title, date, start, end) => org.offer({ title, date, start, end })
     await offer("Ended at midnight", "2027-03-03", "16:00", "00:00")
@@ -120,7 +120,7 @@ describe("Today", () => {
     world.clock.set("2027-03-03T19:00:00Z")
     const first = await ok(org.manager.get(`/orgs/${org.id}/today?limit=2`))
     const rest = await ok(org.manager.get(`/orgs/${org.id}/today?cursor=${first.nextCursor}`))
-    expect([...first.items, ...rest.items].map((job) => [job.title, job.openPlaces])).toEqual([
+    expect([...first.items, ...rest.items].map((one) => [one.title, one.openPlaces])).toEqual([
       ["Last night", 0],
       ["Lunch", 1],
       ["Tonight", 1],

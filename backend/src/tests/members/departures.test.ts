@@ -72,11 +72,11 @@ describe("hours to settle", () => {
     await ok(org.manager.post(`/shifts/${shift.id}/cancel`, { reason: "Rain" }))
     world.clock.set(at("17:30"))
     const submit = () => ok(ada.post(`/bookings/${bookingId}/timesheet`, HOURS))
-    const sheet = await submit()
+    const timesheet = await submit()
     await leave(org, ada)
     expect(await memberships(ada)).toHaveLength(1)
 
-    await ok(review(org.manager, sheet, "return", "You went home at noon"))
+    await ok(review(org.manager, timesheet, "return", "You went home at noon"))
     expect(await memberships(ada)).toHaveLength(1)
     await ok(review(org.manager, await submit(), "approve"))
     expect(await memberships(ada)).toEqual([])
@@ -91,27 +91,27 @@ describe("hours to settle", () => {
     expect([await hasTabs(ada), await hasTabs(org.manager)]).toEqual([true, false])
 
     world.clock.set(at("17:30"))
-    const sheet = await ok(ada.post(`/bookings/${bookingId}/timesheet`, HOURS))
+    const timesheet = await ok(ada.post(`/bookings/${bookingId}/timesheet`, HOURS))
     expect(await hasTabs(ada)).toBe(true)
-    await ok(review(org.manager, sheet, "approve"))
+    await ok(review(org.manager, timesheet, "approve"))
     expect(await hasTabs(ada)).toBe(false)
   })
 
   it("can still be approved once returned to a deleted account, which cannot resubmit", async () => {
     const org = await world.org({ staff: ["Ada"] })
     const [ada] = org.staff
-    const { sheet } = await worked(world, org, ada)
+    const { sheet: timesheet } = await worked(world, org, ada)
     await deleteAccount(ada)
 
-    const returned = await ok(review(org.manager, sheet, "return", "Wrong end time"))
+    const returned = await ok(review(org.manager, timesheet, "return", "Wrong end time"))
     expect(returned).toMatchObject({ status: "returned", canReview: true })
-    expect(await ok(review(org.manager, sheet, "approve"))).toMatchObject({
+    expect(await ok(review(org.manager, timesheet, "approve"))).toMatchObject({
       status: "approved",
       returnReason: null,
     })
     const file = await ok(org.manager.get(`/orgs/${org.id}/hours.csv?from=${DATE}&to=${DATE}`))
     expect(file).toMatch(/^Ada,.*,450,/m)
-    const move = org.manager.patch(`/shifts/${sheet.shiftId}`, { date: "2027-02-27" })
+    const move = org.manager.patch(`/shifts/${timesheet.shiftId}`, { date: "2027-02-27" })
     expect(await outcome(move)).toBe("409 hours_submitted")
   })
 
@@ -136,9 +136,9 @@ test("a deleted approver's name stays on their own hours alone", async () => {
   await ok(zed.post("/join", { joinCode: other.joinCode }))
   await edit(other, zed, { jobRoles: [other.jobRoleId] })
   const { bookingId } = await other.book(zed)
-  const { sheet } = await worked(world, org, org.staff[0])
+  const { sheet: timesheet } = await worked(world, org, org.staff[0])
   await ok(zed.post(`/bookings/${bookingId}/timesheet`, HOURS))
-  await ok(review(zed, sheet, "approve"))
+  await ok(review(zed, timesheet, "approve"))
   await deleteAccount(zed)
 
   const file = await ok(org.manager.get(`/orgs/${org.id}/hours.csv?from=${DATE}&to=${DATE}`))

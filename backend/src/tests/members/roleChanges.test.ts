@@ -105,8 +105,10 @@ describe.each([
     expect((await ok(ada.get("/me"))).memberships).toMatchObject([{ active: false }])
 
     const hours = { start: "2027-03-02T09:00:00Z", end: "2027-03-02T17:00:00Z", breakMin: 30 }
-    const sheet = await ok(ada.post(`/bookings/${worked.bookingId}/timesheet`, hours))
-    await ok(org.manager.post(`/timesheets/${sheet.id}/approve`, { version: sheet.version }))
+    const timesheet = await ok(ada.post(`/bookings/${worked.bookingId}/timesheet`, hours))
+    await ok(
+      org.manager.post(`/timesheets/${timesheet.id}/approve`, { version: timesheet.version }),
+    )
     expect((await ok(ada.get(`/orgs/${org.id}/timesheets`))).items).toMatchObject([
       { status: "approved", paidMinutes: 450 },
     ])

@@ -5,7 +5,7 @@ import { screen } from "@testing-library/react-native"
 
 const world = standInWorld()
 
-test("last night's job shows its cover and check-ins as they happen, with a tap to call", async () => {
+test("last night's shift shows its cover and check-ins as they happen, with a tap to call", async () => {
   const org = await world.org({ staff: ["Ada Okafor"] })
   const [ada] = org.staff
   await ada.patch("/me", { phone: "+44 (0)7700 900123" })
@@ -69,9 +69,9 @@ test("a slow server and an empty day look different, and a retry recovers", asyn
   const { phone } = renderApp({ as: (await world.org()).manager })
   const mend = phone.wire.fail("timeout", /today/)
   await see(/took too long/)
-  expect(screen.queryByText("No jobs today")).toBeNull()
+  expect(screen.queryByText("No shifts today")).toBeNull()
 
   mend()
   await press("Try again")
-  await see("No jobs today")
+  await see("No shifts today")
 })

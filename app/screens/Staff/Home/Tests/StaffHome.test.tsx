@@ -22,13 +22,13 @@ test("hours that are due or returned are listed and counted on their tab", async
   const { bookingId } = await org.book(ada)
   await org.book(ada, { title: "Breakfast", date: "2027-03-03" })
   await world.travel("2027-03-03T18:00:00Z")
-  const { body: sheet } = await ada.post(`/bookings/${bookingId}/timesheet`, {
+  const { body: timesheet } = await ada.post(`/bookings/${bookingId}/timesheet`, {
     start: "2027-03-02T09:00:00Z",
     end: "2027-03-02T17:00:00Z",
     breakMin: 30,
   })
-  await org.manager.post(`/timesheets/${sheet.id}/return`, {
-    version: sheet.version,
+  await org.manager.post(`/timesheets/${timesheet.id}/return`, {
+    version: timesheet.version,
     reason: "Wrong end time",
   })
   renderApp({ as: ada })

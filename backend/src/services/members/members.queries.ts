@@ -1,0 +1,61 @@
+import type { z } from "zod"
+
+import type { member, MemberFilter, memberRoutes } from "@core/contract/members"
+import { tidyAddress } from "@core/rules/emailAddress"
+import { searchKey } from "@core/rules/text"
+
+import { Prisma, type Tx } from "../../database/client"
+import { BY_NAME, nextRows } from "../shared/paging"
+
+export type MemberRow = z.input<typeof member> & { nameKey: string }
+export type MemberSearch = z.output<typeof memberRoutes.listMembers.query>
+
+export const IS_NEWCOMER = Prisma.sql`m.active AND m.role = 'staff' AND cardinality(m."jobRoles") = 0`
+
+const FILTERS: Record<MemberFilter, Prisma.Sql> = {
+  all: Prisma.sql`true`,
+  active: Prisma.sql`m.active`,
+  managers: Prisma.sql`m.active AND m.role = 'manager'`,
+  newcomers: IS_NEWCOMER,
+  deactivated: Prisma.sql`NOT m.active`,
+}
+
+/** Memberships `m` whose name holds every word of `search`, in any order, case or accents. */
+export function nameMatches(search: string): Prisma.Sql {
+  return Prisma.sql`NOT EXISTS (
+    SELECT FROM unnest(${searchKey(search).split(" ")}::text[]) word
+    WHERE strpos(m."nameKey", word) = 0)`
+}
+
+export function selectMembers(
+  db: Tx,
+  orgId: string,
+  { cursor, limit, search, show, jobRoleId }: MemberSearch,
+): Promise<MemberRow[]> {
+  const conditions = [Prisma.sql`m."orgId" = ${orgId}::uuid`, FILTERS[show]]
+  if (search?.includes("@"))
+    conditions.push(Prisma.sql`strpos(u.email, ${tidyAddress(search)}) > 0`)
+  else if (search) conditions.push(nameMatches(search))
+  if (jobRoleId) conditions.push(Prisma.sql`${jobRoleId}::uuid = ANY (m."jobRoles")`)
+
+  return db.$queryRaw`
+    SELECT m."userId", m."orgId", u.name, u.email, u.phone, m.role::text, m."jobRoles"::text[],
+      m.active, m."joinedAt", m."nameKey"
+    FROM "Membership" m JOIN "User" u ON u.id = m."userId" AND m."leftAt" IS NULL
+    WHERE ${Prisma.join(conditions, " AND ")} ${nextRows({ cursor, limit }, BY_NAME)}`
+}
+
+/** Adds job roles to thousands of members in one statement, and returns those who gained any. */
+export function addJobRoles(
+  tx: Tx,
+  orgId: string,
+  userIds: string[],
+  jobRoles: string[],
+): Promise<{ userId: string; active: boolean }[]> {
+  return tx.$queryRaw`
+    UPDATE "Membership"
+    SET "jobRoles" = ARRAY(SELECT DISTINCT unnest("jobRoles" || ${jobRoles}::uuid[]))
+    WHERE "orgId" = ${orgId}::uuid AND "userId" = ANY (${userIds}::uuid[])
+      AND NOT "jobRoles" @> ${jobRoles}::uuid[]
+    RETURNING "userId", active`
+}

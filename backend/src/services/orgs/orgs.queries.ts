@@ -1,0 +1,9 @@
+import type { Tx } from "../../database/client"
+
+/**
+ * Waits for any shift that is being created, and holds back the next, so that a change of currency
+ * cannot miss the organisation's first shift.
+ */
+export async function lockSettings(tx: Tx, orgId: string): Promise<void> {
+  await tx.$executeRaw`SELECT FROM "Organisation" WHERE id = ${orgId}::uuid FOR UPDATE`
+}
