@@ -48,7 +48,7 @@ export const trackedOffer = offer.extend({
   phone: z.string().nullable(),
   availability: availabilityHint,
   checkInAt: instant.nullable(),
-  /** Null while there is no sheet, or only a draft. */
+  /** Null while there is no timesheet, or only a draft. */
   timesheet: z.object({ id: z.string(), status: z.enum(TIMESHEET_STATUSES) }).nullable(),
 })
 export type TrackedOffer = z.output<typeof trackedOffer>

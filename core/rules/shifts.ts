@@ -1,7 +1,7 @@
 import { epochMs, type Instant, type Span } from "./time"
 
-// What a person may do next with a shift, an offer, a booking or a timesheet. The screens ask
-// these to choose their buttons, and the server asks them again under its locks.
+// These rules say what may be done next with a shift. The screens use them to choose their buttons,
+// and the server checks them again under its locks.
 
 export const SHIFT_MODES = ["first", "confirm"] as const
 export const SHIFT_STATUSES = ["draft", "offered", "filled", "cancelled", "completed"] as const
@@ -60,4 +60,8 @@ export function shiftObstacle(shift: ShiftState, now: Instant): Obstacle | null 
   if (shift.status === "cancelled") return "shift_cancelled"
   if (hasEnded(shift, now)) return "too_late"
   return shift.filled >= shift.places ? "shift_filled" : null
+}
+
+export function timesDiffer(a: Span, b: Span): boolean {
+  return epochMs(a.startsAt) !== epochMs(b.startsAt) || epochMs(a.endsAt) !== epochMs(b.endsAt)
 }

@@ -2,7 +2,8 @@ import type { Context } from "../../context"
 import { announce } from "../../realtime/signals"
 import type { Actor } from "../shared/actor"
 import { transact } from "../shared/transaction"
-import { type BookingRow, readBooking } from "./bookings.service"
+import type { BookingRow } from "./bookings.queries"
+import { readBooking } from "./bookings.service"
 
 /**
  * Refuses nothing. A phone that was offline cannot know that the shift has since been moved or
@@ -15,10 +16,11 @@ export async function checkIn(
   at: Date,
 ): Promise<BookingRow> {
   await transact(ctx, async (tx) => {
-    const changed = await tx.$executeRaw`
-      UPDATE "Booking" SET "checkInAt" = ${at}
-      WHERE id = ${id}::uuid AND ("checkInAt" IS NULL OR "checkInAt" > ${at})`
-    if (changed)
+    const { count } = await tx.booking.updateMany({
+      where: { id, OR: [{ checkInAt: null }, { checkInAt: { gt: at } }] },
+      data: { checkInAt: at },
+    })
+    if (count > 0)
       await announce(tx, { topics: ["bookings", "offers"], managersOf: orgId, userIds: [userId] })
   })
   return readBooking(ctx, userId, id)

@@ -1,13 +1,13 @@
 import { offerObstacle } from "@core/rules/offers"
 import type { ShiftMode } from "@core/rules/shifts"
 
-import { Prisma, type Tx } from "../../database/client"
+import type { Tx } from "../../database/client"
 import { conflict, type Refusal } from "../../refusal"
 import type { HeldMember } from "../members/memberLocks.queries"
 import type { Actor } from "../shared/actor"
-import { clashWith } from "../shifts/booking.queries"
+import { findClashes } from "../shifts/booking.queries"
 import { blocked } from "../shifts/obstacleRefusal"
-import { selectShifts, type ShiftRow } from "../shifts/shifts.queries"
+import { readShift, type ShiftRow } from "../shifts/shifts.queries"
 import { shiftLabel } from "../shifts/shiftWording"
 import type { OfferRow } from "./offers.queries"
 
@@ -16,7 +16,7 @@ export interface OfferAnswer extends Actor {
   shiftVersion?: number | undefined
 }
 
-/** Why someone who is not booked cannot say yes, in the way that `mode` asks for, or null. */
+/** Why someone who is not booked cannot accept or mark themselves available, or null if they can. */
 export function refusalOfYes(
   { jobRoles }: HeldMember,
   offer: OfferRow,
@@ -24,7 +24,7 @@ export function refusalOfYes(
   now: Date,
   { mode, shiftVersion = shift.version }: { mode: ShiftMode; shiftVersion?: number | undefined },
 ): Refusal | null {
-  // A decline stays on record when the job role goes, and must not be a way back in.
+  // A declined offer is not withdrawn when its owner loses the job role, so the role is checked here.
   const closedBy = jobRoles.includes(shift.jobRoleId) ? offer.closedBy : "ineligible"
   const obstacle = offerObstacle({ ...offer, closedBy }, shift, now)
   if (obstacle) return blocked(obstacle)
@@ -54,13 +54,8 @@ export async function refusalOfClash(
   shift: ShiftRow,
   userId: string,
 ): Promise<Refusal | null> {
-  const [other] = await selectShifts(
-    tx,
-    now,
-    Prisma.sql`WHERE s.id = (
-      SELECT "shiftId" FROM "Booking" clash
-      WHERE ${clashWith(Prisma.sql`${userId}::uuid`, shift)} LIMIT 1)`,
-  )
-  if (!other) return null
+  const [clash] = await findClashes(tx, shift, [userId])
+  if (!clash) return null
+  const other = await readShift(tx, now, clash.shiftId)
   return conflict("overlap", `This overlaps your booking at ${other.orgName}: ${shiftLabel(other)}`)
 }

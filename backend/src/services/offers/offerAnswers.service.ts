@@ -22,7 +22,7 @@ interface Answering {
   offer: OfferRow
 }
 
-/** `respond` returns a refusal, in place of throwing it, when what it wrote should be kept. */
+/** `respond` returns its refusal, and does not throw it, when what it wrote must still be committed. */
 async function answer(
   ctx: Context,
   { orgId, userId, offerId }: OfferAnswer,
@@ -82,7 +82,8 @@ export function declineOffer(ctx: Context, tap: OfferAnswer): Promise<OwnOfferRo
       return
     }
 
-    // An offer closed for good needs no answer. One on a full shift does, as it could come back.
+    // An offer that is closed for good needs no answer. The decline is still recorded on a full
+    // shift, because its offers reopen when a place is freed.
     const obstacle = offerObstacle(offer, shift, now)
     if (offer.status === "declined" || (obstacle && obstacle !== "shift_filled")) return
     await recordAnswers(tx, now, [offer.id], "declined")

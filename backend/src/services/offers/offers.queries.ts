@@ -1,6 +1,7 @@
 import type { z } from "zod"
 
 import type { offer, ownOffer } from "@core/contract/offers"
+import type { OfferClosure } from "@core/rules/offers"
 
 import { Prisma, type Tx } from "../../database/client"
 import { only } from "../shared/only"
@@ -44,4 +45,36 @@ export async function recordAnswers(
     UPDATE "Offer" SET status = ${status}::"OfferStatus", "respondedAt" = ${now}, outdated = false,
       "closedBy" = ${status === "notSelected" ? "filled" : null}::"OfferClosure"
     WHERE id = ANY (${offerIds}::uuid[])`
+}
+
+/** Closes a shift's open offers, and returns the people who had said that they were available. */
+export async function closeOffers(
+  tx: Tx,
+  shiftId: string,
+  closedBy: OfferClosure,
+): Promise<string[]> {
+  const closed = await tx.$queryRaw<{ userId: string }[]>`
+    WITH closed AS (
+      UPDATE "Offer" SET "closedBy" = ${closedBy}::"OfferClosure", status = CASE
+        WHEN status = 'available' AND ${closedBy !== "cancelled"} THEN 'notSelected'
+        ELSE 'withdrawn' END::"OfferStatus"
+      WHERE "shiftId" = ${shiftId}::uuid AND status IN ('pending', 'available')
+      RETURNING "userId", "respondedAt")
+    SELECT "userId" FROM closed WHERE "respondedAt" IS NOT NULL`
+  return closed.map(({ userId }) => userId)
+}
+
+/** Reopens the offers that closed because the shift filled or ended, and returns their owners. */
+export async function reopenOffers(
+  tx: Tx,
+  shift: { id: string; jobRoleId: string },
+): Promise<string[]> {
+  const reopened = await tx.$queryRaw<{ userId: string }[]>`
+    UPDATE "Offer" f SET status = 'pending', "closedBy" = NULL, "respondedAt" = NULL
+    FROM "Membership" m
+    WHERE f."shiftId" = ${shift.id}::uuid AND f."closedBy" IN ('filled', 'ended')
+      AND m."orgId" = f."orgId" AND m."userId" = f."userId"
+      AND m.active AND ${shift.jobRoleId}::uuid = ANY (m."jobRoles")
+    RETURNING f."userId"`
+  return reopened.map(({ userId }) => userId)
 }

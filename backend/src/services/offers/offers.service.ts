@@ -1,7 +1,6 @@
 import { shiftObstacle } from "@core/rules/shifts"
 
 import type { Context } from "../../context"
-import { Prisma, type Tx } from "../../database/client"
 import { conflict, invalid, notFound, Refusal } from "../../refusal"
 import type { Actor } from "../shared/actor"
 import { nameList } from "../shared/names"
@@ -12,36 +11,7 @@ import { alertAbout } from "../shifts/shiftAlerts"
 import { lockShift, type ShiftRow } from "../shifts/shifts.queries"
 import { offerLabel } from "../shifts/shiftWording"
 import { type OfferRow, offersOn } from "./offers.queries"
-
-/** Offers `f` that a shortlist sends again: closed ones, and declines of terms since changed. */
-export const CAN_BE_RESENT = Prisma.sql`
-  (f."closedBy" IS NOT NULL OR (f.status = 'declined' AND f.outdated))`
-
-interface Addressee {
-  userId: string
-  name: string
-  active: boolean
-  jobRoles: string[]
-}
-
-/** The shortlist, or all in the shift's role, kept from being deactivated until the commit. */
-function holdAddressees(
-  tx: Tx,
-  orgId: string,
-  shiftId: string,
-  shortlist: string[] | undefined,
-): Promise<Addressee[]> {
-  const chosen = shortlist
-    ? Prisma.sql`m."userId" = ANY (${shortlist}::uuid[])`
-    : Prisma.sql`m.active AND m."jobRoles" @> ARRAY(
-        SELECT "jobRoleId" FROM "Shift" WHERE id = ${shiftId}::uuid)`
-  // The user comes first, as it does when an account is deleted, so that the two cannot deadlock.
-  return tx.$queryRaw`
-    SELECT m."userId", u.name, m.active, m."jobRoles"::text[]
-    FROM "User" u JOIN "Membership" m ON m."userId" = u.id
-    WHERE m."orgId" = ${orgId}::uuid AND ${chosen}
-    ORDER BY u.id FOR KEY SHARE OF u FOR SHARE OF m`
-}
+import { type Addressee, holdAddressees, insertOffers } from "./sending.queries"
 
 function checkAddressees(people: Addressee[], shift: ShiftRow, shortlist?: string[]): void {
   if (shortlist && people.length < new Set(shortlist).size) throw notFound()
@@ -85,19 +55,11 @@ export function sendOffers(
       throw conflict(obstacle, "This shift is full. Add a place before offering it to more people.")
     }
 
-    const sent = await tx.$queryRaw<{ userId: string }[]>`
-      INSERT INTO "Offer" AS f (id, "orgId", "shiftId", "userId", "sentAt")
-      SELECT gen_random_uuid(), ${actor.orgId}::uuid, ${shiftId}::uuid, unnest(${userIds}::uuid[]),
-        ${now}::timestamptz
-      ON CONFLICT ("shiftId", "userId") DO UPDATE
-      SET status = 'pending', "closedBy" = NULL, "respondedAt" = NULL, outdated = false, "sentAt" = ${now}
-      WHERE ${CAN_BE_RESENT} AND (${shortlist !== undefined}
-        OR f."closedBy" IS NULL OR f."closedBy" NOT IN ('passedOver', 'takenOff'))
-      RETURNING "userId"`
+    const sent = await insertOffers(tx, now, shift, userIds, shortlist !== undefined)
     if (sent.length > 0) {
       await tx.shift.update({ where: { id: shiftId }, data: { status: "offered" } })
       await alertAbout(tx, now, shift, {
-        to: sent.map(({ userId }) => userId),
+        to: sent,
         type: "offer",
         text: `New offer: ${offerLabel(shift)}`,
         actorId: actor.userId,

@@ -1,16 +1,28 @@
-import type { Span } from "@core/rules/time"
+import { epochMs, MAX_SHIFT_MS, type Span } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
 import type { ShiftRow } from "./shifts.queries"
 
 /** Whether the person has a live booking `clash` on another shift during `span`. */
 export function clashWith(userId: Prisma.Sql, shift: Span<Date> & { id: string }): Prisma.Sql {
-  // No shift is longer than a day, which bounds the search of a long history.
+  // A booking that began before this has ended, so the index can skip the person's older history.
+  const earliestStart = new Date(epochMs(shift.startsAt) - MAX_SHIFT_MS)
   return Prisma.sql`
     clash."userId" = ${userId} AND clash."cancelledAt" IS NULL
     AND clash."shiftId" <> ${shift.id}::uuid
-    AND clash."startsAt" > ${shift.startsAt}::timestamptz - interval '24 hours'
+    AND clash."startsAt" > ${earliestStart}
     AND clash."startsAt" < ${shift.endsAt} AND clash."endsAt" > ${shift.startsAt}`
+}
+
+/** Which of these people are booked elsewhere at the shift's times, in any organisation. */
+export function findClashes(
+  db: Tx,
+  shift: Span<Date> & { id: string },
+  userIds: string[],
+): Promise<{ userId: string; shiftId: string }[]> {
+  return db.$queryRaw`
+    SELECT person.id AS "userId", found."shiftId" FROM unnest(${userIds}::uuid[]) person (id), LATERAL (
+      SELECT "shiftId" FROM "Booking" clash WHERE ${clashWith(Prisma.sql`person.id`, shift)} LIMIT 1) found`
 }
 
 /** Books each person who is free at that time, in any organisation, and returns those booked. */

@@ -1,11 +1,12 @@
 import { shownName } from "@core/rules/text"
 
-import { Prisma, type Tx } from "../../database/client"
+import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
 import type { Actor } from "../shared/actor"
 import { settleShift } from "./settleShift"
 import { alertAbout } from "./shiftAlerts"
-import { selectShifts } from "./shifts.queries"
+import { lockOfferedShifts } from "./shiftLocks.queries"
+import { readShifts } from "./shifts.queries"
 import { shiftLabel } from "./shiftWording"
 
 export interface Departure extends Actor {
@@ -21,19 +22,6 @@ async function whatHappened(tx: Tx, { userId, why }: Departure): Promise<string>
   return `${shownName(name)} ${why === "left" ? "has left" : "was deactivated"}`
 }
 
-/** Locks the shifts `s` still to be worked that were offered to the person, and gives their ids. */
-async function lockOffered(
-  tx: Tx,
-  { orgId, userId }: Actor,
-  which = Prisma.sql`true`,
-): Promise<string[]> {
-  const locked = await tx.$queryRaw<{ id: string }[]>`
-    SELECT s.id FROM "Shift" s JOIN "Offer" f ON f."shiftId" = s.id AND f."userId" = ${userId}::uuid
-    WHERE s."orgId" = ${orgId}::uuid AND s.status IN ('offered', 'filled') AND ${which}
-    ORDER BY s.id FOR NO KEY UPDATE OF s`
-  return locked.map(({ id }) => id)
-}
-
 /** Withdraws the person's offers on these shifts that are open, could reopen, or were just freed. */
 async function withdrawOffers(
   tx: Tx,
@@ -41,11 +29,18 @@ async function withdrawOffers(
   shiftIds: string[],
   freedIds: string[] = [],
 ): Promise<void> {
-  await tx.$executeRaw`
-    UPDATE "Offer" SET status = 'withdrawn', "closedBy" = 'ineligible'
-    WHERE "userId" = ${userId}::uuid AND "shiftId" = ANY (${shiftIds}::uuid[])
-      AND (status IN ('pending', 'available') OR "closedBy" = 'filled'
-        OR "shiftId" = ANY (${freedIds}::uuid[]))`
+  await tx.offer.updateMany({
+    where: {
+      userId,
+      shiftId: { in: shiftIds },
+      OR: [
+        { status: { in: ["pending", "available"] } },
+        { closedBy: "filled" },
+        { shiftId: { in: freedIds } },
+      ],
+    },
+    data: { status: "withdrawn", closedBy: "ineligible" },
+  })
   await announce(tx, {
     topics: ["shifts", "offers", "bookings"],
     managersOf: orgId,
@@ -56,8 +51,7 @@ async function withdrawOffers(
 /** For job roles just taken from a person. Their bookings stay, for a manager to decide on. */
 export async function releaseOffers(tx: Tx, holder: Actor, jobRoles: string[]): Promise<void> {
   if (jobRoles.length === 0) return
-  const inRoles = Prisma.sql`s."jobRoleId" = ANY (${jobRoles}::uuid[])`
-  await withdrawOffers(tx, holder, await lockOffered(tx, holder, inRoles))
+  await withdrawOffers(tx, holder, await lockOfferedShifts(tx, holder, jobRoles))
 }
 
 /**
@@ -67,7 +61,7 @@ export async function releaseOffers(tx: Tx, holder: Actor, jobRoles: string[]): 
  */
 export async function releaseWork(tx: Tx, now: Date, departure: Departure): Promise<void> {
   const { userId, why } = departure
-  const shiftIds = await lockOffered(tx, departure)
+  const shiftIds = await lockOfferedShifts(tx, departure)
   if (shiftIds.length === 0) return
 
   const freed = await tx.booking.updateManyAndReturn({
@@ -85,16 +79,12 @@ export async function releaseWork(tx: Tx, now: Date, departure: Departure): Prom
   await withdrawOffers(tx, departure, shiftIds, freedIds)
 
   const cause = await whatHappened(tx, departure)
-  for (const shift of await selectShifts(
-    tx,
-    now,
-    Prisma.sql`WHERE s.id = ANY (${freedIds}::uuid[])`,
-  )) {
+  for (const shift of await readShifts(tx, now, freedIds)) {
     await alertAbout(tx, now, shift, {
       to: "managers",
       type: "decline",
       text: `${cause}, so a place is open on ${shiftLabel(shift)}`,
-      // An alert that names a person goes when their account does, which is found by this id.
+      // Account deletion uses this id to find and remove the alerts that name the person.
       actorId: why === "deleted" ? undefined : userId,
     })
     const text = `You are no longer booked on ${shiftLabel(shift)}`

@@ -1,10 +1,11 @@
 import type { z } from "zod"
 
-import type { shift } from "@core/contract/shifts"
+import type { shift, ShiftFilter } from "@core/contract/shifts"
 import { shiftStatusAt } from "@core/rules/shifts"
 
 import { Prisma, type Tx } from "../../database/client"
 import { only } from "../shared/only"
+import { BY_START, nextRows, type PageRequest } from "../shared/paging"
 
 export type ShiftRow = z.input<typeof shift>
 
@@ -31,9 +32,38 @@ export async function readShift(db: Tx, now: Date, id: string): Promise<ShiftRow
   return only(await selectShifts(db, now, Prisma.sql`WHERE s.id = ${id}::uuid`))
 }
 
-/** Every write to a shift's offers, bookings and sheets holds this lock, so they take turns. */
+export function readShifts(db: Tx, now: Date, ids: string[]): Promise<ShiftRow[]> {
+  return selectShifts(
+    db,
+    now,
+    Prisma.sql`WHERE s.id = ANY (${ids}::uuid[]) ORDER BY s."startsAt", s.id`,
+  )
+}
+
+export function selectShiftPage(
+  db: Tx,
+  now: Date,
+  orgId: string,
+  { show, ...page }: PageRequest & { show: ShiftFilter },
+): Promise<ShiftRow[]> {
+  const shown = {
+    upcoming: Prisma.sql`s.status IN ('offered', 'filled') AND s."endsAt" > ${now}`,
+    drafts: Prisma.sql`s.status = 'draft'`,
+    past: Prisma.sql`s.status <> 'draft' AND (s.status = 'cancelled' OR s."endsAt" <= ${now})`,
+  }[show]
+  return selectShifts(
+    db,
+    now,
+    Prisma.sql`
+      WHERE s."orgId" = ${orgId}::uuid AND ${shown}
+        ${nextRows(page, BY_START, show === "past" ? "DESC" : "ASC")}`,
+  )
+}
+
+/** Every write to a shift's offers, bookings and timesheets holds this lock, so they run one at a time. */
 export async function lockShift(tx: Tx, now: Date, id: string): Promise<ShiftRow> {
-  // A statement counts bookings as they were before it waited, so the read must be a second one.
+  // A statement sees the bookings as they were before it waited for the lock, so the shift is read
+  // by a second statement.
   await tx.$executeRaw`SELECT FROM "Shift" WHERE id = ${id}::uuid FOR NO KEY UPDATE`
   return readShift(tx, now, id)
 }
@@ -45,13 +75,13 @@ export async function withShifts<Row extends { shiftId: string }>(
   rows: Row[],
 ): Promise<(Row & { shift: ShiftRow })[]> {
   const ids = [...new Set(rows.map(({ shiftId }) => shiftId))]
-  const shifts = await selectShifts(db, now, Prisma.sql`WHERE s.id = ANY (${ids}::uuid[])`)
+  const shifts = await readShifts(db, now, ids)
   return rows.map((row) => ({ ...row, shift: only(shifts.filter(({ id }) => id === row.shiftId)) }))
 }
 
 /** The shift of an offer or a booking, which never changes and so can be read before locking. */
 export async function shiftIdOf(db: Tx, table: "Offer" | "Booking", id: string): Promise<string> {
-  const rows = await db.$queryRaw<{ shiftId: string }[]>`
-    SELECT "shiftId" FROM ${Prisma.raw(`"${table}"`)} WHERE id = ${id}::uuid`
+  const query = { where: { id }, select: { shiftId: true } }
+  const rows = await (table === "Offer" ? db.offer.findMany(query) : db.booking.findMany(query))
   return only(rows).shiftId
 }

@@ -6,10 +6,10 @@ const pairs = (rows) => rows.flatMap((a, index) => rows.slice(index + 1).map((b)
 /** Returns a check, from the rows alone, of what must hold whatever people did and in any order. */
 export function watchInvariants(db: Db, orgIds: string[]) {
   const where = { orgId: { in: orgIds } }
-  const seenSheets = new Map()
+  const seenTimesheets = new Map()
 
   return async function check(now: Date) {
-    const [shifts, offers, bookings, sheets, members] = await Promise.all([
+    const [shifts, offers, bookings, timesheets, members] = await Promise.all([
       db.shift.findMany({ where }),
       db.offer.findMany({ where }),
       db.booking.findMany({ where }),
@@ -20,7 +20,7 @@ export function watchInvariants(db: Db, orgIds: string[]) {
     const must = (holds: boolean, rule: string, about: unknown) =>
       holds || faults.push({ rule, about })
     const live = bookings.filter(({ cancelledAt }) => !cancelledAt)
-    const isIn = (sheet) => ["submitted", "approved"].includes(sheet?.status)
+    const isIn = (timesheet) => ["submitted", "approved"].includes(timesheet?.status)
     const isActive = (row) =>
       members.find((m) => m.orgId === row.orgId && m.userId === row.userId).active
 
@@ -56,12 +56,12 @@ export function watchInvariants(db: Db, orgIds: string[]) {
       )
     }
     for (const booking of bookings) {
-      const sheet = sheets.find(({ bookingId }) => bookingId === booking.id)
-      must(booking.hoursIn === isIn(sheet), "hoursIn follows the sheet", booking)
+      const timesheet = timesheets.find(({ bookingId }) => bookingId === booking.id)
+      must(booking.hoursIn === isIn(timesheet), "hoursIn follows the timesheet", booking)
       const isAhead = !booking.cancelledAt && !booking.hoursIn && booking.startsAt > now
       must(!isAhead || isActive(booking), "future bookings are of active members", booking)
     }
-    for (const [a, b] of pairs(sheets.filter(isIn))) {
+    for (const [a, b] of pairs(timesheets.filter(isIn))) {
       const isSamePayer = a.userId === b.userId && a.orgId === b.orgId
       must(!isSamePayer || !meet([a.start, a.end], [b.start, b.end]), "minutes are paid once", [
         a,
@@ -70,15 +70,15 @@ export function watchInvariants(db: Db, orgIds: string[]) {
     }
     expect(faults).toEqual([])
 
-    const withDates = sheets.map((sheet) => {
-      const { shiftId } = bookings.find(({ id }) => id === sheet.bookingId)
-      return { ...sheet, date: shifts.find(({ id }) => id === shiftId).date }
+    const withDates = timesheets.map((timesheet) => {
+      const { shiftId } = bookings.find(({ id }) => id === timesheet.bookingId)
+      return { ...timesheet, date: shifts.find(({ id }) => id === shiftId).date }
     })
-    for (const seen of seenSheets.values()) {
+    for (const seen of seenTimesheets.values()) {
       const kept = seen.status === "approved" ? seen : { payRate: seen.payRate }
       expect(withDates.find(({ id }) => id === seen.id)).toMatchObject(kept)
     }
-    withDates.forEach((sheet) => seenSheets.set(sheet.id, sheet))
-    return { shifts, offers, bookings, sheets }
+    withDates.forEach((timesheet) => seenTimesheets.set(timesheet.id, timesheet))
+    return { shifts, offers, bookings, timesheets }
   }
 }

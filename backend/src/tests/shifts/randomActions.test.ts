@@ -63,7 +63,7 @@ function timesFrom(hoursAhead: number, length: number) {
   return { date: start.slice(0, 10), start: start.slice(11, 16), end: end.slice(11, 16) }
 }
 
-function perform({ kind, a, b }, { orgs, people }, { shifts, offers, bookings, sheets }) {
+function perform({ kind, a, b }, { orgs, people }, { shifts, offers, bookings, timesheets }) {
   const byAge = (rows) => [...rows].sort((x, y) => order(x) - order(y))
   const titleOf = (id) => Number(shifts.find((one) => one.id === id).title)
   const order = (row) =>
@@ -84,7 +84,10 @@ function perform({ kind, a, b }, { orgs, people }, { shifts, offers, bookings, s
     byAge(bookings.filter(({ endsAt }) => b % 5 === 0 || endsAt <= world.clock.now())),
     a,
   )
-  const sheet = pick(byAge(sheets.filter(({ status }) => b % 4 === 0 || status === "submitted")), a)
+  const timesheet = pick(
+    byAge(timesheets.filter(({ status }) => b % 4 === 0 || status === "submitted")),
+    a,
+  )
   const manage = (path, body) => shift && managerOf(shift).post(`/shifts/${shift.id}/${path}`, body)
 
   switch (kind) {
@@ -137,13 +140,13 @@ function perform({ kind, a, b }, { orgs, people }, { shifts, offers, bookings, s
       return booking && ownerOf(booking).post(`/bookings/${booking.id}/timesheet`, hours)
     }
     case "recall":
-      return sheet && ownerOf(sheet).post(`/timesheets/${sheet.id}/recall`)
+      return timesheet && ownerOf(timesheet).post(`/timesheets/${timesheet.id}/recall`)
     case "approve":
     case "return":
       return (
-        sheet &&
-        managerOf(sheet).post(`/timesheets/${sheet.id}/${kind}`, {
-          version: sheet.version,
+        timesheet &&
+        managerOf(timesheet).post(`/timesheets/${timesheet.id}/${kind}`, {
+          version: timesheet.version,
           reason: "Check",
         })
       )
@@ -159,7 +162,7 @@ async function offerShift({ a, b }, { orgs }, title: number) {
 }
 
 test(
-  "random actions by several people never overbook, overlap or change an approved sheet",
+  "random actions by several people never overbook, overlap or change an approved timesheet",
   async () => {
     const succeeded = new Set()
     await fc.assert(
