@@ -52,7 +52,7 @@ interface ProvidersProps {
   children: ReactNode
 }
 
-/** What the phone app and the web app both stand on. */
+/** The providers that the phone app and the web app share. */
 export function Providers({ runtime, onReady, children }: ProvidersProps): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES)
   // A browser swaps fonts in as they arrive; a phone measures text once.

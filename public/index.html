@@ -28,8 +28,21 @@
         color: #26567b;
         font: 16px sans-serif;
       }
-      button {
+      /* A control is a real button, which starts as plain as any other box. */
+      :where(button.is_View) {
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+        color: inherit;
         text-align: inherit;
+      }
+      :where(.is_View[role][tabindex="0"]) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .is_View[aria-disabled="true"] {
+        pointer-events: none;
       }
       :focus-visible {
         outline: 2px solid #26567b;

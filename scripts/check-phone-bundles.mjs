@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles, and fails if anything meant for the console is in them.
+// Exports the iOS and Android bundles, and fails if anything meant for the web app is in them.
 import { readdirSync, readFileSync, rmSync } from "node:fs"
 import { join } from "node:path"
 

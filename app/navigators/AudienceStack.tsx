@@ -33,7 +33,7 @@ const Stack = createNativeStackNavigator<RootParams>()
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLOURS.page } }
 
 /** What one stack leaves for the next. */
-export interface Journey {
+export interface StackHandover {
   /** Whether an earlier stack has already used the address that the app was opened at. */
   started: boolean
   /** An address that needed signing in first. */
@@ -42,11 +42,11 @@ export interface Journey {
 
 interface AudienceStackProps {
   audience: Audience
-  journeyRef: RefObject<Journey>
+  handoverRef: RefObject<StackHandover>
 }
 
 /** One audience's screens, with a history of its own. */
-export function AudienceStack({ audience, journeyRef }: AudienceStackProps): ReactElement {
+export function AudienceStack({ audience, handoverRef }: AudienceStackProps): ReactElement {
   const store = useAppStore()
   const dispatch = useAppDispatch()
   const navigation = useNavigationContainerRef<RootParams>()
@@ -54,9 +54,9 @@ export function AudienceStack({ audience, journeyRef }: AudienceStackProps): Rea
   const screens = useMemo(() => screensFor(audience), [audience])
 
   const [initialState] = useState(() => {
-    const journey = journeyRef.current
-    if (!journey.started) return undefined
-    const wanted = journey.wanted && stateAt(journey.wanted, audience, store.getState())
+    const handover = handoverRef.current
+    if (!handover.started) return undefined
+    const wanted = handover.wanted && stateAt(handover.wanted, audience, store.getState())
     return wanted || homeState(audience, store.getState())
   })
 
@@ -71,11 +71,11 @@ export function AudienceStack({ audience, journeyRef }: AudienceStackProps): Rea
         // This stack knows its own history entries, so any other was made before it began.
         if (initialState && Platform.OS === "web") return home
         const linked = stateAt(path, audience, store.getState())
-        if (!linked && audience === "signedOut") journeyRef.current.wanted = path
+        if (!linked && audience === "signedOut") handoverRef.current.wanted = path
         return linked ?? home
       },
     }),
-    [audience, initialState, journeyRef, store],
+    [audience, initialState, handoverRef, store],
   )
 
   const destination = useAppSelector((state) => state.workspace.destination)
@@ -101,8 +101,8 @@ export function AudienceStack({ audience, journeyRef }: AudienceStackProps): Rea
         formatter: (options) => [options?.title, "Shift Timesheet"].filter(Boolean).join(" · "),
       }}
       onReady={() => {
-        journeyRef.current.started = true
-        if (audience !== "signedOut") journeyRef.current.wanted = undefined
+        handoverRef.current.started = true
+        if (audience !== "signedOut") handoverRef.current.wanted = undefined
         setReady(true)
       }}
     >

@@ -5,7 +5,7 @@ import { useAppSelector } from "@/store/hooks"
 import { selectUserId } from "@/store/sessionSlice"
 import { selectMe, selectMembership, selectSide } from "@/store/workspaceSlice"
 
-import { AudienceStack, type Journey } from "./AudienceStack"
+import { AudienceStack, type StackHandover } from "./AudienceStack"
 
 /**
  * Another person, organisation or role gets a new stack. So back never crosses a sign-in or a
@@ -17,14 +17,14 @@ export function RootNavigator(): ReactElement {
   const orgId = useAppSelector((state) => selectMembership(state)?.orgId)
   const role = useAppSelector((state) => selectMembership(state)?.role)
   const side = useAppSelector(selectSide)
-  const journeyRef = useRef<Journey>({ started: false })
+  const handoverRef = useRef<StackHandover>({ started: false })
 
   if (userId !== null && !knowsMe) return <OpeningScreen />
   return (
     <AudienceStack
       key={[userId, orgId, role, side].join()}
       audience={userId === null ? "signedOut" : (side ?? "newcomer")}
-      journeyRef={journeyRef}
+      handoverRef={handoverRef}
     />
   )
 }

@@ -1,34 +1,63 @@
 import type { ReactElement } from "react"
-import { ActivityIndicator, View } from "react-native"
+import { ActivityIndicator } from "react-native"
+import { styled, View } from "tamagui"
 
-import { type Colour, COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+import { type Colour, COLOURS } from "@/tamagui.config"
 
 import { AppText } from "./AppText"
 import { Icon, type IconShape } from "./Icon"
-import { Tappable } from "./Tappable"
+import { TapTarget } from "./Tappable"
+import { usePress } from "./usePress"
 
-interface Paint {
-  ground?: Colour
-  pressed: Colour
-  border?: Colour
-  ink: Colour
+function whenPressed(ground: Colour): { backgroundColor: `$${Colour}`; opacity: number } {
+  return { backgroundColor: `$${ground}`, opacity: 1 }
 }
 
-const KINDS = {
-  primary: { ground: "primary", pressed: "bar", ink: "onBar" },
-  accept: { ground: "bar", pressed: "barPressed", ink: "onBar" },
-  secondary: { ground: "page", pressed: "attention", border: "bar", ink: "bar" },
-  danger: { ground: "page", pressed: "dangerGround", border: "danger", ink: "danger" },
-  link: { pressed: "attention", ink: "bar" },
-} satisfies Record<string, Paint>
+const ButtonFrame = styled(TapTarget, {
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "center",
+  alignSelf: "stretch",
+  maxWidth: "100%",
+  gap: "$sm",
+  paddingVertical: "$sm",
+  paddingHorizontal: "$lg",
+  borderRadius: "$xxl",
+  borderWidth: 1.5,
+  borderColor: "transparent",
+  variants: {
+    kind: {
+      primary: { backgroundColor: "$primary", pressStyle: whenPressed("bar") },
+      accept: { backgroundColor: "$bar", pressStyle: whenPressed("barPressed") },
+      secondary: {
+        backgroundColor: "$page",
+        borderColor: "$bar",
+        pressStyle: whenPressed("attention"),
+      },
+      danger: {
+        backgroundColor: "$page",
+        borderColor: "$danger",
+        pressStyle: whenPressed("dangerGround"),
+      },
+      link: { paddingHorizontal: "$md", pressStyle: whenPressed("attention") },
+      unavailable: { backgroundColor: "$sunken" },
+    },
+    compact: { true: { alignSelf: "flex-start" } },
+  } as const,
+})
 
-const DISABLED: Paint = { ground: "sunken", pressed: "sunken", ink: "quiet" }
-const DISABLED_LINK: Paint = { pressed: "sunken", ink: "quiet" }
+const INKS = {
+  primary: "onBar",
+  accept: "onBar",
+  secondary: "bar",
+  danger: "danger",
+  link: "bar",
+} satisfies Record<string, Colour>
 
 interface ButtonProps {
   label: string
   onPress: () => void
-  kind?: keyof typeof KINDS
+  kind?: keyof typeof INKS
   icon?: IconShape
   /** Shows a spinner and ignores presses, so a double tap sends once. */
   busy?: boolean
@@ -50,41 +79,26 @@ export function Button({
   accessibilityLabel,
   testID,
 }: ButtonProps): ReactElement {
-  const idle = kind === "link" ? DISABLED_LINK : DISABLED
-  const paint: Paint = disabled ? idle : KINDS[kind]
+  const press = usePress({ label: accessibilityLabel, disabled: disabled || busy, onPress })
+  const ink = disabled ? "quiet" : INKS[kind]
   return (
-    <Tappable
-      label={accessibilityLabel}
-      onPress={onPress}
-      disabled={disabled || busy}
+    <ButtonFrame
+      {...press}
+      kind={disabled && kind !== "link" ? "unavailable" : kind}
+      compact={compact}
       aria-busy={busy}
       testID={testID}
-      pressedStyle={{ backgroundColor: COLOURS[paint.pressed] }}
-      style={{
-        flexDirection: "row",
-        alignItems: "center",
-        justifyContent: "center",
-        alignSelf: compact ? "flex-start" : "stretch",
-        maxWidth: "100%",
-        gap: SPACE.sm,
-        paddingVertical: SPACE.sm,
-        paddingHorizontal: kind === "link" ? SPACE.md : SPACE.lg,
-        borderRadius: RADIUS.xxl,
-        borderWidth: 1.5,
-        borderColor: paint.border ? COLOURS[paint.border] : "transparent",
-        backgroundColor: paint.ground && COLOURS[paint.ground],
-      }}
     >
       {busy ? (
         <View aria-hidden>
-          <ActivityIndicator color={COLOURS[paint.ink]} />
+          <ActivityIndicator color={COLOURS[ink]} />
         </View>
       ) : (
-        icon && <Icon of={icon} size={18} colour={paint.ink} />
+        icon && <Icon of={icon} size={18} colour={ink} />
       )}
-      <AppText bold size={compact ? "medium" : "large"} color={`$${paint.ink}`} textAlign="center">
+      <AppText bold size={compact ? "medium" : "large"} color={`$${ink}`} textAlign="center">
         {label}
       </AppText>
-    </Tappable>
+    </ButtonFrame>
   )
 }

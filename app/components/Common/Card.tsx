@@ -1,9 +1,22 @@
 import type { ReactElement, ReactNode } from "react"
-import { View, type ViewStyle } from "react-native"
+import { styled, YStack } from "tamagui"
 
-import { CARD_SHADOW, type Colour, COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+import { CARD_SHADOW, type Colour, type RADIUS } from "@/tamagui.config"
 
 import { Tappable } from "./Tappable"
+
+const CardFrame = styled(YStack, {
+  borderWidth: 1,
+  boxShadow: CARD_SHADOW,
+  variants: {
+    ground: (ground: Colour) => ({
+      backgroundColor: `$${ground}` as const,
+      borderColor: ground === "card" || ground === "page" ? "$divider" : (`$${ground}` as const),
+    }),
+  } as const,
+})
+
+const BODY = { padding: "$lg", gap: "$sm" } as const
 
 interface CardProps {
   children: ReactNode
@@ -16,8 +29,6 @@ interface CardProps {
   testID?: string
 }
 
-const BODY: ViewStyle = { padding: SPACE.lg, gap: SPACE.sm }
-
 export function Card({
   children,
   onPress,
@@ -28,24 +39,19 @@ export function Card({
   testID,
 }: CardProps): ReactElement {
   return (
-    <View
-      testID={testID}
-      style={{
-        backgroundColor: COLOURS[ground],
-        borderRadius: RADIUS[radius],
-        borderWidth: 1,
-        borderColor: COLOURS[ground === "card" || ground === "page" ? "divider" : ground],
-        boxShadow: CARD_SHADOW,
-      }}
-    >
+    <CardFrame testID={testID} ground={ground} borderRadius={`$${radius}`}>
       {onPress ? (
-        <Tappable label={label} onPress={onPress} style={BODY}>
+        <Tappable label={label} onPress={onPress} {...BODY}>
           {children}
         </Tappable>
       ) : (
-        <View style={BODY}>{children}</View>
+        <YStack {...BODY}>{children}</YStack>
       )}
-      {footer ? <View style={[BODY, { paddingTop: 0 }]}>{footer}</View> : null}
-    </View>
+      {footer ? (
+        <YStack {...BODY} paddingTop={0}>
+          {footer}
+        </YStack>
+      ) : null}
+    </CardFrame>
   )
 }

@@ -3,7 +3,6 @@ import { XStack, YStack } from "tamagui"
 
 import { AppText } from "./AppText"
 import { CheckMark } from "./CheckMark"
-import { ROW } from "./rowStyle"
 import { Tappable } from "./Tappable"
 
 interface CheckRowProps {
@@ -29,7 +28,8 @@ export function CheckRow({
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={[ROW, disabled && { opacity: 0.6 }]}
+      row
+      dimmed={disabled}
     >
       <CheckMark checked={checked} />
       <XStack flex={1} flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$xs">

@@ -1,11 +1,24 @@
 import type { ReactElement } from "react"
 import Check from "lucide-react-native/icons/check"
-
-import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+import { styled } from "tamagui"
 
 import { AppText } from "./AppText"
 import { Icon } from "./Icon"
-import { Tappable } from "./Tappable"
+import { TapTarget } from "./Tappable"
+import { usePress } from "./usePress"
+
+const ChipFrame = styled(TapTarget, {
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "center",
+  maxWidth: "100%",
+  gap: 6,
+  paddingHorizontal: "$lg",
+  paddingVertical: "$xs",
+  borderRadius: "$xxl",
+  backgroundColor: "$chip",
+  variants: { selected: { true: { backgroundColor: "$primary" } } } as const,
+})
 
 interface ChipProps {
   label: string
@@ -22,29 +35,13 @@ export function Chip({
   role = "checkbox",
   disabled = false,
 }: ChipProps): ReactElement {
+  const press = usePress({ role, disabled, onPress })
   return (
-    <Tappable
-      role={role}
-      aria-checked={selected}
-      disabled={disabled}
-      onPress={onPress}
-      style={{
-        flexDirection: "row",
-        alignItems: "center",
-        justifyContent: "center",
-        maxWidth: "100%",
-        gap: 6,
-        paddingHorizontal: SPACE.lg,
-        paddingVertical: SPACE.xs,
-        borderRadius: RADIUS.xxl,
-        backgroundColor: selected ? COLOURS.primary : COLOURS.chip,
-        opacity: disabled ? 0.6 : 1,
-      }}
-    >
+    <ChipFrame {...press} aria-checked={selected} selected={selected} dimmed={disabled}>
       {selected && <Icon of={Check} size={16} colour="onBar" />}
       <AppText bold tone={selected ? "inverse" : "ink"}>
         {label}
       </AppText>
-    </Tappable>
+    </ChipFrame>
   )
 }

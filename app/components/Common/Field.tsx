@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, type Ref, useId } from "react"
-import { Platform, TextInput, type TextInputProps, type TextStyle } from "react-native"
+import { Platform, type TextInput, type TextInputProps, type TextStyle } from "react-native"
 import { YStack } from "tamagui"
 
 import { COLOURS, FONTS, RADIUS, SPACE, textLength, TOUCH_TARGET } from "@/tamagui.config"
 
 import { AppText } from "./AppText"
 import { FieldError } from "./FieldError"
+import { Input } from "./Input"
 
 export const INPUT_STYLE: TextStyle = {
   minHeight: TOUCH_TARGET,
@@ -29,7 +30,7 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>
 }
 
-export function Field({ label, hint, error, trailing, style, ...input }: FieldProps): ReactElement {
+export function Field({ label, hint, error, trailing, ...input }: FieldProps): ReactElement {
   const noteId = useId()
   const note = error ?? hint
   const describedBy =
@@ -42,19 +43,14 @@ export function Field({ label, hint, error, trailing, style, ...input }: FieldPr
         {label}
       </AppText>
       <YStack>
-        <TextInput
+        <Input
           aria-label={label}
-          placeholderTextColor={COLOURS.quiet}
+          tall={input.multiline}
+          locked={input.editable === false}
+          invalid={Boolean(error)}
+          iconAfter={Boolean(trailing)}
           {...describedBy}
           {...input}
-          style={[
-            INPUT_STYLE,
-            input.multiline && { minHeight: 2 * TOUCH_TARGET, textAlignVertical: "top" },
-            input.editable === false && { backgroundColor: COLOURS.sunken },
-            Boolean(error) && { borderColor: COLOURS.danger, borderWidth: 2 },
-            Boolean(trailing) && { paddingRight: TOUCH_TARGET },
-            style,
-          ]}
         />
         {trailing && (
           <YStack position="absolute" right={0} bottom={0}>

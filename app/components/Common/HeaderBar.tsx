@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { View } from "tamagui"
 
-import { COLOURS, CONTENT_WIDTH, RADIUS, SPACE } from "@/tamagui.config"
+import { CONTENT_WIDTH, type RADIUS, SPACE } from "@/tamagui.config"
 
 interface HeaderBarProps {
   corners: keyof typeof RADIUS
@@ -15,17 +15,15 @@ export function HeaderBar({ corners, children }: HeaderBarProps): ReactElement {
   return (
     <View
       role="banner"
-      style={{
-        zIndex: 1,
-        paddingTop: insets.top,
-        paddingLeft: insets.left + SPACE.xs,
-        paddingRight: insets.right + SPACE.sm,
-        backgroundColor: COLOURS.bar,
-        borderBottomLeftRadius: RADIUS[corners],
-        borderBottomRightRadius: RADIUS[corners],
-      }}
+      zIndex={1}
+      paddingTop={insets.top}
+      paddingLeft={insets.left + SPACE.xs}
+      paddingRight={insets.right + SPACE.sm}
+      backgroundColor="$bar"
+      borderBottomLeftRadius={`$${corners}`}
+      borderBottomRightRadius={`$${corners}`}
     >
-      <View style={{ width: "100%", maxWidth: CONTENT_WIDTH, alignSelf: "center" }}>
+      <View width="100%" maxWidth={CONTENT_WIDTH} alignSelf="center">
         {children}
       </View>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
-import { View } from "react-native"
+import { XStack } from "tamagui"
 
-import { barText, COLOURS, SPACE } from "@/tamagui.config"
+import { barText } from "@/tamagui.config"
 
 import { AppText } from "./AppText"
 import { Tappable } from "./Tappable"
@@ -18,10 +18,7 @@ export function HeaderTabs<Value extends string>({
   onChange,
 }: HeaderTabsProps<Value>): ReactElement {
   return (
-    <View
-      role="tablist"
-      style={{ flexDirection: "row", flexWrap: "wrap", paddingHorizontal: SPACE.sm }}
-    >
+    <XStack role="tablist" flexWrap="wrap" paddingHorizontal="$sm">
       {options.map((option) => {
         const selected = option.value === value
         return (
@@ -30,14 +27,12 @@ export function HeaderTabs<Value extends string>({
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={{
-              flexGrow: 1,
-              alignItems: "center",
-              justifyContent: "center",
-              paddingHorizontal: SPACE.sm,
-              borderBottomWidth: 3,
-              borderBottomColor: selected ? COLOURS.onBarActive : "transparent",
-            }}
+            flexGrow={1}
+            alignItems="center"
+            justifyContent="center"
+            paddingHorizontal="$sm"
+            borderBottomWidth={3}
+            borderBottomColor={selected ? "$onBarActive" : "transparent"}
           >
             <AppText bold color={selected ? "$onBarActive" : "$onBar"} {...barText(14, 20)}>
               {option.label}
@@ -45,6 +40,6 @@ export function HeaderTabs<Value extends string>({
           </Tappable>
         )
       })}
-    </View>
+    </XStack>
   )
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import type { LucideIcon } from "lucide-react-native"
+import { View } from "tamagui"
 
 import { type Colour, COLOURS } from "@/tamagui.config"
 

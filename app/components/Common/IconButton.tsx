@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { type Colour, RADIUS } from "@/tamagui.config"
+import type { Colour } from "@/tamagui.config"
 
 import { CountBadge } from "./CountBadge"
 import { Icon, type IconShape } from "./Icon"
@@ -28,12 +28,10 @@ export function IconButton({
       label={label}
       onPress={onPress}
       disabled={disabled}
-      style={{
-        alignItems: "center",
-        justifyContent: "center",
-        borderRadius: RADIUS.full,
-        opacity: disabled ? 0.35 : 1,
-      }}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="$full"
+      opacity={disabled ? 0.35 : 1}
     >
       <Icon of={icon} size={24} colour={colour} />
       <CountBadge count={badge} top={2} left={22} />

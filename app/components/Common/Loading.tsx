@@ -1,15 +1,13 @@
 import type { ReactElement } from "react"
 import { ActivityIndicator } from "react-native"
+import { YStack } from "tamagui"
 
-import { COLOURS, SPACE } from "@/tamagui.config"
+import { COLOURS } from "@/tamagui.config"
 
 export function Loading(): ReactElement {
   return (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={COLOURS.primary}
-      style={{ flexGrow: 1, padding: SPACE.xxl }}
-    />
+    <YStack flexGrow={1} justifyContent="center" padding="$xxl">
+      <ActivityIndicator aria-label="Loading" size="large" color={COLOURS.primary} />
+    </YStack>
   )
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useContext, useState } from "react"
-import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { View } from "tamagui"
 
-import { COLOURS, SPACE } from "@/tamagui.config"
+import { SPACE } from "@/tamagui.config"
 
 import { AboveKeyboard, FormScroll, OnKeyboard } from "./keyboard"
 import { COLUMN, KEYBOARD_SCROLLABLE } from "./layout"
@@ -45,17 +45,15 @@ export function Page({
   const footerHeight = footer ? measured : 0
   const homeBar = chrome.aboveTabBar ? 0 : insets.bottom
   return (
-    <View style={{ flex: 1, backgroundColor: COLOURS.page }}>
+    <View flex={1} backgroundColor="$page">
       <AboveKeyboard enabled={!scroll} spare={homeBar}>
         {header ?? <PageHeader title={title ?? chrome.title} action={action} tabs={tabs} />}
         <View
           role="main"
-          style={{
-            flex: 1,
-            paddingLeft: insets.left,
-            paddingRight: insets.right,
-            paddingBottom: homeBar,
-          }}
+          flex={1}
+          paddingLeft={insets.left}
+          paddingRight={insets.right}
+          paddingBottom={homeBar}
         >
           <OfflineBanner />
           {scroll ? (
@@ -69,20 +67,19 @@ export function Page({
               {children}
             </FormScroll>
           ) : (
-            <View style={{ flex: 1 }}>{children}</View>
+            <View flex={1}>{children}</View>
           )}
           {footer ? (
             <OnKeyboard
               enabled={scroll}
               offset={{ opened: scroll ? homeBar : 0 }}
               onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.height)}
-              style={{
-                borderTopWidth: 1,
-                borderTopColor: COLOURS.divider,
-                backgroundColor: COLOURS.page,
-              }}
             >
-              <View style={[COLUMN, { paddingVertical: SPACE.md, gap: SPACE.sm }]}>{footer}</View>
+              <View borderTopWidth={1} borderColor="$divider" backgroundColor="$page">
+                <View {...COLUMN} paddingVertical="$md" gap="$sm">
+                  {footer}
+                </View>
+              </View>
             </OnKeyboard>
           ) : null}
         </View>

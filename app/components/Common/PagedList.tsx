@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from "react"
-import { FlatList, View } from "react-native"
+import { FlatList } from "react-native"
+import { View } from "tamagui"
 
 import { SPACE } from "@/tamagui.config"
 
@@ -57,10 +58,10 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: gap }}>{renderItem(item, index, items)}</View>
+        <View paddingBottom={gap}>{renderItem(item, index, items)}</View>
       )}
       ListHeaderComponent={
-        <View style={{ gap: SPACE.lg, paddingBottom: header || staleBecause ? SPACE.md : 0 }}>
+        <View gap="$lg" paddingBottom={header || staleBecause ? "$md" : 0}>
           <FailureNotice error={staleBecause} onRetry={retry} />
           {header}
         </View>

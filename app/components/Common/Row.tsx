@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
+import { View } from "tamagui"
 
 import { Icon } from "./Icon"
-import { ROW } from "./rowStyle"
-import { Tappable } from "./Tappable"
+import { ROW_LAYOUT, Tappable } from "./Tappable"
 
 interface RowProps {
   /** Makes it a button, with a chevron. */
@@ -13,9 +12,9 @@ interface RowProps {
 }
 
 export function Row({ onPress, children }: RowProps): ReactElement {
-  if (!onPress) return <View style={ROW}>{children}</View>
+  if (!onPress) return <View {...ROW_LAYOUT}>{children}</View>
   return (
-    <Tappable onPress={onPress} style={ROW}>
+    <Tappable onPress={onPress} row>
       {children}
       <Icon of={ChevronRight} colour="quiet" />
     </Tappable>

@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useContext, useEffect } from "react"
-import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native"
+import { Modal, Platform, ScrollView, View } from "react-native"
 import X from "lucide-react-native/icons/x"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { XStack, YStack } from "tamagui"
+import { styled, XStack, YStack } from "tamagui"
 
 import { useJustOpened } from "@/services/hooks/useJustOpened"
-import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+import { SPACE } from "@/tamagui.config"
 
 import { Heading } from "./Heading"
 import { IconButton } from "./IconButton"
@@ -13,7 +13,28 @@ import { AboveKeyboard } from "./keyboard"
 import { KEYBOARD_SCROLLABLE } from "./layout"
 import { PageChromeContext } from "./PageChrome"
 
-/** Not a Pressable, which would take the sheet's first focus. */
+const Panel = styled(YStack, {
+  flexShrink: 1,
+  width: "100%",
+  maxWidth: 560,
+  alignSelf: "center",
+  backgroundColor: "$page",
+  borderTopLeftRadius: "$lg",
+  borderTopRightRadius: "$lg",
+})
+
+const Handle = styled(YStack, {
+  alignSelf: "center",
+  width: 36,
+  height: 4,
+  marginVertical: "$sm",
+  borderRadius: "$full",
+  backgroundColor: "$chip",
+})
+
+const CONTENT = { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.lg }
+
+/** It is not a Tappable, which would take the sheet's first focus. */
 function Outside({ onTap }: { onTap: () => void }): ReactElement {
   const { top } = useSafeAreaInsets()
   const justOpened = useJustOpened()
@@ -56,11 +77,11 @@ export function Sheet({ open, title, onClose, children, footer }: SheetProps): R
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={styles.scrim}>
+      <YStack flex={1} backgroundColor="$scrim">
         <AboveKeyboard spare={insets.bottom}>
           <Outside onTap={onClose} />
-          <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-            <View style={styles.handle} />
+          <Panel paddingBottom={insets.bottom}>
+            <Handle />
             <XStack alignItems="center" paddingLeft="$lg" paddingRight="$xs">
               <Heading size="large" flex={1}>
                 {title}
@@ -70,7 +91,7 @@ export function Sheet({ open, title, onClose, children, footer }: SheetProps): R
             <ScrollView
               {...KEYBOARD_SCROLLABLE}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={CONTENT}
             >
               {children}
             </ScrollView>
@@ -79,31 +100,9 @@ export function Sheet({ open, title, onClose, children, footer }: SheetProps): R
                 {footer}
               </YStack>
             ) : null}
-          </View>
+          </Panel>
         </AboveKeyboard>
-      </View>
+      </YStack>
     </Modal>
   )
 }
-
-const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: COLOURS.scrim },
-  panel: {
-    flexShrink: 1,
-    width: "100%",
-    maxWidth: 560,
-    alignSelf: "center",
-    backgroundColor: COLOURS.page,
-    borderTopLeftRadius: RADIUS.lg,
-    borderTopRightRadius: RADIUS.lg,
-  },
-  handle: {
-    alignSelf: "center",
-    width: 36,
-    height: 4,
-    marginVertical: SPACE.sm,
-    borderRadius: RADIUS.full,
-    backgroundColor: COLOURS.chip,
-  },
-  content: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.lg },
-})

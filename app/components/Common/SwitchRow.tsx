@@ -3,7 +3,6 @@ import { XStack, YStack } from "tamagui"
 
 import { AppText } from "./AppText"
 import { Icon, type IconShape } from "./Icon"
-import { ROW } from "./rowStyle"
 import { Tappable } from "./Tappable"
 
 interface SwitchRowProps {
@@ -32,7 +31,8 @@ export function SwitchRow({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[ROW, disabled && { opacity: 0.6 }]}
+      row
+      dimmed={disabled}
     >
       {icon && <Icon of={icon} colour="bar" />}
       <YStack flex={1}>

@@ -1,58 +1,40 @@
-import { type ReactElement, useId } from "react"
-import {
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native"
+import type { ReactElement } from "react"
+import { type GetProps, styled, View } from "tamagui"
 
-import { TOUCH_TARGET } from "@/tamagui.config"
+import { SPACE } from "@/tamagui.config"
 
-import { isStrayTap } from "./strayTap"
+import type { PressOptions } from "./pressOptions"
+import { usePress } from "./usePress"
 
-interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
-  /** Needed only where the text inside does not say what it does. */
-  label?: string
-  onPress?: () => void
-  style?: StyleProp<ViewStyle>
-  pressedStyle?: StyleProp<ViewStyle>
-}
+/** The shape of a line in a list or a menu. */
+export const ROW_LAYOUT = {
+  flexDirection: "row",
+  alignItems: "center",
+  minHeight: 52,
+  gap: SPACE.md,
+  paddingVertical: SPACE.sm,
+} as const
 
-const TARGET: ViewStyle = { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET }
-const DIMMED: ViewStyle = { opacity: 0.6 }
+/** The base of every control's frame. Spread `usePress` on it to make it answer. */
+export const TapTarget = styled(View, {
+  minHeight: "$touch",
+  minWidth: "$touch",
+  pressStyle: { opacity: 0.6 },
+  variants: {
+    row: { true: ROW_LAYOUT },
+    dimmed: { true: { opacity: 0.6 } },
+  } as const,
+})
 
-/** react-native-web answers the space bar on buttons only, not on checkboxes, radios or tabs. */
-function spaceBarHandler(press: () => void): object {
-  return {
-    onKeyDown: (event: KeyboardEvent): void => {
-      if (event.key !== " ") return
-      event.preventDefault()
-      press()
-    },
-  }
-}
+type TappableProps = PressOptions & Omit<GetProps<typeof TapTarget>, keyof PressOptions>
 
+/** Anything that can be tapped. It takes Tamagui's style props. */
 export function Tappable({
   label,
+  role,
+  disabled,
   onPress,
-  role = "button",
-  style,
-  pressedStyle = DIMMED,
-  ...props
+  ...frame
 }: TappableProps): ReactElement {
-  const id = useId()
-  const press = (): void => onPress?.()
-  const needsSpaceBar = Platform.OS === "web" && role !== "button" && !props.disabled
-  return (
-    <Pressable
-      role={role}
-      aria-label={label}
-      // Controls with one label count as one, so that Back can be tapped twice in a row.
-      onPress={(event) => isStrayTap(label ?? id, event) || press()}
-      style={({ pressed }) => [TARGET, style, pressed && pressedStyle]}
-      {...(needsSpaceBar ? spaceBarHandler(press) : undefined)}
-      {...props}
-    />
-  )
+  return <TapTarget {...usePress({ label, role, disabled, onPress })} {...frame} />
 }

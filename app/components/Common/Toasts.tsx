@@ -60,7 +60,8 @@ function ToastCard({ message, kind }: ToastCardProps): ReactElement {
   )
 }
 
-// Taps pass through. In a browser only a style sheet's rule outranks the toast container's own.
+// Taps must pass through a toast. In a browser, only a React Native style sheet outranks the toast
+// container's own rule, so this is not a Tamagui prop.
 const styles = StyleSheet.create({ holder: { maxWidth: "90%", pointerEvents: "none" } })
 
 const CONFIG: ToastConfig = {

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement, type ReactNode } from "react"
 import { ScrollView, View } from "react-native"
+import { YStack } from "tamagui"
 
 // A browser makes room for its own keyboard, so the web build leaves the library out.
 
@@ -12,5 +13,5 @@ interface AboveKeyboardProps {
 }
 
 export function AboveKeyboard({ children }: AboveKeyboardProps): ReactElement {
-  return <View style={{ flex: 1 }}>{children}</View>
+  return <YStack flex={1}>{children}</YStack>
 }

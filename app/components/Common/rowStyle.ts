@@ -1,11 +1,1 @@
-import type { ViewStyle } from "react-native"
-
-import { SPACE } from "@/tamagui.config"
-
-export const ROW: ViewStyle = {
-  flexDirection: "row",
-  alignItems: "center",
-  minHeight: 52,
-  gap: SPACE.md,
-  paddingVertical: SPACE.sm,
-}
+export { ROW_LAYOUT as ROW } from "./Tappable"

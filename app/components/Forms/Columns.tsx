@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from "react"
-import { Platform, useWindowDimensions, View } from "react-native"
+import { Platform, useWindowDimensions } from "react-native"
+import { XStack, YStack } from "tamagui"
 
 import { SPACE, textLength } from "@/tamagui.config"
 
@@ -15,12 +16,17 @@ export function Columns({ narrowest = 116, gap = SPACE.md, children }: ColumnsPr
   const { fontScale } = useWindowDimensions()
   const flexBasis = Platform.OS === "web" ? textLength(narrowest) : narrowest * fontScale
   return (
-    <View style={{ flexDirection: "row", flexWrap: "wrap", gap }}>
+    <XStack flexWrap="wrap" gap={gap}>
       {Children.toArray(children).map((column) => (
-        <View key={(column as ReactElement).key} style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>
+        <YStack
+          key={(column as ReactElement).key}
+          flexBasis={flexBasis}
+          flexGrow={1}
+          flexShrink={1}
+        >
           {column}
-        </View>
+        </YStack>
       ))}
-    </View>
+    </XStack>
   )
 }
