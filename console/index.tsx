@@ -1,10 +1,11 @@
 import { registerRootComponent } from "expo"
+import { RouterProvider } from "react-router"
 
 import { Providers } from "@/Providers"
 import { createGateways } from "@/services/gateways/createGateways"
 import { createRuntime } from "@/store/createRuntime"
 
-import { ConsoleRoot } from "./layout/ConsoleRoot"
+import { router } from "./navigation/router"
 import { STYLESHEET } from "./stylesheet"
 
 const runtime = createRuntime(createGateways())
@@ -12,6 +13,6 @@ const runtime = createRuntime(createGateways())
 registerRootComponent(() => (
   <Providers runtime={runtime}>
     <style>{STYLESHEET}</style>
-    <ConsoleRoot />
+    <RouterProvider router={router} useTransitions={false} />
   </Providers>
 ))

@@ -3,7 +3,7 @@ import { COLOURS, FONTS, RADIUS, SPACE, TOUCH_TARGET } from "@/tamagui.config"
 const LINE = `1px solid ${COLOURS.divider}`
 
 const FRAME = `
-.desk { display: flex; flex: 1; width: 100%; min-height: 0; color: ${COLOURS.ink};
+.layout { display: flex; flex: 1; width: 100%; min-height: 0; color: ${COLOURS.ink};
   font: 0.875rem/1.25rem ${FONTS.body}; }
 .menu { display: flex; flex: none; flex-direction: column; gap: ${SPACE.lg}px; width: 15rem;
   box-sizing: border-box; padding: ${SPACE.md}px; overflow-y: auto; background: ${COLOURS.bar}; }
@@ -21,9 +21,9 @@ const FRAME = `
 .skip { position: absolute; z-index: 2; padding: ${SPACE.md}px; background: ${COLOURS.page};
   color: ${COLOURS.link}; transform: translateY(-100%); }
 .skip:focus { transform: none; }
-.work { display: flex; flex: 1; flex-direction: column; min-width: 0; overflow-y: auto;
+.main { display: flex; flex: 1; flex-direction: column; min-width: 0; overflow-y: auto;
   outline: none; }
-.work > * { flex: none; }
+.main > * { flex: none; }
 .title-bar { display: flex; flex-wrap: wrap; align-items: center; gap: ${SPACE.xs}px;
   min-height: ${TOUCH_TARGET}px; padding: ${SPACE.md}px ${SPACE.xl}px ${SPACE.md}px ${SPACE.sm}px;
   border-bottom: ${LINE}; }
@@ -33,7 +33,7 @@ const FRAME = `
 .unseen { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%);
   white-space: nowrap; }
 @media (max-width: 50rem) {
-  .desk { display: block; overflow-y: auto; }
+  .layout { display: block; overflow-y: auto; }
   .menu { width: auto; gap: ${SPACE.sm}px; }
   .menu ul { flex-flow: row wrap; }
   .content { padding: ${SPACE.lg}px; }
@@ -80,15 +80,15 @@ const CALENDAR = `
 .day-add { display: grid; place-items: center; width: ${TOUCH_TARGET}px; height: ${TOUCH_TARGET}px;
   margin: -${SPACE.xs}px -${SPACE.xs}px 0 0; border: 0; background: none; cursor: pointer; }
 .day-add:hover { background: ${COLOURS.attention}; }
-.job { display: flex; flex-direction: column; gap: 2px; width: 100%; margin-bottom: ${SPACE.xs}px;
+.shift-tile { display: flex; flex-direction: column; gap: 2px; width: 100%; margin-bottom: ${SPACE.xs}px;
   padding: ${SPACE.sm}px; border: 1px solid transparent; border-radius: ${RADIUS.sm}px;
   background: ${COLOURS.payPanel}; color: inherit; cursor: pointer;
   font: 0.75rem/1rem ${FONTS.body}; text-align: left; overflow-wrap: anywhere; }
-.job:hover { border-color: ${COLOURS.primary}; }
-.job:active { opacity: 0.6; }
-.job.offered { background: ${COLOURS.waitingRow}; }
-.job.draft, .job.cancelled { background: ${COLOURS.sunken}; }
-.job b { font: 0.875rem/1.125rem ${FONTS.strong}; }`
+.shift-tile:hover { border-color: ${COLOURS.primary}; }
+.shift-tile:active { opacity: 0.6; }
+.shift-tile.offered { background: ${COLOURS.waitingRow}; }
+.shift-tile.draft, .shift-tile.cancelled { background: ${COLOURS.sunken}; }
+.shift-tile b { font: 0.875rem/1.125rem ${FONTS.strong}; }`
 
 /** For the HTML that React Native has no part for: the menu, tables, and the browser's pickers. */
 export const STYLESHEET = [FRAME, CONTROLS, TABLES, CALENDAR].join("\n")

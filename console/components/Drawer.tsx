@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from "react"
-import { Modal, View } from "react-native"
+import { Modal } from "react-native"
+import { XStack, YStack } from "tamagui"
 
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
 import { PageChromeContext } from "@/components/Common/PageChrome"
 import { Tappable } from "@/components/Common/Tappable"
-import { COLOURS } from "@/tamagui.config"
 
 import { useUnsaved } from "../navigation/unsaved"
 
@@ -25,17 +25,17 @@ export function Drawer({ title, dirty = false, onClose, children }: DrawerProps)
 
   return (
     <Modal transparent aria-label={title} onRequestClose={close}>
-      <View style={{ flex: 1, flexDirection: "row-reverse", backgroundColor: COLOURS.scrim }}>
-        <View style={{ width: 480, maxWidth: "100%" }}>
+      <XStack flex={1} flexDirection="row-reverse" backgroundColor="$scrim">
+        <YStack width={480} maxWidth="100%">
           <PageChromeContext value={{ title, onBack: close }}>{children}</PageChromeContext>
-        </View>
+        </YStack>
         <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={close}
           style={{ flex: 1, minWidth: 0, outlineWidth: 0 }}
         />
-      </View>
+      </XStack>
       <ConfirmSheet
         danger
         open={asking}

@@ -21,7 +21,7 @@ interface LabelledProps extends LabelProps {
   children: (control: ControlProps) => ReactElement
 }
 
-/** Dresses one of the browser's own controls as the app's `Field`. */
+/** Gives one of the browser's own controls the label and error of the app's `Field`. */
 export function Labelled({ label, hint, error, children }: LabelledProps): ReactElement {
   const id = useId()
   const noteId = `${id}-note`

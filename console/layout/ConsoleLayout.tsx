@@ -6,7 +6,7 @@ import { OfflineBanner } from "@/components/Common/OfflineBanner"
 import { PageChromeContext } from "@/components/Common/PageChrome"
 import type { Membership } from "@core/contract/members"
 
-import { canGoBack, goBack } from "../navigation/address"
+import { useAddress } from "../navigation/address"
 import { SideMenu } from "./SideMenu"
 
 interface ConsoleLayoutProps {
@@ -31,10 +31,10 @@ export function ConsoleLayout({
     return () => void (document.title = "Shift Timesheet")
   }, [title])
   const focusPage = (): void => main.current?.focus()
-  const onBack = canGoBack() ? goBack : undefined
+  const { goBack: onBack } = useAddress()
 
   return (
-    <div className="desk">
+    <div className="layout">
       <a
         className="skip"
         href="#page"
@@ -46,7 +46,7 @@ export function ConsoleLayout({
         Skip to the page
       </a>
       <SideMenu managed={managed} orgId={orgId} onOpened={focusPage} />
-      <main id="page" className="work" ref={main} tabIndex={-1}>
+      <main id="page" className="main" ref={main} tabIndex={-1}>
         <OfflineBanner />
         <div className="title-bar">
           <PageChromeContext value={{ title, onBack }}>

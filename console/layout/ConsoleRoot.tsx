@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect } from "react"
+import { Outlet } from "react-router"
 
 import { OpeningScreen } from "@/screens/Account/Opening/OpeningScreen"
 import { SignInFlow } from "@/screens/SignIn/SignInFlow"
@@ -8,17 +9,18 @@ import { selectUserId } from "@/store/sessionSlice"
 import { organisationChosen, selectMe, selectMembership } from "@/store/workspaceSlice"
 import { can } from "@core/rules/permissions"
 
-import { amend, NEW_ORGANISATION, useAddress } from "../navigation/address"
+import { NEW_ORGANISATION, useAddress } from "../navigation/address"
 import { PAGES } from "../navigation/pages"
+import { useLeaveBlocker } from "../navigation/unsaved"
 import { ManagersOnlyPage } from "../pages/ManagersOnlyPage"
 import { NewOrganisationPage } from "../pages/Organisation/NewOrganisationPage"
 import { ConsoleLayout } from "./ConsoleLayout"
 
-/** The address names the organisation, so a bookmark never opens on another organisation's figures. */
+/** The address names the organisation, so a bookmark never opens on another one's figures. */
 function SignedIn(): ReactElement | null {
   const dispatch = useAppDispatch()
   const { memberships } = useMe()
-  const { page: path, params } = useAddress()
+  const { page: path, params, amend } = useAddress()
   const chosenId = useAppSelector((state) => selectMembership(state)?.orgId)
 
   const managed = memberships.filter((membership) => can(membership, "payroll.manage"))
@@ -33,7 +35,7 @@ function SignedIn(): ReactElement | null {
     if (settled) return
     dispatch(organisationChosen(orgId))
     amend({ page: page.path, params: { org: orgId } })
-  }, [dispatch, orgId, page, settled])
+  }, [amend, dispatch, orgId, page, settled])
 
   if (!settled) return null
   if (isNew || !orgId) {
@@ -45,7 +47,7 @@ function SignedIn(): ReactElement | null {
   }
   return (
     <ConsoleLayout managed={managed} orgId={orgId} title={page.title}>
-      <page.component key={orgId} />
+      <Outlet key={orgId} />
     </ConsoleLayout>
   )
 }
@@ -53,6 +55,7 @@ function SignedIn(): ReactElement | null {
 export function ConsoleRoot(): ReactElement {
   const userId = useAppSelector(selectUserId)
   const knowsMe = useAppSelector((state) => selectMe(state) !== null)
+  useLeaveBlocker()
   if (userId === null) {
     return (
       <SignInFlow

@@ -1,7 +1,8 @@
-import type { MouseEvent, ReactElement } from "react"
+import type { ReactElement } from "react"
 import LogOut from "lucide-react-native/icons/log-out"
 import Plus from "lucide-react-native/icons/plus"
 import Smartphone from "lucide-react-native/icons/smartphone"
+import { Link, useLocation, useNavigate } from "react-router"
 import { XStack, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
@@ -14,10 +15,9 @@ import type { Membership } from "@core/contract/members"
 
 import {
   type Address,
-  go,
-  hrefOf,
+  FOLLOWS_OWN_PAGE,
   NEW_ORGANISATION,
-  startAfresh,
+  pathOf,
   useAddress,
 } from "../navigation/address"
 import { PAGES } from "../navigation/pages"
@@ -34,34 +34,33 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
   const dispatch = useAppDispatch()
   const { user } = useMe()
   const here = useAddress()
+  const { state } = useLocation()
+  const navigate = useNavigate()
   const org = managed.find((membership) => membership.orgId === orgId) ?? managed[0]
 
   function link(title: string, icon: IconShape, to: Address): ReactElement {
     const current = here.page === to.page && (to.page === NEW_ORGANISATION || orgId !== undefined)
-    const follow = (event: MouseEvent): void => {
-      if (event.metaKey || event.ctrlKey || event.shiftKey || event.altKey) return
-      event.preventDefault()
-      go(to)
-      onOpened()
-    }
+    const isShowing = pathOf(to) === pathOf(here)
     return (
       <li key={to.page}>
-        <a
+        <Link
           className="menu-item"
-          href={hrefOf(to)}
+          to={pathOf(to)}
+          replace={isShowing}
+          state={isShowing ? state : FOLLOWS_OWN_PAGE}
           aria-current={current ? "page" : undefined}
-          onClick={follow}
+          onClick={onOpened}
         >
           <Icon of={icon} colour={current ? "onBarActive" : "onBar"} />
           {title}
-        </a>
+        </Link>
       </li>
     )
   }
 
   function switchTo(id: string): void {
     // A job role belongs to one organisation, so its filter stays behind.
-    go({ page: orgId ? here.page : "", params: { ...here.params, org: id, role: undefined } })
+    here.go({ page: orgId ? here.page : "", params: { ...here.params, org: id, role: undefined } })
   }
 
   return (
@@ -110,7 +109,8 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
             onClick={() => {
               if (!mayLeave()) return
               dispatch(signOut())
-              startAfresh()
+              // Nothing is left in the address for whoever signs in next.
+              void navigate("/", { replace: true })
             }}
           >
             <Icon of={LogOut} colour="onBar" />

@@ -31,7 +31,7 @@ export const PAGES: [PageEntry, ...PageEntry[]] = [
   { path: "schedule", title: "Schedule", icon: CalendarDays, component: SchedulePage },
   {
     path: "profit",
-    title: "Profit per job",
+    title: "Profit per shift",
     icon: TrendingUp,
     component: ProfitPage,
     keeps: RANGE,

@@ -4,7 +4,7 @@ import Lock from "lucide-react-native/icons/lock"
 import { StateMessage } from "@/components/Common/StateMessage"
 import type { Membership } from "@core/contract/members"
 
-import { go } from "../navigation/address"
+import { useAddress } from "../navigation/address"
 
 interface ManagersOnlyPageProps {
   /** The organisations that they do manage. */
@@ -12,6 +12,7 @@ interface ManagersOnlyPageProps {
 }
 
 export function ManagersOnlyPage({ managed: [own] }: ManagersOnlyPageProps): ReactElement {
+  const { go } = useAddress()
   if (own) {
     return (
       <StateMessage

@@ -3,11 +3,11 @@ import { mutationEndpoint, pagedEndpoint, queryEndpoint } from "@/services/api/e
 import { orgRoutes } from "@core/contract/orgs"
 import { payrollRoutes } from "@core/contract/payroll"
 
-/** Payroll figures are never left on a desk computer's disk. */
+/** Payroll figures are never left on a shared computer's disk. */
 const UNSAVED = { saved: false }
 
-const JOBS = ["shifts", "bookings", "jobRoles", "members"] as const
-const HOURS = [...JOBS, "timesheets"] as const
+const SHIFTS = ["shifts", "bookings", "jobRoles", "members"] as const
+const HOURS = [...SHIFTS, "timesheets"] as const
 
 export const payrollApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -18,7 +18,7 @@ export const payrollApi = api.injectEndpoints({
     createJobRole: mutationEndpoint(build, payrollRoutes.createJobRole, ["jobRoles"]),
     editJobRole: mutationEndpoint(build, payrollRoutes.editJobRole, ["jobRoles"]),
     fillChargeRate: mutationEndpoint(build, payrollRoutes.fillChargeRate, ["shifts"]),
-    schedulePages: pagedEndpoint(build, payrollRoutes.listSchedule, JOBS, UNSAVED),
+    schedulePages: pagedEndpoint(build, payrollRoutes.listSchedule, SHIFTS, UNSAVED),
     profitPages: pagedEndpoint(build, payrollRoutes.listProfit, HOURS, UNSAVED),
     payrollPages: pagedEndpoint(build, payrollRoutes.listPayroll, HOURS, UNSAVED),
     rangeTotals: queryEndpoint(build, payrollRoutes.readRangeTotals, HOURS, UNSAVED),

@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto"
 import type { WebSocket } from "ws"
 
 import type { Context } from "../context"
-import { alertsToDeliver, markReceived } from "../services/alerts/alerts.service"
+import { alertsToDeliver } from "../services/alerts/alerts.queries"
+import { markReceived } from "../services/alerts/alerts.service"
 import { Batch } from "./batch"
 import type { Hub } from "./hub"
 

@@ -16,7 +16,7 @@ import { orgFields } from "@core/contract/orgs"
 import { personName } from "@core/contract/personFields"
 
 import { FormRefusal } from "../../components/FormRefusal"
-import { amend, NEW_ORGANISATION } from "../../navigation/address"
+import { NEW_ORGANISATION, useAddress } from "../../navigation/address"
 import { useUnsaved } from "../../navigation/unsaved"
 import { useCreateOrgMutation } from "../../services/payrollApi"
 import { showRefusal } from "../../services/showRefusal"
@@ -28,6 +28,7 @@ const fields = orgFields.extend({ ownName: personName })
 export function NewOrganisationPage(): ReactElement {
   const dispatch = useAppDispatch()
   const { user, memberships } = useMe()
+  const { amend } = useAddress()
   const [editMe] = useEditMeMutation()
   const [createOrg] = useCreateOrgMutation()
   const form = useForm({

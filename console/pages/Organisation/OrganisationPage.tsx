@@ -5,7 +5,7 @@ import { Notice } from "@/components/Common/Notice"
 import { QueryView } from "@/components/Common/QueryView"
 import { useMembership } from "@/services/hooks/useMembership"
 
-import { go } from "../../navigation/address"
+import { useAddress } from "../../navigation/address"
 import { useOrgSettingsQuery } from "../../services/payrollApi"
 import { useRatedRoles } from "../../services/useRatedRoles"
 import { JoinCodeCard } from "./JoinCodeCard"
@@ -13,6 +13,7 @@ import { SettingsForm } from "./SettingsForm"
 
 export function OrganisationPage(): ReactElement {
   const { orgId } = useMembership()
+  const { go } = useAddress()
   const settings = useOrgSettingsQuery({ params: { id: orgId } })
   const roles = useRatedRoles().currentData?.items
   return (

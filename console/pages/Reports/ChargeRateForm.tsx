@@ -17,11 +17,11 @@ import { useFillChargeRateMutation } from "../../services/payrollApi"
 import { showRefusal } from "../../services/showRefusal"
 
 interface ChargeRateFormProps {
-  job: ShiftProfit
+  shift: ShiftProfit
   onClose: () => void
 }
 
-export function ChargeRateForm({ job, onClose }: ChargeRateFormProps): ReactElement {
+export function ChargeRateForm({ shift, onClose }: ChargeRateFormProps): ReactElement {
   const { currency } = useMembership()
   const [fillChargeRate] = useFillChargeRateMutation()
   const form = useForm({
@@ -31,7 +31,7 @@ export function ChargeRateForm({ job, onClose }: ChargeRateFormProps): ReactElem
   const { errors, isDirty, isSubmitting } = form.formState
 
   const save = form.handleSubmit(async (body) => {
-    const { error } = await fillChargeRate({ params: { id: job.id }, body })
+    const { error } = await fillChargeRate({ params: { id: shift.id }, body })
     if (error) return showRefusal(form, error)
     onClose()
     showToast("Charge rate saved")
@@ -46,13 +46,13 @@ export function ChargeRateForm({ job, onClose }: ChargeRateFormProps): ReactElem
       onClose={onClose}
     >
       <AppText size="large">
-        {job.title}, {job.roleName}, {formatDate(job.date)}
+        {shift.title}, {shift.roleName}, {formatDate(shift.date)}
       </AppText>
       <TextField
         control={form.control}
         name="chargeRate"
         label={`Charge rate (${currency} per hour)`}
-        hint="For this job only. Once saved, it cannot be changed."
+        hint="For this shift only. Once saved, it cannot be changed."
         inputMode="decimal"
         autoFocus
         onSubmitEditing={() => void save()}

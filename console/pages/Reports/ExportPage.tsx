@@ -14,7 +14,7 @@ import { formatMinutes } from "@core/rules/time"
 import type { Column } from "../../components/DataTable"
 import { Dropdown } from "../../components/Dropdown"
 import { PagedTable } from "../../components/PagedTable"
-import { amend, useAddress } from "../../navigation/address"
+import { useAddress } from "../../navigation/address"
 import { downloadHours } from "../../services/downloadHours"
 import { usePayrollPagesInfiniteQuery } from "../../services/payrollApi"
 import { RangeReport } from "./RangeReport"
@@ -25,7 +25,7 @@ const DIALECTS: { value: CsvDialect; label: string }[] = [
   { value: "semicolon", label: "Semicolons, with decimal commas (12,50)" },
 ]
 
-const STANDINGS: Record<PersonPay["standing"], string> = {
+const MEMBER_NOTES: Record<PersonPay["standing"], string> = {
   active: "",
   former: "No longer in the team",
   deleted: "Account deleted",
@@ -38,7 +38,8 @@ interface RangeProps {
 function DownloadBar({ range }: RangeProps): ReactElement {
   const dispatch = useAppDispatch()
   const { orgId } = useMembership()
-  const dialect = csvDialect.catch("comma").parse(useAddress().params.dialect)
+  const { params, amend } = useAddress()
+  const dialect = csvDialect.catch("comma").parse(params.dialect)
   const [busy, setBusy] = useState(false)
   const [failure, setFailure] = useState<Failure>()
 
@@ -76,7 +77,7 @@ function PayrollReport({ range }: RangeProps): ReactElement {
       kind: "name",
       cell: ({ name, standing }) => (
         <>
-          {name} <span className="aside">{STANDINGS[standing]}</span>
+          {name} <span className="aside">{MEMBER_NOTES[standing]}</span>
         </>
       ),
     },

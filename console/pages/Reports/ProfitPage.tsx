@@ -20,9 +20,9 @@ import { TotalsPanel } from "./TotalsPanel"
 
 const NONE_YET = "–"
 
-function statusPills(job: ShiftProfit): ReactElement {
-  const open = outstandingParts(job.outstanding)
-  if (job.chargeRate === null) open.push("No charge rate")
+function statusPills(shift: ShiftProfit): ReactElement {
+  const open = outstandingParts(shift.outstanding)
+  if (shift.chargeRate === null) open.push("No charge rate")
   return (
     <XStack flexWrap="wrap" gap="$xs">
       {open.map((label) => (
@@ -39,10 +39,10 @@ interface ProfitReportProps {
 
 function ProfitReport({ range }: ProfitReportProps): ReactElement {
   const { orgId, currency } = useMembership()
-  const jobs = useProfitPagesInfiniteQuery({ params: { id: orgId }, query: range })
+  const shifts = useProfitPagesInfiniteQuery({ params: { id: orgId }, query: range })
   const [unrated, setUnrated] = useState<ShiftProfit>()
 
-  /** With no approved sheet there is no figure yet, which is not the same as nothing. */
+  /** With no approved timesheet there is no figure yet, which is not the same as nothing. */
   function money({ sheets }: { sheets: number }, amount: number | null): string {
     if (amount === null) return "Unknown"
     return sheets === 0 ? NONE_YET : formatMoney(amount, currency)
@@ -59,29 +59,29 @@ function ProfitReport({ range }: ProfitReportProps): ReactElement {
   }
 
   const columns: Column<ShiftProfit>[] = [
-    { title: "Date", cell: (job) => withAside(formatDate(job.date), localTimes(job)) },
-    { title: "Job", kind: "name", cell: (job) => withAside(job.title, job.roleName) },
+    { title: "Date", cell: (shift) => withAside(formatDate(shift.date), localTimes(shift)) },
+    { title: "Shift", kind: "name", cell: (shift) => withAside(shift.title, shift.roleName) },
     { title: "Approved hours", kind: "figure", cell: hours },
     {
       title: "Charge",
       kind: "figure",
-      cell: (job) =>
-        job.chargeRate === null ? (
+      cell: (shift) =>
+        shift.chargeRate === null ? (
           <XStack justifyContent="flex-end" marginRight={-14}>
             <Button
               compact
               kind="link"
               label="Set rate"
-              accessibilityLabel={`Set rate for ${job.title}`}
-              onPress={() => setUnrated(job)}
+              accessibilityLabel={`Set rate for ${shift.title}`}
+              onPress={() => setUnrated(shift)}
             />
           </XStack>
         ) : (
-          withAside(money(job, job.charge), formatRate(job.chargeRate, currency))
+          withAside(money(shift, shift.charge), formatRate(shift.chargeRate, currency))
         ),
     },
-    { title: "Pay", kind: "figure", cell: (job) => money(job, job.pay) },
-    { title: "Margin", kind: "figure", cell: (job) => money(job, job.margin) },
+    { title: "Pay", kind: "figure", cell: (shift) => money(shift, shift.pay) },
+    { title: "Margin", kind: "figure", cell: (shift) => money(shift, shift.margin) },
     { title: "Status", cell: statusPills },
   ]
 
@@ -91,7 +91,7 @@ function ProfitReport({ range }: ProfitReportProps): ReactElement {
         range={range}
         caveats={(totals) => chargeCaveats(totals, currency)}
         figures={(totals) => {
-          const scope = totals.unratedPay > 0 && totals.charge !== null ? ", rated jobs only" : ""
+          const scope = totals.unratedPay > 0 && totals.charge !== null ? ", rated shifts only" : ""
           return {
             "Approved hours": hours(totals),
             [`Charge${scope}`]: money(totals, totals.charge),
@@ -101,17 +101,17 @@ function ProfitReport({ range }: ProfitReportProps): ReactElement {
         }}
       />
       <PagedTable
-        caption="Profit per job"
-        query={jobs}
+        caption="Profit per shift"
+        query={shifts}
         columns={columns}
-        keyOf={(job) => job.id}
+        keyOf={(shift) => shift.id}
         empty={{
           icon: TrendingUp,
-          title: "No jobs in this range",
+          title: "No shifts in this range",
           hint: "A shift appears here once someone is booked on it. Try other dates.",
         }}
       />
-      {unrated && <ChargeRateForm job={unrated} onClose={() => setUnrated(undefined)} />}
+      {unrated && <ChargeRateForm shift={unrated} onClose={() => setUnrated(undefined)} />}
     </>
   )
 }

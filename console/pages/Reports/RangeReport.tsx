@@ -6,10 +6,10 @@ import { Notice } from "@/components/Common/Notice"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
 import { type DateRange, dateRange } from "@core/contract/payroll"
 import { periodAround, periodBefore } from "@core/rules/periods"
-import { FIRST_DATE, isDate, LAST_DATE } from "@core/rules/time"
+import { isDate } from "@core/rules/time"
 
-import { Labelled } from "../../components/Labelled"
-import { amend, go, useAddress } from "../../navigation/address"
+import { DateInput } from "../../components/DateInput"
+import { useAddress } from "../../navigation/address"
 
 interface RangeReportProps {
   children: (range: DateRange) => ReactNode
@@ -23,7 +23,7 @@ function problemWith(range: DateRange): string | undefined {
 /** A date range that lives in the address, above a report on exactly those dates. */
 export function RangeReport({ children }: RangeReportProps): ReactElement {
   const { today } = useOrgClock()
-  const { page, params } = useAddress()
+  const { page, params, go, amend } = useAddress()
   const thisMonth = periodAround("month", today)
   const range = { from: params.from ?? thisMonth.from, to: params.to ?? thisMonth.to }
   const problem = problemWith(range)
@@ -36,18 +36,11 @@ export function RangeReport({ children }: RangeReportProps): ReactElement {
 
   function dateInput(label: string, end: keyof DateRange): ReactElement {
     return (
-      <Labelled label={label}>
-        {(control) => (
-          <input
-            {...control}
-            type="date"
-            min={FIRST_DATE}
-            max={LAST_DATE}
-            value={range[end]}
-            onChange={(event) => amend({ params: { ...range, [end]: event.target.value } })}
-          />
-        )}
-      </Labelled>
+      <DateInput
+        label={label}
+        value={range[end]}
+        onChange={(date) => amend({ params: { ...range, [end]: date } })}
+      />
     )
   }
 

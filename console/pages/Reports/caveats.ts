@@ -9,7 +9,7 @@ const WAITING_FOR: Record<keyof Outstanding, string> = {
   upcoming: "not worked yet",
 }
 
-/** Such as "2 to approve" and "1 missing". Empty when every sheet is approved. */
+/** Such as "2 to approve" and "1 missing". Empty when every timesheet is approved. */
 export function outstandingParts(outstanding: Outstanding): string[] {
   return (Object.keys(WAITING_FOR) as (keyof Outstanding)[])
     .filter((kind) => outstanding[kind] > 0)
@@ -20,8 +20,8 @@ export function outstandingParts(outstanding: Outstanding): string[] {
 export function hoursCaveats({ outstanding }: RangeTotals, rangeIsOver: boolean): string[] {
   const count = Object.values(outstanding).reduce((sum, each) => sum + each, 0)
   if (count === 0) return rangeIsOver ? [] : ["This range has not ended."]
-  const sheets = counted(count, "timesheet is", "timesheets are")
-  return [`${sheets} not counted: ${outstandingParts(outstanding).join(", ")}.`]
+  const timesheets = counted(count, "timesheet is", "timesheets are")
+  return [`${timesheets} not counted: ${outstandingParts(outstanding).join(", ")}.`]
 }
 
 export function chargeCaveats(
@@ -29,8 +29,8 @@ export function chargeCaveats(
   currency: string,
 ): string[] {
   if (unratedJobs === 0) return []
-  const jobs = counted(unratedJobs, "job has", "jobs have")
+  const shifts = counted(unratedJobs, "shift has", "shifts have")
   const pay = formatMoney(unratedPay, currency)
   const leftOut = unratedPay > 0 ? `, so charge and margin leave out work that paid ${pay}` : ""
-  return [`${jobs} no charge rate${leftOut}.`]
+  return [`${shifts} no charge rate${leftOut}.`]
 }

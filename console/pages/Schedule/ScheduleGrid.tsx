@@ -16,8 +16,8 @@ interface ScheduleGridProps {
   period: Period
   range: DateRange
   today: string
-  jobs: ScheduledShift[]
-  onOpen: (job: ScheduledShift) => void
+  shifts: ScheduledShift[]
+  onOpen: (shift: ScheduledShift) => void
   onAdd: (date: string) => void
 }
 
@@ -26,7 +26,7 @@ export function ScheduleGrid({
   period,
   range,
   today,
-  jobs,
+  shifts,
   onOpen,
   onAdd,
 }: ScheduleGridProps): ReactElement {
@@ -50,14 +50,14 @@ export function ScheduleGrid({
             <Icon of={Plus} size={16} />
           </button>
         </XStack>
-        {jobs
-          .filter((job) => job.date === date)
-          .map((job) => (
+        {shifts
+          .filter((shift) => shift.date === date)
+          .map((shift) => (
             <ShiftTile
-              key={job.id}
-              job={job}
+              key={shift.id}
+              shift={shift}
               brief={period === "month"}
-              onPress={() => onOpen(job)}
+              onPress={() => onOpen(shift)}
             />
           ))}
       </>

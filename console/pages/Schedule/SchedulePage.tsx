@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from "react"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import Plus from "lucide-react-native/icons/plus"
+import { useLocation } from "react-router"
 import { XStack, YStack } from "tamagui"
 
 import { Button } from "@/components/Common/Button"
@@ -17,7 +18,7 @@ import type { DateRange } from "@core/contract/payroll"
 import { type Period, periodAround } from "@core/rules/periods"
 import { addDays, formatDate, formatDay, isDate, MONTH_NAMES } from "@core/rules/time"
 
-import { go, type Params, useAddress } from "../../navigation/address"
+import { type Params, useAddress } from "../../navigation/address"
 import { useSchedulePagesInfiniteQuery } from "../../services/payrollApi"
 import { useRatedRoles } from "../../services/useRatedRoles"
 import { ScheduleGrid } from "./ScheduleGrid"
@@ -31,17 +32,15 @@ function titleOf(period: Period, { from, to }: DateRange): string {
 export function SchedulePage(): ReactElement {
   const { orgId } = useMembership()
   const { today } = useOrgClock()
-  const { page, params } = useAddress()
+  const { page, params, go } = useAddress()
   const show = (change: Params): void => go({ page, params: { ...params, ...change } })
   const period: Period = params.view === "month" ? "month" : "week"
   const range = periodAround(period, params.date && isDate(params.date) ? params.date : today)
   const roleId = recordId.safeParse(params.role).data
   const [step, setStep] = useState<ShiftStep>()
-  useEffect(() => {
-    const close = (): void => setStep(undefined)
-    window.addEventListener("popstate", close)
-    return () => window.removeEventListener("popstate", close)
-  }, [])
+  // Back and Forward close the drawer, which belongs to the dates that were showing.
+  const { key } = useLocation()
+  useEffect(() => setStep(undefined), [key])
 
   const roles = useRatedRoles().currentData?.items
   const needsRole = roles?.every(({ archived }) => archived)
@@ -116,13 +115,13 @@ export function SchedulePage(): ReactElement {
       )}
       <QueryView query={schedule}>
         {({ pages }) => {
-          const jobs = pages.flatMap(({ items }) => items)
+          const shifts = pages.flatMap(({ items }) => items)
           return (
             <>
               {hasNextPage && (
                 <Notice tone="warning" message={`The rest of this ${period} has not loaded yet.`} />
               )}
-              {jobs.length === 0 && !needsRole && (
+              {shifts.length === 0 && !needsRole && (
                 <Notice
                   message={`No shifts ${roleId ? "for that role " : ""}in this ${period}. Add one with New shift, or with the plus on a day.`}
                 />
@@ -132,7 +131,7 @@ export function SchedulePage(): ReactElement {
                 period={period}
                 range={range}
                 today={today}
-                jobs={jobs}
+                shifts={shifts}
                 onOpen={({ id }) => setStep({ panel: "tracker", shiftId: id })}
                 onAdd={add}
               />

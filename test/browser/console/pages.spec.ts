@@ -14,7 +14,7 @@ test("staff get a plain explanation, and so does a manager who is demoted", asyn
   await expect(
     staffPage.getByRole("heading", { name: "This web app is for managers" }),
   ).toBeVisible()
-  await expect(staffPage.getByRole("link", { name: "Profit per job" })).toHaveCount(0)
+  await expect(staffPage.getByRole("link", { name: "Profit per shift" })).toHaveCount(0)
   await expect(staffPage.getByRole("link", { name: "Open the app" })).toHaveAttribute("href", "/")
   await look(staffPage, "staff")
 
@@ -161,7 +161,13 @@ test("every page fits a narrow window", async ({ world, open }) => {
   const org = await world.org()
   await org.book(org.staff[0])
   const page = await open(org.manager, "/console", { viewport: { width: 320, height: 1000 } })
-  for (const name of ["Organisation", "Roles and rates", "Schedule", "Profit per job", "Export"]) {
+  for (const name of [
+    "Organisation",
+    "Roles and rates",
+    "Schedule",
+    "Profit per shift",
+    "Export",
+  ]) {
     await openPage(page, name)
     await expect(page.getByRole("heading", { name, level: 1 })).toBeVisible()
     await expect(page.getByRole("progressbar")).toHaveCount(0)
