@@ -44,7 +44,7 @@ export function membershipIn(me: Me | null, orgId: string | null): Membership | 
   return me?.memberships.find((membership) => membership.orgId === orgId)
 }
 
-/** The organisations where the user is no longer what they were, or no longer belongs. */
+/** The organisations where the user's role has changed, or their membership has gone. */
 export function orgsWithChangedRole(before: Me | null, after: Me | null): string[] {
   return (before?.memberships ?? []).flatMap((was) => {
     const now = membershipIn(after, was.orgId)

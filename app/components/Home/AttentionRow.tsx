@@ -4,9 +4,7 @@ import { YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { Icon, type IconShape } from "@/components/Common/Icon"
-import { ROW } from "@/components/Common/rowStyle"
 import { Tappable } from "@/components/Common/Tappable"
-import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 
 interface AttentionRowProps {
   icon: IconShape
@@ -27,15 +25,11 @@ export function AttentionRow({
   return (
     <Tappable
       onPress={onPress}
-      style={[
-        ROW,
-        {
-          padding: SPACE.md,
-          paddingVertical: 10,
-          borderRadius: RADIUS.md,
-          backgroundColor: urgent ? COLOURS.dangerGround : COLOURS.attention,
-        },
-      ]}
+      row
+      paddingHorizontal="$md"
+      paddingVertical={10}
+      borderRadius="$md"
+      backgroundColor={urgent ? "$dangerGround" : "$attention"}
     >
       <YStack padding="$sm" borderRadius="$full" backgroundColor="$page">
         <Icon of={icon} colour={urgent ? "danger" : "bar"} />

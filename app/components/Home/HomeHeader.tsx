@@ -41,7 +41,8 @@ export function HomeHeader({
         <Tappable
           label={`${orgName}, ${role}. Switch organisation`}
           onPress={onOpenOrganisations}
-          style={{ flex: 1, justifyContent: "center" }}
+          flex={1}
+          justifyContent="center"
         >
           <XStack alignItems="center" gap="$xs">
             <AppText bold tone="inverse" numberOfLines={2} {...barText(16, 22)}>

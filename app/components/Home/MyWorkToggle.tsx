@@ -3,7 +3,7 @@ import { XStack, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { Tappable } from "@/components/Common/Tappable"
-import { barText, COLOURS, RADIUS, SPACE } from "@/tamagui.config"
+import { barText } from "@/tamagui.config"
 
 interface MyWorkToggleProps {
   on: boolean
@@ -17,14 +17,12 @@ export function MyWorkToggle({ on, onChange }: MyWorkToggleProps): ReactElement 
       label="My work"
       aria-checked={on}
       onPress={() => onChange(!on)}
-      style={{
-        flexDirection: "row",
-        alignItems: "center",
-        gap: SPACE.sm,
-        paddingHorizontal: SPACE.md,
-        borderRadius: RADIUS.full,
-        backgroundColor: COLOURS.barPressed,
-      }}
+      flexDirection="row"
+      alignItems="center"
+      gap="$sm"
+      paddingHorizontal="$md"
+      borderRadius="$full"
+      backgroundColor="$barPressed"
     >
       <AppText bold tone="inverse" {...barText(12, 16)}>
         My work

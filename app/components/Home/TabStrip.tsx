@@ -1,12 +1,12 @@
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { View } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { CountBadge } from "@/components/Common/CountBadge"
 import { Icon, type IconShape } from "@/components/Common/Icon"
 import { Tappable } from "@/components/Common/Tappable"
-import { COLOURS, CONTENT_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from "@/tamagui.config"
+import { CONTENT_WIDTH, SPACE, TOUCH_TARGET } from "@/tamagui.config"
 
 interface TabItem {
   title: string
@@ -27,23 +27,19 @@ export function TabStrip({ tabs }: TabStripProps): ReactElement {
     <View
       role="navigation"
       aria-label="Main"
-      style={{
-        paddingBottom: insets.bottom,
-        paddingLeft: insets.left + SPACE.xs,
-        paddingRight: insets.right + SPACE.xs,
-        backgroundColor: COLOURS.bar,
-        borderTopLeftRadius: RADIUS.xxl,
-        borderTopRightRadius: RADIUS.xxl,
-      }}
+      paddingBottom={insets.bottom}
+      paddingLeft={insets.left + SPACE.xs}
+      paddingRight={insets.right + SPACE.xs}
+      backgroundColor="$bar"
+      borderTopLeftRadius="$xxl"
+      borderTopRightRadius="$xxl"
     >
       <View
         role="tablist"
-        style={{
-          flexDirection: "row",
-          width: "100%",
-          maxWidth: CONTENT_WIDTH,
-          alignSelf: "center",
-        }}
+        flexDirection="row"
+        width="100%"
+        maxWidth={CONTENT_WIDTH}
+        alignSelf="center"
       >
         {tabs.map(({ title, icon, selected, count, countMeaning, onPress }) => (
           <Tappable
@@ -55,22 +51,18 @@ export function TabStrip({ tabs }: TabStripProps): ReactElement {
             // Five labels cannot grow in one row, so iOS shows a large one on a long press.
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}
-            style={{
-              flex: 1,
-              // On the narrowest phones a long label borrows room from its neighbours.
-              minWidth: Math.max(TOUCH_TARGET, title.length * 7),
-              alignItems: "center",
-              gap: 2,
-              paddingVertical: SPACE.sm,
-            }}
+            flex={1}
+            // On the narrowest phones a long label borrows room from its neighbours.
+            minWidth={Math.max(TOUCH_TARGET, title.length * 7)}
+            alignItems="center"
+            gap={2}
+            paddingVertical="$sm"
           >
             <View
-              style={{
-                paddingHorizontal: SPACE.md,
-                paddingVertical: SPACE.xs,
-                borderRadius: RADIUS.lg,
-                backgroundColor: selected ? COLOURS.barPressed : COLOURS.bar,
-              }}
+              paddingHorizontal="$md"
+              paddingVertical="$xs"
+              borderRadius="$lg"
+              backgroundColor={selected ? "$barPressed" : "$bar"}
             >
               <Icon of={icon} size={24} colour={selected ? "onBarActive" : "onBar"} />
               <CountBadge count={count} top={-3} left={29} />

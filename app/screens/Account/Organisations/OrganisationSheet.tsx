@@ -8,7 +8,6 @@ import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
 import { Icon } from "@/components/Common/Icon"
 import { Initials } from "@/components/Common/Initials"
-import { ROW } from "@/components/Common/rowStyle"
 import { Sheet } from "@/components/Common/Sheet"
 import { Tappable } from "@/components/Common/Tappable"
 import { useMe } from "@/services/hooks/useMe"
@@ -51,7 +50,7 @@ export function OrganisationSheet({ open, onClose }: OrganisationSheetProps): Re
             key={membership.orgId}
             role="radio"
             aria-checked={membership.orgId === current.orgId}
-            style={ROW}
+            row
             onPress={() => {
               onClose()
               dispatch(organisationChosen(membership.orgId))

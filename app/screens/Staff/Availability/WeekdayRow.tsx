@@ -6,7 +6,7 @@ import { Icon } from "@/components/Common/Icon"
 import { Tappable } from "@/components/Common/Tappable"
 import { Columns } from "@/components/Forms/Columns"
 import { AVAILABILITY_PILLS } from "@/components/Shifts/statuses"
-import { COLOURS, RADIUS, SPACE, textLength } from "@/tamagui.config"
+import { SPACE, textLength } from "@/tamagui.config"
 
 const CELLS = [
   { available: true, ...AVAILABILITY_PILLS.available },
@@ -40,16 +40,14 @@ export function WeekdayRow({ day, value, disabled, onChange }: WeekdayRowProps):
                 aria-checked={chosen}
                 disabled={disabled}
                 onPress={() => onChange(chosen ? null : available)}
-                style={{
-                  flexDirection: "row",
-                  alignItems: "center",
-                  justifyContent: "center",
-                  gap: SPACE.xs,
-                  borderRadius: RADIUS.md,
-                  borderWidth: 1,
-                  borderColor: COLOURS[chosen ? (`${tone}Ground` as const) : "fieldBorder"],
-                  backgroundColor: COLOURS[chosen ? (`${tone}Ground` as const) : "page"],
-                }}
+                flexDirection="row"
+                alignItems="center"
+                justifyContent="center"
+                gap="$xs"
+                borderRadius="$md"
+                borderWidth={1}
+                borderColor={chosen ? `$${tone}Ground` : "$fieldBorder"}
+                backgroundColor={chosen ? `$${tone}Ground` : "$page"}
               >
                 {chosen && icon && <Icon of={icon} size={16} colour={`${tone}Ink`} />}
                 <AppText bold={chosen} color={chosen ? `$${tone}Ink` : "$ink"}>
