@@ -23,7 +23,7 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
   let sendTimer: Timer
   let endTimer: Timer
   let eraseTimer: Timer
-  /** Starts and stops take turns, so that a quick stop cannot be overtaken by its start. */
+  /** Starts and stops are queued, so that a quick stop cannot be overtaken by its start. */
   let switching = Promise.resolve()
 
   function stopIfOver(): void {

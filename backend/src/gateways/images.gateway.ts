@@ -55,10 +55,10 @@ let queue: Promise<unknown> = Promise.resolve()
 
 /**
  * Tells whether the file is a whole JPEG, PNG, WebP or GIF, and rewrites one that has metadata
- * without it. Files take turns, so that memory holds one at a time.
+ * without it. Files are queued, so that memory holds one at a time.
  */
 export function cleanImage(file: string): Promise<RasterImage | null> {
-  const turn = queue.then(() => clean(file))
-  queue = turn.catch(() => undefined)
-  return turn
+  const cleaned = queue.then(() => clean(file))
+  queue = cleaned.catch(() => undefined)
+  return cleaned
 }

@@ -4,8 +4,9 @@ import type { chatClientFrames } from "@core/contract/chat"
 
 import type { Context } from "../context"
 import { authorise } from "../middleware/authorise"
-import { currentMemberIds } from "../services/chat/chat.service"
-import { markRead, readMessage } from "../services/chat/messages.service"
+import { currentMemberIds } from "../services/chat/chat.queries"
+import { findMessage } from "../services/chat/messages.queries"
+import { markRead } from "../services/chat/messages.service"
 import { sendMessage } from "../services/chat/sending.service"
 import type { Caller } from "../services/shared/caller.service"
 import type { Hub, OutgoingFrame } from "./hub"
@@ -24,7 +25,7 @@ export async function handleChatFrame(
 
   // A first send is acknowledged by its delivery. A repeat is acknowledged to this socket alone.
   const { id, repeated } = await sendMessage(ctx, caller, orgId, frame)
-  const message = repeated && (await readMessage(ctx, id))
+  const message = repeated && (await findMessage(ctx.db, ctx.clock.now(), id))
   if (message) reply({ type: "message.new", message })
 }
 
@@ -34,7 +35,7 @@ export async function deliverChatSignal(
   hub: Hub,
   { kind, messageId }: Extract<Signal, { messageId: string }>,
 ): Promise<void> {
-  const message = await readMessage(ctx, messageId)
+  const message = await findMessage(ctx.db, ctx.clock.now(), messageId)
   if (!message) return
   const { conversationId, liveLocation } = message
   hub.send(

@@ -16,12 +16,8 @@ import {
 } from "../services/chat/conversationChanges.service"
 import { listMessages } from "../services/chat/messages.service"
 import { moveShare, stopShare } from "../services/chat/shares.service"
-import {
-  admitUpload,
-  findDownload,
-  type StoredFile,
-  storeUpload,
-} from "../services/chat/uploads.service"
+import type { StoredFile } from "../services/chat/uploads.queries"
+import { admitUpload, findDownload, storeUpload } from "../services/chat/uploads.service"
 import { type Endpoint, handle } from "./handle"
 
 /** Only a real raster image gets its own media type. No file can run as a page of this site. */

@@ -1,11 +1,28 @@
 import type { ReactElement, ReactNode } from "react"
-import { Platform, StyleSheet, View } from "react-native"
+import { Platform } from "react-native"
+import { styled, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
-import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 
 /** Arabic or Hebrew runs from the right. A phone sees to that by itself. */
 const OWN_DIRECTION = Platform.OS === "web" ? ({ dir: "auto" } as const) : {}
+
+const BubbleFrame = styled(YStack, {
+  maxWidth: "85%",
+  gap: "$xs",
+  marginTop: "$sm",
+  paddingVertical: "$sm",
+  paddingHorizontal: "$md",
+  borderRadius: "$lg",
+  variants: {
+    own: {
+      true: { alignSelf: "flex-end", backgroundColor: "$payPanel", borderBottomRightRadius: 4 },
+      false: { alignSelf: "flex-start", backgroundColor: "$sunken", borderBottomLeftRadius: 4 },
+    },
+    wide: { true: { width: 280, paddingTop: "$md" } },
+    failed: { true: { backgroundColor: "$dangerGround" } },
+  } as const,
+})
 
 interface BubbleProps {
   own: boolean
@@ -30,15 +47,7 @@ export function Bubble({
   actions,
 }: BubbleProps): ReactElement {
   return (
-    <View
-      testID="message"
-      style={[
-        styles.bubble,
-        own ? styles.own : styles.theirs,
-        Boolean(children) && styles.wide,
-        failed && styles.failed,
-      ]}
-    >
+    <BubbleFrame testID="message" own={own} wide={Boolean(children)} failed={failed}>
       {sender ? (
         <AppText bold tone="brand">
           {sender}
@@ -59,21 +68,6 @@ export function Bubble({
         {note}
       </AppText>
       {actions}
-    </View>
+    </BubbleFrame>
   )
 }
-
-const styles = StyleSheet.create({
-  bubble: {
-    maxWidth: "85%",
-    gap: SPACE.xs,
-    marginTop: SPACE.sm,
-    paddingVertical: SPACE.sm,
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.lg,
-  },
-  own: { alignSelf: "flex-end", backgroundColor: COLOURS.payPanel, borderBottomRightRadius: 4 },
-  theirs: { alignSelf: "flex-start", backgroundColor: COLOURS.sunken, borderBottomLeftRadius: 4 },
-  wide: { width: 280, paddingTop: SPACE.md },
-  failed: { backgroundColor: COLOURS.dangerGround },
-})

@@ -1,5 +1,5 @@
 import { type ReactElement, Suspense, useEffect, useState } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { useWindowDimensions } from "react-native"
 import Camera from "lucide-react-native/icons/camera"
 import SwitchCamera from "lucide-react-native/icons/switch-camera"
 import { XStack, YStack } from "tamagui"
@@ -11,7 +11,6 @@ import { Notice } from "@/components/Common/Notice"
 import { Sheet } from "@/components/Common/Sheet"
 import type { LocalFile } from "@/services/gateways/mediaTypes"
 import { useGateways } from "@/services/hooks/useGateways"
-import { COLOURS, RADIUS } from "@/tamagui.config"
 
 import { AccessOffNotice } from "./AccessOffNotice"
 
@@ -73,14 +72,7 @@ export function CameraSheet({ onPhoto, onClose }: CameraSheetProps): ReactElemen
       {state === "off" && <AccessOffNotice to="Camera" />}
       {state === "broken" && <Notice tone="error" message="The camera could not be used." />}
       {isOn && (
-        <View
-          style={{
-            height: height * 0.55,
-            overflow: "hidden",
-            borderRadius: RADIUS.md,
-            backgroundColor: COLOURS.ink,
-          }}
-        >
+        <YStack height={height * 0.55} overflow="hidden" borderRadius="$md" backgroundColor="$ink">
           <Suspense>
             <media.Viewfinder
               facing={facing}
@@ -88,7 +80,7 @@ export function CameraSheet({ onPhoto, onClose }: CameraSheetProps): ReactElemen
               onError={showBroken}
             />
           </Suspense>
-        </View>
+        </YStack>
       )}
     </Sheet>
   )

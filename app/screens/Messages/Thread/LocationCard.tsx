@@ -1,5 +1,4 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
-import { View } from "react-native"
 import MapPin from "lucide-react-native/icons/map-pin"
 import MapPinOff from "lucide-react-native/icons/map-pin-off"
 import { XStack, YStack } from "tamagui"
@@ -9,7 +8,6 @@ import { Button } from "@/components/Common/Button"
 import { IconLine } from "@/components/Common/IconLine"
 import { Pill } from "@/components/Common/Pill"
 import { ageInWords } from "@/components/Messages/wording"
-import { RADIUS } from "@/tamagui.config"
 import type { LiveLocation, Point } from "@core/contract/chat"
 import { timeIn } from "@core/rules/time"
 
@@ -45,13 +43,15 @@ export function LocationCard({
     <YStack gap="$sm">
       <Pill tone="green" icon={MapPin} label={`Live location until ${timeIn(expiresAt, zone)}`} />
       {Map && (
-        <View
+        <YStack
           role="img"
           aria-label="Map of the shared position"
-          style={{ height: 160, borderRadius: RADIUS.md, overflow: "hidden" }}
+          height={160}
+          borderRadius="$md"
+          overflow="hidden"
         >
           <Map lat={lat} lng={lng} />
-        </View>
+        </YStack>
       )}
       <YStack>
         <AppText bold size="large" userSelect="text">

@@ -1,13 +1,11 @@
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import MapPin from "lucide-react-native/icons/map-pin"
-import { XStack } from "tamagui"
+import { XStack, YStack } from "tamagui"
 
 import { Button } from "@/components/Common/Button"
 import { IconLine } from "@/components/Common/IconLine"
 import { isPhoto } from "@/services/chat/attachments"
 import type { Outgoing } from "@/store/outboxSlice"
-import { COLOURS, RADIUS } from "@/tamagui.config"
 
 import { Bubble } from "./Bubble"
 import { FileLine } from "./FileLine"
@@ -42,14 +40,16 @@ export function OutgoingBubble({
     ),
     preparing: file && (
       <>
-        <View
+        <YStack
           role="progressbar"
           aria-label={`Uploading ${file.name}`}
           aria-valuenow={percent}
-          style={{ borderRadius: RADIUS.full, overflow: "hidden", backgroundColor: COLOURS.page }}
+          borderRadius="$full"
+          overflow="hidden"
+          backgroundColor="$page"
         >
-          <View style={{ height: 6, width: `${percent}%`, backgroundColor: COLOURS.primary }} />
-        </View>
+          <YStack height={6} width={`${percent}%`} backgroundColor="$primary" />
+        </YStack>
         <Button compact kind="link" label="Cancel upload" onPress={onDiscard} />
       </>
     ),

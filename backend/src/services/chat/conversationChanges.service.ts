@@ -12,8 +12,9 @@ import type { Actor } from "../shared/actor"
 import { type Limit, spend } from "../shared/limits"
 import { authoriseAgain } from "../shared/roleCheck"
 import { transact } from "../shared/transaction"
-import { currentMemberIds, MANAGERS_TITLE, readConversation } from "./chat.service"
-import { syncManagersLines } from "./chatRelease.service"
+import { currentMemberIds, matchManagers } from "./chat.queries"
+import { MANAGERS_TITLE, readConversation } from "./chat.service"
+import { lockConversation, shareLockOrganisation } from "./locks.queries"
 
 const NEW_CONVERSATIONS: Limit = {
   name: "conversations",
@@ -24,15 +25,16 @@ const NEW_CONVERSATIONS: Limit = {
 }
 
 /** Holds off changes to the team, and checks the actor's role as it is by then. */
-async function holdTeam(tx: Tx, actor: Actor, action: Action): Promise<MemberStatus> {
-  await tx.$executeRaw`SELECT FROM "Organisation" WHERE id = ${actor.orgId}::uuid FOR SHARE`
+async function lockAndAuthorise(tx: Tx, actor: Actor, action: Action): Promise<MemberStatus> {
+  await shareLockOrganisation(tx, actor.orgId)
   return authoriseAgain(tx, actor, action)
 }
 
 function findPeople(tx: Tx, orgId: string, ids: string[]): Promise<(MemberStatus & Actor)[]> {
-  return tx.$queryRaw`
-    SELECT "orgId", "userId", role::text, active FROM "Membership"
-    WHERE "orgId" = ${orgId}::uuid AND "userId" = ANY (${ids}::uuid[]) AND "leftAt" IS NULL`
+  return tx.membership.findMany({
+    where: { orgId, userId: { in: ids }, leftAt: null },
+    select: { orgId: true, userId: true, role: true, active: true },
+  })
 }
 
 async function assertMayJoin(
@@ -56,10 +58,11 @@ async function assertMayJoin(
 
 /** Newcomers can read what came before, and start with none of it unread. */
 async function addMembers(tx: Tx, id: string, userIds: string[]): Promise<string[]> {
-  await tx.$executeRaw`
-    INSERT INTO "ConversationMember" ("conversationId", "userId", "readSeq")
-    SELECT id, unnest(${userIds}::uuid[]), "lastSeq" FROM "Conversation" WHERE id = ${id}::uuid
-    ON CONFLICT DO NOTHING`
+  const { lastSeq } = await lockConversation(tx, id)
+  await tx.conversationMember.createMany({
+    data: userIds.map((userId) => ({ conversationId: id, userId, readSeq: lastSeq })),
+    skipDuplicates: true,
+  })
   const members = await currentMemberIds(tx, id)
   if (members.length <= MAX_CONVERSATION_SIZE) return members
   throw invalid("too_many", `A conversation can have at most ${MAX_CONVERSATION_SIZE} members`)
@@ -75,13 +78,13 @@ export async function createConversation(
   const others = [...new Set(memberIds)].filter((other) => other !== userId)
   await spend(ctx, NEW_CONVERSATIONS, userId)
   return transact(ctx, async (tx, now) => {
-    const standing = await holdTeam(tx, actor, "chat.list")
+    const status = await lockAndAuthorise(tx, actor, "chat.list")
     const { count } = await tx.conversation.createMany({
       data: { id, orgId, title, createdAt: now, activeAt: now },
       skipDuplicates: true,
     })
     if (count === 1) {
-      await assertMayJoin(tx, orgId, standing, others)
+      await assertMayJoin(tx, orgId, status, others)
       const userIds = await addMembers(tx, id, [userId, ...others])
       await announce(tx, { topics: ["conversations"], userIds })
     }
@@ -92,7 +95,7 @@ export async function createConversation(
 export function openManagersLine(ctx: Context, actor: Actor): Promise<Conversation> {
   const { orgId, userId: staffId } = actor
   return transact(ctx, async (tx, now) => {
-    await holdTeam(tx, actor, "chat.list")
+    await lockAndAuthorise(tx, actor, "chat.list")
     await tx.conversation.createMany({
       data: { orgId, staffId, title: MANAGERS_TITLE, createdAt: now, activeAt: now },
       skipDuplicates: true,
@@ -101,7 +104,7 @@ export function openManagersLine(ctx: Context, actor: Actor): Promise<Conversati
       where: { orgId_staffId: { orgId, staffId } },
     })
     await addMembers(tx, id, [staffId])
-    await syncManagersLines(tx, orgId, id)
+    await matchManagers(tx, orgId, id)
     await announce(tx, { topics: ["conversations"], userIds: [staffId] })
     return readConversation(tx, staffId, id)
   })
@@ -118,22 +121,22 @@ export function editConversation(
     throw invalid("remove_self", "Ask another manager in the conversation to remove you", "remove")
   }
   return transact(ctx, async (tx) => {
-    const standing = await holdTeam(tx, actor, "chat.manage")
-    await tx.$executeRaw`SELECT FROM "Conversation" WHERE id = ${id}::uuid FOR NO KEY UPDATE`
+    const status = await lockAndAuthorise(tx, actor, "chat.manage")
+    await lockConversation(tx, id)
     const before = await readConversation(tx, userId, id)
     if (before.staffId) {
       throw conflict("fixed_members", "This conversation is always one person and the managers")
     }
-    await assertMayJoin(tx, orgId, standing, [...new Set(add)])
+    await assertMayJoin(tx, orgId, status, [...new Set(add)])
     if ((await findPeople(tx, orgId, remove)).length < new Set(remove).size) throw notFound()
 
     if (title) await tx.conversation.update({ where: { id }, data: { title } })
-    await tx.$executeRaw`
-      DELETE FROM "ConversationMember"
-      WHERE "conversationId" = ${id}::uuid AND "userId" = ANY (${remove}::uuid[])`
-    await tx.$executeRaw`
-      DELETE FROM "Notification"
-      WHERE type = 'message' AND "refId" = ${id}::uuid AND "userId" = ANY (${remove}::uuid[])`
+    await tx.conversationMember.deleteMany({
+      where: { conversationId: id, userId: { in: remove } },
+    })
+    await tx.notification.deleteMany({
+      where: { type: "message", refId: id, userId: { in: remove } },
+    })
     const members = await addMembers(
       tx,
       id,

@@ -13,7 +13,12 @@ import type { Caller } from "../shared/caller.service"
 import { type Limit, spend } from "../shared/limits"
 import { wrongRole } from "../shared/roleCheck"
 import { transact } from "../shared/transaction"
-import { CURRENT_MEMBERS } from "./chat.service"
+import {
+  lockConversation,
+  type LockedConversation,
+  shareLockActiveMembership,
+} from "./locks.queries"
+import { clearAlertsOfAbsentMembers } from "./messages.queries"
 import { startShare } from "./shares.service"
 import { claimUpload } from "./uploads.service"
 
@@ -27,51 +32,17 @@ const MESSAGES: Limit = {
 
 type Sent = z.output<typeof sendFrame>
 
-interface Locked {
-  id: string
-  orgId: string
-  title: string
-  staffId: string | null
-  lastSeq: number
-}
-
-/**
- * Senders take turns on the conversation's row, so `seq` has no gaps and is the order of commits.
- * The share lock on the membership makes a deactivation come wholly before or after.
- */
-async function takeTurn(tx: Tx, orgId: string, userId: string, id: string): Promise<Locked> {
-  const active = await tx.$executeRaw`
-    SELECT FROM "Membership"
-    WHERE "orgId" = ${orgId}::uuid AND "userId" = ${userId}::uuid AND active FOR SHARE`
-  if (active === 0) throw wrongRole({ active: false })
-  const [locked] = await tx.$queryRaw<Locked[]>`
-    SELECT id, "orgId", title, "staffId", "lastSeq" FROM "Conversation"
-    WHERE id = ${id}::uuid FOR NO KEY UPDATE`
-  if (!locked) throw notFound()
-  return locked
-}
-
 /** Each person keeps one alert for a conversation: that of its latest message. */
 async function alertMembers(
   tx: Tx,
   now: Date,
-  { id, orgId, title, staffId }: Locked,
+  { id, orgId, title, staffId }: LockedConversation,
   { userId, user }: Caller,
   preview: string,
 ): Promise<void> {
-  const away = await tx.$queryRaw<{ userId: string }[]>`
-    WITH present AS (
-      SELECT "userId" FROM "ConversationMember" WHERE "conversationId" = ${id}::uuid
-        AND ("userId" = ${userId}::uuid OR "openUntil" > ${now})
-    ), replaced AS (
-      DELETE FROM "Notification" WHERE type = 'message' AND "refId" = ${id}::uuid
-        AND "userId" NOT IN (SELECT "userId" FROM present)
-    )
-    SELECT cm."userId" FROM ${CURRENT_MEMBERS}
-    WHERE c.id = ${id}::uuid AND cm."userId" NOT IN (SELECT "userId" FROM present)`
   await raiseAlerts(tx, now, {
     orgId,
-    to: away.map((member) => member.userId),
+    to: await clearAlertsOfAbsentMembers(tx, now, id, userId),
     type: "message",
     refId: id,
     actorId: userId,
@@ -103,7 +74,9 @@ export async function sendMessage(
   await spend(ctx, MESSAGES, userId)
 
   return transact(ctx, async (tx, now) => {
-    const conversation = await takeTurn(tx, orgId, userId, conversationId)
+    if (!(await shareLockActiveMembership(tx, { orgId, userId })))
+      throw wrongRole({ active: false })
+    const conversation = await lockConversation(tx, conversationId)
     const key = { senderId: userId, conversationId, clientId }
     const earlier = await tx.message.findUnique({
       where: { senderId_conversationId_clientId: key },
@@ -112,13 +85,15 @@ export async function sendMessage(
     if (earlier) return { id: earlier.id, repeated: true }
 
     const seq = conversation.lastSeq + 1
-    const stillIn = await tx.$executeRaw`
-      WITH moved AS (
-        UPDATE "Conversation" SET "lastSeq" = ${seq}, "activeAt" = ${now}
-        WHERE id = ${conversationId}::uuid)
-      UPDATE "ConversationMember" SET "readSeq" = "readSeq" + 1
-      WHERE "conversationId" = ${conversationId}::uuid AND "userId" = ${userId}::uuid`
-    if (stillIn === 0) throw notFound()
+    await tx.conversation.updateMany({
+      where: { id: conversationId },
+      data: { lastSeq: seq, activeAt: now },
+    })
+    const sender = await tx.conversationMember.updateMany({
+      where: { conversationId, userId },
+      data: { readSeq: { increment: 1 } },
+    })
+    if (sender.count === 0) throw notFound()
 
     const attachment = sent.attachment
       ? await claimUpload(tx, now, userId, sent.attachment.path)

@@ -7,6 +7,7 @@ import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
 import { conflict, invalid, notFound, signedOut } from "../../refusal"
 import type { Caller } from "../shared/caller.service"
+import { shareLockSession } from "./locks.queries"
 
 // Viewers hear of every update and deletion here from the trigger on "LiveShare".
 
@@ -27,9 +28,7 @@ export async function startShare(
   if (expiresAt <= now) {
     throw invalid("share_over", "A live location must end in the future", "liveLocation.expiresAt")
   }
-  const signedIn =
-    await tx.$executeRaw`SELECT FROM "Session" WHERE id = ${sessionId}::uuid FOR KEY SHARE`
-  if (signedIn === 0) throw signedOut()
+  if (!(await shareLockSession(tx, sessionId))) throw signedOut()
   await tx.liveShare.deleteMany({ where: { conversationId: ref.conversationId, userId } })
   await tx.liveShare.createMany({
     data: { ...ref, userId, sessionId, lat, lng, updatedAt: now, expiresAt },

@@ -13,7 +13,7 @@ import { cleanImage } from "../../gateways/images.gateway"
 import { invalid, notFound, tooMany } from "../../refusal"
 import { type Limit, spend } from "../shared/limits"
 import { transact } from "../shared/transaction"
-import { CURRENT_MEMBERS } from "./chat.service"
+import { asAttachment, deleteDueUploads, type StoredFile } from "./uploads.queries"
 
 const GB_PER_DAY = 1
 const SWEEP_BATCH = 500
@@ -24,19 +24,6 @@ const UPLOADS: Limit = {
   seconds: 3600,
   scaled: true,
   message: "You have sent a lot of files.",
-}
-
-export interface StoredFile {
-  path: string
-  name: string
-  sizeBytes: number
-  imageType: string | null
-  width: number | null
-  height: number | null
-}
-
-export function asAttachment({ imageType, ...file }: StoredFile): Attachment {
-  return { ...file, kind: imageType ? "image" : "file" }
 }
 
 /** Refuses, before any of the file is read, someone who has sent too many or too much. */
@@ -104,12 +91,19 @@ export async function findDownload(
   path: string,
 ): Promise<StoredFile> {
   if (!isStorable(path)) throw notFound()
-  const [found] = await db.$queryRaw<StoredFile[]>`
-    SELECT path, name, "sizeBytes", "imageType", width, height FROM "Upload" f
-    WHERE path = ${path} AND (
-      ("userId" = ${userId}::uuid AND "discardAt" > ${clock.now()}) OR EXISTS (
-        SELECT FROM ${CURRENT_MEMBERS} JOIN "Message" g ON g."conversationId" = c.id
-        WHERE g."uploadPath" = f.path AND cm."userId" = ${userId}::uuid))`
+  const conversation = {
+    members: { some: { userId } },
+    org: { memberships: { some: { userId, active: true } } },
+  }
+  const found = await db.upload.findFirst({
+    where: {
+      path,
+      OR: [
+        { userId, discardAt: { gt: clock.now() } },
+        { messages: { some: { uploadPath: path, conversation } } },
+      ],
+    },
+  })
   if (!found) throw notFound()
   return found
 }
@@ -117,12 +111,8 @@ export async function findDownload(
 /** Files go before their rows' deletion commits, so a crash leaves work to redo and no strays. */
 export async function sweepUploads(ctx: Context): Promise<void> {
   const swept = await transact(ctx, async (tx, now) => {
-    const due = await tx.$queryRaw<{ path: string }[]>`
-      DELETE FROM "Upload" WHERE path IN (
-        SELECT path FROM "Upload" WHERE "discardAt" <= ${now}
-        LIMIT ${SWEEP_BATCH} FOR UPDATE SKIP LOCKED)
-      RETURNING path`
-    await Promise.all(due.map(({ path }) => ctx.files.remove(path)))
+    const due = await deleteDueUploads(tx, now, SWEEP_BATCH)
+    await Promise.all(due.map((path) => ctx.files.remove(path)))
     return due.length
   })
   if (swept === SWEEP_BATCH) await sweepUploads(ctx)

@@ -67,7 +67,7 @@ const RECEIVED: Record<string, "anyone" | "members"> = {
 const typesOf = (union: { options: readonly any[] }) =>
   union.options.map((frame) => frame.shape.type.value as string)
 
-test.each(typesOf(clientFrame))("%s is answered as each person's standing allows", async (type) => {
+test.each(typesOf(clientFrame))("%s is answered as each person's role allows", async (type) => {
   const expected = SENT[type]
   if (!expected) throw new Error(`Say who may send ${type}`)
   const { id, people, owner } = await cast()
