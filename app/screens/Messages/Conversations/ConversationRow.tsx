@@ -4,10 +4,8 @@ import { XStack, YStack } from "tamagui"
 import { AppText } from "@/components/Common/AppText"
 import { Initials } from "@/components/Common/Initials"
 import { Pill } from "@/components/Common/Pill"
-import { ROW } from "@/components/Common/rowStyle"
 import { Tappable } from "@/components/Common/Tappable"
 import { whenSent } from "@/components/Messages/wording"
-import { COLOURS, SPACE } from "@/tamagui.config"
 import type { ConversationSummary } from "@core/contract/chat"
 
 interface ConversationRowProps {
@@ -32,10 +30,10 @@ export function ConversationRow({
     <Tappable
       label={[title, unread > 0 && `${unread} unread`, preview, when].filter(Boolean).join(", ")}
       onPress={onPress}
-      style={[
-        ROW,
-        { paddingVertical: SPACE.md, borderBottomWidth: 1, borderColor: COLOURS.divider },
-      ]}
+      row
+      paddingVertical="$md"
+      borderBottomWidth={1}
+      borderColor="$divider"
     >
       <Initials name={title} />
       <YStack flex={1} gap={2}>

@@ -8,7 +8,6 @@ import { XStack } from "tamagui"
 import { AppText } from "@/components/Common/AppText"
 import { Icon } from "@/components/Common/Icon"
 import { Tappable } from "@/components/Common/Tappable"
-import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 
 const CHOICES = [
   { choice: "camera", label: "Camera", icon: Camera },
@@ -31,15 +30,13 @@ export function AttachMenu({ onChoose }: AttachMenuProps): ReactElement {
         <Tappable
           key={choice}
           onPress={() => onChoose(choice)}
-          style={{
-            flexGrow: 1,
-            minWidth: 68,
-            alignItems: "center",
-            gap: SPACE.xs,
-            padding: SPACE.sm,
-            borderRadius: RADIUS.md,
-            backgroundColor: COLOURS.payPanel,
-          }}
+          flexGrow={1}
+          minWidth={68}
+          alignItems="center"
+          gap="$xs"
+          padding="$sm"
+          borderRadius="$md"
+          backgroundColor="$payPanel"
         >
           <Icon of={icon} size={24} colour="bar" />
           <AppText bold size="small" tone="brand">

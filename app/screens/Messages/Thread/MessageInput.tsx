@@ -1,15 +1,14 @@
 import { type ReactElement, useLayoutEffect, useRef } from "react"
-import { Platform, TextInput } from "react-native"
+import { Platform, type TextInput } from "react-native"
 import Plus from "lucide-react-native/icons/plus"
 import SendHorizontal from "lucide-react-native/icons/send-horizontal"
 import X from "lucide-react-native/icons/x"
 import { XStack } from "tamagui"
 
-import { INPUT_STYLE } from "@/components/Common/Field"
 import { Icon } from "@/components/Common/Icon"
 import { IconButton } from "@/components/Common/IconButton"
+import { Input } from "@/components/Common/Input"
 import { Tappable } from "@/components/Common/Tappable"
-import { COLOURS, RADIUS } from "@/tamagui.config"
 
 const BORDERS = 2
 
@@ -47,31 +46,29 @@ export function MessageInput({
         label={menuOpen ? "Close attachments" : "Attach"}
         onPress={onToggleMenu}
       />
-      <TextInput
+      <Input
         ref={input}
         multiline
         numberOfLines={Platform.OS === "web" ? 1 : undefined}
         aria-label="Message"
         placeholder="Message"
-        placeholderTextColor={COLOURS.quiet}
         value={text}
         onChangeText={onChangeText}
-        style={[
-          INPUT_STYLE,
-          { flex: 1, minWidth: 0, maxHeight: 132, paddingVertical: 11, borderRadius: RADIUS.xl },
-        ]}
+        flex={1}
+        minWidth={0}
+        maxHeight={132}
+        paddingVertical={11}
+        borderRadius="$xl"
       />
       <Tappable
         label="Send"
         disabled={!canSend}
         onPress={onSend}
-        style={{
-          alignItems: "center",
-          justifyContent: "center",
-          marginLeft: 4,
-          borderRadius: RADIUS.full,
-          backgroundColor: canSend ? COLOURS.primary : COLOURS.sunken,
-        }}
+        alignItems="center"
+        justifyContent="center"
+        marginLeft="$xs"
+        borderRadius="$full"
+        backgroundColor={canSend ? "$primary" : "$sunken"}
       >
         <Icon of={SendHorizontal} colour={canSend ? "onBar" : "quiet"} />
       </Tappable>

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react"
-import { Image, StyleSheet, View } from "react-native"
+import { Image, StyleSheet } from "react-native"
+import { YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
@@ -11,10 +12,17 @@ import { formatSize } from "@/components/Messages/wording"
 import { fetchAttachment, openAttachment } from "@/services/chat/attachments"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useAppDispatch } from "@/store/hooks"
-import { COLOURS, RADIUS, SPACE } from "@/tamagui.config"
 import type { Attachment } from "@core/contract/chat"
 
 import { FileLine } from "./FileLine"
+
+const PHOTO_FRAME = {
+  width: "100%",
+  justifyContent: "center",
+  overflow: "hidden",
+  borderRadius: "$md",
+  backgroundColor: "$chip",
+} as const
 
 interface SharedProps {
   attachment: Attachment
@@ -73,18 +81,18 @@ export function SharedPhoto({ attachment }: SharedProps): ReactElement {
   const { name, width, height } = attachment
   const aspectRatio = width && height ? width / height : 1
   // The frame has its final size from the start, so the thread does not jump as photos load.
-  const frame = [styles.frame, { aspectRatio: Math.min(1.6, Math.max(0.75, aspectRatio)) }]
+  const frame = { ...PHOTO_FRAME, aspectRatio: Math.min(1.6, Math.max(0.75, aspectRatio)) }
   if (uri === undefined) {
     return (
-      <View style={frame}>
+      <YStack {...frame}>
         <Loading />
-      </View>
+      </YStack>
     )
   }
   if (uri === null) {
     return (
-      <Tappable onPress={retry} style={frame}>
-        <AppText textAlign="center" padding={SPACE.md}>
+      <Tappable onPress={retry} {...frame}>
+        <AppText textAlign="center" padding="$md">
           This photo did not load. Tap to try again.
         </AppText>
       </Tappable>
@@ -92,7 +100,7 @@ export function SharedPhoto({ attachment }: SharedProps): ReactElement {
   }
   return (
     <>
-      <Tappable label={`View photo ${name}`} onPress={() => setEnlarged(true)} style={frame}>
+      <Tappable label={`View photo ${name}`} onPress={() => setEnlarged(true)} {...frame}>
         <Image source={{ uri }} style={StyleSheet.absoluteFill} onError={() => setUri(null)} />
       </Tappable>
       <Sheet
@@ -116,13 +124,3 @@ export function SharedPhoto({ attachment }: SharedProps): ReactElement {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    width: "100%",
-    justifyContent: "center",
-    overflow: "hidden",
-    borderRadius: RADIUS.md,
-    backgroundColor: COLOURS.chip,
-  },
-})
