@@ -27,7 +27,7 @@ export type DateRange = z.output<typeof dateRange>
 
 const pagedRange = dateRange.safeExtend(pageQuery.shape)
 
-const job = z.object({
+const reportedShift = z.object({
   id: z.string(),
   title: z.string(),
   date: z.string(),
@@ -37,7 +37,7 @@ const job = z.object({
   roleName: z.string(),
 })
 
-const scheduledShift = job.extend({
+const scheduledShift = reportedShift.extend({
   status: z.enum(SHIFT_STATUSES),
   places: z.number(),
   booked: z.array(z.object({ userId: z.string(), name: z.string() })),
@@ -48,14 +48,14 @@ export type ScheduledShift = z.output<typeof scheduledShift>
 export const outstanding = z.object({
   /** The shift has not ended. */
   upcoming: z.number(),
-  /** It has ended with no sheet sent. A draft counts here, since managers do not see drafts. */
+  /** It has ended with no timesheet sent. A draft counts here, since managers do not see drafts. */
   missing: z.number(),
   submitted: z.number(),
   returned: z.number(),
 })
 export type Outstanding = z.output<typeof outstanding>
 
-/** Sums over approved sheets. */
+/** Sums over approved timesheets. */
 const approvedHours = z.object({
   sheets: z.number(),
   paidMinutes: z.number(),
@@ -63,7 +63,7 @@ const approvedHours = z.object({
   pay: z.number(),
 })
 
-const shiftProfit = job.extend({
+const shiftProfit = reportedShift.extend({
   ...approvedHours.shape,
   /** Null when the shift has none, and then so are `charge` and `margin`. */
   chargeRate: z.number().nullable(),
@@ -81,10 +81,10 @@ const personPay = approvedHours.extend({
 export type PersonPay = z.output<typeof personPay>
 
 export const rangeTotals = approvedHours.extend({
-  /** Of the jobs that have a charge rate. Null when all the approved hours lack one. */
+  /** Of the shifts that have a charge rate. Null when all the approved hours lack one. */
   charge: z.number().nullable(),
   margin: z.number().nullable(),
-  /** Jobs with no charge rate, and their share of `pay`. */
+  /** Shifts with no charge rate, and their share of `pay`. */
   unratedJobs: z.number(),
   unratedPay: z.number(),
   outstanding,
@@ -145,7 +145,7 @@ export const payrollRoutes = {
   listProfit: defineRoute({
     method: "GET",
     path: "/orgs/:id/profit",
-    summary: "Charge, pay and margin for each job with bookings in a date range",
+    summary: "Charge, pay and margin for each shift with bookings in a date range",
     access: onOrg,
     query: pagedRange,
     reply: pageOf(shiftProfit),
@@ -169,7 +169,7 @@ export const payrollRoutes = {
   exportHours: defineRoute({
     method: "GET",
     path: "/orgs/:id/hours.csv",
-    summary: "Approved hours, a row per sheet; the semicolon dialect has decimal commas",
+    summary: "Approved hours, a row per timesheet; the semicolon dialect has decimal commas",
     access: onOrg,
     query: dateRange.safeExtend({ dialect: csvDialect.default("comma") }),
     reply: nothing,

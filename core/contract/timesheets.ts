@@ -19,7 +19,7 @@ const timesheetFields = z.object({
 })
 export type TimesheetFields = z.output<typeof timesheetFields>
 
-/** A sheet by itself, as a booking carries it. */
+/** A timesheet by itself, as a booking carries it. */
 export const bareTimesheet = z.object({
   id: z.string(),
   orgId: z.string(),
@@ -63,7 +63,7 @@ export const timesheetRoutes = {
   submitTimesheet: defineRoute({
     method: "POST",
     path: "/bookings/:id/timesheet",
-    summary: "Submit the hours of an ended shift, or resubmit a recalled or returned sheet",
+    summary: "Submit the hours of an ended shift, or resubmit a recalled or returned timesheet",
     access: { action: "hours.record", on: "booking" },
     creates: true,
     body: timesheetFields,
@@ -73,7 +73,7 @@ export const timesheetRoutes = {
     method: "GET",
     path: "/orgs/:id/timesheets",
     summary:
-      "The organisation's sheets for a manager, without drafts; otherwise, or with `whose=mine`, " +
+      "The organisation's timesheets for a manager, without drafts; otherwise, or with `whose=mine`, " +
       "the caller's own. Latest first, but oldest first for `status=submitted`",
     access: { action: "org.view", on: "org" },
     query: pageQuery.extend({
@@ -92,7 +92,7 @@ export const timesheetRoutes = {
   recallTimesheet: defineRoute({
     method: "POST",
     path: "/timesheets/:id/recall",
-    summary: "Take a submitted sheet back, as a draft",
+    summary: "Take a submitted timesheet back, as a draft",
     access: { action: "hours.record", on: "timesheet" },
     reply: timesheet,
   }),

@@ -5,6 +5,7 @@ import {
   epochMs,
   formatMinutes,
   type Instant,
+  MAX_SHIFT_MS,
   MINUTE_MS,
   minuteOfDay,
   minutesBetween,
@@ -43,7 +44,8 @@ export function hoursProblem(hours: Hours, shift: Span, now: Instant): HoursProb
   const { start, end, breakMin, drivingMin } = hours
   const length = minutesBetween(start, end)
   if (length <= 0) return { field: "end", message: "The end must be after the start" }
-  if (length > DAY_MIN) return { field: "end", message: "A timesheet can cover at most 24 hours" }
+  if (length * MINUTE_MS > MAX_SHIFT_MS)
+    return { field: "end", message: "A timesheet can cover at most 24 hours" }
   if (breakMin < 0) return { field: "breakMin", message: "The break cannot be negative" }
   if (breakMin >= length) {
     const message = `The break must be shorter than the ${formatMinutes(length)} from start to end`

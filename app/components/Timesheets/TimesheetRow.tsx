@@ -18,7 +18,7 @@ import { claimedTimes } from "./timesheetWords"
 interface TimesheetRowProps {
   shift: Shift
   /** Null while no hours have been sent. */
-  sheet: BareTimesheet | null
+  timesheet: BareTimesheet | null
   now: number
   /** Leads with the person, for a manager. */
   namesPerson?: boolean
@@ -27,14 +27,14 @@ interface TimesheetRowProps {
 
 export function TimesheetRow({
   shift,
-  sheet,
+  timesheet,
   now,
   namesPerson = false,
   onPress,
 }: TimesheetRowProps): ReactElement {
-  const pill = sheet ? TIMESHEET_PILLS[sheet.status] : HOURS_DUE_PILL
-  const times = sheet ? claimedTimes(sheet, shift) : clockTimes(shift, shift.timezone)
-  const person = namesPerson ? sheet?.userName : undefined
+  const pill = timesheet ? TIMESHEET_PILLS[timesheet.status] : HOURS_DUE_PILL
+  const times = timesheet ? claimedTimes(timesheet, shift) : clockTimes(shift, shift.timezone)
+  const person = namesPerson ? timesheet?.userName : undefined
   return (
     <Card radius="xxl" onPress={onPress}>
       <XStack gap="$md">
@@ -52,12 +52,15 @@ export function TimesheetRow({
           <AppText>
             {shiftDay(shift, now)}, {times}
           </AppText>
-          {sheet && (
+          {timesheet && (
             <AppText tone="quiet">
-              {formatMinutes(sheet.paidMinutes)} paid · {formatMoney(sheet.pay, shift.currency)}
+              {formatMinutes(timesheet.paidMinutes)} paid ·{" "}
+              {formatMoney(timesheet.pay, shift.currency)}
             </AppText>
           )}
-          {sheet?.status === "returned" && <AppText tone="danger">{sheet.returnReason}</AppText>}
+          {timesheet?.status === "returned" && (
+            <AppText tone="danger">{timesheet.returnReason}</AppText>
+          )}
         </YStack>
       </XStack>
     </Card>

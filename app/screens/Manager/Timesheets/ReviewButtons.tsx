@@ -6,7 +6,7 @@ import { Columns } from "@/components/Forms/Columns"
 import type { Timesheet } from "@core/contract/timesheets"
 
 interface ReviewButtonsProps {
-  sheet: Timesheet
+  timesheet: Timesheet
   busy: boolean
   disabled: boolean
   onApprove: () => void
@@ -14,18 +14,18 @@ interface ReviewButtonsProps {
 }
 
 export function ReviewButtons({
-  sheet,
+  timesheet,
   busy,
   disabled,
   onApprove,
   onReturn,
 }: ReviewButtonsProps): ReactElement {
-  if (!sheet.canReview)
+  if (!timesheet.canReview)
     return <AppText tone="quiet">Another manager reviews your own hours.</AppText>
-  const about = `${sheet.userName}, ${sheet.shift.title}`
+  const about = `${timesheet.userName}, ${timesheet.shift.title}`
   return (
     <Columns>
-      {sheet.status === "submitted" && (
+      {timesheet.status === "submitted" && (
         <Button
           kind="secondary"
           label="Return"

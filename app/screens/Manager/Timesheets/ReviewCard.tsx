@@ -41,24 +41,24 @@ function HoursBox({ label, minutes, times, ground }: HoursBoxProps): ReactElemen
 }
 
 interface ReviewCardProps {
-  sheet: Timesheet
+  timesheet: Timesheet
   now: number
   footer?: ReactNode
 }
 
-/** Everything that a manager needs to decide on a sheet, scheduled beside claimed. */
-export function ReviewCard({ sheet, now, footer }: ReviewCardProps): ReactElement {
-  const { shift, status, breakMin, drivingMin, checkInAt, note, paidMinutes } = sheet
-  const overrun = minutesBetween(sheet.start, sheet.end) - sheet.scheduledMinutes
+/** Everything that a manager needs to decide on a timesheet, scheduled beside claimed. */
+export function ReviewCard({ timesheet, now, footer }: ReviewCardProps): ReactElement {
+  const { shift, status, breakMin, drivingMin, checkInAt, note, paidMinutes } = timesheet
+  const overrun = minutesBetween(timesheet.start, timesheet.end) - timesheet.scheduledMinutes
   const pill = TIMESHEET_PILLS[status]
-  const isRepeat = status === "submitted" && sheet.version > 1
+  const isRepeat = status === "submitted" && timesheet.version > 1
   return (
-    <Card radius="xxl" footer={footer} testID={`sheet-${sheet.id}`}>
+    <Card radius="xxl" footer={footer} testID={`sheet-${timesheet.id}`}>
       <XStack gap="$md" marginBottom="$xs">
-        <Initials name={sheet.userName} />
+        <Initials name={timesheet.userName} />
         <YStack flex={1}>
           <TitleLine
-            title={sheet.userName}
+            title={timesheet.userName}
             pill={isRepeat ? { ...pill, label: "Resubmitted" } : pill}
           />
           <AppText tone="quiet">
@@ -69,14 +69,14 @@ export function ReviewCard({ sheet, now, footer }: ReviewCardProps): ReactElemen
       <Columns>
         <HoursBox
           label="Scheduled"
-          minutes={sheet.scheduledMinutes}
+          minutes={timesheet.scheduledMinutes}
           times={clockTimes(shift, shift.timezone)}
           ground="sunken"
         />
         <HoursBox
           label="Claimed"
           minutes={paidMinutes}
-          times={claimedTimes(sheet, shift)}
+          times={claimedTimes(timesheet, shift)}
           ground={overrun > 0 ? "waitingRow" : "payPanel"}
         />
       </Columns>
@@ -86,7 +86,9 @@ export function ReviewCard({ sheet, now, footer }: ReviewCardProps): ReactElemen
         )}
         {shift.status === "cancelled" && <IconLine icon={Ban}>The shift was cancelled</IconLine>}
         <IconLine icon={Coffee}>{breakMin ? `${breakMin} min unpaid break` : "No break"}</IconLine>
-        <IconLine icon={Banknote}>{paySum(paidMinutes, sheet.payRate, shift.currency)}</IconLine>
+        <IconLine icon={Banknote}>
+          {paySum(paidMinutes, timesheet.payRate, shift.currency)}
+        </IconLine>
         {drivingMin ? (
           <IconLine icon={Car}>{drivingMin} min driving, reported separately</IconLine>
         ) : null}

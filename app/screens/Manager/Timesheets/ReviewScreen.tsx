@@ -52,17 +52,17 @@ export function ReviewScreen(): ReactElement {
         firstRows={3}
         key={status}
         query={isQueue ? steady : live}
-        keyOf={(sheet) => sheet.id}
-        renderItem={(sheet) =>
+        keyOf={(timesheet) => timesheet.id}
+        renderItem={(timesheet) =>
           isQueue ? (
-            <ReviewCard sheet={sheet} now={now} footer={buttonsFor(sheet)} />
+            <ReviewCard timesheet={timesheet} now={now} footer={buttonsFor(timesheet)} />
           ) : (
             <TimesheetRow
               namesPerson
-              shift={sheet.shift}
-              sheet={sheet}
+              shift={timesheet.shift}
+              timesheet={timesheet}
               now={now}
-              onPress={() => navigation.navigate("TimesheetReview", { timesheetId: sheet.id })}
+              onPress={() => navigation.navigate("TimesheetReview", { timesheetId: timesheet.id })}
             />
           )
         }

@@ -20,7 +20,7 @@ export function TimesheetReviewScreen({ route }: ScreenProps<"TimesheetReview">)
   const query = useTimesheet(route.params.timesheetId)
   const { buttonsFor, refusal, returnSheet } = useTimesheetReview()
 
-  // A recalled sheet is a draft, which the server hides from managers.
+  // A recalled timesheet is a draft, which the server hides from managers.
   const isRecalled = asFailure(query.error).status === 404
   return (
     <Page onRefresh={query.refetch} footer={refusal}>
@@ -32,23 +32,27 @@ export function TimesheetReviewScreen({ route }: ScreenProps<"TimesheetReview">)
         />
       ) : (
         <QueryView query={query}>
-          {(sheet) => {
-            // A sheet returned to a deleted account can never come back, so it stays approvable.
-            const isWaiting = sheet.status === "submitted" || sheet.canReview
+          {(timesheet) => {
+            // A timesheet returned to a deleted account can never come back, so it stays approvable.
+            const isWaiting = timesheet.status === "submitted" || timesheet.canReview
             return (
               <>
-                {sheet.status === "approved" && <Notice message={approvalOf(sheet)} />}
-                {sheet.status === "returned" && (
+                {timesheet.status === "approved" && <Notice message={approvalOf(timesheet)} />}
+                {timesheet.status === "returned" && (
                   <Notice
                     tone="warning"
-                    title={`Returned by ${sheet.reviewerName ?? "a manager"}`}
-                    message={sheet.returnReason ?? ""}
+                    title={`Returned by ${timesheet.reviewerName ?? "a manager"}`}
+                    message={timesheet.returnReason ?? ""}
                   />
                 )}
-                {sheet.status === "returned" && isWaiting && (
+                {timesheet.status === "returned" && isWaiting && (
                   <Notice message="Their account has been deleted, so no correction will come. You can approve the hours as they are." />
                 )}
-                <ReviewCard sheet={sheet} now={now} footer={isWaiting && buttonsFor(sheet)} />
+                <ReviewCard
+                  timesheet={timesheet}
+                  now={now}
+                  footer={isWaiting && buttonsFor(timesheet)}
+                />
                 {isWaiting && <OfflineNote to="approve or return hours" />}
               </>
             )

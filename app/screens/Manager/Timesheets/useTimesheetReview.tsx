@@ -15,17 +15,17 @@ import { formatMinutes } from "@core/rules/time"
 
 import { ReviewButtons } from "./ReviewButtons"
 
-interface SheetReview {
-  buttonsFor: (sheet: Timesheet) => ReactElement
+interface TimesheetReview {
+  buttonsFor: (timesheet: Timesheet) => ReactElement
   /** The latest refusal, until it is dismissed. */
   refusal: ReactElement | undefined
   returnSheet: ReactElement | undefined
 }
 
 /** Approve and Return. Each carries the version that was on screen when it was tapped. */
-export function useTimesheetReview(onApprove?: () => void): SheetReview {
+export function useTimesheetReview(onApprove?: () => void): TimesheetReview {
   const offline = useIsOffline()
-  const [approveSheet] = useApproveTimesheetMutation()
+  const [approveTimesheet] = useApproveTimesheetMutation()
   const [sendBack] = useReturnTimesheetMutation()
   const { busy, refusal, dismiss, run } = useRowActions<"approve">()
   const [returning, setReturning] = useState<Timesheet>()
@@ -37,20 +37,20 @@ export function useTimesheetReview(onApprove?: () => void): SheetReview {
       kind: "approve",
       about: `${userName}, ${shift.title}`,
       send: async () => {
-        await approveSheet({ params: { id }, body: { version } }).unwrap()
+        await approveTimesheet({ params: { id }, body: { version } }).unwrap()
         showToast(`Approved ${formatMinutes(paidMinutes)} for ${userName}`)
       },
     })
   }
 
   return {
-    buttonsFor: (sheet) => (
+    buttonsFor: (timesheet) => (
       <ReviewButtons
-        sheet={sheet}
-        busy={busy[sheet.id] !== undefined}
+        timesheet={timesheet}
+        busy={busy[timesheet.id] !== undefined}
         disabled={offline}
-        onApprove={() => approve(sheet)}
-        onReturn={() => setReturning(sheet)}
+        onApprove={() => approve(timesheet)}
+        onReturn={() => setReturning(timesheet)}
       />
     ),
     refusal: refusal && <FailureNotice {...refusal} onDismiss={dismiss} />,

@@ -21,26 +21,26 @@ export function MyTimesheetsScreen(): ReactElement {
   const now = useMinute()
   const params = { id: useMembership().orgId }
   const dueQuery = useHoursDuePagesInfiniteQuery({ params })
-  const sheetsQuery = useTimesheetPagesInfiniteQuery({ params, query: { whose: "mine" } })
+  const timesheetsQuery = useTimesheetPagesInfiniteQuery({ params, query: { whose: "mine" } })
 
   const due = rowsOf(dueQuery.currentData)
-  const sent = rowsOf(sheetsQuery.currentData).filter(
+  const sent = rowsOf(timesheetsQuery.currentData).filter(
     ({ bookingId }) => !due.some(({ id }) => id === bookingId),
   )
-  const dueError = sheetsQuery.error ? undefined : refreshError(dueQuery)
+  const dueError = timesheetsQuery.error ? undefined : refreshError(dueQuery)
   const open = (bookingId: string): void => navigation.navigate("TimesheetForm", { bookingId })
 
   return (
     <Page scroll={false}>
       <PagedList
-        query={withRows(sheetsQuery, sent)}
-        keyOf={(sheet) => sheet.id}
-        renderItem={(sheet) => (
+        query={withRows(timesheetsQuery, sent)}
+        keyOf={(timesheet) => timesheet.id}
+        renderItem={(timesheet) => (
           <TimesheetRow
-            shift={sheet.shift}
-            sheet={sheet}
+            shift={timesheet.shift}
+            timesheet={timesheet}
             now={now}
-            onPress={() => open(sheet.bookingId)}
+            onPress={() => open(timesheet.bookingId)}
           />
         )}
         header={
@@ -52,7 +52,7 @@ export function MyTimesheetsScreen(): ReactElement {
                   <TimesheetRow
                     key={id}
                     shift={shift}
-                    sheet={timesheet}
+                    timesheet={timesheet}
                     now={now}
                     onPress={() => open(id)}
                   />

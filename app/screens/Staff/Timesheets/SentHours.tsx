@@ -15,25 +15,25 @@ import type { BareTimesheet } from "@core/contract/timesheets"
 import { TimesheetFacts } from "./TimesheetFacts"
 
 interface SentHoursProps {
-  sheet: BareTimesheet
+  timesheet: BareTimesheet
   shift: Shift
 }
 
-/** A submitted or approved sheet. Recall is at the top, away from a second tap meant for Submit. */
-export function SentHours({ sheet, shift }: SentHoursProps): ReactElement {
+/** A submitted or approved timesheet. Recall is at the top, away from a second tap meant for Submit. */
+export function SentHours({ timesheet, shift }: SentHoursProps): ReactElement {
   const offline = useIsOffline()
   const [recall, recalling] = useRecallTimesheetMutation()
 
   async function takeBack(): Promise<void> {
-    const { data } = await recall({ params: { id: sheet.id } })
+    const { data } = await recall({ params: { id: timesheet.id } })
     if (data) showToast("Recalled. Submit again when ready")
   }
 
   return (
     <>
       <FailureNotice error={recalling.error} onDismiss={recalling.reset} />
-      {sheet.status === "approved" ? (
-        <Notice message={approvalOf(sheet)} />
+      {timesheet.status === "approved" ? (
+        <Notice message={approvalOf(timesheet)} />
       ) : (
         <>
           <Notice message="Waiting for your manager. Until then you can take it back to change it." />
@@ -48,7 +48,7 @@ export function SentHours({ sheet, shift }: SentHoursProps): ReactElement {
           <OfflineNote to="recall" />
         </>
       )}
-      <TimesheetFacts sheet={sheet} shift={shift} />
+      <TimesheetFacts timesheet={timesheet} shift={shift} />
     </>
   )
 }

@@ -14,16 +14,16 @@ import type { BareTimesheet } from "@core/contract/timesheets"
 import { formatMinutes } from "@core/rules/time"
 
 interface TimesheetFactsProps {
-  sheet: BareTimesheet
+  timesheet: BareTimesheet
   shift: Shift
 }
 
 /** Hours that have been sent, as their owner reads them. */
-export function TimesheetFacts({ sheet, shift }: TimesheetFactsProps): ReactElement {
-  const { breakMin, drivingMin, note, paidMinutes, payRate } = sheet
+export function TimesheetFacts({ timesheet, shift }: TimesheetFactsProps): ReactElement {
+  const { breakMin, drivingMin, note, paidMinutes, payRate } = timesheet
   return (
     <RowGroup ground="page">
-      <Fact icon={Clock} label="Worked" value={claimedTimes(sheet, shift)} />
+      <Fact icon={Clock} label="Worked" value={claimedTimes(timesheet, shift)} />
       <Fact icon={Coffee} label="Unpaid break" value={breakMin ? `${breakMin} min` : "None"} />
       {drivingMin ? (
         <Fact icon={Car} label="Driving, reported separately" value={`${drivingMin} min`} />

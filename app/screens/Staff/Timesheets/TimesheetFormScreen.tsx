@@ -44,7 +44,7 @@ export function TimesheetFormScreen({ route }: ScreenProps<"TimesheetForm">): Re
           <Page onRefresh={query.refetch}>
             {heading}
             {timesheet && hoursAreIn(timesheet) ? (
-              <SentHours sheet={timesheet} shift={shift} />
+              <SentHours timesheet={timesheet} shift={shift} />
             ) : (
               <StateMessage icon={FileClock} {...(mayHaveWorked(worked) ? NOT_YET : NOT_WORKED)} />
             )}

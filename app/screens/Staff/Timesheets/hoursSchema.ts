@@ -23,7 +23,7 @@ const minutesOrNone = readWith<number | null>((typed) =>
   plainText(typed) === "" ? { value: null } : readMinutes(typed),
 )
 
-/** The form starts from the sheet that was recalled or returned, or else from the shift. */
+/** The form starts from the timesheet that was recalled or returned, or else from the shift. */
 export function hoursTextsOf({ shift, timesheet }: Worked): HoursTexts {
   const span = timesheet ? { startsAt: timesheet.start, endsAt: timesheet.end } : shift
   return {

@@ -15,7 +15,7 @@ export function fillChargeRate(
       where: { id, OR: [{ chargeRate: null }, { chargeRate }] },
       data: { chargeRate },
     })
-    if (count === 0) throw conflict("charge_rate_set", "This job already has a charge rate")
+    if (count === 0) throw conflict("charge_rate_set", "This shift already has a charge rate")
     await announce(tx, { topics: ["shifts"], managersOf: orgId })
     return { id, chargeRate }
   })

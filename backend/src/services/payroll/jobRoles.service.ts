@@ -13,7 +13,7 @@ import { transact } from "../shared/transaction"
 /** Accents still tell names apart: in many languages they make a different word. */
 const sameName = new Intl.Collator("en", { sensitivity: "accent" })
 
-/** Call it under `lockTeam`, which makes an organisation's job role changes take turns. */
+/** Call it under `lockTeam`, so that an organisation's job roles change one at a time. */
 async function otherRoles(tx: Tx, orgId: string, id: string): Promise<RatedRole[]> {
   return tx.jobRole.findMany({ where: { orgId, id: { not: id } } })
 }

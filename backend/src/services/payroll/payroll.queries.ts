@@ -29,12 +29,12 @@ export function nextShifts(page: PageRequest): Prisma.Sql {
   return nextRows(page, SHIFT_KEY)
 }
 
-export const JOB_COLUMNS = Prisma.sql`
+export const SHIFT_COLUMNS = Prisma.sql`
   s.id, s.title, s.date, s.start, s."end", s."startsAt", s."jobRoleId",
   (SELECT name FROM "JobRole" WHERE id = s."jobRoleId") AS "roleName"`
 
 /**
- * The bookings `b` of shift `s`, each with its sheet `t` if it has one. `OFFSET 0` keeps the
+ * The bookings `b` of shift `s`, each with its timesheet `t` if it has one. `OFFSET 0` keeps the
  * planner from trading these look-ups for a scan of every timesheet.
  */
 export const BOOKINGS_OF_SHIFT = Prisma.sql`
@@ -42,9 +42,9 @@ export const BOOKINGS_OF_SHIFT = Prisma.sql`
     SELECT * FROM "Timesheet" WHERE "bookingId" = b.id OFFSET 0) t ON true
   WHERE b."shiftId" = s.id`
 
-/** `payFor` of core/rules/money for sheet `t`, so that sums need not fetch every sheet. */
+/** `payFor` of core/rules/money for timesheet `t`, so that sums need not fetch every timesheet. */
 export function priceSql(rate: Prisma.Sql): Prisma.Sql {
   return Prisma.sql`(t."paidMinutes"::bigint * ${rate} + 30) / 60`
 }
 
-export const PAY_OF_SHEET = priceSql(Prisma.sql`t."payRate"`)
+export const PAY_OF_TIMESHEET = priceSql(Prisma.sql`t."payRate"`)

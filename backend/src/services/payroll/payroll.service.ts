@@ -9,50 +9,10 @@ import type {
 import { shownName } from "@core/rules/text"
 
 import type { Context } from "../../context"
-import { Prisma, type Tx } from "../../database/client"
-import { nextRows, type PageRequest, toPage } from "../shared/paging"
-import { EXPECTS_HOURS } from "../timesheets/hoursDue.queries"
-import {
-  BOOKINGS_OF_SHIFT,
-  JOB_COLUMNS,
-  nextShifts,
-  PAY_OF_SHEET,
-  priceSql,
-  type ShiftKey,
-  shiftKey,
-  shiftsIn,
-} from "./payroll.queries"
-
-/** Sums are read as doubles, which hold whole numbers exactly up to 2^53. */
-function total(value: Prisma.Sql, where = Prisma.sql`true`): Prisma.Sql {
-  return Prisma.sql`coalesce(sum(${value}) FILTER (WHERE ${where}), 0)::float8`
-}
-
-const APPROVED = Prisma.sql`t.status = 'approved'`
-
-const APPROVED_HOURS = Prisma.sql`
-  count(*) FILTER (WHERE ${APPROVED})::int AS sheets,
-  ${total(Prisma.sql`t."paidMinutes"`, APPROVED)} AS "paidMinutes",
-  ${total(Prisma.sql`t."drivingMin"`, APPROVED)} AS "drivingMin",
-  ${total(PAY_OF_SHEET, APPROVED)} AS pay`
-
-/** The shifts `s` that someone worked or is booked on, each with its figures `f`. */
-function jobsWithFigures(now: Date): Prisma.Sql {
-  const notSent = Prisma.sql`(t.id IS NULL OR t.status = 'draft')`
-  return Prisma.sql`
-    "Shift" s CROSS JOIN LATERAL (
-      SELECT ${APPROVED_HOURS},
-        ${total(priceSql(Prisma.sql`s."chargeRate"`), APPROVED)} AS charge,
-        count(*) FILTER (WHERE ${notSent} AND b."endsAt" > ${now})::int AS upcoming,
-        count(*) FILTER (WHERE ${notSent} AND b."endsAt" <= ${now})::int AS missing,
-        count(*) FILTER (WHERE t.status = 'submitted')::int AS submitted,
-        count(*) FILTER (WHERE t.status = 'returned')::int AS returned
-      FROM ${BOOKINGS_OF_SHIFT} AND ${EXPECTS_HOURS}
-      HAVING count(*) > 0) f`
-}
-
-type Figures<Shape> = Omit<Shape, "charge" | "margin" | "outstanding"> &
-  Outstanding & { charge: number }
+import type { Tx } from "../../database/client"
+import { type PageRequest, toPage } from "../shared/paging"
+import { shiftKey } from "./payroll.queries"
+import { selectPeoplePay, selectProfit, selectRangeTotals } from "./reports.queries"
 
 function outstandingIn({ upcoming, missing, submitted, returned }: Outstanding): Outstanding {
   return { upcoming, missing, submitted, returned }
@@ -61,43 +21,24 @@ function outstandingIn({ upcoming, missing, submitted, returned }: Outstanding):
 export async function listProfit(
   { db, clock }: Context,
   orgId: string,
-  { cursor, limit, ...range }: DateRange & PageRequest,
+  query: DateRange & PageRequest,
 ): Promise<Page<ShiftProfit>> {
-  const rows = await db.$queryRaw<(Figures<ShiftProfit> & ShiftKey)[]>`
-    SELECT ${JOB_COLUMNS}, s."chargeRate", f.*
-    FROM ${jobsWithFigures(clock.now())}
-    WHERE ${shiftsIn(orgId, range)}
-    ${nextShifts({ cursor, limit })}`
-  const jobs = rows.map((row) => ({
+  const rows = await selectProfit(db, clock.now(), orgId, query)
+  const shifts = rows.map((row) => ({
     ...row,
     charge: row.chargeRate === null ? null : row.charge,
     margin: row.chargeRate === null ? null : row.charge - row.pay,
     outstanding: outstandingIn(row),
   }))
-  return toPage(jobs, limit, shiftKey)
+  return toPage(shifts, query.limit, shiftKey)
 }
-
-const SUMMED: (keyof Figures<RangeTotals>)[] = [
-  ...(["sheets", "paidMinutes", "drivingMin", "pay", "charge"] as const),
-  ...(["upcoming", "missing", "submitted", "returned"] as const),
-]
 
 export async function readRangeTotals(
   { db, clock }: Context,
   orgId: string,
   range: DateRange,
 ): Promise<RangeTotals> {
-  const sums = SUMMED.map(
-    (name) => Prisma.sql`${total(Prisma.raw(`f."${name}"`))} AS ${Prisma.raw(`"${name}"`)}`,
-  )
-  const unrated = Prisma.sql`s."chargeRate" IS NULL`
-  const [row] = await db.$queryRaw<[Figures<RangeTotals> & { unratedSheets: number }]>`
-    SELECT ${Prisma.join(sums)},
-      count(*) FILTER (WHERE ${unrated})::int AS "unratedJobs",
-      ${total(Prisma.sql`f.sheets`, unrated)} AS "unratedSheets",
-      ${total(Prisma.sql`f.pay`, unrated)} AS "unratedPay"
-    FROM ${jobsWithFigures(clock.now())}
-    WHERE ${shiftsIn(orgId, range)}`
+  const row = await selectRangeTotals(db, clock.now(), orgId, range)
   const unknown = row.unratedJobs > 0 && row.unratedSheets === row.sheets
   return {
     ...row,
@@ -110,23 +51,9 @@ export async function readRangeTotals(
 export async function listPayroll(
   db: Tx,
   orgId: string,
-  { cursor, limit, ...range }: DateRange & PageRequest,
+  query: DateRange & PageRequest,
 ): Promise<Page<PersonPay>> {
-  // Leaving empties a membership's name key, and leavers are still listed here.
-  const rows = await db.$queryRaw<(PersonPay & { sortName: string })[]>`
-    SELECT sums.*, person.*
-    FROM (
-      SELECT t."userId", ${APPROVED_HOURS}
-      FROM "Shift" s CROSS JOIN LATERAL (
-        SELECT t.* FROM ${BOOKINGS_OF_SHIFT} AND ${APPROVED} OFFSET 0) t
-      WHERE ${shiftsIn(orgId, range)} GROUP BY t."userId") sums
-    CROSS JOIN LATERAL (
-      SELECT u.name, coalesce(nullif(m."nameKey", ''), lower(u.name)) AS "sortName",
-        CASE WHEN u."deletedAt" IS NOT NULL THEN 'deleted'
-          WHEN m.active THEN 'active' ELSE 'former' END AS standing
-      FROM "User" u LEFT JOIN "Membership" m ON m."userId" = u.id AND m."orgId" = ${orgId}::uuid
-      WHERE u.id = sums."userId" OFFSET 0) person
-    WHERE true ${nextRows({ cursor, limit }, { '"sortName"': "text", '"userId"': "id" })}`
+  const rows = await selectPeoplePay(db, orgId, query)
   const people = rows.map((row) => ({ ...row, name: shownName(row.name) }))
-  return toPage(people, limit, ({ sortName, userId }) => [sortName, userId])
+  return toPage(people, query.limit, ({ sortName, userId }) => [sortName, userId])
 }

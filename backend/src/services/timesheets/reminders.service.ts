@@ -1,26 +1,16 @@
-import { REMINDERS_AFTER_MS, remindersDue } from "@core/rules/timesheets"
+import { remindersDue } from "@core/rules/timesheets"
 
 import type { Context } from "../../context"
 import { raiseAlerts } from "../alerts/alerts.service"
-import { BATCH, inBatches } from "../shared/inBatches"
+import { inBatches } from "../shared/inBatches"
 import { withShifts } from "../shifts/shifts.queries"
 import { shiftLabel } from "../shifts/shiftWording"
-
-interface Unsubmitted {
-  id: string
-  shiftId: string
-  userId: string
-}
+import { lockDueReminders } from "./reminders.queries"
 
 /** When both reminders are overdue, as after a long outage, one message stands for the two. */
 export function sendReminders(ctx: Context): Promise<void> {
   return inBatches(ctx, async (tx, now) => {
-    const [first, second] = REMINDERS_AFTER_MS.map((wait) => new Date(now.getTime() - wait))
-    const due = await tx.$queryRaw<Unsubmitted[]>`
-      SELECT id, "shiftId", "userId" FROM "Booking"
-      WHERE "cancelledAt" IS NULL AND NOT "hoursIn" AND "remindersSent" < 2
-        AND "endsAt" <= ${first} AND ("remindersSent" = 0 OR "endsAt" <= ${second})
-      ORDER BY "endsAt" LIMIT ${BATCH} FOR NO KEY UPDATE SKIP LOCKED`
+    const due = await lockDueReminders(tx, now)
     if (due.length === 0) return 0
     for (const { id, userId, shift } of await withShifts(tx, now, due)) {
       const remindersSent = remindersDue(shift, now)

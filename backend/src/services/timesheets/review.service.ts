@@ -34,36 +34,36 @@ export function reviewTimesheet(
   { status, version, returnReason }: Review,
 ): Promise<TimesheetRow> {
   return transact(ctx, async (tx, now) => {
-    const { shift, sheet } = await lockTimesheet(tx, now, id)
-    if (sheet.userId === actor.userId && !(await isSoleManager(tx, actor))) {
+    const { shift, timesheet } = await lockTimesheet(tx, now, id)
+    if (timesheet.userId === actor.userId && !(await isSoleManager(tx, actor))) {
       throw forbidden("own_hours", "Another manager must review your own hours")
     }
-    if (sheet.version !== version) throw movedOn(sheet)
-    const isRepeat = sheet.status === status && sheet.returnReason === returnReason
+    if (timesheet.version !== version) throw movedOn(timesheet)
+    const isRepeat = timesheet.status === status && timesheet.returnReason === returnReason
     if (isRepeat) return timesheetFor(tx, now, actor, id)
-    if (!sheet.awaitsReview) throw movedOn(sheet)
+    if (!timesheet.awaitsReview) throw movedOn(timesheet)
 
     await tx.timesheet.update({
       where: { id },
       data: { status, returnReason, reviewedBy: actor.userId, reviewedAt: now },
     })
-    if (status === "returned") await reopenHours(tx, now, shift, sheet.bookingId)
-    else if (sheet.status === "returned") {
-      await tx.booking.update({ where: { id: sheet.bookingId }, data: { hoursIn: true } })
+    if (status === "returned") await reopenHours(tx, now, shift, timesheet.bookingId)
+    else if (timesheet.status === "returned") {
+      await tx.booking.update({ where: { id: timesheet.bookingId }, data: { hoursIn: true } })
     }
     await raiseAlerts(tx, now, {
-      orgId: sheet.orgId,
-      to: sheet.userId === actor.userId ? [] : [sheet.userId],
+      orgId: timesheet.orgId,
+      to: timesheet.userId === actor.userId ? [] : [timesheet.userId],
       type: status === "approved" ? "approve" : "return",
       refId: id,
       text:
         status === "approved"
-          ? `${formatMinutes(sheet.paidMinutes)} approved for ${shiftLabel(shift)}`
+          ? `${formatMinutes(timesheet.paidMinutes)} approved for ${shiftLabel(shift)}`
           : `Your hours for ${shiftLabel(shift)} were returned: ${returnReason}`,
       shiftId: shift.id,
-      bookingId: sheet.bookingId,
+      bookingId: timesheet.bookingId,
     })
-    await announceTimesheet(tx, sheet)
+    await announceTimesheet(tx, timesheet)
     return timesheetFor(tx, now, actor, id)
   })
 }

@@ -15,9 +15,9 @@ export async function lockTimesheet(
   tx: Tx,
   now: Date,
   id: string,
-): Promise<{ shift: ShiftRow; sheet: BareTimesheetRow }> {
+): Promise<{ shift: ShiftRow; timesheet: BareTimesheetRow }> {
   const { shiftId } = await readBareTimesheet(tx, id)
-  return { shift: await lockShift(tx, now, shiftId), sheet: await readBareTimesheet(tx, id) }
+  return { shift: await lockShift(tx, now, shiftId), timesheet: await readBareTimesheet(tx, id) }
 }
 
 /** Makes a booking's hours due again. A reminder whose time passed while they were in is not sent. */

@@ -2,19 +2,18 @@ import type { Page } from "@core/contract/common"
 import type { TimesheetStatus } from "@core/rules/timesheets"
 
 import type { Context } from "../../context"
-import { Prisma } from "../../database/client"
 import { notFound } from "../../refusal"
 import type { Viewer } from "../shared/actor"
-import { nextRows, type PageRequest, toPage } from "../shared/paging"
+import { type PageRequest, toPage } from "../shared/paging"
 import {
   isReviewer,
-  selectTimesheets,
+  selectTimesheetPage,
   timesheetFor,
   type TimesheetRow,
   timesheetsFor,
 } from "./timesheets.queries"
 
-interface SheetQuery extends PageRequest {
+interface TimesheetQuery extends PageRequest {
   status?: TimesheetStatus | undefined
   whose: "all" | "mine"
 }
@@ -22,19 +21,14 @@ interface SheetQuery extends PageRequest {
 export async function listTimesheets(
   { db, clock }: Context,
   viewer: Viewer,
-  { cursor, limit, status, whose }: SheetQuery,
+  { cursor, limit, status, whose }: TimesheetQuery,
 ): Promise<Page<TimesheetRow>> {
-  const tests = [Prisma.sql`t."orgId" = ${viewer.orgId}::uuid`]
-  if (whose === "all" && isReviewer(viewer)) tests.push(Prisma.sql`t.status <> 'draft'`)
-  else tests.push(Prisma.sql`t."userId" = ${viewer.userId}::uuid`)
-  if (status) tests.push(Prisma.sql`t.status = ${status}::"TimesheetStatus"`)
-
-  // The queue starts with whoever has waited longest; history starts with the latest.
-  const order = status === "submitted" ? "ASC" : "DESC"
-  const rows = await selectTimesheets(
+  const isWholeTeam = whose === "all" && isReviewer(viewer)
+  const userId = isWholeTeam ? undefined : viewer.userId
+  const rows = await selectTimesheetPage(
     db,
-    Prisma.sql`WHERE ${Prisma.join(tests, " AND ")}
-      ${nextRows({ cursor, limit }, { "t.start": "instant", "t.id": "id" }, order)}`,
+    { orgId: viewer.orgId, userId, status },
+    { cursor, limit },
   )
   return toPage(await timesheetsFor(db, clock.now(), viewer, rows), limit, ({ start, id }) => [
     start,
@@ -47,7 +41,7 @@ export async function readTimesheet(
   viewer: Viewer,
   id: string,
 ): Promise<TimesheetRow> {
-  const sheet = await timesheetFor(db, clock.now(), viewer, id)
-  if (sheet.status === "draft" && sheet.userId !== viewer.userId) throw notFound()
-  return sheet
+  const timesheet = await timesheetFor(db, clock.now(), viewer, id)
+  if (timesheet.status === "draft" && timesheet.userId !== viewer.userId) throw notFound()
+  return timesheet
 }

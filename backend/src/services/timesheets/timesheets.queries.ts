@@ -5,12 +5,14 @@ import { payFor } from "@core/rules/money"
 import { judge } from "@core/rules/permissions"
 import { shownName } from "@core/rules/text"
 import { minutesBetween } from "@core/rules/time"
+import type { TimesheetStatus } from "@core/rules/timesheets"
 
 import { Prisma, type Tx } from "../../database/client"
 import { isSoleManager } from "../members/managers.queries"
 import type { Viewer } from "../shared/actor"
 import { NAME_UNLESS_DELETED, publicName } from "../shared/names"
 import { only } from "../shared/only"
+import { nextRows, type PageRequest } from "../shared/paging"
 import { withShifts } from "../shifts/shifts.queries"
 
 export type BareTimesheetRow = z.input<typeof bareTimesheet> & {
@@ -41,23 +43,51 @@ export async function readBareTimesheet(db: Tx, id: string): Promise<BareTimeshe
   return only(await selectTimesheets(db, Prisma.sql`WHERE t.id = ${id}::uuid`))
 }
 
+interface TimesheetFilter {
+  orgId: string
+  /** Without it, the whole team's timesheets, other than drafts. */
+  userId: string | undefined
+  status: TimesheetStatus | undefined
+}
+
+export function selectTimesheetPage(
+  db: Tx,
+  { orgId, userId, status }: TimesheetFilter,
+  page: PageRequest,
+): Promise<BareTimesheetRow[]> {
+  const tests = [
+    Prisma.sql`t."orgId" = ${orgId}::uuid`,
+    userId ? Prisma.sql`t."userId" = ${userId}::uuid` : Prisma.sql`t.status <> 'draft'`,
+  ]
+  if (status) tests.push(Prisma.sql`t.status = ${status}::"TimesheetStatus"`)
+
+  // The queue starts with whoever has waited longest, and history starts with the latest.
+  const order = status === "submitted" ? "ASC" : "DESC"
+  return selectTimesheets(
+    db,
+    Prisma.sql`WHERE ${Prisma.join(tests, " AND ")}
+      ${nextRows(page, { "t.start": "instant", "t.id": "id" }, order)}`,
+  )
+}
+
 export function isReviewer({ membership }: Viewer): boolean {
   return judge(membership, "hours.review", false) === "allowed"
 }
 
-/** Adds each sheet's shift, and what `viewer` may do with it. */
+/** Adds each timesheet's shift, and what `viewer` may do with it. */
 export async function timesheetsFor(
   db: Tx,
   now: Date,
   viewer: Viewer,
-  sheets: BareTimesheetRow[],
+  timesheets: BareTimesheetRow[],
 ): Promise<TimesheetRow[]> {
   const reviews = isReviewer(viewer)
   const reviewsOwn = reviews && (await isSoleManager(db, viewer))
-  return (await withShifts(db, now, sheets)).map((sheet) => ({
-    ...sheet,
-    scheduledMinutes: minutesBetween(sheet.shift.startsAt, sheet.shift.endsAt),
-    canReview: sheet.awaitsReview && (sheet.userId === viewer.userId ? reviewsOwn : reviews),
+  return (await withShifts(db, now, timesheets)).map((timesheet) => ({
+    ...timesheet,
+    scheduledMinutes: minutesBetween(timesheet.shift.startsAt, timesheet.shift.endsAt),
+    canReview:
+      timesheet.awaitsReview && (timesheet.userId === viewer.userId ? reviewsOwn : reviews),
   }))
 }
 

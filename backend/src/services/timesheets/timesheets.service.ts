@@ -4,7 +4,7 @@ import type { TimesheetFields } from "@core/contract/timesheets"
 import { hoursProblem, paidMinutesOf } from "@core/rules/hours"
 import { formatSpan } from "@core/rules/localTimes"
 import { hasEnded } from "@core/rules/shifts"
-import { formatMinutes, MINUTE_MS } from "@core/rules/time"
+import { formatMinutes, MAX_SHIFT_MS, MINUTE_MS } from "@core/rules/time"
 import { type BookingState, mayHaveWorked } from "@core/rules/timesheets"
 
 import type { Context } from "../../context"
@@ -59,19 +59,23 @@ async function checkPaidOnce(
   { orgId, userId }: Actor,
   { start, end }: Claim,
 ): Promise<void> {
-  const [other] = await tx.$queryRaw<
-    { title: string; timezone: string; startsAt: Date; endsAt: Date }[]
-  >`
-    SELECT s.title, s.timezone, t.start AS "startsAt", t."end" AS "endsAt"
-    FROM "Timesheet" t JOIN "Booking" b ON b.id = t."bookingId" JOIN "Shift" s ON s.id = b."shiftId"
-    WHERE t."userId" = ${userId}::uuid AND t."orgId" = ${orgId}::uuid
-      AND t.status IN ('submitted', 'approved')
-      AND tstzrange(t.start, t."end") && tstzrange(${start}, ${end})`
+  const other = await tx.timesheet.findFirst({
+    where: {
+      userId,
+      orgId,
+      status: { in: ["submitted", "approved"] },
+      // No timesheet is longer than this, so the index need not look further back.
+      start: { gt: new Date(start.getTime() - MAX_SHIFT_MS), lt: end },
+      end: { gt: start },
+    },
+    include: { booking: { select: { shift: { select: { title: true, timezone: true } } } } },
+  })
   if (!other) return
-  const times = formatSpan(other, other.timezone)
+  const { title, timezone } = other.booking.shift
+  const times = formatSpan({ startsAt: other.start, endsAt: other.end }, timezone)
   throw conflict(
     "hours_overlap",
-    `These hours overlap the ${times} that you submitted for ${other.title}`,
+    `These hours overlap the ${times} that you submitted for ${title}`,
   )
 }
 
@@ -138,18 +142,18 @@ export async function submitTimesheet(
 
 export function recallTimesheet(ctx: Context, actor: Viewer, id: string): Promise<TimesheetRow> {
   return transact(ctx, async (tx, now) => {
-    const { shift, sheet } = await lockTimesheet(tx, now, id)
-    if (sheet.status === "approved") throw timesheetLocked()
-    if (sheet.status === "returned") {
+    const { shift, timesheet } = await lockTimesheet(tx, now, id)
+    if (timesheet.status === "approved") throw timesheetLocked()
+    if (timesheet.status === "returned") {
       throw conflict(
         "not_submitted",
         "A manager has returned these hours, so you can edit them now",
       )
     }
-    if (sheet.status === "submitted") {
+    if (timesheet.status === "submitted") {
       await tx.timesheet.update({ where: { id }, data: { status: "draft" } })
-      await reopenHours(tx, now, shift, sheet.bookingId)
-      await announceTimesheet(tx, sheet)
+      await reopenHours(tx, now, shift, timesheet.bookingId)
+      await announceTimesheet(tx, timesheet)
     }
     return timesheetFor(tx, now, actor, id)
   })

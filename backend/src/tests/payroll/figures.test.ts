@@ -12,7 +12,7 @@ const world = sharedWorld()
 const NONE = { upcoming: 0, missing: 0, submitted: 0, returned: 0 }
 
 describe("profit", () => {
-  test("rounds once per sheet, and not once per total", async () => {
+  test("rounds once per timesheet, and not once per total", async () => {
     const org = await world.org()
     await ok(org.manager.patch(`/job-roles/${org.jobRoleId}`, { chargeRate: 2001 }))
     for (const date of ["2027-03-02", "2027-03-03"]) {
@@ -52,7 +52,7 @@ describe("profit", () => {
     expect(await reports(org).totals()).toMatchObject({ sheets: 0, outstanding: NONE })
   })
 
-  test("stops counting a no-show's sheet as missing once they are taken off", async () => {
+  test("stops counting a no-show's timesheet as missing once they are taken off", async () => {
     const org = await world.org()
     const { shift } = await org.book(org.staff[0])
     world.clock.set("2027-03-04T08:00:00Z")
@@ -98,7 +98,7 @@ describe("for any hours and rates", () => {
   const minutes = fc.integer({ min: 1, max: 1440 })
   const rate = fc.oneof(fc.nat(5000), fc.nat(MAX_RATE))
 
-  test("the database prices a sheet as the rule does", async () => {
+  test("the database prices a timesheet as the rule does", async () => {
     const cases = fc.sample(fc.tuple(minutes, rate), { seed: 7, numRuns: 5000 })
     cases.push([1440, MAX_RATE], [30, 1], [29, 1])
     const rows = await world.db.$queryRaw<{ price: bigint }[]>`

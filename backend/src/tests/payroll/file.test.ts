@@ -8,7 +8,7 @@ const HEADINGS =
   "Name,Role,Job,Date,Start,End,Break minutes,Paid minutes,Hours,Driving minutes,Rate,Pay,Currency,Approver,Person ID,Timesheet ID"
 
 describe("the payroll file", () => {
-  test("has a byte-order mark, a row per sheet and no totals row", async () => {
+  test("has a byte-order mark, a row per timesheet and no totals row", async () => {
     const org = await world.org({ staff: ["Ada Byrne"] })
     const [ada] = org.staff
     const { sheet } = await work(world, org, ada, { breakMin: 30, drivingMin: 20 })

@@ -7,7 +7,8 @@ import express from "express"
 
 import { answerErrors } from "../../middleware/errors"
 import { sendDownload } from "../../routes/sendDownload"
-import { BATCH_ROWS, hoursFile } from "../../services/payroll/hoursFile.service"
+import { BATCH_ROWS } from "../../services/payroll/hoursFile.queries"
+import { hoursFile } from "../../services/payroll/hoursFile.service"
 import { sharedWorld } from "../support/suite"
 import { until } from "../support/until"
 import { addHistory } from "./history"
@@ -20,8 +21,8 @@ describe("a file of several batches", () => {
   test.each([
     ["shifts split between batches", { days: 4, shiftsPerDay: 7, places: 47 }],
     ["exactly two batches", { days: 2, shiftsPerDay: BATCH_ROWS / 50, places: 50 }],
-    ["one sheet to a shift", { days: 11, shiftsPerDay: 100, places: 1 }],
-  ])("has each sheet once, in date order: %s", async (_, size) => {
+    ["one timesheet to a shift", { days: 11, shiftsPerDay: 100, places: 1 }],
+  ])("has each timesheet once, in date order: %s", async (_, size) => {
     const org = await world.org({ staff: 0 })
     await addHistory(world.db, org, { firstDate, ...size })
     const count = size.days * size.shiftsPerDay * size.places

@@ -91,7 +91,7 @@ test("hours wait for the end of the shift", async () => {
   expect(await outcome(submit())).toBe("409 not_ended")
 })
 
-test("a booking has one sheet, however often Submit is tapped", async () => {
+test("a booking has one timesheet, however often Submit is tapped", async () => {
   const { org, submit, queue } = await ended()
   await Promise.all([1, 2, 3].map(() => ok(submit())))
   expect(await outcome(submit({ breakMin: 0 }))).toBe("409 already_submitted")
@@ -106,7 +106,7 @@ test("a late repeat of a submit does not undo a return", async () => {
   expect((await ok(submit({}, key))).status).toBe("returned")
 })
 
-test("a recalled sheet is a draft that no manager receives", async () => {
+test("a recalled timesheet is a draft that no manager receives", async () => {
   const { org, ada, shift, submit, due } = await ended()
   const { id } = await ok(submit())
   await ok(ada.post(`/timesheets/${id}/recall`))
@@ -121,7 +121,7 @@ test("a recalled sheet is a draft that no manager receives", async () => {
   expect(await due()).toMatchObject([{ timesheet: { id, status: "draft" } }])
 })
 
-test("a returned sheet shows its reason and can be resubmitted, then approved and locked", async () => {
+test("a returned timesheet shows its reason and can be resubmitted, then approved and locked", async () => {
   const { ada, submit, review, due } = await ended()
   const first = await ok(submit())
   expect(await outcome(review(first, "return", { reason: " " }))).toBe("422 invalid")

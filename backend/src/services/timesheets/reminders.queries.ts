@@ -1,0 +1,20 @@
+import { REMINDERS_AFTER_MS } from "@core/rules/timesheets"
+
+import type { Tx } from "../../database/client"
+import { BATCH } from "../shared/inBatches"
+
+interface Unsubmitted {
+  id: string
+  shiftId: string
+  userId: string
+}
+
+/** Locks a batch of bookings whose reminder is due, passing over those that another server holds. */
+export function lockDueReminders(tx: Tx, now: Date): Promise<Unsubmitted[]> {
+  const [first, second] = REMINDERS_AFTER_MS.map((wait) => new Date(now.getTime() - wait))
+  return tx.$queryRaw`
+    SELECT id, "shiftId", "userId" FROM "Booking"
+    WHERE "cancelledAt" IS NULL AND NOT "hoursIn" AND "remindersSent" < 2
+      AND "endsAt" <= ${first} AND ("remindersSent" = 0 OR "endsAt" <= ${second})
+    ORDER BY "endsAt" LIMIT ${BATCH} FOR NO KEY UPDATE SKIP LOCKED`
+}
