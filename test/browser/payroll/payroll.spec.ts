@@ -91,7 +91,7 @@ test("a manager sets rates, has a shift worked, reads its profit and downloads t
   const approve = ({ id, version }: any) => ok(phone.post(`/timesheets/${id}/approve`, { version }))
   await approve(sheets[0])
 
-  await openPage(page, "Profit per job")
+  await openPage(page, "Profit per shift")
   await page.getByRole("radio", { name: "Last week" }).click()
   await expect(totalsOf(page)).toHaveText(["7 h 30 min", "£149.93", "£92.63", "£57.30"])
   await expect(page.getByText("1 timesheet is not counted: 1 to approve.")).toBeVisible()
