@@ -5,6 +5,7 @@ function nodeProject(displayName, folder) {
     roots: [`<rootDir>/${folder}`],
     testMatch: ["**/*.test.ts"],
     transform: { "\\.ts$": "<rootDir>/test/jest/esbuildTransform.js" },
+    runtime: "<rootDir>/test/jest/runtime.js",
     resolver: "<rootDir>/test/jest/resolver.js",
     moduleNameMapper: {
       "^@core/(.*)$": "<rootDir>/core/$1",

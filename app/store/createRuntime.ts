@@ -2,6 +2,7 @@ import { configureStore, isAnyOf, isRejectedWithValue, type Middleware } from "@
 
 import { accountApi } from "@/services/api/accountApi"
 import { api } from "@/services/api/api"
+import { callRoutes } from "@/services/api/callRoutes"
 import { asFailure } from "@/services/api/failure"
 import type { Gateways } from "@/services/gateways/gateways"
 import { keepForOffline } from "@/services/offline/savedQueries"
@@ -42,7 +43,7 @@ export function createRuntime(gateways: Gateways): Runtime {
         thunk: { extraArgument: gateways },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(rememberMe, keepForOffline, api.middleware),
+      }).concat(callRoutes, rememberMe, keepForOffline, api.middleware),
     // The default waits for an animation frame, which a hidden page never gets.
     enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
   })

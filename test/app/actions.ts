@@ -11,11 +11,8 @@ function onTimeout(error: Error) {
 
 /** Presses a control once it is on screen and enabled. Under an open sheet, the sheet's wins. */
 export async function press(name: Name, role = "button") {
-  const control = await waitFor(
-    () => screen.getAllByRole(role, { name, disabled: false }).at(-1)!,
-    { onTimeout },
-  )
-  fireEvent.press(control)
+  const controls = await screen.findAllByRole(role, { name, disabled: false }, { onTimeout })
+  fireEvent.press(controls.at(-1)!)
 }
 
 export async function type(label: Name, text: string) {
@@ -30,6 +27,7 @@ export function see(text: Name) {
   return screen.findByText(text, {}, { onTimeout })
 }
 
+/** It compares a count, since each failed poll would otherwise print a whole React element. */
 export function gone(text: Name) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull())
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), { onTimeout })
 }

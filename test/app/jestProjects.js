@@ -12,9 +12,14 @@ const ESM_PACKAGES = [
   "@formatjs",
 ]
 
+/** The key under which the preset names Babel, so that our transform takes its place. */
+const SOURCE_FILES = "\\.[jt]sx?$"
+
 function phoneProject(platform) {
   return {
     displayName: platform,
+    // With a fixed id, every checkout on a machine shares one cache of compiled packages.
+    id: `shift-timesheet-${platform}`,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/app"],
     testMatch: ["**/*.test.ts?(x)"],
@@ -27,7 +32,13 @@ function phoneProject(platform) {
       "^lucide-react-native/icons/(.*)$":
         "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
     },
-    runtime: "<rootDir>/test/app/commonJsRuntime.js",
+    transform: {
+      [SOURCE_FILES]: [
+        "<rootDir>/test/app/transform.js",
+        require(`jest-expo/${platform}/jest-preset`).transform[SOURCE_FILES][1],
+      ],
+    },
+    runtime: "<rootDir>/test/jest/runtime.js",
     globalSetup: "<rootDir>/test/app/standIn/start.js",
     globalTeardown: "<rootDir>/test/app/standIn/stop.js",
     setupFilesAfterEnv: ["<rootDir>/test/app/setUp.ts"],

@@ -14,6 +14,9 @@ jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => tr
 // Generous, since it only bounds a hang on a busy machine.
 configure({ asyncUtilTimeout: 20_000 })
 
+// In development React records a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10
+
 // Replies come from a real server at their own pace, so no test can wrap them all in act().
 const printError = console.error
 console.error = (...args) => {

@@ -1,10 +1,9 @@
-import type { UnknownAction } from "@reduxjs/toolkit"
+import { createAction, type UnknownAction } from "@reduxjs/toolkit"
 import { type BaseQueryFn, createApi } from "@reduxjs/toolkit/query/react"
 
 import type { Route } from "@core/contract/route"
 import { TOPICS } from "@core/contract/socket"
 
-import { callRoute, type RouteArgs } from "./client"
 import type { Failure } from "./failure"
 import type { Outcome } from "./readReply"
 
@@ -15,6 +14,12 @@ export interface RouteCall {
   args: object
 }
 
+/**
+ * Asks the `callRoutes` middleware to make a call. The store's type includes this API's, so this
+ * file cannot import the client, which reads the store.
+ */
+export const routeRequested = createAction<RouteCall>("api/routeRequested")
+
 export type RouteQuery = BaseQueryFn<RouteCall, unknown, Failure, { saved?: boolean }>
 
 /** The names of the endpoints that have been called with `saved: false`. */
@@ -22,8 +27,7 @@ export const unsavedEndpoints = new Set<string>()
 
 const routeQuery: RouteQuery = ({ route, args }, { dispatch, endpoint }, options) => {
   if (options?.saved === false) unsavedEndpoints.add(endpoint)
-  // `never` keeps the store's type, which includes this API's, from depending on itself.
-  return dispatch(callRoute(route, args as RouteArgs<Route>) as never) as Promise<Outcome<unknown>>
+  return dispatch(routeRequested({ route, args })) as unknown as Promise<Outcome<unknown>>
 }
 
 /** Each area adds its endpoints from its own file. A cache tag is a topic of the socket. */

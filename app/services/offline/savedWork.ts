@@ -1,11 +1,13 @@
 import { useMemo } from "react"
 
-import { useReadBookingQuery, useReadOwnShiftQuery } from "@/services/api/bookingsApi"
-import { useReadShiftQuery } from "@/services/api/shiftsApi"
-import { useReadTimesheetQuery } from "@/services/api/timesheetsApi"
+import { bookingsApi, useReadBookingQuery, useReadOwnShiftQuery } from "@/services/api/bookingsApi"
+import { offersApi } from "@/services/api/offersApi"
+import { shiftsApi, useReadShiftQuery } from "@/services/api/shiftsApi"
+import { timesheetsApi, useReadTimesheetQuery } from "@/services/api/timesheetsApi"
 import { useAppSelector } from "@/store/hooks"
 import type { RootState } from "@/store/types"
 import type { Booking, OwnShift } from "@core/contract/bookings"
+import type { Page } from "@core/contract/common"
 import type { OwnOffer } from "@core/contract/offers"
 import type { Shift } from "@core/contract/shifts"
 import type { Timesheet } from "@core/contract/timesheets"
@@ -21,27 +23,26 @@ interface Read<Data> {
   refetch: () => unknown
 }
 
-interface Rows {
-  upcomingPages: Booking
-  bookingPages: Booking
-  hoursDuePages: Booking
-  ownOfferPages: OwnOffer
-  shiftPages: Shift
-  timesheetPages: Timesheet
+/** A paged endpoint. Its rows' type is read from it, so a renamed or changed list fails to compile. */
+interface List {
+  name: string
+  Types: { ResultType: Page<unknown> }
 }
 
-function newestRow<List extends keyof Rows>(
+type RowOf<Endpoint extends List> = Endpoint["Types"]["ResultType"]["items"][number]
+
+function newestRow<Endpoint extends List>(
   state: RootState,
-  lists: readonly List[],
-  matches: (row: Rows[List]) => boolean,
+  lists: readonly Endpoint[],
+  matches: (row: RowOf<Endpoint>) => boolean,
   newerThan: number,
-): Rows[List] | undefined {
-  let newest: Rows[List] | undefined
+): RowOf<Endpoint> | undefined {
+  let newest: RowOf<Endpoint> | undefined
   let newestAt = newerThan
   for (const entry of Object.values(state.api.queries)) {
     const readAt = entry?.fulfilledTimeStamp ?? 0
-    if (readAt <= newestAt || !lists.includes(entry?.endpointName as List)) continue
-    const { pages = [] } = (entry?.data ?? {}) as { pages?: { items: Rows[List][] }[] }
+    if (readAt <= newestAt || !lists.some(({ name }) => name === entry?.endpointName)) continue
+    const { pages = [] } = (entry?.data ?? {}) as { pages?: Page<RowOf<Endpoint>>[] }
     const row = pages.flatMap((page) => page.items).find(matches)
     if (row) [newest, newestAt] = [row, readAt]
   }
@@ -49,11 +50,11 @@ function newestRow<List extends keyof Rows>(
 }
 
 /** The query's own reply, unless it has none or cannot refresh it and a list has a later one. */
-function useOrSavedRow<Data, List extends keyof Rows>(
+function useOrSavedRow<Data, Endpoint extends List>(
   query: Read<Data>,
-  lists: readonly List[],
-  matches: (row: Rows[List]) => boolean,
-  asData: (row: Rows[List]) => Data,
+  lists: readonly Endpoint[],
+  matches: (row: RowOf<Endpoint>) => boolean,
+  asData: (row: RowOf<Endpoint>) => Data,
 ): Read<Data> {
   const { currentData, error, fulfilledTimeStamp = 0 } = query
   const row = useAppSelector((state) =>
@@ -65,7 +66,12 @@ function useOrSavedRow<Data, List extends keyof Rows>(
   return saved ? { ...query, currentData: saved } : query
 }
 
-const BOOKING_LISTS = ["upcomingPages", "bookingPages", "hoursDuePages"] as const
+const { upcomingPages, bookingPages, hoursDuePages } = bookingsApi.endpoints
+const { ownOfferPages } = offersApi.endpoints
+const { shiftPages } = shiftsApi.endpoints
+const { timesheetPages } = timesheetsApi.endpoints
+
+const BOOKING_LISTS = [upcomingPages, bookingPages, hoursDuePages]
 
 function itself<Row>(row: Row): Row {
   return row
@@ -79,7 +85,7 @@ function asOwnShift(row: Booking | OwnOffer): OwnShift {
 
 export function useOwnShift(id: string): Read<OwnShift> {
   const query = useReadOwnShiftQuery({ params: { id } })
-  const lists = [...BOOKING_LISTS, "ownOfferPages"] as const
+  const lists = [...BOOKING_LISTS, ownOfferPages]
   return useOrSavedRow(query, lists, (row) => row.shiftId === id, asOwnShift)
 }
 
@@ -107,7 +113,7 @@ function asWorked(row: Booking | Timesheet): Worked {
 
 export function useWorked(id: string): Read<Worked> {
   const query = useReadBookingQuery({ params: { id } })
-  const lists = [...BOOKING_LISTS, "timesheetPages"] as const
+  const lists = [...BOOKING_LISTS, timesheetPages]
   const isIt = (row: Booking | Timesheet): boolean =>
     ("offer" in row ? row.id : row.bookingId) === id
   return useOrSavedRow(query, lists, isIt, asWorked)
@@ -115,10 +121,10 @@ export function useWorked(id: string): Read<Worked> {
 
 export function useManagedShift(id: string): Read<Shift> {
   const query = useReadShiftQuery({ params: { id } })
-  return useOrSavedRow(query, ["shiftPages"], (row) => row.id === id, itself)
+  return useOrSavedRow(query, [shiftPages], (row) => row.id === id, itself)
 }
 
 export function useTimesheet(id: string): Read<Timesheet> {
   const query = useReadTimesheetQuery({ params: { id } })
-  return useOrSavedRow(query, ["timesheetPages"], (row) => row.id === id, itself)
+  return useOrSavedRow(query, [timesheetPages], (row) => row.id === id, itself)
 }
