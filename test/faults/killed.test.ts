@@ -30,7 +30,7 @@ const HALF_DONE = {
   "a booking that the manager was not told of exactly once": `
     SELECT b.id FROM "Booking" b WHERE 1 <> (SELECT count(*) FROM "Notification" n
       WHERE n.type = 'accept' AND n."shiftId" = b."shiftId" AND n."actorId" = b."userId")`,
-  "a sheet without its booking's mark or its one alert": `
+  "a timesheet without its booking's mark or its one alert": `
     SELECT b.id FROM "Booking" b LEFT JOIN "Timesheet" t ON t."bookingId" = b.id
     WHERE b."hoursIn" <> (t.id IS NOT NULL) OR b."hoursIn"::int <>
       (SELECT count(*) FROM "Notification" n WHERE n.type = 'submit' AND n."bookingId" = b.id)`,

@@ -6,7 +6,7 @@ const { buildSync } = require("esbuild")
 
 const { packages } = require("../../package-lock.json")
 
-const ES_MODULE_ONLY = /^(node-pg-migrate$|@formatjs\/[^/]+)/
+const ES_MODULE_ONLY = /^(node-pg-migrate$|web-push$|request-filtering-agent$|@formatjs\/[^/]+)/
 
 module.exports = (request, options) => {
   const [name] = ES_MODULE_ONLY.exec(request) ?? []

@@ -1,7 +1,7 @@
 import { CLOSE_SIGNED_OUT } from "@core/contract/socket"
 
 import type { Context } from "../context"
-import { sessionIsLive } from "../services/signIn/session.service"
+import { sessionIsLive } from "../services/signIn/session.queries"
 import { AlertDelivery } from "./alertDelivery"
 import { Batch } from "./batch"
 import { deliverChanges } from "./changes"

@@ -16,7 +16,14 @@ export function launch(args: string[], env: Env, program = BUILT) {
   const folder = scratchFolder()
   const child = spawn(program, args, {
     cwd: folder,
-    env: { PATH: process.env.PATH, TMPDIR: folder, PORT: "0", RATE_LIMIT_SCALE: "1000", ...env },
+    env: {
+      PATH: process.env.PATH,
+      TMPDIR: folder,
+      PORT: "0",
+      RATE_LIMIT_SCALE: "1000",
+      MAIL_PER_MINUTE: "60000",
+      ...env,
+    },
   })
   const run = {
     /** All that it has printed, on both streams. */

@@ -12,6 +12,7 @@ import { settleShift } from "../shifts/settleShift"
 import { alertAbout, announceAnswers } from "../shifts/shiftAlerts"
 import { lockShift } from "../shifts/shifts.queries"
 import { shiftLabel } from "../shifts/shiftWording"
+import { shiftIdsOf } from "./accept.queries"
 import { cameTooLate, type OfferAnswer, refusalOfClash, refusalOfYes } from "./answerRefusals"
 import { offersOn, type OwnOfferRow, recordAnswers } from "./offers.queries"
 
@@ -79,12 +80,6 @@ async function acceptInOrder(
   )
 }
 
-async function shiftIdsOf({ db }: Context, offerIds: string[]): Promise<(string | undefined)[]> {
-  const offers = await db.$queryRaw<{ id: string; shiftId: string }[]>`
-    SELECT id, "shiftId" FROM "Offer" WHERE id = ANY (${offerIds}::uuid[])`
-  return offerIds.map((offerId) => offers.find(({ id }) => id === offerId)?.shiftId)
-}
-
 interface AcceptBatchers {
   /** Finds each offer's shift, by organisation. */
   lookups: KeyedBatcher<string, string | undefined>
@@ -93,11 +88,13 @@ interface AcceptBatchers {
 }
 
 /**
- * Accepts for one shift must take turns at its lock anyway. Those that arrive while a turn is
- * under way share the next transaction, so a rush costs a few commits and one connection.
+ * Accepts for one shift must queue for its lock anyway. Those that arrive while a transaction is
+ * under way share the next one, so a rush costs a few commits and one connection.
  */
 const batchersOf = perNode((ctx: Context): AcceptBatchers => ({
-  lookups: new KeyedBatcher(MAX_ACCEPTS_AT_ONCE, (_orgId, offerIds) => shiftIdsOf(ctx, offerIds)),
+  lookups: new KeyedBatcher(MAX_ACCEPTS_AT_ONCE, (_orgId, offerIds) =>
+    shiftIdsOf(ctx.db, offerIds),
+  ),
   accepts: new KeyedBatcher(MAX_ACCEPTS_AT_ONCE, (shiftId, taps) =>
     transact(ctx, (tx, now) => acceptInOrder(tx, now, shiftId, taps)),
   ),

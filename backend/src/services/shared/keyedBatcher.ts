@@ -9,7 +9,7 @@ interface Waiting<Item, Result> {
  * that arrive meanwhile form the next batch, in the order in which they came.
  */
 export class KeyedBatcher<Item, Result> {
-  private readonly lines = new Map<string, Waiting<Item, Result>[]>()
+  private readonly queues = new Map<string, Waiting<Item, Result>[]>()
 
   constructor(
     private readonly maxBatch: number,
@@ -19,16 +19,16 @@ export class KeyedBatcher<Item, Result> {
 
   take(key: string, item: Item): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const line = this.lines.get(key)
-      if (line) line.push({ item, resolve, reject })
+      const queue = this.queues.get(key)
+      if (queue) queue.push({ item, resolve, reject })
       else void this.serve(key, [{ item, resolve, reject }])
     })
   }
 
-  private async serve(key: string, line: Waiting<Item, Result>[]): Promise<void> {
-    this.lines.set(key, line)
-    while (line.length > 0) {
-      const batch = line.splice(0, this.maxBatch)
+  private async serve(key: string, queue: Waiting<Item, Result>[]): Promise<void> {
+    this.queues.set(key, queue)
+    while (queue.length > 0) {
+      const batch = queue.splice(0, this.maxBatch)
       try {
         const results = await this.run(
           key,
@@ -39,6 +39,6 @@ export class KeyedBatcher<Item, Result> {
         batch.forEach(({ reject }) => reject(error))
       }
     }
-    this.lines.delete(key)
+    this.queues.delete(key)
   }
 }

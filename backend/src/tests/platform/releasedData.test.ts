@@ -11,6 +11,8 @@ import { afterTest, scratchFolder } from "../support/scratch"
 import { startWorld } from "../support/world"
 
 const FIXTURES = join(PACKAGE_ROOT, "test", "fixtures")
+/** By table, the models whose name differs from it. */
+const RENAMED_MODELS: Record<string, string> = { CodeLedger: "CodeAttempts" }
 const names = readdirSync(FIXTURES).filter((name) => name.endsWith(".tar.br"))
 
 describe.each(names)("what %s holds", (name) => {
@@ -30,7 +32,8 @@ describe.each(names)("what %s holds", (name) => {
       )
       const before = rows.map((row) => ({ row: expect.objectContaining(JSON.parse(row)) }))
       expect(stored).toEqual(expect.arrayContaining(before))
-      const model = (world.db as any)[table[0].toLowerCase() + table.slice(1)]
+      const modelName = RENAMED_MODELS[table] ?? table
+      const model = (world.db as any)[modelName[0].toLowerCase() + modelName.slice(1)]
       expect(await model.findMany()).toHaveLength(rows.length)
     }
 

@@ -16,8 +16,8 @@ export async function firmWithHistory(world: World) {
   world.clock.advance(2 * DAY)
   await ok(zoe.post(`/bookings/${bookingId}/check-in`, { at: shift.startsAt }))
   const hours = { start: shift.startsAt, end: shift.endsAt, breakMin: 30, drivingMin: 20 }
-  const sheet = await ok(zoe.post(`/bookings/${bookingId}/timesheet`, hours))
-  await ok(manager.post(`/timesheets/${sheet.id}/approve`, { version: sheet.version }))
+  const timesheet = await ok(zoe.post(`/bookings/${bookingId}/timesheet`, hours))
+  await ok(manager.post(`/timesheets/${timesheet.id}/approve`, { version: timesheet.version }))
   await org.offer()
   await ok(
     zoe.patch(`/orgs/${org.id}/availability`, {
