@@ -15,6 +15,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     actionTimeout: 20_000,
+    // Otherwise every test would first save the whole app. The offline tests turn it on.
+    serviceWorkers: "block",
     screenshot: "only-on-failure",
     launchOptions: chromiumLaunchOptions(),
   },

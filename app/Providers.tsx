@@ -8,7 +8,7 @@ import { TamaguiProvider } from "tamagui"
 import { ErrorBoundary } from "@/components/Common/ErrorBoundary"
 import { KeyboardRoot } from "@/components/Common/keyboard"
 import { OfflineContext, RefreshAllContext } from "@/components/Common/PageChrome"
-import { Toasts } from "@/components/Common/Toasts"
+import { ToastDock } from "@/components/Common/Toasts"
 import { FONT_FILES } from "@/config/fonts"
 import { useReadMeQuery } from "@/services/api/accountApi"
 import { api } from "@/services/api/api"
@@ -71,7 +71,7 @@ export function Providers({ runtime, onReady, children }: ProvidersProps): React
               <ErrorBoundary onReset={() => runtime.store.dispatch(api.util.resetApiState())}>
                 <SessionScope>{children}</SessionScope>
               </ErrorBoundary>
-              <Toasts />
+              <ToastDock fallback />
             </KeyboardRoot>
           </TamaguiProvider>
         </SafeAreaProvider>

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 
 import { signedOut } from "./sessionSlice"
 
-export type LocalCheckIn = { bookingId: string; at: string } & (
+export type LocalCheckIn = { bookingId: string; at: string; clockErrorSec?: number } & (
   { state: "waiting" | "sent" } | { state: "refused"; message: string }
 )
 
@@ -16,10 +16,13 @@ export const checkInsSlice = createSlice({
     checkInNoted: (state, { payload }: PayloadAction<LocalCheckIn>) => {
       state[payload.bookingId] = payload
     },
+    checkInSettled: (state, { payload: bookingId }: PayloadAction<string>) => {
+      delete state[bookingId]
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(signedOut, () => initialState)
   },
 })
 
-export const { checkInNoted } = checkInsSlice.actions
+export const { checkInNoted, checkInSettled } = checkInsSlice.actions

@@ -6,6 +6,7 @@ import { pushAlerts } from "@/services/live/pushAlerts"
 import { offlineCache } from "@/services/offline/cache"
 import { checkInQueue } from "@/services/offline/checkInQueue"
 import { savedChats } from "@/services/offline/savedChats"
+import { savedClockError } from "@/services/offline/savedClockError"
 import { resumeSignIn, sessionUpkeep } from "@/services/session/sessionUpkeep"
 
 import type { Service } from "./types"
@@ -13,6 +14,7 @@ import type { Service } from "./types"
 /** Started in this order, once the session is restored. The cache comes first. */
 export const SERVICES: Service[] = [
   offlineCache,
+  savedClockError,
   resumeSignIn,
   sessionUpkeep,
   threadUpdates,

@@ -27,6 +27,19 @@ export interface Config {
   /** How many proxies may state the client's address. 0 trusts none. */
   trustProxy: number
   rateLimitScale: number
+  /** Who may create an organisation once the first exists. */
+  newOrganisations: "managers" | "anyone"
+  /** The pace of mail other than codes. */
+  mailPerMinute: number
+  /** Absent: Web Push is off. */
+  pushContact?: string
+  /** The `host:port` of each relay that the operator runs, in lower case. */
+  pushAllowHosts: string[]
+  backupDir: string
+  /** Absent: the server's own privacy page is used. */
+  privacyUrl?: string
+  /** Who runs this server, as the privacy page names them. */
+  operatorName?: string
   logLevel: (typeof LOG_LEVELS)[number]
 }
 
@@ -81,6 +94,39 @@ const variables = z.object({
     .number("must be a number above 0")
     .positive("must be a number above 0")
     .default(1),
+  NEW_ORGANISATIONS: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(["managers", "anyone"], "must be managers or anyone"))
+    .default("managers"),
+  MAIL_PER_MINUTE: wholeNumber(1_000_000, "must be a whole number above 0")
+    .refine((count) => count > 0, "must be a whole number above 0")
+    .default(60),
+  PUSH_CONTACT: z
+    .string()
+    .regex(
+      /^(mailto:[^\s@]+@[^\s@]+|https:\/\/\S+)$/,
+      "must look like mailto:it@example.com or https://example.com/contact",
+    )
+    .optional(),
+  PUSH_ALLOW_HOSTS: z
+    .string()
+    .toLowerCase()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(
+      z.array(
+        z
+          .string()
+          .regex(/^[^/@]+:\d{1,5}$/, "must list each relay as host:port, with commas between"),
+      ),
+    )
+    .default([]),
+  BACKUP_DIR: z.string().optional(),
+  PRIVACY_URL: address(
+    ["http:", "https:"],
+    "must look like https://example.com/privacy",
+  ).optional(),
+  OPERATOR_NAME: z.string().optional(),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
@@ -119,6 +165,13 @@ export function readSettings(env: Environment): Settings {
     secret: set.SECRET,
     trustProxy: set.TRUST_PROXY,
     rateLimitScale: set.RATE_LIMIT_SCALE,
+    newOrganisations: set.NEW_ORGANISATIONS,
+    mailPerMinute: set.MAIL_PER_MINUTE,
+    pushContact: set.PUSH_CONTACT,
+    pushAllowHosts: set.PUSH_ALLOW_HOSTS,
+    backupDir: resolve(set.BACKUP_DIR ?? join(dataDir, "backups")),
+    privacyUrl: set.PRIVACY_URL,
+    operatorName: set.OPERATOR_NAME,
     logLevel: set.LOG_LEVEL,
   }
 }

@@ -1,6 +1,6 @@
 import { z } from "zod"
 
-import { instant, pageOf, pageQuery } from "./common"
+import { instant, pageOf, pageQuery, typedText } from "./common"
 import { offer } from "./offers"
 import { defineRoute } from "./route"
 import { shift } from "./shifts"
@@ -15,11 +15,17 @@ export const booking = z.object({
   userId: z.string(),
   startsAt: instant,
   endsAt: instant,
-  /** This person's rate, which stops following the shift's once the work has begun. */
+  /** The rate that this person is paid. */
   payRate: z.number(),
   checkInAt: instant.nullable(),
   checkInSynced: z.boolean(),
   cancelledAt: instant.nullable(),
+  /** Since when there has been a booking, move or pay cut that they have not seen. */
+  unseenSince: instant.nullable(),
+  /** What they told the managers, if they said that they cannot come. */
+  cannotAttendReason: z.string().nullable(),
+  /** When a manager recorded that they did not work the shift. */
+  didNotWorkAt: instant.nullable(),
   shift,
   offer,
   timesheet: bareTimesheet.nullable(),
@@ -37,6 +43,8 @@ export type OwnShift = z.output<typeof ownShift>
 const dateOrInstant = z.union([sentInstant, typedDate], {
   error: "from and to each take a date, such as 2027-03-27, or an instant",
 })
+export const cannotAttendReason = typedText("The reason", 500).min(1, "Tell your managers why")
+
 const record = { action: "hours.record", on: "booking" } as const
 
 export const bookingRoutes = {
@@ -78,7 +86,11 @@ export const bookingRoutes = {
     path: "/bookings/:id/check-in",
     summary: "Record the device's time of arrival; of several, the earliest is kept",
     access: record,
-    body: z.object({ at: sentInstant }),
+    body: z.object({
+      at: sentInstant,
+      /** How far ahead of the server the device's clock was known to be. Negative means slow. */
+      clockErrorSec: z.int32().optional(),
+    }),
     reply: booking,
   }),
 }

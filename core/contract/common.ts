@@ -27,9 +27,13 @@ export function typedText(label: string, max: number): z.ZodString {
     .refine(isStorable, `${label} has a character that cannot be saved`)
 }
 
-/** Like `typedText`, on one line with single spaces. */
+const VISIBLE = /[^\s\p{M}\p{Cf}\p{Cc}\u115f\u2800\u1160\u3164\uffa0]/u
+
+/** Like `typedText`, on one line with single spaces. A line with nothing visible is empty. */
 export function typedLine(label: string, max: number): z.ZodString {
-  return typedText(label, max).overwrite((text) => text.normalize("NFC").replace(/\s+/g, " "))
+  return typedText(label, max).overwrite((text) =>
+    VISIBLE.test(text) ? text.normalize("NFC").replace(/\s+/g, " ") : "",
+  )
 }
 
 export const pageQuery = z.object({

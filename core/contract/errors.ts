@@ -9,6 +9,8 @@ export const errorDetail = z.object({
   attemptsLeft: z.number().optional(),
   /** The same figure as the `Retry-After` header. */
   retryAfterSeconds: z.number().optional(),
+  /** When no new code was sent, or its mail was not confirmed: how long a code that still works has left, or 0. */
+  codeLiveSeconds: z.number().optional(),
   /** The people whom the refusal is about. */
   userIds: z.array(z.string()).optional(),
 })

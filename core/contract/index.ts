@@ -4,7 +4,9 @@ import { availabilityRoutes } from "./availability"
 import { bookingRoutes } from "./bookings"
 import { chatRoutes } from "./chat"
 import { healthRoutes } from "./health"
+import { historyRoutes } from "./history"
 import { homeRoutes } from "./home"
+import { invitationRoutes } from "./invitations"
 import { memberRoutes } from "./members"
 import { offerRoutes } from "./offers"
 import { orgRoutes } from "./orgs"
@@ -29,6 +31,8 @@ export const ROUTE_AREAS: Record<string, Record<string, Route>> = {
   Alerts: alertRoutes,
   Messages: chatRoutes,
   Payroll: payrollRoutes,
+  History: historyRoutes,
+  Invitations: invitationRoutes,
   Health: healthRoutes,
 }
 

@@ -25,6 +25,8 @@ export interface Route {
   reply: z.ZodType
   /** Honours an `Idempotency-Key` header. */
   creates?: boolean
+  /** For a body that may be larger than the usual limit. */
+  maxBodyKb?: number
   /** Takes a multipart `file` in place of JSON. */
   multipart?: boolean
   /** The media type of a reply that is a file, which the handler writes itself. */

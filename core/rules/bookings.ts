@@ -1,3 +1,4 @@
+import { canGiveUpBooking } from "./offers"
 import { hasEnded } from "./shifts"
 import { epochMs, HOUR_MS, type Instant, type Span } from "./time"
 import { type BookingState, hoursAreIn, mayHaveWorked } from "./timesheets"
@@ -17,4 +18,10 @@ export function bookingActions(
     submit: isOver && mayHaveWorked(booking) && !hoursAreIn(timesheet),
     recall: timesheet?.status === "submitted",
   }
+}
+
+/** Once it is too late to decline, someone who has not arrived can still warn their managers. */
+export function canReportAbsence(booking: BookingState, now: Instant): boolean {
+  const isAwaited = !booking.cancelledAt && !booking.checkInAt && !hasEnded(booking, now)
+  return isAwaited && !canGiveUpBooking(booking, now)
 }

@@ -28,16 +28,16 @@ const PLAIN_LETTERS: Record<string, string> = {
   ß: "ss",
   þ: "th",
   ς: "σ",
-  "’": "'",
 }
 
-/** The form in which names are sorted and searched: no case, accents or extra spaces. */
+/** The form in which names are sorted and searched: no case, accents, apostrophes or extra spaces. */
 export function searchKey(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, "")
-    .replace(/[æðđħıłøœßþς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/['‘’ʼʻ`]|\p{Cf}/gu, "")
+    .replace(/[æðđħıłøœßþς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\s+/g, " ")
     .trim()
 }
@@ -50,6 +50,16 @@ export function isStorable(text: string): boolean {
 /** What to call someone who has not given a name. Never their address, which staff may not see. */
 export function shownName(name: string): string {
   return name || "Unnamed member"
+}
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\u202a-\u202e\u2067\ufb1d-\ufdff\ufe70-\ufefc]/
+
+/**
+ * A name that is safe to join to a sentence. Without the isolate marks, a right-to-left name would
+ * pull the numbers and punctuation beside it into its own direction.
+ */
+export function isolate(name: string): string {
+  return RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name
 }
 
 export function counted(count: number, one: string, many = `${one}s`): string {

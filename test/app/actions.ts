@@ -9,10 +9,19 @@ function onTimeout(error: Error) {
   return error
 }
 
-/** Presses a control once it is on screen and enabled. Under an open sheet, the sheet's wins. */
+/** Presses a control once it is on screen, enabled and still. Under an open sheet, the sheet's wins. */
 export async function press(name: Name, role = "button") {
-  const controls = await screen.findAllByRole(role, { name, disabled: false }, { onTimeout })
-  fireEvent.press(controls.at(-1)!)
+  const control = await waitFor(
+    () => {
+      const found = screen.getAllByRole(role, { name, disabled: false }).at(-1)!
+      for (let view = found; view; view = view.parent!) {
+        if (view.props.pointerEvents === "none") throw new Error(`${name} has just moved`)
+      }
+      return found
+    },
+    { onTimeout },
+  )
+  fireEvent.press(control)
 }
 
 export async function type(label: Name, text: string) {

@@ -27,7 +27,7 @@ export function CountBadge({ count, top, left }: CountBadgeProps): ReactElement 
       backgroundColor="$yellowGround"
     >
       <AppText bold fontSize={11} lineHeight={14} flexShrink={0} maxFontSizeMultiplier={1}>
-        {count > 99 ? "99+" : count}
+        {count}
       </AppText>
     </XStack>
   )

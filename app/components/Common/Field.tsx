@@ -1,25 +1,10 @@
 import { type ReactElement, type ReactNode, type Ref, useId } from "react"
-import { Platform, type TextInput, type TextInputProps, type TextStyle } from "react-native"
+import { Platform, type TextInput, type TextInputProps } from "react-native"
 import { YStack } from "tamagui"
-
-import { COLOURS, FONTS, RADIUS, SPACE, textLength, TOUCH_TARGET } from "@/tamagui.config"
 
 import { AppText } from "./AppText"
 import { FieldError } from "./FieldError"
 import { Input } from "./Input"
-
-export const INPUT_STYLE: TextStyle = {
-  minHeight: TOUCH_TARGET,
-  paddingHorizontal: SPACE.md,
-  paddingVertical: SPACE.sm,
-  borderWidth: 1,
-  borderRadius: RADIUS.sm,
-  borderColor: COLOURS.fieldBorder,
-  backgroundColor: COLOURS.page,
-  color: COLOURS.ink,
-  fontFamily: FONTS.body,
-  fontSize: textLength(16),
-}
 
 export interface FieldProps extends TextInputProps {
   label: string

@@ -9,6 +9,7 @@ import { COLUMN, KEYBOARD_SCROLLABLE } from "./layout"
 import { OfflineBanner } from "./OfflineBanner"
 import { PageChromeContext } from "./PageChrome"
 import { PageHeader } from "./PageHeader"
+import { ToastDock } from "./Toasts"
 import { usePullToRefresh } from "./usePullToRefresh"
 
 /** Enough for the focused field's error or hint to show above the keyboard. */
@@ -20,6 +21,8 @@ interface PageProps {
   tabs?: ReactNode
   /** Takes the place of the standard header. */
   header?: ReactNode
+  /** The first thing in a page that scrolls, and it scrolls away with the rest. */
+  banner?: ReactNode
   /** Stays in view above the keyboard and the home bar. */
   footer?: ReactNode
   /** Off for content that scrolls by itself, such as a list. */
@@ -33,6 +36,7 @@ export function Page({
   action,
   tabs,
   header,
+  banner,
   footer,
   scroll = true,
   onRefresh,
@@ -64,11 +68,13 @@ export function Page({
               refreshControl={refreshControl}
               contentContainerStyle={[COLUMN, { flexGrow: 1, gap: SPACE.lg }]}
             >
+              {banner}
               {children}
             </FormScroll>
           ) : (
             <View flex={1}>{children}</View>
           )}
+          <ToastDock />
           {footer ? (
             <OnKeyboard
               enabled={scroll}

@@ -18,7 +18,7 @@ export function PageHeader({ title, action, tabs }: PageHeaderProps): ReactEleme
     <HeaderBar corners="md">
       <XStack minHeight={HEADER_HEIGHT} alignItems="center" gap="$xs" paddingVertical="$xs">
         <BackButton />
-        <Heading level={1} size="large" tone="inverse" flex={1}>
+        <Heading level={1} size="large" tone="inverse" flex={1} numberOfLines={2}>
           {title}
         </Heading>
         {action}

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo } from "react"
 import { FlatList } from "react-native"
-import { View } from "tamagui"
 
 import { SPACE } from "@/tamagui.config"
 
@@ -10,6 +9,8 @@ import { COLUMN, KEYBOARD_SCROLLABLE } from "./layout"
 import { Loading } from "./Loading"
 import { type QueryState, refreshError, showableData } from "./queryState"
 import { StateMessage, type StateMessageProps } from "./StateMessage"
+import { TapGuard } from "./TapGuard"
+import { useMovedRows } from "./useMovedRows"
 import { usePullToRefresh } from "./usePullToRefresh"
 
 interface PagedQueryState<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
@@ -23,6 +24,8 @@ interface PagedListProps<Item> {
   renderItem: (item: Item, index: number, items: Item[]) => ReactElement
   keyOf: (item: Item) => string
   empty: StateMessageProps
+  /** The very first thing in the list, which scrolls away with it. */
+  banner?: ReactNode
   header?: ReactNode
   footer?: ReactNode
   gap?: number
@@ -35,6 +38,7 @@ export function PagedList<Item>({
   renderItem,
   keyOf,
   empty,
+  banner,
   header,
   footer,
   gap = SPACE.md,
@@ -42,6 +46,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const data = showableData(query)
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data])
+  const { movedFrom, onRowLayout } = useMovedRows(items.map(keyOf))
   const refreshControl = usePullToRefresh(() => query.refetch())
   const retry = (): void => void query.refetch()
 
@@ -58,13 +63,25 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <View paddingBottom={gap}>{renderItem(item, index, items)}</View>
+        <TapGuard
+          paddingBottom={gap}
+          justMoved={index >= movedFrom}
+          onLayout={(event) => onRowLayout(keyOf(item), index + 1, event)}
+        >
+          {renderItem(item, index, items)}
+        </TapGuard>
       )}
       ListHeaderComponent={
-        <View gap="$lg" paddingBottom={header || staleBecause ? "$md" : 0}>
+        <TapGuard
+          gap="$lg"
+          paddingBottom={banner || header || staleBecause ? "$md" : 0}
+          justMoved={movedFrom < 0}
+          onLayout={(event) => onRowLayout("header", -1, event)}
+        >
+          {banner}
           <FailureNotice error={staleBecause} onRetry={retry} />
           {header}
-        </View>
+        </TapGuard>
       }
       ListEmptyComponent={absent}
       ListFooterComponent={

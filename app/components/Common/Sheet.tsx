@@ -12,6 +12,7 @@ import { IconButton } from "./IconButton"
 import { AboveKeyboard } from "./keyboard"
 import { KEYBOARD_SCROLLABLE } from "./layout"
 import { PageChromeContext } from "./PageChrome"
+import { ToastDock } from "./Toasts"
 
 const Panel = styled(YStack, {
   flexShrink: 1,
@@ -80,10 +81,11 @@ export function Sheet({ open, title, onClose, children, footer }: SheetProps): R
       <YStack flex={1} backgroundColor="$scrim">
         <AboveKeyboard spare={insets.bottom}>
           <Outside onTap={onClose} />
+          <ToastDock />
           <Panel paddingBottom={insets.bottom}>
             <Handle />
             <XStack alignItems="center" paddingLeft="$lg" paddingRight="$xs">
-              <Heading size="large" flex={1}>
+              <Heading size="large" flex={1} numberOfLines={3}>
                 {title}
               </Heading>
               <IconButton icon={X} label="Close" colour="ink" onPress={onClose} />

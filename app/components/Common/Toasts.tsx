@@ -1,16 +1,23 @@
-import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  useSyncExternalStore,
+} from "react"
 import Bell from "lucide-react-native/icons/bell"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import CircleX from "lucide-react-native/icons/circle-x"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
-import { XStack } from "tamagui"
+import { XStack, YStack } from "tamagui"
 
-import { CARD_SHADOW, HEADER_HEIGHT, SPACE } from "@/tamagui.config"
+import { createListeners } from "@/services/gateways/listeners"
+import { CARD_SHADOW } from "@/tamagui.config"
 
 import { AppText } from "./AppText"
 import { Icon } from "./Icon"
+import { PageChromeContext } from "./PageChrome"
 import { useAnnouncement } from "./useAnnouncement"
 
 const KINDS = {
@@ -21,27 +28,49 @@ const KINDS = {
 
 type ToastKind = keyof typeof KINDS
 
-/** For news that may pass unread. Anything that needs dealing with is a Notice. */
-export function showToast(message: string, kind: ToastKind = "success"): void {
-  Toast.show({ type: "card", text1: message, props: { kind } })
-}
-
-export function hideToast(): void {
-  Toast.hide()
-}
-
-interface ToastCardProps {
-  message: string | undefined
+interface ToastMessage {
+  text: string
   kind: ToastKind
+  until: number
 }
 
-function ToastCard({ message, kind }: ToastCardProps): ReactElement {
-  useAnnouncement(message)
-  return (
-    <View role="status" aria-live="polite" style={styles.holder}>
-      {message ? (
+const SHOW_FOR_MS = 4000
+
+// The message is kept outside any screen, since a save often leaves the screen that it was made on.
+let current: ToastMessage | undefined
+/** The docks that are on show. The last is the topmost. */
+let docks: string[] = []
+const changes = createListeners<void>()
+
+function setToast(toast: ToastMessage | undefined): void {
+  current = toast
+  changes.emit()
+}
+
+function setDocks(ids: string[]): void {
+  docks = ids
+  if (ids.length === 0) current = undefined
+  changes.emit()
+}
+
+/** For news that may pass unread. Anything that needs dealing with is a Notice. */
+export function showToast(text: string, kind: ToastKind = "success"): void {
+  setToast({ text, kind, until: performance.now() + SHOW_FOR_MS })
+}
+
+function ShownToast({ text, kind, until }: ToastMessage): ReactElement {
+  const [height, setHeight] = useState(0)
+  useAnnouncement(text)
+  useEffect(() => Toast.show({ visibilityTime: Math.max(1, until - performance.now()) }), [until])
+
+  const config: ToastConfig = {
+    success: () => (
+      <YStack
+        maxWidth="100%"
+        padding="$sm"
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
         <XStack
-          flexShrink={1}
           alignItems="center"
           gap="$sm"
           paddingVertical="$md"
@@ -53,34 +82,48 @@ function ToastCard({ message, kind }: ToastCardProps): ReactElement {
           boxShadow={CARD_SHADOW}
         >
           <Icon of={KINDS[kind].icon} colour={KINDS[kind].colour} />
-          <AppText bold>{message}</AppText>
+          <AppText bold numberOfLines={3}>
+            {text}
+          </AppText>
         </XStack>
-      ) : null}
-    </View>
+      </YStack>
+    ),
+  }
+  return (
+    <YStack height={height} overflow="hidden">
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        swipeable={false}
+        onHide={() => setToast(undefined)}
+      />
+    </YStack>
   )
 }
 
-// Taps must pass through a toast. In a browser, only a React Native style sheet outranks the toast
-// container's own rule, so this is not a Tamagui prop.
-const styles = StyleSheet.create({ holder: { maxWidth: "90%", pointerEvents: "none" } })
-
-const CONFIG: ToastConfig = {
-  card: ({ isVisible, text1, props }) => (
-    <ToastCard
-      message={isVisible ? text1 : undefined}
-      kind={(props as { kind?: ToastKind } | undefined)?.kind ?? "success"}
-    />
-  ),
+interface ToastDockProps {
+  /** For the dock that is used only where no page or sheet has one. */
+  fallback?: boolean
 }
 
-export function Toasts(): ReactElement {
-  const { top } = useSafeAreaInsets()
+/**
+ * Where a toast appears: in room of its own at the foot of what scrolls. So it covers no title or
+ * control, and moves none.
+ */
+export function ToastDock({ fallback }: ToastDockProps): ReactElement {
+  const id = useId()
+  const { covered } = useContext(PageChromeContext)
+  useEffect(() => {
+    if (covered) return undefined
+    setDocks(fallback ? [id, ...docks] : [...docks, id])
+    return () => setDocks(docks.filter((other) => other !== id))
+  }, [id, covered, fallback])
+  const toast = useSyncExternalStore(changes.add, () => (docks.at(-1) === id ? current : undefined))
   return (
-    <Toast
-      type="card"
-      config={CONFIG}
-      topOffset={top + HEADER_HEIGHT + SPACE.sm}
-      swipeable={false}
-    />
+    <YStack role={toast && "status"} aria-live="polite">
+      {toast && <ShownToast {...toast} />}
+    </YStack>
   )
 }

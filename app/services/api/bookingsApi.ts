@@ -1,3 +1,4 @@
+import { serverNow } from "@/services/serverClock"
 import { type Booking, bookingRoutes } from "@core/contract/bookings"
 import { MAX_PAGE_SIZE, type Page } from "@core/contract/common"
 
@@ -13,7 +14,7 @@ export const bookingsApi = api.injectEndpoints({
         route: bookingRoutes.listBookings,
         args: {
           query: {
-            from: new Date().toISOString(),
+            from: new Date(serverNow()).toISOString(),
             limit: MAX_PAGE_SIZE,
             cursor: pageParam ?? undefined,
           },

@@ -1,6 +1,7 @@
 import type { ApisauceInstance } from "apisauce"
 
 import type { Gateways } from "@/services/gateways/gateways"
+import { noteServerTime } from "@/services/serverClock"
 import { connectionLost, serverReached } from "@/store/connectionSlice"
 import { endSession, restoreSession } from "@/store/sessionThunks"
 import type { AppThunk } from "@/store/types"
@@ -13,7 +14,7 @@ import {
   type Route,
 } from "@core/contract/route"
 
-import { failureOf, isUnreachable } from "./failure"
+import { asWriteFailure, failureOf, isUnreachable } from "./failure"
 import { type Outcome, readReply } from "./readReply"
 
 export type ApiRequest = Parameters<ApisauceInstance["any"]>[0] & {
@@ -45,16 +46,17 @@ export function sendRequest<Data>(request: ApiRequest): AppThunk<Promise<Outcome
       return { error: { kind: "server", message: "Unlock your phone and try again." } }
     }
 
-    const outcome = readReply<Data>(
-      await http.any({
-        ...config,
-        headers: {
-          ...(config.headers as Record<string, string> | undefined),
-          ...(token ? { Authorization: `Bearer ${token}` } : {}),
-          ...(idempotencyKey ? { "Idempotency-Key": idempotencyKey } : {}),
-        },
-      }),
-    )
+    const sentAt = Date.now()
+    const reply = await http.any({
+      ...config,
+      headers: {
+        ...(config.headers as Record<string, string> | undefined),
+        ...(token ? { Authorization: `Bearer ${token}` } : {}),
+        ...(idempotencyKey ? { "Idempotency-Key": idempotencyKey } : {}),
+      },
+    })
+    noteServerTime(Number(reply.headers?.["server-time"]), sentAt, Date.now())
+    const outcome = readReply<Data>(reply)
     if (asSession && getState().session.token !== token) return { error: failureOf("stale") }
 
     const { error } = outcome
@@ -70,8 +72,34 @@ export function sendRequest<Data>(request: ApiRequest): AppThunk<Promise<Outcome
   }
 }
 
-/** For each running app, the keys of the writes whose fate is unknown. */
-const unsettledWrites = new WeakMap<Gateways, Map<string, string>>()
+const ASK_AGAIN_MS = 300
+
+/**
+ * Every write is safe to repeat, and a repeat is answered like the first. So when the connection
+ * breaks under one, asking once more is the quickest way to learn what became of it.
+ */
+function sendWrite<Data>(request: ApiRequest): AppThunk<Promise<Outcome<Data>>> {
+  return async (dispatch, getState, { network }) => {
+    const { token } = getState().session
+    const hadLink = network.isOnline()
+    let outcome = await dispatch(sendRequest<Data>(request))
+    // A repeat of a sign-in call could spend a try or a code, so those wait for the person.
+    if (outcome.error?.kind === "offline" && hadLink && request.token === undefined) {
+      await new Promise((resolve) => setTimeout(resolve, ASK_AGAIN_MS))
+      if (getState().session.token !== token) return { error: failureOf("stale") }
+      outcome = await dispatch(sendRequest<Data>(request))
+    }
+    return outcome.error && hadLink ? { error: asWriteFailure(outcome.error) } : outcome
+  }
+}
+
+interface UnsettledWrite {
+  body: string
+  key: string
+}
+
+/** For each running app, the last write to each address whose fate is unknown. */
+const unsettledWrites = new WeakMap<Gateways, Map<string, UnsettledWrite>>()
 
 /**
  * Calls a route of the contract. A write that is repeated before the server has answered it keeps
@@ -92,15 +120,19 @@ export function callRoute<R extends Route>(
       token: route.access === "public" ? null : undefined,
       ...options,
     }
-    if (route.method !== "POST") return dispatch(sendRequest<ReplyOf<R>>(request))
+    if (route.method === "GET") return dispatch(sendRequest<ReplyOf<R>>(request))
+    if (route.method !== "POST") return dispatch(sendWrite<ReplyOf<R>>(request))
 
-    const keys = unsettledWrites.get(gateways) ?? new Map<string, string>()
-    unsettledWrites.set(gateways, keys)
-    const write = JSON.stringify([getState().session.userId, url, args.body])
-    const idempotencyKey = args.idempotencyKey ?? keys.get(write) ?? gateways.randomId()
-    keys.set(write, idempotencyKey)
-    const outcome = await dispatch(sendRequest<ReplyOf<R>>({ ...request, idempotencyKey }))
-    if (!outcome.error || outcome.error.kind === "refused") keys.delete(write)
+    const unsettled = unsettledWrites.get(gateways) ?? new Map<string, UnsettledWrite>()
+    unsettledWrites.set(gateways, unsettled)
+    const address = `${getState().session.userId} ${url}`
+    const body = JSON.stringify(args.body)
+    const earlier = unsettled.get(address)
+    const isRepeat = earlier !== undefined && earlier.body === body
+    const key = args.idempotencyKey ?? (isRepeat ? earlier.key : gateways.randomId())
+    unsettled.set(address, { body, key })
+    const outcome = await dispatch(sendWrite<ReplyOf<R>>({ ...request, idempotencyKey: key }))
+    if (!outcome.error || outcome.error.kind === "refused") unsettled.delete(address)
     return outcome
   }
 }

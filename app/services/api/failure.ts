@@ -21,6 +21,8 @@ export interface Failure {
   /** The whole `error` object of the reply. */
   details?: ErrorDetail
   retryAfterSeconds?: number
+  /** A write went out and no answer came, so it is neither done nor failed. */
+  unconfirmed?: boolean
 }
 
 const MESSAGES: Record<Exclude<FailureKind, "refused">, string> = {
@@ -33,6 +35,20 @@ const MESSAGES: Record<Exclude<FailureKind, "refused">, string> = {
 
 export function failureOf(kind: keyof typeof MESSAGES): Failure {
   return { kind, message: MESSAGES[kind] }
+}
+
+const SILENCES: Partial<Record<FailureKind, string>> = {
+  timeout: "The server took too long to answer",
+  offline: "The server cannot be reached",
+  server: "The server has a problem",
+}
+
+/** What a failure means for a write. Only the server's own answer shows that nothing was done. */
+export function asWriteFailure(failure: Failure): Failure {
+  const silence = failure.details ? undefined : SILENCES[failure.kind]
+  if (!silence) return failure
+  const message = `${silence}, so this may or may not have gone through. It is safe to try again.`
+  return { ...failure, message, unconfirmed: true }
 }
 
 export function asFailure(error: unknown): Failure {

@@ -1,4 +1,8 @@
-import { useState } from "react"
+import { useEffect, useState } from "react"
+
+import { asFailure } from "@/services/api/failure"
+
+import { useIsOffline } from "./useIsOffline"
 
 export interface RowRefusal {
   /** What the row was, since it has often left the list by now. */
@@ -12,6 +16,9 @@ interface RowAction<Kind> {
   kind: Kind
   about: string
   send: () => Promise<unknown>
+  /** Asks the server whether the write took effect, for when its reply was lost. */
+  tookEffect?: () => Promise<boolean>
+  onDone?: () => void
 }
 
 interface RowActions<Kind> {
@@ -22,23 +29,48 @@ interface RowActions<Kind> {
   run: (action: RowAction<Kind>) => void
 }
 
-/** Tracks the writes that a list's rows make, and keeps a refusal after its row has gone. */
+/**
+ * Tracks the writes that a list's rows make, and keeps a refusal after its row has gone. A write
+ * whose reply was lost counts as done as soon as the server is seen to have it.
+ */
 export function useRowActions<Kind>(): RowActions<Kind> {
+  const offline = useIsOffline()
   const [busy, setBusy] = useState<RowActions<Kind>["busy"]>({})
-  const [refusal, setRefusal] = useState<RowRefusal>()
+  const [failed, setFailed] = useState<{ action: RowAction<Kind>; error: unknown }>()
+
+  useEffect(() => {
+    if (!failed || !asFailure(failed.error).unconfirmed) return undefined
+    let isCurrent = true
+    const settle = (tookEffect: boolean): void => {
+      if (!tookEffect || !isCurrent) return
+      setFailed(undefined)
+      failed.action.onDone?.()
+    }
+    // If this read fails too, it is made again when the connection changes.
+    failed.action.tookEffect?.().then(settle, () => undefined)
+    return () => {
+      isCurrent = false
+    }
+  }, [failed, offline])
 
   async function run(action: RowAction<Kind>): Promise<void> {
-    const { id, kind, about, send } = action
-    setRefusal(undefined)
+    const { id, kind } = action
+    setFailed(undefined)
     setBusy((all) => ({ ...all, [id]: kind }))
     try {
-      await send()
+      await action.send()
+      action.onDone?.()
     } catch (error) {
-      setRefusal({ about, error, onRetry: () => void run(action) })
+      setFailed({ action, error })
     } finally {
       setBusy((all) => ({ ...all, [id]: undefined }))
     }
   }
 
-  return { busy, refusal, run, dismiss: () => setRefusal(undefined) }
+  const refusal = failed && {
+    about: failed.action.about,
+    error: failed.error,
+    onRetry: () => void run(failed.action),
+  }
+  return { busy, refusal, run, dismiss: () => setFailed(undefined) }
 }

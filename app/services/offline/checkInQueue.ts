@@ -1,6 +1,7 @@
 import { api } from "@/services/api/api"
 import { callRoute } from "@/services/api/client"
 import { isRetryable } from "@/services/api/failure"
+import { clockErrorMs } from "@/services/serverClock"
 import { checkInNoted } from "@/store/checkInsSlice"
 import { selectIsOffline } from "@/store/connectionSlice"
 import { selectToken, selectUserId } from "@/store/sessionSlice"
@@ -18,7 +19,8 @@ export function checkInNow(bookingId: string): AppThunk {
   return (dispatch, getState, { storage }) => {
     const userId = selectUserId(getState())
     if (!userId) return
-    const checkIn = { bookingId, at: new Date().toISOString() }
+    const clockErrorSec = Math.round(clockErrorMs() / 1000) || undefined
+    const checkIn = { bookingId, at: new Date().toISOString(), clockErrorSec }
     let stored: CheckIn
     try {
       stored = storeCheckIn(storage, userId, checkIn)
@@ -37,10 +39,10 @@ export const checkInQueue: Service = (store, { storage, lifecycle }) => {
   let stopped = false
 
   async function send(owner: string, checkIn: CheckIn): Promise<void> {
-    const { bookingId, at } = checkIn
+    const { bookingId, ...body } = checkIn
     sending.add(bookingId)
     const { error } = await store.dispatch(
-      callRoute(bookingRoutes.checkIn, { params: { id: bookingId }, body: { at } }),
+      callRoute(bookingRoutes.checkIn, { params: { id: bookingId }, body }),
     )
     sending.delete(bookingId)
     if (stopped) return

@@ -92,7 +92,15 @@ export function useOwnShift(id: string): Read<OwnShift> {
 /** The part of a booking that its timesheet needs. */
 export type Worked = Pick<
   Booking,
-  "id" | "startsAt" | "endsAt" | "payRate" | "checkInAt" | "cancelledAt" | "shift" | "timesheet"
+  | "id"
+  | "startsAt"
+  | "endsAt"
+  | "payRate"
+  | "checkInAt"
+  | "cancelledAt"
+  | "didNotWorkAt"
+  | "shift"
+  | "timesheet"
 >
 
 function asWorked(row: Booking | Timesheet): Worked {
@@ -107,6 +115,7 @@ function asWorked(row: Booking | Timesheet): Worked {
     checkInAt,
     shift,
     cancelledAt: null,
+    didNotWorkAt: null,
     timesheet: row,
   }
 }

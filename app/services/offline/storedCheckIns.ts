@@ -5,15 +5,15 @@ import type { StorageGateway } from "@/services/gateways/storage"
 
 const FORMAT = 1
 
-interface Stored {
-  version: number
-  at: string
-}
-
 export interface CheckIn {
   bookingId: string
+  /** By the device's own clock. */
   at: string
+  /** How far ahead of the server that clock was known to be. Absent when it was right. */
+  clockErrorSec?: number
 }
+
+type Stored = Omit<CheckIn, "bookingId"> & { version: number }
 
 function keyOf(userId: string, bookingId: string): string {
   return `checkIn.${userId}.${bookingId}`
@@ -28,17 +28,23 @@ export function readCheckIns(storage: StorageGateway, userId: string): CheckIn[]
     .flatMap((key) => {
       const stored = storage.read<Stored>(key)
       return stored?.version === FORMAT
-        ? [{ bookingId: key.slice(prefix.length), at: stored.at }]
+        ? [
+            {
+              bookingId: key.slice(prefix.length),
+              at: stored.at,
+              clockErrorSec: stored.clockErrorSec,
+            },
+          ]
         : []
     })
 }
 
 /** Stores a check-in unless an earlier one is waiting, and returns the one that stands. */
 export function storeCheckIn(storage: StorageGateway, userId: string, checkIn: CheckIn): CheckIn {
-  const { bookingId, at } = checkIn
+  const { bookingId, at, clockErrorSec } = checkIn
   const waiting = readCheckIns(storage, userId).find((other) => other.bookingId === bookingId)
   if (waiting && waiting.at <= at) return waiting
-  storage.write(keyOf(userId, bookingId), { version: FORMAT, at } satisfies Stored)
+  storage.write(keyOf(userId, bookingId), { version: FORMAT, at, clockErrorSec } satisfies Stored)
   return checkIn
 }
 

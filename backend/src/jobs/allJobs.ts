@@ -1,6 +1,7 @@
 import { alertJobs } from "./alerts.jobs"
 import { chatJobs } from "./chat.jobs"
 import { housekeepingJobs } from "./housekeeping.jobs"
+import { invitationJobs } from "./invitations.jobs"
 import type { Job } from "./schedule"
 import { shiftJobs } from "./shifts.jobs"
 import { signInJobs } from "./signIn.jobs"
@@ -11,6 +12,7 @@ export const allJobs: Job[] = [
   ...shiftJobs,
   ...timesheetJobs,
   ...alertJobs,
+  ...invitationJobs,
   ...chatJobs,
   ...housekeepingJobs,
 ]

@@ -14,7 +14,9 @@ import { bookingEndpoints } from "./bookings.routes"
 import { chatEndpoints } from "./chat.routes"
 import type { Endpoint } from "./handle"
 import { healthEndpoints } from "./health.routes"
+import { historyEndpoints } from "./history.routes"
 import { homeEndpoints } from "./home.routes"
+import { invitationEndpoints } from "./invitations.routes"
 import { memberEndpoints } from "./members.routes"
 import { offerEndpoints } from "./offers.routes"
 import { openApiDocument } from "./openApi"
@@ -40,6 +42,8 @@ export const ENDPOINTS: Endpoint[] = [
   ...orgEndpoints,
   ...memberEndpoints,
   ...payrollEndpoints,
+  ...invitationEndpoints,
+  ...historyEndpoints,
 ]
 
 function assertDeclared(route: Route): void {

@@ -1,7 +1,7 @@
 import fc from "fast-check"
 
 import { JOIN_CODE_ALPHABET, readJoinCode } from "../joinCode"
-import { asciiDigits, isStorable, searchKey, waitInWords } from "../text"
+import { asciiDigits, isolate, isStorable, searchKey, waitInWords } from "../text"
 
 const seeded = { seed: 20270106 }
 
@@ -63,4 +63,16 @@ it.each([
   [23.1 * 3600, "24 hours"],
 ])("rounds a wait of %d s up to %s", (seconds, words) => {
   expect(waitInWords(seconds)).toBe(words)
+})
+
+it("finds a name with any apostrophe, or with none", () => {
+  expect(["O'Neil", "O’Neil", "oneil"].map(searchKey)).toEqual(["oneil", "oneil", "oneil"])
+})
+
+it("isolates a right-to-left name, and leaves any other as it is", () => {
+  expect(["שרה", "ليلى", "Zoë"].map(isolate)).toEqual([
+    "\u2068שרה\u2069",
+    "\u2068ليلى\u2069",
+    "Zoë",
+  ])
 })

@@ -12,6 +12,7 @@ import { OfferButtons } from "@/components/Shifts/OfferButtons"
 import { ShiftHeading } from "@/components/Shifts/ShiftHeading"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { shiftName, useOfferAnswers } from "@/screens/Staff/Offers/useOfferAnswers"
+import { useCheckIn } from "@/services/hooks/useCheckIn"
 import { useGateways } from "@/services/hooks/useGateways"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useMinute } from "@/services/hooks/useMinute"
@@ -29,7 +30,6 @@ import { CheckedIn } from "./CheckedIn"
 import { GiveUpShift } from "./GiveUpShift"
 import { ownShiftState } from "./ownShiftState"
 import { ShiftFacts } from "./ShiftFacts"
-import { useCheckIn } from "./useCheckIn"
 
 interface OwnShiftPageProps {
   own: OwnShift

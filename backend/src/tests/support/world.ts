@@ -36,6 +36,7 @@ export async function startWorld(options: WorldOptions = {}) {
     DATA_DIR: folder,
     DATABASE_URL: postgres?.url,
     RATE_LIMIT_SCALE: "1000",
+    NEW_ORGANISATIONS: "anyone",
     MAIL_PER_MINUTE: "60000",
     ...env,
   })

@@ -1,0 +1,3 @@
+import type { Endpoint } from "./handle"
+
+export const historyEndpoints: Endpoint[] = []
