@@ -9,7 +9,13 @@ export const MAX_PEOPLE_AT_ONCE = 5000
 export const member = z.object({
   userId: z.string(),
   orgId: z.string(),
+  /** The organisation's own name for them, which payroll files use. */
   name: z.string(),
+  /** `name`, with a number when another member has the same one. */
+  displayName: z.string(),
+  /** The name on their account, which they can change. */
+  ownName: z.string(),
+  payrollId: z.string().nullable(),
   email: z.string(),
   phone: z.string().nullable(),
   role,
@@ -24,13 +30,33 @@ export const memberFilter = z.enum(["all", "active", "managers", "newcomers", "d
 export type MemberFilter = z.output<typeof memberFilter>
 
 const jobRoleIds = z.array(recordId).max(MAX_JOB_ROLES)
+
+export const memberName = typedLine("The name", 100).min(1, "Enter their name")
+
+/** An empty ID clears it. */
+export const payrollId = typedLine("The payroll ID", 64)
+
+const memberChange = z
+  .object({
+    role,
+    active: z.boolean(),
+    name: memberName,
+    payrollId: payrollId.nullable(),
+    /** Replaces the whole set. A form sends the next two, so that it undoes nobody else's change. */
+    jobRoles: jobRoleIds,
+    addJobRoles: jobRoleIds,
+    removeJobRoles: jobRoleIds,
+  })
+  .partial()
+export type MemberChange = z.output<typeof memberChange>
+
 const access = { action: "team.manage", on: "org" } as const
 
 export const memberRoutes = {
   listMembers: defineRoute({
     method: "GET",
     path: "/orgs/:id/members",
-    summary: "The team by name; `search` ignores case and accents",
+    summary: "The team by name; `search` takes a name, an email address or a payroll ID",
     access,
     query: pageQuery.extend({
       search: typedLine("The search", 100).optional(),
@@ -49,9 +75,9 @@ export const memberRoutes = {
   editMember: defineRoute({
     method: "PATCH",
     path: "/orgs/:id/members/:userId",
-    summary: "Promote, demote, deactivate or reactivate a member, or set their job roles",
+    summary: "Change a member's role, job roles, name or payroll ID, or deactivate them",
     access,
-    body: z.object({ role, jobRoles: jobRoleIds, active: z.boolean() }).partial(),
+    body: memberChange,
     reply: member,
   }),
   giveJobRoles: defineRoute({

@@ -4,8 +4,11 @@ import { readJoinCode } from "../rules/joinCode"
 import { currencyCode, timeZoneName } from "../rules/region"
 import { nothing, pageOf, pageQuery, typedLine } from "./common"
 import { membership } from "./members"
-import { personName } from "./personFields"
+import { personName, phoneNumber } from "./personFields"
 import { defineRoute } from "./route"
+
+export const NEW_ORGS_CLOSED =
+  "On this server, only an existing manager can create an organisation. To join one, ask its manager for an invitation or the join code."
 
 export const orgFields = z.object({
   name: typedLine("The name", 100).min(1, "Enter the organisation's name"),
@@ -56,6 +59,13 @@ export const orgRoutes = {
     body: orgFields,
     reply: organisation,
   }),
+  readNewOrgRule: defineRoute({
+    method: "GET",
+    path: "/new-organisation",
+    summary: "Whether the caller may create an organisation on this server",
+    access: "signedIn",
+    reply: z.object({ allowed: z.boolean() }),
+  }),
   readOrg: defineRoute({
     method: "GET",
     path: "/orgs/:id",
@@ -100,15 +110,26 @@ export const orgRoutes = {
     summary: "The name of the organisation that a join code opens",
     access: "signedIn",
     body: z.object({ joinCode }),
-    reply: z.object({ orgName: z.string() }),
+    reply: z.object({
+      orgName: z.string(),
+      /** The organisation's id, when the caller is already an active member. */
+      joinedOrgId: z.string().optional(),
+    }),
   }),
   join: defineRoute({
     method: "POST",
     path: "/join",
-    summary: "Join as staff; `name` also sets the caller's name",
+    summary: "Join as staff; `name` and `phone` are also saved on the caller's account",
     access: "signedIn",
-    body: z.object({ joinCode, name: personName.optional() }),
+    body: z.object({ joinCode, name: personName.optional(), phone: phoneNumber.optional() }),
     reply: membership,
+  }),
+  hideOrg: defineRoute({
+    method: "POST",
+    path: "/orgs/:id/hide",
+    summary: "Remove an organisation from a former member's app, once their hours are approved",
+    access: { action: "org.view", on: "org" },
+    reply: nothing,
   }),
   leave: defineRoute({
     method: "POST",

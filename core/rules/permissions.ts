@@ -47,6 +47,10 @@ export const PERMISSIONS = {
     staff: "none",
     former: "none",
   },
+  "chat.moderate": {
+    label: "Deal with reported messages, and take over a conversation that has no manager",
+    ...managersOnly,
+  },
 } as const satisfies Record<string, Permission>
 
 export type Action = keyof typeof PERMISSIONS

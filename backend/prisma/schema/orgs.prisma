@@ -4,6 +4,8 @@ model Organisation {
   joinCode  String   @unique
   timezone  String
   currency  String
+  /// Holds sample data for an app store's reviewer. Nobody can join it by code.
+  isSample Boolean @default(false)
   createdAt DateTime @db.Timestamptz(3)
 
   memberships   Membership[]

@@ -14,23 +14,11 @@ import { TextField } from "@/components/Common/TextField"
 import { useJoinOrgMutation } from "@/services/api/orgsApi"
 import { useMe } from "@/services/hooks/useMe"
 import { useAppDispatch } from "@/store/hooks"
-import type { AppThunk } from "@/store/types"
-import { meReceived, moved } from "@/store/workspaceSlice"
-import type { Membership } from "@core/contract/members"
 import { personName } from "@core/contract/personFields"
 
-const nameForm = z.object({ name: personName })
+import { enterOrganisation } from "./enterOrganisation"
 
-/** Goes to the new organisation at once, without waiting for the profile to be read again. */
-function enter(membership: Membership, name: string): AppThunk {
-  return (dispatch, getState) => {
-    const { me } = getState().workspace
-    if (!me) return
-    const others = me.memberships.filter(({ orgId }) => orgId !== membership.orgId)
-    dispatch(meReceived({ user: { ...me.user, name }, memberships: [...others, membership] }))
-    dispatch(moved({ orgId: membership.orgId, myWork: false, destination: { screen: "Home" } }))
-  }
-}
+const nameForm = z.object({ name: personName })
 
 interface JoinConfirmationProps {
   joinCode: string
@@ -52,7 +40,7 @@ export function JoinConfirmation({
   })
   const submit = handleSubmit(async ({ name }) => {
     const { data } = await join({ body: { joinCode, name } })
-    if (data) dispatch(enter(data, name))
+    if (data) dispatch(enterOrganisation(data, name))
   })
   return (
     <Page>

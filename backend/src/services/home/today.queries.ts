@@ -31,7 +31,7 @@ export function selectBooked(
   shiftIds: string[],
 ): Promise<(TodayShift["booked"][number] & { shiftId: string })[]> {
   return db.$queryRaw`
-    SELECT b."shiftId", b."userId", b."checkInAt", u.name,
+    SELECT b."shiftId", b."userId", b."checkInAt", m."displayName" AS name,
       CASE WHEN m."leftAt" IS NULL THEN u.phone END AS phone
     FROM "Booking" b JOIN "User" u ON u.id = b."userId"
     JOIN "Membership" m ON m."orgId" = b."orgId" AND m."userId" = b."userId"

@@ -1,5 +1,6 @@
+import type { Membership } from "@core/contract/members"
 import { TOPICS } from "@core/contract/socket"
-import { shownName } from "@core/rules/text"
+import { isolate } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
@@ -10,13 +11,15 @@ import { closeChats } from "../chat/chatRelease.service"
 import type { Caller } from "../shared/caller.service"
 import { transact } from "../shared/transaction"
 import { type Departure, releaseWork } from "../shifts/release.service"
+import { hasManager } from "./managers.queries"
 import { lockTeam } from "./memberLocks.queries"
+import { eraseNames } from "./memberNames.service"
 
 export { lockTeam }
 
 /** Call it under `lockTeam`, after a change that may have taken a manager away. */
 export async function assertManagerRemains(tx: Tx, orgId: string): Promise<void> {
-  if (await tx.membership.findFirst({ where: { orgId, role: "manager", active: true } })) return
+  if (await hasManager(tx, orgId)) return
   throw conflict("last_manager", "An organisation needs a manager. Make someone else one first.")
 }
 
@@ -36,13 +39,13 @@ async function depart(tx: Tx, now: Date, departure: Departure): Promise<void> {
   const { orgId, userId } = departure
   await tx.membership.update({
     where: { orgId_userId: { orgId, userId } },
-    data: { active: false, leftAt: now, jobRoles: [], nameKey: "" },
+    data: { active: false, leftAt: now, jobRoles: [] },
   })
   await endAccess(tx, now, departure)
   await announceMembership(tx, orgId, userId)
 }
 
-export function leave(ctx: Context, { userId, user }: Caller, orgId: string): Promise<void> {
+export function leave(ctx: Context, { userId }: Caller, orgId: string): Promise<void> {
   return transact(ctx, async (tx, now) => {
     await lockTeam(tx, orgId)
     // Someone deactivated a moment ago must not become a leaver, who may rejoin by code.
@@ -56,19 +59,35 @@ export function leave(ctx: Context, { userId, user }: Caller, orgId: string): Pr
       type: "left",
       refId: orgId,
       actorId: userId,
-      text: `${shownName(user.name)} left the organisation`,
+      text: `${isolate(held.displayName)} left the organisation`,
     })
   })
 }
 
 /** Ends every membership of a deleted account. Even a last manager may delete their account. */
 export async function leaveEverywhere(tx: Tx, now: Date, userId: string): Promise<void> {
-  const held = await tx.membership.findMany({
-    where: { userId, leftAt: null },
-    orderBy: { orgId: "asc" },
-  })
-  for (const { orgId } of held) {
+  const held = await tx.membership.findMany({ where: { userId }, orderBy: { orgId: "asc" } })
+  for (const { orgId, leftAt } of held) {
     await lockTeam(tx, orgId)
-    await depart(tx, now, { orgId, userId, why: "deleted" })
+    await eraseNames(tx, { orgId, userId })
+    if (!leftAt) await depart(tx, now, { orgId, userId, why: "deleted" })
   }
+}
+
+/** Takes an organisation out of a former member's app. It does not let them rejoin by code. */
+export function hideOrganisation(ctx: Context, userId: string, held: Membership): Promise<void> {
+  const { orgId, orgName } = held
+  if (held.active) throw conflict("still_active", `You are an active member of ${orgName}`)
+  if (held.unsettled) {
+    throw conflict("hours_unsettled", `You still have hours to submit or be approved at ${orgName}`)
+  }
+  return transact(ctx, async (tx) => {
+    const { count } = await tx.membership.updateMany({
+      where: { orgId, userId, active: false },
+      data: { hidden: true },
+    })
+    if (count === 0) return
+    await tx.notification.deleteMany({ where: { userId, orgId } })
+    await announce(tx, { topics: ["me", "alerts"], userIds: [userId] })
+  })
 }

@@ -15,6 +15,11 @@ export function noOtherManager(orgId: Id, userId: Id): Prisma.Sql {
   return Prisma.sql`NOT EXISTS (${managerIds(orgId, userId)})`
 }
 
+export async function hasManager(db: Tx, orgId: string): Promise<boolean> {
+  const where = { orgId, role: "manager", active: true } as const
+  return (await db.membership.findFirst({ where, select: { userId: true } })) !== null
+}
+
 /** Only an organisation's sole manager may review their own hours. */
 export async function isSoleManager(db: Tx, { orgId, userId }: Actor): Promise<boolean> {
   const other = await db.membership.findFirst({

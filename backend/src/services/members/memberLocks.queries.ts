@@ -27,7 +27,7 @@ export async function holdAnyMembers(
   userIds: string[],
 ): Promise<HeldMember[]> {
   const members = await tx.$queryRaw<HeldMember[]>`
-    SELECT m."userId", u.name, m.active, m."jobRoles"::text[], u."deletedAt" IS NOT NULL AS deleted
+    SELECT m."userId", m."displayName" AS name, m.active, m."jobRoles"::text[], u."deletedAt" IS NOT NULL AS deleted
     FROM "User" u JOIN "Membership" m ON m."userId" = u.id
     WHERE m."orgId" = ${orgId}::uuid AND u.id = ANY (${userIds}::uuid[])
     ORDER BY u.id FOR NO KEY UPDATE OF u FOR SHARE OF m`

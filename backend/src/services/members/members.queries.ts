@@ -2,7 +2,7 @@ import type { z } from "zod"
 
 import type { member, MemberFilter, memberRoutes } from "@core/contract/members"
 import { tidyAddress } from "@core/rules/emailAddress"
-import { searchKey } from "@core/rules/text"
+import { nameKeyOf } from "@core/rules/namesakes"
 
 import { Prisma, type Tx } from "../../database/client"
 import { BY_NAME, nextRows } from "../shared/paging"
@@ -20,10 +20,10 @@ const FILTERS: Record<MemberFilter, Prisma.Sql> = {
   deactivated: Prisma.sql`NOT m.active`,
 }
 
-/** Memberships `m` whose name holds every word of `search`, in any order, case or accents. */
+/** Memberships `m` whose name holds every word of `search`, in any order, whatever its case, accents or apostrophes. */
 export function nameMatches(search: string): Prisma.Sql {
   return Prisma.sql`NOT EXISTS (
-    SELECT FROM unnest(${searchKey(search).split(" ")}::text[]) word
+    SELECT FROM unnest(${nameKeyOf(search).split(" ")}::text[]) word
     WHERE strpos(m."nameKey", word) = 0)`
 }
 
@@ -35,18 +35,20 @@ export function selectMembers(
   const conditions = [Prisma.sql`m."orgId" = ${orgId}::uuid`, FILTERS[show]]
   if (search?.includes("@"))
     conditions.push(Prisma.sql`strpos(u.email, ${tidyAddress(search)}) > 0`)
-  else if (search) conditions.push(nameMatches(search))
+  else if (search)
+    conditions.push(Prisma.sql`(${nameMatches(search)} OR lower(m."payrollId") = lower(${search}))`)
   if (jobRoleId) conditions.push(Prisma.sql`${jobRoleId}::uuid = ANY (m."jobRoles")`)
 
   return db.$queryRaw`
-    SELECT m."userId", m."orgId", u.name, u.email, u.phone, m.role::text, m."jobRoles"::text[],
+    SELECT m."userId", m."orgId", m.name, m."displayName", u.name AS "ownName", m."payrollId",
+      u.email, u.phone, m.role::text, m."jobRoles"::text[],
       m.active, m."joinedAt", m."nameKey"
     FROM "Membership" m JOIN "User" u ON u.id = m."userId" AND m."leftAt" IS NULL
     WHERE ${Prisma.join(conditions, " AND ")} ${nextRows({ cursor, limit }, BY_NAME)}`
 }
 
 /** Adds job roles to thousands of members in one statement, and returns those who gained any. */
-export function addJobRoles(
+export function addJobRolesToMany(
   tx: Tx,
   orgId: string,
   userIds: string[],

@@ -1,7 +1,6 @@
 import { recordId } from "@core/contract/common"
 import { tidyAddress } from "@core/rules/emailAddress"
 import { readJoinCode } from "@core/rules/joinCode"
-import { searchKey } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import { OperatorError } from "../../operatorError"
@@ -10,8 +9,9 @@ import { raiseAlerts } from "../alerts/alerts.service"
 import { syncManagersLines } from "../chat/chatRelease.service"
 import { transact } from "../shared/transaction"
 import { announceMembership } from "./departure.service"
-import { roleChangeText } from "./memberChanges.service"
 import { lockTeam } from "./memberLocks.queries"
+import { nameMember } from "./memberNames.service"
+import { roleChangeText } from "./memberWording"
 
 /** For the operator: makes an existing account a manager, and gives the organisation's name. */
 export async function appointManager(
@@ -36,24 +36,20 @@ export async function appointManager(
   await transact(ctx, async (tx, now) => {
     const { name } = await lockAccount(tx, user.id)
     await lockTeam(tx, org.id)
-    const manager = {
-      role: "manager" as const,
-      active: true,
-      leftAt: null,
-      nameKey: searchKey(name),
-    }
-    await tx.membership.upsert({
+    const manager = { role: "manager" as const, active: true, hidden: false, leftAt: null }
+    const held = await tx.membership.upsert({
       where: { orgId_userId: ids },
       create: { ...ids, ...manager, joinedAt: now },
       update: manager,
     })
+    await nameMember(tx, ids, held.name || name)
     await syncManagersLines(tx, org.id)
     await raiseAlerts(tx, now, {
       orgId: org.id,
       to: [user.id],
       type: "membership",
       refId: org.id,
-      text: roleChangeText("staff", "manager", org.name),
+      text: roleChangeText("staff", "manager", { orgName: org.name }),
     })
     await announceMembership(tx, org.id, user.id)
   })

@@ -1,11 +1,13 @@
+import type { z } from "zod"
+
 import type { Membership } from "@core/contract/members"
-import { searchKey, shownName } from "@core/rules/text"
+import type { orgRoutes } from "@core/contract/orgs"
 
 import type { Context } from "../../context"
-import { announce } from "../../realtime/signals"
-import { forbidden, invalid, notFound } from "../../refusal"
+import { conflict, invalid, notFound } from "../../refusal"
 import { lockAccount, saveProfile } from "../account/account.service"
-import { raiseAlerts } from "../alerts/alerts.service"
+import { admitMember, deactivatedRefusal } from "../members/admission.service"
+import { hasManager } from "../members/managers.queries"
 import { type Caller, identify } from "../shared/caller.service"
 import { type Limit, refund, spend } from "../shared/limits"
 import { transact } from "../shared/transaction"
@@ -23,54 +25,39 @@ export async function findByJoinCode(
   ctx: Context,
   caller: Caller,
   joinCode: string,
-): Promise<{ orgId: string; orgName: string }> {
+): Promise<{ orgId: string; orgName: string; joinedOrgId?: string }> {
   await spend(ctx, JOIN_MISSES, caller.userId)
-  const org = await ctx.db.organisation.findUnique({ where: { joinCode } })
+  const org = await ctx.db.organisation.findUnique({ where: { joinCode, isSample: false } })
   if (!org) throw invalid("code_not_recognised", "Code not recognised", "joinCode")
   await refund(ctx, JOIN_MISSES, caller.userId)
 
   const held = caller.memberships.find(({ orgId }) => orgId === org.id)
-  if (held && !held.active && !held.left) {
-    throw forbidden("deactivated", `Ask a manager at ${org.name} to reactivate you`)
+  const found = { orgId: org.id, orgName: org.name }
+  if (held?.active) return { ...found, joinedOrgId: org.id }
+  if (!(await hasManager(ctx.db, org.id))) {
+    throw conflict(
+      "no_manager",
+      `${org.name} has no manager at the moment, so nobody could offer you shifts. Ask whoever gave you the code.`,
+    )
   }
-  return { orgId: org.id, orgName: org.name }
+  if (held && !held.left) throw deactivatedRefusal(org.name)
+  return found
 }
 
 export async function join(
   ctx: Context,
   caller: Caller,
-  { joinCode, name }: { joinCode: string; name?: string | undefined },
+  { joinCode, name, phone }: z.output<typeof orgRoutes.join.body>,
 ): Promise<Membership> {
   const { userId } = caller
   const { orgId } = await findByJoinCode(ctx, caller, joinCode)
 
   await transact(ctx, async (tx, now) => {
-    const account = await lockAccount(tx, userId)
-    const key = { orgId_userId: { orgId, userId } }
-    const held = await tx.membership.findUnique({ where: key })
+    await lockAccount(tx, userId)
+    const held = await tx.membership.findUnique({ where: { orgId_userId: { orgId, userId } } })
     if (held && !held.leftAt) return
-
-    const knownAs = name ?? account.name
-    const fresh = {
-      role: "staff" as const,
-      jobRoles: [],
-      active: true,
-      leftAt: null,
-      joinedAt: now,
-      nameKey: searchKey(knownAs),
-    }
-    await tx.membership.upsert({ where: key, create: { orgId, userId, ...fresh }, update: fresh })
-    if (name) await saveProfile(tx, userId, { name })
-    await announce(tx, { topics: ["me", "members"], userIds: [userId] })
-    await announce(tx, { topics: ["members"], managersOf: orgId })
-    await raiseAlerts(tx, now, {
-      orgId,
-      to: "managers",
-      type: "joined",
-      refId: userId,
-      actorId: userId,
-      text: `${shownName(knownAs)} joined and needs a job role`,
-    })
+    await saveProfile(tx, userId, { ...(name && { name }), ...(phone && { phone }) })
+    await admitMember(tx, now, { orgId, userId })
   })
 
   const { memberships } = await identify(ctx, caller.tokenHash)

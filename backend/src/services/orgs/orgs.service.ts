@@ -3,19 +3,21 @@ import { createHmac } from "node:crypto"
 import type { z } from "zod"
 
 import type { Page } from "@core/contract/common"
-import type { Organisation, orgFields } from "@core/contract/orgs"
+import { NEW_ORGS_CLOSED, type Organisation, type orgFields } from "@core/contract/orgs"
 import type { RatedRole } from "@core/contract/payroll"
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from "@core/rules/joinCode"
-import { searchKey } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
+import { forbidden } from "../../refusal"
 import { lockAccount } from "../account/account.service"
+import { nameMember } from "../members/memberNames.service"
 import { type Limit, spend } from "../shared/limits"
 import { cursorKey, type PageRequest, readCursor, toPage } from "../shared/paging"
 import { authoriseAgain } from "../shared/roleCheck"
 import { transact } from "../shared/transaction"
+import { lockNewOrganisations } from "./orgs.queries"
 
 const ORGS_PER_DAY: Limit = {
   name: "orgs",
@@ -37,6 +39,15 @@ export function readOrg(db: Tx, id: string): Promise<Organisation> {
   return db.organisation.findUniqueOrThrow({ where: { id } })
 }
 
+/** Anyone may create a server's first organisation. After that the operator's setting decides. */
+export async function mayCreateOrg(db: Tx, { config }: Context, userId: string): Promise<boolean> {
+  if (config.newOrganisations === "anyone") return true
+  const real = { isSample: false }
+  const managed = { userId, role: "manager", active: true, org: real } as const
+  if (await db.membership.findFirst({ where: managed })) return true
+  return (await db.organisation.findFirst({ where: real, select: { id: true } })) === null
+}
+
 export async function createOrg(
   ctx: Context,
   userId: string,
@@ -46,14 +57,18 @@ export async function createOrg(
   await spend(ctx, ORGS_PER_DAY, userId)
   return transact(ctx, async (tx, now) => {
     const { name } = await lockAccount(tx, userId)
+    await lockNewOrganisations(tx)
+    if (!(await mayCreateOrg(tx, ctx, userId)))
+      throw forbidden("new_organisations_closed", NEW_ORGS_CLOSED)
     const { count } = await tx.organisation.createMany({
       data: { ...fields, id, joinCode: joinCodeFor(ctx, id), createdAt: now },
       skipDuplicates: true,
     })
     if (count === 1) {
       await tx.membership.create({
-        data: { orgId: id, userId, role: "manager", nameKey: searchKey(name), joinedAt: now },
+        data: { orgId: id, userId, role: "manager", joinedAt: now },
       })
+      await nameMember(tx, { orgId: id, userId }, name)
       await announce(tx, { topics: ["me"], userIds: [userId] })
     } else {
       // A repeat can come long after, and its reply holds the join code, so check the role again.

@@ -1,5 +1,5 @@
 import { DELETED_USER } from "@core/rules/chat"
-import { shownName } from "@core/rules/text"
+import { isolate, shownName } from "@core/rules/text"
 
 import { Prisma } from "../../database/client"
 
@@ -7,6 +7,10 @@ import { Prisma } from "../../database/client"
 
 /** The name of the user `u`, or null for a deleted account. `publicName` words it. */
 export const NAME_UNLESS_DELETED = Prisma.sql`CASE WHEN u."deletedAt" IS NULL THEN u.name END`
+
+/** The same for the membership `m` of the user `u`: the name to show inside an organisation. */
+export const MEMBER_NAME_UNLESS_DELETED = Prisma.sql`
+  CASE WHEN u."deletedAt" IS NULL THEN m."displayName" END`
 
 export function publicName(name: string | null): string {
   return name === null ? DELETED_USER : shownName(name)
@@ -16,7 +20,7 @@ const MAX_NAMED = 50
 
 /** "Ada, Bo and Cy". */
 export function nameList(people: { name: string }[]): string {
-  const names = people.slice(0, MAX_NAMED).map(({ name }) => shownName(name))
+  const names = people.slice(0, MAX_NAMED).map(({ name }) => isolate(shownName(name)))
   if (people.length > MAX_NAMED) names.push(`${people.length - MAX_NAMED} more`)
   return new Intl.ListFormat("en-GB").format(names)
 }

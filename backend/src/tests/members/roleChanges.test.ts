@@ -17,7 +17,9 @@ describe("a change of role", () => {
     await ok(change(org, org.manager, ada, { role: "manager" }))
     await socket.next("data.changed", ({ topics }) => topics.includes("me"))
     const { notification } = await socket.next("notification.new")
-    expect(notification.text).toBe("You are now a manager at Harbour Events")
+    expect(notification.text).toBe(
+      "You have been made a manager at Harbour Events by Morgan Manager",
+    )
     expect((await ada.get(`/orgs/${org.id}/members`)).status).toBe(200)
 
     await ok(change(org, org.manager, ada, { role: "staff" }))

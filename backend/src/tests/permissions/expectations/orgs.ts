@@ -11,6 +11,8 @@ export const EXPECTATIONS: Expectations = {
     (s) => ({ body: { joinCode: s.org.joinCode } }),
   ],
   "POST /orgs/:id/leave": [ACTIVE_MEMBER, onOrg()],
+  "POST /orgs/:id/hide": [[401, 404, 404, 200, 409, 409, 409, 409], onOrg()],
+  "GET /new-organisation": [SIGNED_IN],
   "GET /orgs/:id": [MANAGER, onOrg()],
   "PATCH /orgs/:id": [MANAGER, onOrg({ name: "Renamed" })],
   "GET /orgs/:id/settings": [MANAGER, onOrg()],
