@@ -1,10 +1,11 @@
 import type { ExpoConfig } from "expo/config"
-import { AndroidConfig, withAndroidManifest } from "expo/config-plugins"
 
 import { version } from "./package.json"
 
 const NAVY = "#26567B"
 const APP_ID = process.env.APP_ID ?? "com.example.shifttimesheet"
+/** Both stores refuse an upload whose number is not higher than the last one's. */
+const BUILD_NUMBER = Number(process.env.BUILD_NUMBER || 1)
 const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY
 
 const CAMERA_REASON = "The camera takes the photos that you send in messages."
@@ -21,7 +22,9 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
     infoPlist: {
       // The share sheet's Save Image needs it.
       NSPhotoLibraryAddUsageDescription: "A photo from a message is saved when you ask for that.",
@@ -29,6 +32,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     // A backup would carry one person's cached shifts and messages to another device.
     allowBackup: false,
     adaptiveIcon: {
@@ -44,6 +48,12 @@ const config: ExpoConfig = {
   },
   extra: { hasMapsKey: Boolean(MAPS_KEY) },
   plugins: [
+    // A plugin that is listed earlier makes its changes later, so ours have the last word.
+    "./plugins/withoutUnusedCapabilities",
+    "./plugins/withStorageOutOfBackups",
+    "./plugins/withLeftToRightOnly",
+    // An app that is built with Xcode 27 stops at launch unless it has a scene manifest.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-dev-client",
     "expo-font",
     "expo-sharing",
@@ -84,9 +94,4 @@ const config: ExpoConfig = {
   ],
 }
 
-// The app is in English only. Android would mirror it on a phone that is set to Arabic or Hebrew.
-export default withAndroidManifest(config, (project) => {
-  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults)
-  application.$["android:supportsRtl"] = "false"
-  return project
-})
+export default config
