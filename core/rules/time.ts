@@ -1,5 +1,7 @@
 import { tzOffset } from "@date-fns/tz/tzOffset"
 
+import { sentOffsetMs } from "./timeZones"
+
 // A date is "2027-03-27" and a time is "22:00". Their arithmetic is done on UTC's calendar, which
 // has no clock changes, so the zone of the phone or server never enters into it.
 
@@ -68,7 +70,8 @@ export function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5))
 }
 
-function lookUpOffset(zone: string, at: number): number {
+/** How far a zone's clocks are ahead of UTC by this process's own rules, in milliseconds. */
+export function lookUpOffset(zone: string, at: number): number {
   const minutes = tzOffset(zone, new Date(at))
   if (Number.isNaN(minutes)) throw new RangeError(`The time zone ${zone} is not known here`)
   return minutes * MINUTE_MS
@@ -86,10 +89,15 @@ function offsetAsDayStarts(zone: string, day: number): number {
 }
 
 /** A look-up is slow, so only a day on which the clocks change needs one for each instant. */
-function offsetMs(zone: string, at: number): number {
+function ownOffsetMs(zone: string, at: number): number {
   const day = Math.floor(at / DAY_MS)
   const offset = offsetAsDayStarts(zone, day)
   return offset === offsetAsDayStarts(zone, day + 1) ? offset : lookUpOffset(zone, at)
+}
+
+/** The server reads its own rules. The apps read the ones that it has sent them. */
+function offsetMs(zone: string, at: number): number {
+  return sentOffsetMs(zone, at) ?? ownOffsetMs(zone, at)
 }
 
 function wallClock(instant: Instant, zone: string): string {
