@@ -11,4 +11,6 @@ export const SERVER_URL: string =
 export const API_URL = `${SERVER_URL}/api`
 export const SOCKET_URL = `${API_URL.replace(/^http/, "ws")}/socket`
 export const CONSOLE_URL = `${SERVER_URL}/console`
+/** The server redirects this to the operator's own policy, if there is one. */
+export const PRIVACY_URL = `${SERVER_URL}/privacy`
 export const REQUEST_TIMEOUT_MS = 15_000

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { useNavigationState, useRoute } from "@react-navigation/native"
 
 import { TabStrip } from "@/components/Home/TabStrip"
 import type { TabName } from "@/screens/ScreenProps"
@@ -7,7 +8,7 @@ import { useHomeCounts } from "@/services/hooks/useHomeCounts"
 import { useWorkForOffline } from "@/services/offline/useWorkForOffline"
 import type { EffectiveRole } from "@core/rules/permissions"
 
-import { ScreenChrome } from "./ScreenChrome"
+import { ScreenChrome, StackedTabsContext } from "./ScreenChrome"
 import { TAB_SETS, TABS } from "./tabSets"
 
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>()
@@ -38,21 +39,25 @@ interface HomeTabsProps {
 
 export function HomeTabs({ side }: HomeTabsProps): ReactElement {
   useWorkForOffline(side)
+  const { key } = useRoute()
+  const stacked = useNavigationState((state) => state.routes[0]?.key !== key)
   return (
-    <Tab.Navigator
-      // One step per visit, as a browser keeps them, so that every kind of back agrees.
-      backBehavior="fullHistory"
-      tabBar={(props) => <LiveTabStrip {...props} />}
-      screenOptions={({ route }) => ({ headerShown: false, title: TABS[route.name].title })}
-      screenLayout={({ route, children }) => (
-        <ScreenChrome aboveTabBar title={TABS[route.name].title}>
-          {children}
-        </ScreenChrome>
-      )}
-    >
-      {TAB_SETS[side].map((name) => (
-        <Tab.Screen key={name} name={name} component={TABS[name].component} />
-      ))}
-    </Tab.Navigator>
+    <StackedTabsContext value={stacked}>
+      <Tab.Navigator
+        // One step per visit, as a browser keeps them, so that every kind of back agrees.
+        backBehavior="fullHistory"
+        tabBar={(props) => <LiveTabStrip {...props} />}
+        screenOptions={({ route }) => ({ headerShown: false, title: TABS[route.name].title })}
+        screenLayout={({ route, children }) => (
+          <ScreenChrome aboveTabBar title={TABS[route.name].title}>
+            {children}
+          </ScreenChrome>
+        )}
+      >
+        {TAB_SETS[side].map((name) => (
+          <Tab.Screen key={name} name={name} component={TABS[name].component} />
+        ))}
+      </Tab.Navigator>
+    </StackedTabsContext>
   )
 }

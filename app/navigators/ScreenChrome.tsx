@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from "react"
+import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from "react"
 import { Platform, View, type ViewStyle } from "react-native"
 import { useIsFocused, useNavigation, useNavigationState, useRoute } from "@react-navigation/native"
 
@@ -11,6 +11,9 @@ import { useResumedFocus } from "./useResumedFocus"
 
 /** A browser only stacks the other tabs underneath, where a keyboard would still reach them. */
 const OUT_OF_REACH = Platform.OS === "web" ? ({ visibility: "hidden" } as ViewStyle) : undefined
+
+/** True for tabs that were opened on top of another screen, as an alert from another organisation does. */
+export const StackedTabsContext = createContext(false)
 
 interface ScreenChromeProps {
   title: string
@@ -28,8 +31,11 @@ export function ScreenChrome({ title, aboveTabBar, children }: ScreenChromeProps
   const { key } = useRoute()
   const focused = useIsFocused()
   const resumed = useResumedFocus(focused)
+  const tabsAreStacked = useContext(StackedTabsContext)
   const canGoBack = useNavigationState((state) =>
-    state.type === "tab" ? (state.history?.length ?? 0) > 1 : state.routes[0]?.key !== key,
+    state.type === "tab"
+      ? (state.history?.length ?? 0) > 1 || tabsAreStacked
+      : state.routes[0]?.key !== key,
   )
   const chrome = useMemo(
     () => ({
