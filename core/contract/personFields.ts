@@ -1,3 +1,4 @@
+import { isPhoneNumber } from "../rules/phone"
 import { asciiDigits } from "../rules/text"
 import { typedLine } from "./common"
 
@@ -11,4 +12,7 @@ export const phoneNumber = typedLine("The phone number", 40)
       .replace(/\p{Pd}/gu, "-")
       .trim(),
   )
-  .regex(/^(\(?\+?[ ()./-]*(\d[ ()./-]*){5,17})?$/, "Enter a phone number, such as +44 7700 900123")
+  .refine(
+    (text) => text === "" || isPhoneNumber(text),
+    "Enter a phone number, such as +44 7700 900123",
+  )

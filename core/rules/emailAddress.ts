@@ -15,16 +15,33 @@ function asciiDomain(domain: string): string {
   }
 }
 
+const IN_BRACKETS = /^([^<>]*)<([^<>]*)>\s*[,;]?$/
+
+/** The address alone, from the forms that mail programs copy: `Name <address>` and `mailto:`. */
+function unwrapped(text: string): string {
+  const [, name = "", inner = text] = IN_BRACKETS.exec(text) ?? []
+  const address = inner.trim().replace(/^mailto:\s*([^?]*)(\?.*)?$/, "$1")
+  // Another address before the brackets makes this a list, which must stay whole to be refused.
+  return name.replace(address, "").includes("@") ? text : address
+}
+
+/** The name in `Name <address>`, if there is one. */
+export function displayNameIn(typed: string): string | null {
+  const name = IN_BRACKETS.exec(typed.trim())?.[1]?.replace(/^["'\s]+|["'\s]+$/g, "")
+  return name && !name.includes("@") ? name : null
+}
+
 /** The one spelling under which an address is stored, limited and mailed. Dots and tags stay. */
 export function tidyAddress(typed: string): string {
   if (LINE_BREAK.test(typed)) return typed
-  const text = typed
+  const plain = typed
     .replace(/\p{Cf}/gu, "")
     .replace(/’/g, "'")
     .normalize("NFKC")
     .toLowerCase()
     .normalize("NFKC")
     .trim()
+  const text = unwrapped(plain)
   const at = text.lastIndexOf("@") + 1
   return at === 0 ? text : text.slice(0, at) + asciiDomain(text.slice(at))
 }
@@ -46,4 +63,11 @@ export function addressFault(address: string): string | null {
     labels.every((label) => LABEL.test(label)) &&
     !/\.\d+$/.test(domain)
   return wellFormed ? null : "Enter an email address like name@example.com"
+}
+
+/** The people in a store reviewer's sample organisation have addresses here, where no mail goes. */
+export const SAMPLE_DOMAIN = "sample.invalid"
+
+export function isSampleAddress(address: string): boolean {
+  return address.endsWith(`@${SAMPLE_DOMAIN}`)
 }

@@ -1,5 +1,6 @@
 import fc from "fast-check"
 
+import { suggestAddress } from "../addressTypos"
 import { addressFault, tidyAddress } from "../emailAddress"
 
 const SETTINGS = { seed: 3, numRuns: 500 }
@@ -11,6 +12,13 @@ it.each([
   ["ｎａｍｅ＠ｅｘａｍｐｌｅ．ｃｏｍ", "name@example.com"],
   ["O’Neil@example.com", "o'neil@example.com"],
   ["Zoe\u0308@example.com", "zoë@example.com"],
+  ["Sample Name <Name@example.com>", "name@example.com"],
+  ['"Name, Sample" <name@example.com>;', "name@example.com"],
+  ["name@example.com <name@example.com>", "name@example.com"],
+  ["<name@example.com>", "name@example.com"],
+  ["mailto:name@example.com", "name@example.com"],
+  ["MAILTO:name@example.com?subject=Hi", "name@example.com"],
+  ["name@example.com<mailto:name@example.com>", "name@example.com"],
   ["ada@Bücher.example", "ada@xn--bcher-kva.example"],
 ])("reads %j as %s", (typed, address) => {
   expect([tidyAddress(typed), addressFault(address)]).toEqual([address, null])
@@ -20,6 +28,9 @@ it.each([
   ["", /Enter your email/],
   ["a@example.com\nb", /line break/],
   ["a@example.com, b@example.com", /just one/],
+  ["A <a@example.com>, B <b@example.com>", /just one/],
+  ["b@example.com, A <a@example.com>", /just one/],
+  ["mailto:a@example.com,b@example.com", /just one/],
   ["first last@example.com", /space/],
   [`${"a".repeat(65)}@example.com`, /too long/],
   ["a@example,com", /like name@/],
@@ -59,4 +70,18 @@ it("accepts only what is stable when tidied again, and is one plain recipient", 
     }),
     { ...SETTINGS, numRuns: 5000 },
   )
+})
+
+it.each([
+  ["Ada@gmial.com", "ada@gmail.com"],
+  ["ada@hotmail.con", "ada@hotmail.com"],
+  ["ada@outlok.com", "ada@outlook.com"],
+  ["ada@yahooo.co.uk", "ada@yahoo.co.uk"],
+  ["ada@gmail.com", null],
+  ["ada@ymail.com", null],
+  ["ada@hotmail.fr", null],
+  ["ada@example.com", null],
+  ["gmial.com", null],
+])("for %s suggests %s", (typed, meant) => {
+  expect(suggestAddress(typed)).toBe(meant)
 })

@@ -205,7 +205,7 @@ describe("what people type", () => {
     "a@example.com\n",
     "a@example.com, b@example.com",
     "a@example.com;b",
-    "Ada <a@example.com>",
+    "Ada <a@example.com>, Bo <b@example.com>",
     "a@example",
     "a\0@example.com",
     ["a@example.com"],
