@@ -3,50 +3,30 @@ import { isIPv4 } from "node:net"
 import { createTransport } from "nodemailer"
 
 import type { Config } from "../config"
+import { asMailError, MailError, type SmtpFailure } from "./mailErrors"
+
+export { MailError }
 
 /** Covers queueing, connecting and sending, and leaves time to answer the user within 10 s. */
 const SEND_WITHIN_MS = 8000
+/** Microsoft 365 allows no more. `?maxConnections=` on SMTP_URL replaces it. */
+const DEFAULT_CONNECTIONS = 3
 
 export interface Mail {
   to: string
   subject: string
   text: string
   html: string
+  /** The address that stops this kind of mail with one POST. */
+  unsubscribeUrl?: string
 }
 
 export interface Mailer {
   /** Fails only with a `MailError`. Hold no transaction while it runs. */
   send(mail: Mail): Promise<void>
+  /** The last failure that was not about a recipient, until a mail goes through again. */
+  readonly fault?: MailError | undefined
   close(): void
-}
-
-/** `refused` is final and about the recipient. `down` is worth another try later. */
-export class MailError extends Error {
-  readonly reason: "refused" | "down"
-
-  constructor(reason: MailError["reason"], message: string) {
-    super(message)
-    this.name = "MailError"
-    this.reason = reason
-  }
-}
-
-interface SmtpFailure extends Error {
-  command?: string
-  response?: string
-  responseCode?: number
-}
-
-/** A server's reply may quote the mail, code and all, so only its number is kept. */
-function asMailError({ message, command, response, responseCode = 0 }: SmtpFailure): MailError {
-  if (!response) return new MailError("down", message)
-  // A server that wants a login, or will not relay for us, also says so at RCPT TO.
-  const aboutUs = responseCode === 530 || /relay(ing)? (access )?(denied|not)/i.test(response)
-  const refused = command === "RCPT TO" && responseCode >= 500 && !aboutUs
-  return new MailError(
-    refused ? "refused" : "down",
-    `the mail server answered ${command} with ${responseCode}`,
-  )
 }
 
 /** Mail to this machine needs no TLS, and local servers seldom have a certificate that verifies. */
@@ -61,7 +41,7 @@ function smtpMailer(url: string, from: string): Mailer {
     url,
     ...tlsPolicy(url),
     pool: true,
-    maxConnections: 10,
+    maxConnections: Number(new URL(url).searchParams.get("maxConnections")) || DEFAULT_CONNECTIONS,
     maxMessages: 10_000,
     maxRequeues: 2,
     // Shorter than a firewall's memory of an idle connection.
@@ -69,8 +49,12 @@ function smtpMailer(url: string, from: string): Mailer {
     disableFileAccess: true,
     disableUrlAccess: true,
   })
+  let fault: MailError | undefined
   return {
-    async send({ to, ...content }: Mail): Promise<void> {
+    get fault() {
+      return fault
+    },
+    async send({ to, unsubscribeUrl, ...content }: Mail): Promise<void> {
       const deadline = new AbortController()
       const timer = setTimeout(() => deadline.abort(), SEND_WITHIN_MS)
       try {
@@ -78,13 +62,24 @@ function smtpMailer(url: string, from: string): Mailer {
           ...content,
           from,
           to: { name: "", address: to },
-          headers: { "Auto-Submitted": "auto-generated" },
+          headers: {
+            "Auto-Submitted": "auto-generated",
+            ...(unsubscribeUrl && {
+              // Prepared, so that the address is neither folded nor encoded.
+              "List-Unsubscribe": { prepared: true, value: `<${unsubscribeUrl}>` },
+              "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+            }),
+          },
           xMailer: false,
           signal: deadline.signal,
         })
+        fault = undefined
       } catch (error) {
-        if (!deadline.signal.aborted) throw asMailError(error as SmtpFailure)
-        throw new MailError("down", `the mail server took more than ${SEND_WITHIN_MS} ms`)
+        const failure = deadline.signal.aborted
+          ? new MailError("down", `the mail server took more than ${SEND_WITHIN_MS} ms`, true)
+          : asMailError(error as SmtpFailure)
+        if (failure.isOurs) fault = failure
+        throw failure
       } finally {
         clearTimeout(timer)
       }

@@ -25,6 +25,22 @@ const PILLS: Record<AlertType, { label: string; tone: PillTone }> = {
   left: { label: "Left", tone: "grey" },
   message: { label: "Message", tone: "blue" },
   membership: { label: "Your role", tone: "blue" },
+  offerChanged: { label: "Offer changed", tone: "yellow" },
+  offerCancelled: { label: "Offer cancelled", tone: "grey" },
+  offerWithdrawn: { label: "Withdrawn", tone: "grey" },
+  booked: { label: "Booked", tone: "blue" },
+  checkInDropped: { label: "Check-in", tone: "yellow" },
+  repriced: { label: "Pay rate", tone: "yellow" },
+  didNotWork: { label: "Did not work", tone: "red" },
+  corrected: { label: "Corrected", tone: "yellow" },
+  hoursEntered: { label: "Hours entered", tone: "green" },
+  dropped: { label: "Place open", tone: "red" },
+  cannotAttend: { label: "Can't make it", tone: "red" },
+  canAttend: { label: "Can make it", tone: "green" },
+  cameAnyway: { label: "Checked in", tone: "yellow" },
+  reported: { label: "Reported", tone: "red" },
+  removedFromConversation: { label: "Conversation", tone: "grey" },
+  newDevice: { label: "Sign-in", tone: "grey" },
 }
 
 interface AlertRowProps {

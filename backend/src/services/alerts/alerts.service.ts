@@ -17,9 +17,10 @@ const EMAIL_AFTER_MS = 5000
 export async function raiseAlerts(tx: Tx, now: Date, draft: AlertDraft): Promise<void> {
   if (draft.to.length === 0) return
   const batchId = randomUUID()
-  const emailDueAt = ALERT_KINDS[draft.type].emailed
-    ? new Date(now.getTime() + EMAIL_AFTER_MS)
-    : null
+  const emailDueAt =
+    ALERT_KINDS[draft.type].side === "staff" && ALERT_KINDS[draft.type].mail
+      ? new Date(now.getTime() + EMAIL_AFTER_MS)
+      : null
   const written = await insertAlerts(tx, now, draft, batchId, emailDueAt)
   if (written > 0) await publish(tx, { kind: "alerts", batchId })
 }
