@@ -11,7 +11,7 @@ import { Sheet } from "@/components/Common/Sheet"
 import { showToast } from "@/components/Common/Toasts"
 import { useEditMemberMutation, useTeamPagesInfiniteQuery } from "@/services/api/membersApi"
 import type { Member } from "@core/contract/members"
-import { shownName } from "@core/rules/text"
+import { isolate } from "@core/rules/text"
 
 import type { AffectedOrg } from "./DeletionSummary"
 
@@ -30,10 +30,10 @@ export function HandOverSheet({ org, onClose }: HandOverSheetProps): ReactElemen
   const team = useTeamPagesInfiniteQuery({ params: { id }, query })
   const [editMember, promotion] = useEditMemberMutation()
 
-  async function promote({ userId, name }: Member): Promise<void> {
+  async function promote({ userId, displayName }: Member): Promise<void> {
     const { error } = await editMember({ params: { id, userId }, body: { role: "manager" } })
     if (error) return
-    showToast(`${shownName(name)} is now a manager`)
+    showToast(`${isolate(displayName)} is now a manager`)
     onClose()
   }
 
@@ -43,7 +43,7 @@ export function HandOverSheet({ org, onClose }: HandOverSheetProps): ReactElemen
     return (
       <Sheet
         open
-        title={`Make ${shownName(chosen.name)} a manager?`}
+        title={`Make ${isolate(chosen.displayName)} a manager?`}
         onClose={chooseAgain}
         footer={
           <>
@@ -74,7 +74,7 @@ export function HandOverSheet({ org, onClose }: HandOverSheetProps): ReactElemen
               {staff.map((member) => (
                 <PersonRow
                   key={member.userId}
-                  name={shownName(member.name)}
+                  name={member.displayName}
                   onPress={() => setChosen(member)}
                 >
                   <AppText tone="quiet">{member.email}</AppText>

@@ -1,12 +1,12 @@
 import type { z } from "zod"
 
 import type { me, accountRoutes } from "@core/contract/account"
-import { searchKey } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
 import { signedOut } from "../../refusal"
+import { fillMissingNames } from "../members/memberNames.service"
 import { type Caller, identify } from "../shared/caller.service"
 import { transact } from "../shared/transaction"
 import { lockUser } from "./account.queries"
@@ -14,7 +14,12 @@ import { lockUser } from "./account.queries"
 type ProfileChange = z.output<typeof accountRoutes.editMe.body>
 
 export function describeCaller({ user, memberships }: Caller): z.input<typeof me> {
-  return { user, memberships: memberships.filter(({ left, unsettled }) => !left || unsettled) }
+  return {
+    user,
+    memberships: memberships.filter(
+      ({ left, hidden, unsettled }) => !(left || hidden) || unsettled,
+    ),
+  }
 }
 
 /** Holds the account until the transaction ends, so that it cannot be deleted meanwhile. */
@@ -41,8 +46,7 @@ export async function saveProfile(tx: Tx, userId: string, change: ProfileChange)
   }
   if (name === undefined && phone === undefined) return
 
-  if (name)
-    await tx.membership.updateMany({ where: { userId }, data: { nameKey: searchKey(name) } })
+  if (name) await fillMissingNames(tx, userId, name)
   for (const { orgId } of await tx.membership.findMany({ where: { userId, leftAt: null } })) {
     await announce(tx, { topics: ["members", "shifts", "timesheets"], managersOf: orgId })
   }

@@ -10,6 +10,7 @@ import { announce } from "../../realtime/signals"
 import { eraseChats } from "../chat/chatRelease.service"
 import { leaveEverywhere } from "../members/departure.service"
 import { soleManagerOf } from "../members/managers.queries"
+import { ERASED_NAMES } from "../members/memberNames.service"
 import { transact } from "../shared/transaction"
 import { type CodeSubmission, redeemCode } from "../signIn/codes.service"
 import { checkProof, claimedHolder, issueProof, proofExpired } from "../signIn/proofs"
@@ -42,7 +43,9 @@ async function confineNameToHours(tx: Tx, now: Date, userId: string): Promise<vo
   })
   const moved = { userId: placeholderId }
   const memberships = await tx.membership.findMany({ where: { userId } })
-  await tx.membership.createMany({ data: memberships.map((held) => ({ ...held, ...moved })) })
+  await tx.membership.createMany({
+    data: memberships.map((held) => ({ ...held, ...ERASED_NAMES, ...moved })),
+  })
   const worked = await tx.timesheet.groupBy({ by: ["orgId"], where: { userId } })
   await tx.membership.deleteMany({
     where: { userId, orgId: { notIn: worked.map(({ orgId }) => orgId) } },

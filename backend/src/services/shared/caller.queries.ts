@@ -42,9 +42,11 @@ export async function findSessions(
         SELECT json_build_object(
           'orgId', o.id, 'orgName', o.name, 'timezone', o.timezone, 'currency', o.currency,
           'role', m.role, 'active', m.active, 'left', m."leftAt" IS NOT NULL,
-          'jobRoles', m."jobRoles",
+          'knownAs', m."displayName", 'hidden', m.hidden, 'jobRoles', m."jobRoles",
+          'hasJobRoleInUse', EXISTS (
+            SELECT FROM "JobRole" WHERE id = ANY (m."jobRoles") AND NOT archived),
           'jobRoleNames', ARRAY(SELECT name FROM "JobRole" WHERE id = ANY (m."jobRoles") ORDER BY name),
-          'unsettled', (m."leftAt" IS NOT NULL OR m.role = 'manager' AND m."jobRoles" = '{}') AND COALESCE(
+          'unsettled', (NOT m.active OR m.role = 'manager' AND m."jobRoles" = '{}') AND COALESCE(
             (SELECT true FROM "Booking" b
               WHERE b."userId" = u.id AND b."orgId" = o.id AND NOT b."hoursIn"
                 AND ${mayHaveHours(new Date(now.getTime() - CLAIM_WITHIN_MS))} LIMIT 1),

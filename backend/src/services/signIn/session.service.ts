@@ -6,8 +6,6 @@ import { announce, publish } from "../../realtime/signals"
 import { transact } from "../shared/transaction"
 import { sessionCutoffs } from "./session.queries"
 
-export { sessionIsLive } from "./session.queries"
-
 export function hashToken(token: string): string {
   return createHash("sha256").update(token).digest("hex")
 }
