@@ -7,6 +7,7 @@ import { offlineCache } from "@/services/offline/cache"
 import { checkInQueue } from "@/services/offline/checkInQueue"
 import { savedChats } from "@/services/offline/savedChats"
 import { savedClockError } from "@/services/offline/savedClockError"
+import { savedTimeZones } from "@/services/offline/savedTimeZones"
 import { resumeSignIn, sessionUpkeep } from "@/services/session/sessionUpkeep"
 
 import type { Service } from "./types"
@@ -14,6 +15,7 @@ import type { Service } from "./types"
 /** Started in this order, once the session is restored. The cache comes first. */
 export const SERVICES: Service[] = [
   offlineCache,
+  savedTimeZones,
   savedClockError,
   resumeSignIn,
   sessionUpkeep,

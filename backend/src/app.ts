@@ -2,6 +2,7 @@ import express, { type Express } from "express"
 
 import type { Context } from "./context"
 import { apiRouter } from "./routes"
+import { privacyPage } from "./web/privacyPage"
 import { requestLog } from "./web/requestLog"
 import { securityHeaders } from "./web/securityHeaders"
 import { webPages } from "./web/webPages"
@@ -13,5 +14,5 @@ export function createApp(ctx: Context): Express {
     .disable("x-powered-by")
     .use(requestLog(ctx.log), securityHeaders(ctx.config.publicUrl))
     .use("/api", apiRouter(ctx))
-    .use(webPages(ctx.config.webDir))
+    .use(privacyPage(ctx.config), webPages(ctx.config.webDir))
 }

@@ -15,6 +15,7 @@ import type { Route } from "./route"
 import { shiftRoutes } from "./shifts"
 import { signInRoutes } from "./signIn"
 import { timesheetRoutes } from "./timesheets"
+import { timeZoneRoutes } from "./timeZones"
 
 /** Every route, by area. For the server and tests: the apps import only the areas they use. */
 export const ROUTE_AREAS: Record<string, Record<string, Route>> = {
@@ -33,6 +34,7 @@ export const ROUTE_AREAS: Record<string, Record<string, Route>> = {
   Payroll: payrollRoutes,
   History: historyRoutes,
   Invitations: invitationRoutes,
+  "Time zones": timeZoneRoutes,
   Health: healthRoutes,
 }
 

@@ -32,6 +32,11 @@ const COMMANDS: Record<string, Command> = {
     run: async (env, [file = ""], flags) =>
       (await import("../backup/restore")).restore(env, file, flags.includes("--replace")),
   },
+  "test-mail": {
+    usage: ["<email>"],
+    summary: "Send one mail, and say what the mail server answered",
+    run: async (env, [email = ""]) => (await import("./testMail")).testMail(env, email),
+  },
   "clear-wait": {
     usage: ["<email>"],
     summary: "Let an address that must wait to sign in try again now",

@@ -26,11 +26,13 @@ import { serve } from "./serve"
 import { shiftEndpoints } from "./shifts.routes"
 import { signInEndpoints } from "./signIn.routes"
 import { timesheetEndpoints } from "./timesheets.routes"
+import { timeZoneEndpoints } from "./timeZones.routes"
 
 export const ENDPOINTS: Endpoint[] = [
   ...healthEndpoints,
   ...signInEndpoints,
   ...accountEndpoints,
+  ...timeZoneEndpoints,
   ...homeEndpoints,
   ...offerEndpoints,
   ...shiftEndpoints,
