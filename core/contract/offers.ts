@@ -62,6 +62,8 @@ const answer = {
   reply: ownOffer,
 } as const
 
+const ownOfferQuery = pageQuery.extend({ show: z.enum(["open", "declined"]).default("open") })
+
 export const offerRoutes = {
   listCandidates: defineRoute({
     method: "GET",
@@ -101,7 +103,15 @@ export const offerRoutes = {
     summary:
       "The caller's open offers, or those declined that can be answered again; soonest first",
     access: { action: "org.view", on: "org" },
-    query: pageQuery.extend({ show: z.enum(["open", "declined"]).default("open") }),
+    query: ownOfferQuery,
+    reply: pageOf(ownOffer),
+  }),
+  listAllOwnOffers: defineRoute({
+    method: "GET",
+    path: "/offers",
+    summary: "The same, in all of the caller's organisations",
+    access: "signedIn",
+    query: ownOfferQuery,
     reply: pageOf(ownOffer),
   }),
   acceptOffer: defineRoute({

@@ -35,6 +35,10 @@ model Shift {
   /// Rises when the time, place or pay changes.
   version      Int         @default(1)
   cancelReason String?
+  /// It was sent to "All in role", so it also goes to anyone who gains the job role later.
+  offeredToRole Boolean    @default(false)
+  /// When it last moved or had its pay cut, which the people booked then are expected to see.
+  movedOrCutAt DateTime?   @db.Timestamptz(3)
   createdBy    String      @db.Uuid
   createdAt    DateTime    @db.Timestamptz(3)
 

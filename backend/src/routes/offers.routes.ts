@@ -25,7 +25,12 @@ export const offerEndpoints: Endpoint[] = [
     sendOffers(call.ctx, actorOf(call), call.params.id, call.body.userIds),
   ),
   handle(offerRoutes.trackOffers, ({ ctx, params, query }) => trackOffers(ctx, params.id, query)),
-  handle(offerRoutes.listOwnOffers, (call) => listOwnOffers(call.ctx, actorOf(call), call.query)),
+  handle(offerRoutes.listOwnOffers, ({ ctx, caller, membership, query }) =>
+    listOwnOffers(ctx, caller.userId, [membership], query),
+  ),
+  handle(offerRoutes.listAllOwnOffers, ({ ctx, caller, query }) =>
+    listOwnOffers(ctx, caller.userId, caller.memberships, query),
+  ),
   handle(offerRoutes.acceptOffer, (call) => acceptOffer(call.ctx, answerOf(call))),
   handle(offerRoutes.markAvailable, (call) => markAvailable(call.ctx, answerOf(call))),
   handle(offerRoutes.declineOffer, (call) => declineOffer(call.ctx, answerOf(call))),

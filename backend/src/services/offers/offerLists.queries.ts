@@ -6,7 +6,6 @@ import { weekdayOf } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
 import { nameMatches } from "../members/members.service"
-import type { Viewer } from "../shared/actor"
 import { BY_NAME, BY_START, nextRows, type PageRequest } from "../shared/paging"
 import { clashWith } from "../shifts/booking.queries"
 import type { ShiftRow } from "../shifts/shifts.queries"
@@ -75,18 +74,21 @@ export function selectRecipients(
 export function selectOwnOffers(
   db: Tx,
   now: Date,
-  { orgId, userId, membership }: Viewer<Membership>,
+  userId: string,
+  memberships: Membership[],
   { show, ...page }: PageRequest & { show: "open" | "declined" },
 ): Promise<OfferRow[]> {
+  const orgIds = memberships.map(({ orgId }) => orgId)
+  const jobRoles = memberships.flatMap((membership) => membership.jobRoles)
   const shown = {
     open: Prisma.sql`f.status IN ('pending', 'available')`,
-    declined: Prisma.sql`f.status = 'declined' AND s."jobRoleId" = ANY (${membership.jobRoles}::uuid[])`,
+    declined: Prisma.sql`f.status = 'declined' AND s."jobRoleId" = ANY (${jobRoles}::uuid[])`,
   }[show]
   return selectOffers(
     db,
     Prisma.sql`
       JOIN "Shift" s ON s.id = f."shiftId"
-      WHERE f."userId" = ${userId}::uuid AND s."orgId" = ${orgId}::uuid
+      WHERE f."userId" = ${userId}::uuid AND s."orgId" = ANY (${orgIds}::uuid[])
         AND s.status = 'offered' AND s."endsAt" > ${now}
         AND ${shown}
         ${nextRows(page, BY_START)}`,

@@ -5,7 +5,6 @@ import { OFFER_STATUSES, type OfferStatus } from "@core/rules/offers"
 import { shownName } from "@core/rules/text"
 
 import type { Context } from "../../context"
-import type { Viewer } from "../shared/actor"
 import { type PageRequest, toPage } from "../shared/paging"
 import { readShift, withShifts } from "../shifts/shifts.queries"
 import {
@@ -50,11 +49,12 @@ export async function trackOffers(
 
 export async function listOwnOffers(
   { db, clock }: Context,
-  viewer: Viewer<Membership>,
+  userId: string,
+  memberships: Membership[],
   { cursor, limit, show }: PageRequest & { show: "open" | "declined" },
 ): Promise<Page<OwnOfferRow>> {
-  if (!viewer.membership.active) return { items: [], nextCursor: null }
+  const active = memberships.filter((membership) => membership.active)
   const now = clock.now()
-  const offers = await selectOwnOffers(db, now, viewer, { cursor, limit, show })
+  const offers = await selectOwnOffers(db, now, userId, active, { cursor, limit, show })
   return toPage(await withShifts(db, now, offers), limit, ({ shift }) => [shift.startsAt, shift.id])
 }

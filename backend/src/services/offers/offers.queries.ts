@@ -64,15 +64,16 @@ export async function closeOffers(
   return closed.map(({ userId }) => userId)
 }
 
-/** Reopens the offers that closed because the shift filled or ended, and returns their owners. */
+/** Reopens the offers that closed for these reasons, and returns their owners. */
 export async function reopenOffers(
   tx: Tx,
   shift: { id: string; jobRoleId: string },
+  reasons: OfferClosure[],
 ): Promise<string[]> {
   const reopened = await tx.$queryRaw<{ userId: string }[]>`
     UPDATE "Offer" f SET status = 'pending', "closedBy" = NULL, "respondedAt" = NULL
     FROM "Membership" m
-    WHERE f."shiftId" = ${shift.id}::uuid AND f."closedBy" IN ('filled', 'ended')
+    WHERE f."shiftId" = ${shift.id}::uuid AND f."closedBy" = ANY (${reasons}::"OfferClosure"[])
       AND m."orgId" = f."orgId" AND m."userId" = f."userId"
       AND m.active AND ${shift.jobRoleId}::uuid = ANY (m."jobRoles")
     RETURNING f."userId"`

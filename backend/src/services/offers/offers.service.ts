@@ -1,4 +1,5 @@
 import { shiftObstacle } from "@core/rules/shifts"
+import { counted } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import { conflict, invalid, notFound, Refusal } from "../../refusal"
@@ -8,6 +9,7 @@ import { transact } from "../shared/transaction"
 import { blocked } from "../shifts/obstacleRefusal"
 import { settleShift } from "../shifts/settleShift"
 import { alertAbout } from "../shifts/shiftAlerts"
+import { recordOnShift } from "../shifts/shiftHistory"
 import { lockShift, type ShiftRow } from "../shifts/shifts.queries"
 import { offerLabel } from "../shifts/shiftWording"
 import { type OfferRow, offersOn } from "./offers.queries"
@@ -56,7 +58,11 @@ export function sendOffers(
     }
 
     const sent = await insertOffers(tx, now, shift, userIds, shortlist !== undefined)
+    if (!shortlist) await tx.shift.update({ where: { id: shiftId }, data: { offeredToRole: true } })
     if (sent.length > 0) {
+      const audience = shortlist ? "a shortlist" : `all in ${shift.jobRoleName}`
+      const text = `Offered it to ${audience}: ${counted(sent.length, "person", "people")}`
+      await recordOnShift(tx, now, shift, { actorId: actor.userId, text, managersOnly: true })
       await tx.shift.update({ where: { id: shiftId }, data: { status: "offered" } })
       await alertAbout(tx, now, shift, {
         to: sent,

@@ -1,25 +1,23 @@
-import { shownName } from "@core/rules/text"
-
 import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
 import type { Actor } from "../shared/actor"
+import { nameOf } from "./displayNames"
 import { settleShift } from "./settleShift"
 import { alertAbout } from "./shiftAlerts"
+import { recordOnShift } from "./shiftHistory"
 import { lockOfferedShifts } from "./shiftLocks.queries"
 import { readShifts } from "./shifts.queries"
 import { shiftLabel } from "./shiftWording"
 
 export interface Departure extends Actor {
   why: "deactivated" | "left" | "deleted"
+  /** The manager who deactivated them. */
+  actorId?: string | undefined
 }
 
-async function whatHappened(tx: Tx, { userId, why }: Departure): Promise<string> {
-  if (why === "deleted") return "Someone deleted their account"
-  const { name } = await tx.user.findUniqueOrThrow({
-    where: { id: userId },
-    select: { name: true },
-  })
-  return `${shownName(name)} ${why === "left" ? "has left" : "was deactivated"}`
+async function whatHappened(tx: Tx, departure: Departure): Promise<string> {
+  if (departure.why === "deleted") return "Someone deleted their account"
+  return `${await nameOf(tx, departure)} ${departure.why === "left" ? "has left" : "was deactivated"}`
 }
 
 /** Withdraws the person's offers on these shifts that are open, could reopen, or were just freed. */
@@ -60,7 +58,7 @@ export async function releaseOffers(tx: Tx, holder: Actor, jobRoles: string[]): 
  * row has been updated, which waits for any accept of theirs that is under way.
  */
 export async function releaseWork(tx: Tx, now: Date, departure: Departure): Promise<void> {
-  const { userId, why } = departure
+  const { userId, why, actorId = why === "deactivated" ? null : userId } = departure
   const shiftIds = await lockOfferedShifts(tx, departure)
   if (shiftIds.length === 0) return
 
@@ -90,6 +88,8 @@ export async function releaseWork(tx: Tx, now: Date, departure: Departure): Prom
     const text = `You are no longer booked on ${shiftLabel(shift)}`
     if (why === "deactivated")
       await alertAbout(tx, now, shift, { to: [userId], type: "cancelled", text })
-    await settleShift(tx, now, shift.id)
+    const freedText = "Freed {person}'s place, as they are no longer a member"
+    await recordOnShift(tx, now, shift, { actorId, aboutUserId: userId, text: freedText })
+    await settleShift(tx, now, shift.id, { placeFreed: true })
   }
 }

@@ -20,6 +20,10 @@ export function offerLabel(shift: ShiftRow): string {
   return `${shiftLabel(shift)}, at ${shift.address}. ${shift.jobRoleName}, ${rate}`
 }
 
+export function withReason(text: string, reason: string | null | undefined): string {
+  return reason ? `${text}. Reason: “${reason}”` : text
+}
+
 const MAX_NOTES_QUOTED = 200
 
 function quoted(notes: string): string {

@@ -55,13 +55,13 @@ describe("first to accept", () => {
 
   test("overlaps are refused across organisations, and touching shifts are not", async () => {
     const { ada, tap, tracked } = await offered({ start: "08:00", end: "12:00" })
-    const other = await world.org({ staff: 0, name: "Other TestOrg" })
+    const other = await world.org({ staff: 0, name: "Other Agency" })
     await alsoJoin(other, ada)
     await other.book(ada, { start: "12:00", end: "16:00" })
     const clash = await other.book(ada, { date: "2027-03-01", start: "22:00", end: "08:01" })
     expect((await tap(ada, "accept")).body.error).toMatchObject({
       code: "overlap",
-      message: expect.stringContaining("Other TestOrg"),
+      message: expect.stringContaining("Other Agency"),
     })
     expect((await tracked()).Ada).toBe("pending")
     await ok(other.manager.post(`/shifts/${clash.shift.id}/cancel`, { reason: "Off" }))
@@ -171,7 +171,7 @@ describe("manager confirms", () => {
 
   test("it books nobody if anyone cannot be booked, and names them but not the other organisation", async () => {
     const { ada, bo, cy, tap, confirm, tracked } = await allAvailable(3)
-    const other = await world.org({ staff: 0, name: "Other TestOrg" })
+    const other = await world.org({ staff: 0, name: "Other Agency" })
     await alsoJoin(other, bo)
     await other.book(bo, { title: "Secret" })
     await ok(tap(cy, "decline"))

@@ -39,7 +39,7 @@ describe("editing", () => {
   test("a move onto someone's other booking is refused, saying only that they are unavailable", async () => {
     const [org, other] = [
       await world.org({ staff: ["Ada"] }),
-      await world.org({ name: "Other TestOrg" }),
+      await world.org({ name: "Other Agency" }),
     ]
     const [ada] = org.staff
     await alsoJoin(other, ada)

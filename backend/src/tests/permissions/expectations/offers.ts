@@ -7,6 +7,7 @@ import {
   on,
   onOrg,
   openOffer,
+  SIGNED_IN,
 } from "../callers"
 
 export const EXPECTATIONS: Expectations = {
@@ -14,6 +15,7 @@ export const EXPECTATIONS: Expectations = {
   "GET /shifts/:id/offers": [MANAGER, on((s) => s.clashing.shift.id)()],
   "POST /shifts/:id/offers": [MANAGER, offeredShift()],
   "GET /orgs/:id/offers": [ANY_MEMBER, onOrg()],
+  "GET /offers": [SIGNED_IN],
   "POST /offers/:id/accept": [ACTIVE_OWNER, openOffer()],
   "POST /offers/:id/decline": [ACTIVE_OWNER, openOffer()],
   "POST /offers/:id/available": [ACTIVE_OWNER, on((s) => s.toConfirm.offerId(s.owner))()],
