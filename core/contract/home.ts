@@ -3,10 +3,10 @@ import { z } from "zod"
 import { instant, pageOf, pageQuery } from "./common"
 import { defineRoute } from "./route"
 
-/** Counts for badges stop here, so that a backlog costs no more to show than a busy day. */
-export const MAX_BADGE_COUNT = 100
+/** Alerts pile up unread, so their count stops here. Every other count is exact. */
+export const MAX_UNREAD_ALERTS = 1000
 
-const shiftBrief = z.object({
+export const shiftBrief = z.object({
   shiftId: z.string(),
   title: z.string(),
   address: z.string(),
@@ -22,13 +22,22 @@ const unread = { unreadMessages: z.number(), unreadAlerts: z.number() }
 
 export const staffHome = z.object({
   ...unread,
+  /** In every organisation. */
   offersToAnswer: z.number(),
   /** Ended shifts whose hours are missing, recalled or returned. */
   hoursToSend: z.number(),
   /** The first few of those, oldest first. */
   hoursDue: z.array(ownShift.extend({ returned: z.boolean() })),
-  /** The booked shift that is running, or else starts next. */
-  nextShift: ownShift.nullable(),
+  /** The booked shift that is running, or else starts next, in any organisation. */
+  nextShift: ownShift
+    .extend({
+      orgId: z.string(),
+      orgName: z.string(),
+      timezone: z.string(),
+      checkInAt: instant.nullable(),
+      cannotAttend: z.boolean(),
+    })
+    .nullable(),
 })
 export type StaffHome = z.output<typeof staffHome>
 
@@ -39,7 +48,23 @@ export const managerHome = z.object({
   /** Leaves out the caller's own, when another manager must review those. */
   sheetsToReview: z.number(),
   newcomers: z.number(),
+  /** People who cannot make a shift and are still booked on it, soonest first. */
+  cannotAttend: z.array(
+    shiftBrief.extend({
+      userId: z.string(),
+      name: z.string(),
+      phone: z.string().nullable(),
+      reason: z.string(),
+    }),
+  ),
+  /** The first few, soonest first. */
   teamsToConfirm: z.array(shiftBrief.extend({ available: z.number() })),
+  teamsToConfirmCount: z.number(),
+  /** The caller's own offers to answer in every organisation, and hours to send in this one. */
+  ownOffers: z.number(),
+  ownHoursDue: z.number(),
+  /** When the first sent shift after today starts. */
+  nextStart: z.object({ date: z.string(), start: z.string() }).nullable(),
   /** The steps to a first filled shift, in order; null once there has been one. */
   firstSteps: z
     .object({
@@ -63,7 +88,14 @@ export const todayShift = shiftBrief.extend({
       userId: z.string(),
       name: z.string(),
       phone: z.string().nullable(),
+      /** Someone who stops being a member keeps a shift that has begun. */
+      membership: z.enum(["active", "deactivated", "left"]),
+      bookedAt: instant,
       checkInAt: instant.nullable(),
+      checkInReceivedAt: instant.nullable(),
+      checkInClockErrorSec: z.number().nullable(),
+      cannotAttend: z.boolean(),
+      didNotWork: z.boolean(),
     }),
   ),
   timezone: z.string(),

@@ -1,6 +1,8 @@
 import { z } from "zod"
 
+import { availability } from "./availability"
 import { instant, pageOf, pageQuery, recordId, role, typedLine } from "./common"
+import { shiftBrief } from "./home"
 import { defineRoute } from "./route"
 
 export const MAX_JOB_ROLES = 200
@@ -50,6 +52,41 @@ const memberChange = z
   .partial()
 export type MemberChange = z.output<typeof memberChange>
 
+/** How far back a person's page adds up hours, and counts no-shows. */
+export const RECENT_HOURS_DAYS = 30
+export const NO_SHOW_DAYS = 365
+
+export const memberSummary = z.object({
+  comingShifts: z.number(),
+  /** Submitted and approved, as corrected, in the last `RECENT_HOURS_DAYS`. */
+  recentMinutes: z.number(),
+  /** In the last `NO_SHOW_DAYS`. */
+  noShows: z.number(),
+  /** What they have coming in each job role, which losing that role would affect. */
+  byJobRole: z.array(z.object({ jobRoleId: z.string(), offers: z.number(), bookings: z.number() })),
+  availability,
+})
+export type MemberSummary = z.output<typeof memberSummary>
+
+export const memberShiftList = z.enum(["coming", "worked", "missed"])
+export type MemberShiftList = z.output<typeof memberShiftList>
+
+export const memberShift = shiftBrief.extend({
+  bookingId: z.string(),
+  jobRoleName: z.string(),
+  cannotAttend: z.boolean(),
+  didNotWork: z.boolean(),
+  /** Null until they have submitted hours. */
+  timesheet: z
+    .object({
+      id: z.string(),
+      status: z.enum(["submitted", "approved", "returned"]),
+      paidMinutes: z.number(),
+    })
+    .nullable(),
+})
+export type MemberShift = z.output<typeof memberShift>
+
 const access = { action: "team.manage", on: "org" } as const
 
 export const memberRoutes = {
@@ -71,6 +108,22 @@ export const memberRoutes = {
     summary: "One member",
     access,
     reply: member,
+  }),
+  readMemberSummary: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/members/:userId/summary",
+    summary:
+      "A member's coming shifts, recent hours and no-shows in figures, and their availability",
+    access,
+    reply: memberSummary,
+  }),
+  listMemberShifts: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/members/:userId/shifts",
+    summary: "A member's coming shifts, soonest first, or those worked or missed, latest first",
+    access,
+    query: pageQuery.extend({ show: memberShiftList.default("coming") }),
+    reply: pageOf(memberShift),
   }),
   editMember: defineRoute({
     method: "PATCH",

@@ -8,8 +8,8 @@ export const homeEndpoints: Endpoint[] = [
   handle(homeRoutes.readStaffHome, ({ ctx, caller, orgId }) =>
     readStaffHome(ctx, { orgId, userId: caller.userId }),
   ),
-  handle(homeRoutes.readManagerHome, ({ ctx, caller, orgId }) =>
-    readManagerHome(ctx, { orgId, userId: caller.userId }),
+  handle(homeRoutes.readManagerHome, ({ ctx, caller, membership }) =>
+    readManagerHome(ctx, { ...membership, userId: caller.userId }),
   ),
   handle(homeRoutes.listToday, ({ ctx, membership, query }) => listToday(ctx, membership, query)),
 ]

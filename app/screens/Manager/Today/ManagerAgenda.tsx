@@ -18,14 +18,9 @@ import { useMembership } from "@/services/hooks/useMembership"
 import { useOpenTab } from "@/services/hooks/useOpenTab"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
 import { shiftWhen } from "@/utils/dates"
-import { MAX_BADGE_COUNT } from "@core/contract/home"
 import { counted } from "@core/rules/text"
 
 import { type FirstStep, FirstStepsCard } from "./FirstStepsCard"
-
-function countedUpToLimit(count: number, noun: string): string {
-  return count >= MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT - 1}+ ${noun}s` : counted(count, noun)
-}
 
 /** What waits on a manager, and a new organisation's first steps. */
 export function ManagerAgenda(): ReactElement | null {
@@ -70,14 +65,14 @@ export function ManagerAgenda(): ReactElement | null {
             {sheetsToReview > 0 && (
               <AttentionRow
                 icon={ClipboardCheck}
-                title={`${countedUpToLimit(sheetsToReview, "timesheet")} to review`}
+                title={`${counted(sheetsToReview, "timesheet")} to review`}
                 onPress={() => openTab("Review")}
               />
             )}
             {newcomers > 0 && (
               <AttentionRow
                 icon={UserPlus}
-                title={`${countedUpToLimit(newcomers, "newcomer")} with no job role`}
+                title={`${counted(newcomers, "newcomer")} with no job role`}
                 onPress={openNewcomers}
               />
             )}

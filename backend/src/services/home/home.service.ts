@@ -11,6 +11,9 @@ export function readStaffHome({ db, clock }: Context, viewer: Actor): Promise<St
   return selectStaffHome(db, clock.now(), viewer)
 }
 
-export function readManagerHome({ db, clock }: Context, viewer: Actor): Promise<ManagerHome> {
+export function readManagerHome(
+  { db, clock }: Context,
+  viewer: Actor & { timezone: string },
+): Promise<ManagerHome> {
   return selectManagerHome(db, clock.now(), viewer)
 }

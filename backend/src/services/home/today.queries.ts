@@ -4,6 +4,7 @@ import type { todayShift } from "@core/contract/home"
 import { MAX_SHIFT_MS, type Span } from "@core/rules/time"
 
 import type { Tx } from "../../database/client"
+import { MEMBER_NAME_UNLESS_DELETED } from "../shared/names"
 import { BY_START, nextRows, type PageRequest } from "../shared/paging"
 import { SHIFT_BRIEF } from "./home.queries"
 
@@ -29,10 +30,16 @@ export function selectShiftsDuring(
 export function selectBooked(
   db: Tx,
   shiftIds: string[],
-): Promise<(TodayShift["booked"][number] & { shiftId: string })[]> {
+): Promise<
+  (Omit<TodayShift["booked"][number], "name"> & { shiftId: string; name: string | null })[]
+> {
   return db.$queryRaw`
-    SELECT b."shiftId", b."userId", b."checkInAt", m."displayName" AS name,
-      CASE WHEN m."leftAt" IS NULL THEN u.phone END AS phone
+    SELECT b."shiftId", b."userId", ${MEMBER_NAME_UNLESS_DELETED} AS name,
+      CASE WHEN m."leftAt" IS NULL THEN u.phone END AS phone,
+      CASE WHEN m.active THEN 'active' WHEN m."leftAt" IS NULL THEN 'deactivated' ELSE 'left' END
+        AS membership,
+      b."createdAt" AS "bookedAt", b."checkInAt", b."checkInReceivedAt", b."checkInClockErrorSec",
+      b."cannotAttendAt" IS NOT NULL AS "cannotAttend", b."didNotWorkAt" IS NOT NULL AS "didNotWork"
     FROM "Booking" b JOIN "User" u ON u.id = b."userId"
     JOIN "Membership" m ON m."orgId" = b."orgId" AND m."userId" = b."userId"
     WHERE b."shiftId" = ANY (${shiftIds}::uuid[]) AND b."cancelledAt" IS NULL

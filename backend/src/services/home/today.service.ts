@@ -1,9 +1,9 @@
 import type { Page } from "@core/contract/common"
 import { hasEnded } from "@core/rules/shifts"
-import { shownName } from "@core/rules/text"
 import { dateIn, dayBounds } from "@core/rules/time"
 
 import type { Context } from "../../context"
+import { publicName } from "../shared/names"
 import { type PageRequest, toPage } from "../shared/paging"
 import { selectBooked, selectShiftsDuring, type TodayShift } from "./today.queries"
 
@@ -23,7 +23,7 @@ export async function listToday(
   const shifts = items.map((shift) => {
     const booked = people
       .filter(({ shiftId }) => shiftId === shift.shiftId)
-      .map((person) => ({ ...person, name: shownName(person.name) }))
+      .map((person) => ({ ...person, name: publicName(person.name) }))
     const openPlaces = hasEnded(shift, now) ? 0 : shift.places - booked.length
     return { ...shift, booked, filled: booked.length, openPlaces }
   })
