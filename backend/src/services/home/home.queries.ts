@@ -4,7 +4,7 @@ import { type managerHome, MAX_UNREAD_ALERTS, type staffHome } from "@core/contr
 import { dateIn, DAY_MS, dayBounds, type Span } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
-import { VISIBLE_ALERTS } from "../alerts/alerts.service"
+import { VISIBLE_ALERTS } from "../alerts/alerts.queries"
 import { CURRENT_MEMBERS } from "../chat/chat.queries"
 import { noOtherManager } from "../members/managers.queries"
 import { IS_NEWCOMER } from "../members/members.queries"
