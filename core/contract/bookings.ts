@@ -1,6 +1,6 @@
 import { z } from "zod"
 
-import { instant, pageOf, pageQuery, typedText } from "./common"
+import { instant, pageOf, pageQuery, recordId, typedText } from "./common"
 import { offer } from "./offers"
 import { defineRoute } from "./route"
 import { shift } from "./shifts"
@@ -81,6 +81,15 @@ export const bookingRoutes = {
     access: { action: "hours.record", on: "shift" },
     reply: ownShift,
   }),
+  bookSomeone: defineRoute({
+    method: "POST",
+    path: "/shifts/:id/bookings",
+    summary:
+      "Book a member on a shift, with or without an offer, even once it has started or ended",
+    access: { action: "shift.manage", on: "shift" },
+    body: z.object({ userId: recordId }),
+    reply: booking,
+  }),
   checkIn: defineRoute({
     method: "POST",
     path: "/bookings/:id/check-in",
@@ -91,6 +100,29 @@ export const bookingRoutes = {
       /** How far ahead of the server the device's clock was known to be. Negative means slow. */
       clockErrorSec: z.int32().optional(),
     }),
+    reply: booking,
+  }),
+  markBookingSeen: defineRoute({
+    method: "POST",
+    path: "/bookings/:id/seen",
+    summary: "Record that the caller has seen the booking as it was at its `unseenSince`",
+    access: record,
+    body: z.object({ unseenSince: sentInstant }),
+    reply: booking,
+  }),
+  reportCannotAttend: defineRoute({
+    method: "PUT",
+    path: "/bookings/:id/cannot-attend",
+    summary: "Inside 24 hours, tell the managers why the caller cannot come; the booking stands",
+    access: record,
+    body: z.object({ reason: cannotAttendReason }),
+    reply: booking,
+  }),
+  withdrawCannotAttend: defineRoute({
+    method: "DELETE",
+    path: "/bookings/:id/cannot-attend",
+    summary: "Tell the managers that the caller can come after all",
+    access: record,
     reply: booking,
   }),
 }

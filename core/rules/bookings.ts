@@ -21,7 +21,7 @@ export function bookingActions(
 }
 
 /** Once it is too late to decline, someone who has not arrived can still warn their managers. */
-export function canReportAbsence(booking: BookingState, now: Instant): boolean {
+export function canReportAbsence(booking: Omit<BookingState, "timesheet">, now: Instant): boolean {
   const isAwaited = !booking.cancelledAt && !booking.checkInAt && !hasEnded(booking, now)
   return isAwaited && !canGiveUpBooking(booking, now)
 }

@@ -3,7 +3,7 @@ import { type Booking, bookingRoutes } from "@core/contract/bookings"
 import { MAX_PAGE_SIZE, type Page } from "@core/contract/common"
 
 import { api } from "./api"
-import { pagedEndpoint, queryEndpoint } from "./endpoints"
+import { mutationEndpoint, pagedEndpoint, queryEndpoint } from "./endpoints"
 
 export const bookingsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -26,6 +26,9 @@ export const bookingsApi = api.injectEndpoints({
     hoursDuePages: pagedEndpoint(build, bookingRoutes.listHoursDue, ["bookings", "timesheets"]),
     readBooking: queryEndpoint(build, bookingRoutes.readBooking, ["bookings", "timesheets"]),
     readOwnShift: queryEndpoint(build, bookingRoutes.readOwnShift, ["offers", "bookings"]),
+    markBookingSeen: mutationEndpoint(build, bookingRoutes.markBookingSeen, ["bookings"]),
+    reportCannotAttend: mutationEndpoint(build, bookingRoutes.reportCannotAttend, ["bookings"]),
+    withdrawCannotAttend: mutationEndpoint(build, bookingRoutes.withdrawCannotAttend, ["bookings"]),
   }),
 })
 
@@ -35,4 +38,7 @@ export const {
   useHoursDuePagesInfiniteQuery,
   useReadBookingQuery,
   useReadOwnShiftQuery,
+  useMarkBookingSeenMutation,
+  useReportCannotAttendMutation,
+  useWithdrawCannotAttendMutation,
 } = bookingsApi

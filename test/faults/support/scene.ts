@@ -39,9 +39,9 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
   }
   if (/^\/(bookings\/|timesheets)/.test(path)) {
     const { shift, bookingId } = await org.book(ada)
-    world.clock.advance(2 * DAY)
+    world.clock.advance(/cannot-attend/.test(path) ? DAY : 2 * DAY)
     const hours = { start: shift.startsAt, end: shift.endsAt, breakMin: 30 }
-    Object.assign(known, hours, { at: shift.startsAt })
+    Object.assign(known, hours, { at: shift.startsAt, unseenSince: shift.startsAt })
     params.id = path.startsWith("/bookings")
       ? bookingId
       : (await ok(ada.post(`/bookings/${bookingId}/timesheet`, hours))).id

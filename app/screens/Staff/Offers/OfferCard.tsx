@@ -15,11 +15,22 @@ import { counted } from "@core/rules/text"
 interface OfferCardProps {
   offer: OwnOffer
   day: string
-  buttons: ReactNode
+  /** The offer is no longer open, and the card stays only to say so. */
+  hasLeft: boolean
+  /** For someone who works for more than one. */
+  namesOrganisation: boolean
+  footer: ReactNode
   onPress: () => void
 }
 
-export function OfferCard({ offer, day, buttons, onPress }: OfferCardProps): ReactElement {
+export function OfferCard({
+  offer,
+  day,
+  hasLeft,
+  namesOrganisation,
+  footer,
+  onPress,
+}: OfferCardProps): ReactElement {
   const { shift, status } = offer
   const isWaiting = status === "available"
   const pendingGround = status === "pending" ? "openRow" : "card"
@@ -27,19 +38,22 @@ export function OfferCard({ offer, day, buttons, onPress }: OfferCardProps): Rea
     <ShiftRow
       shift={shift}
       day={day}
-      pill={status === "pending" ? undefined : OFFER_PILLS[status]}
-      ground={isWaiting ? "waitingRow" : pendingGround}
-      footer={buttons}
+      pill={status === "pending" || hasLeft ? undefined : OFFER_PILLS[status]}
+      ground={hasLeft ? "card" : isWaiting ? "waitingRow" : pendingGround}
+      footer={footer}
       onPress={onPress}
     >
       <IconLine icon={MapPin}>{shift.address}</IconLine>
       <IconLine icon={Briefcase}>
-        {shift.jobRoleName} · {counted(shift.placesLeft, "place")} left
+        {namesOrganisation ? `${shift.jobRoleName} at ${shift.orgName}` : shift.jobRoleName}
+        {hasLeft ? "" : ` · ${counted(shift.placesLeft, "place")} left`}
       </IconLine>
       <IconLine icon={Banknote}>
         <AppText bold>{formatRate(shift.payRate, shift.currency)}</AppText>
       </IconLine>
-      {isWaiting && <IconLine icon={Hourglass}>Your manager will pick the team</IconLine>}
+      {isWaiting && !hasLeft && (
+        <IconLine icon={Hourglass}>Your manager will pick the team</IconLine>
+      )}
     </ShiftRow>
   )
 }

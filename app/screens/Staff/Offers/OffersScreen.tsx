@@ -1,11 +1,15 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useMemo } from "react"
 import { useNavigation } from "@react-navigation/native"
 import { YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
+import { ClockWarning } from "@/components/Common/ClockWarning"
 import { Page } from "@/components/Common/Page"
 import { PagedList } from "@/components/Common/PagedList"
+import { RowOutcome } from "@/components/Common/RowOutcome"
 import { Section } from "@/components/Common/Section"
+import { StateMessage } from "@/components/Common/StateMessage"
+import { TapGuard } from "@/components/Common/TapGuard"
 import { OfflineNote } from "@/components/Forms/OfflineNote"
 import { MoreButton } from "@/components/Shifts/MoreButton"
 import { OfferButtons } from "@/components/Shifts/OfferButtons"
@@ -13,54 +17,77 @@ import { GreetingHeader } from "@/screens/Account/Organisations/GreetingHeader"
 import { StaffAgenda } from "@/screens/Staff/Home/StaffAgenda"
 import { useOwnOfferPagesInfiniteQuery } from "@/services/api/offersApi"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
+import { useMe } from "@/services/hooks/useMe"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useMinute } from "@/services/hooks/useMinute"
-import { useSteadyRows } from "@/services/hooks/useSteadyRows"
+import { useRowsInPlace } from "@/services/hooks/useRowsInPlace"
 import { shiftDay } from "@/utils/dates"
 import { rowsOf, withRows } from "@/utils/pages"
 import type { OwnOffer } from "@core/contract/offers"
 import { offerActions } from "@core/rules/offers"
 import { hasEnded } from "@core/rules/shifts"
 
+import { ClosedOfferOutcome } from "./ClosedOfferOutcome"
 import { OfferCard } from "./OfferCard"
 import { useNoOffersMessage } from "./useNoOffersMessage"
 import { shiftName, useOfferAnswers } from "./useOfferAnswers"
 
+function useOffersAhead(
+  pages: { pages: { items: OwnOffer[] }[] } | undefined,
+  now: number,
+): OwnOffer[] {
+  return useMemo(() => rowsOf(pages).filter(({ shift }) => !hasEnded(shift, now)), [pages, now])
+}
+
+/** The offers from all of a person's organisations, soonest first. */
 export function OffersScreen(): ReactElement {
   const navigation = useNavigation()
   const offline = useIsOffline()
   const now = useMinute()
+  const namesOrganisation = useMe().memberships.length > 1
   const params = { id: useMembership().orgId }
-  const [openQuery, holdOpen] = useSteadyRows(useOwnOfferPagesInfiniteQuery({ params }))
-  const [declinedQuery, holdDeclined] = useSteadyRows(
-    useOwnOfferPagesInfiniteQuery({ params, query: { show: "declined" } }),
+  const openQuery = useOwnOfferPagesInfiniteQuery({ params })
+  const declinedQuery = useOwnOfferPagesInfiniteQuery({ params, query: { show: "declined" } })
+  const stillOpen = useOffersAhead(openQuery.currentData, now)
+  const open = useRowsInPlace(stillOpen, openQuery.hasNextPage)
+  const declined = useRowsInPlace(
+    useOffersAhead(declinedQuery.currentData, now),
+    declinedQuery.hasNextPage,
   )
-  const { busy, refusal, answer } = useOfferAnswers()
+  const { busy, refusal, answer, outcomeOf } = useOfferAnswers((offerId) => {
+    open.release(offerId)
+    declined.release(offerId)
+  })
   const empty = useNoOffersMessage()
+  const cannotAnswer = offline && stillOpen.length + declined.rows.length > 0
 
-  const isAhead = ({ shift }: OwnOffer): boolean => !hasEnded(shift, now)
-  const open = rowsOf(openQuery.currentData).filter(isAhead)
-  const declined = rowsOf(declinedQuery.currentData).filter(isAhead)
-  const cannotAnswer = offline && open.length + declined.length > 0
+  function footerOf(offer: OwnOffer, hasLeft: boolean): ReactElement {
+    const outcome = outcomeOf(offer, offer.shift)
+    if (outcome) return <RowOutcome done text={outcome} />
+    if (hasLeft && !busy[offer.id]) return <ClosedOfferOutcome offer={offer} now={now} />
+    return (
+      <OfferButtons
+        about={shiftName(offer.shift)}
+        allowed={offerActions(offer, offer.shift, now)}
+        busy={busy[offer.id]}
+        disabled={offline}
+        onAnswer={(kind) => answer(offer, offer.shift, kind)}
+      />
+    )
+  }
 
-  const card = (offer: OwnOffer): ReactElement => (
+  const card = (offer: OwnOffer, hasLeft: boolean): ReactElement => (
     <OfferCard
       key={offer.id}
       offer={offer}
       day={shiftDay(offer.shift, now)}
+      hasLeft={hasLeft}
+      namesOrganisation={namesOrganisation}
       onPress={() => navigation.navigate("ShiftDetail", { shiftId: offer.shiftId })}
-      buttons={
-        <OfferButtons
-          about={shiftName(offer.shift)}
-          allowed={offerActions(offer, offer.shift, now)}
-          busy={busy[offer.id]}
-          disabled={offline}
-          onAnswer={(kind) => {
-            holdOpen()
-            holdDeclined()
-            answer(offer, offer.shift, kind)
-          }}
-        />
+      footer={
+        <TapGuard content={`${offer.status} ${offer.shift.version}`}>
+          {footerOf(offer, hasLeft)}
+        </TapGuard>
       }
     />
   )
@@ -73,21 +100,29 @@ export function OffersScreen(): ReactElement {
     >
       <PagedList
         firstRows={3}
-        query={withRows(openQuery, open)}
+        query={withRows(openQuery, open.rows)}
         keyOf={(offer) => offer.id}
-        renderItem={card}
-        header={<StaffAgenda />}
+        renderItem={(offer) => card(offer, open.hasLeft(offer.id))}
+        header={
+          <>
+            <ClockWarning />
+            <StaffAgenda />
+          </>
+        }
         empty={empty}
         footer={
-          declined.length > 0 && (
-            <YStack paddingTop="$md">
-              <Section title="Changed your mind?">
-                <AppText tone="quiet">You turned these down, but they are still open.</AppText>
-                {declined.map(card)}
-                <MoreButton query={declinedQuery} />
-              </Section>
-            </YStack>
-          )
+          <TapGuard content={[...open.rows, ...declined.rows].map(({ id }) => id).join()}>
+            {stillOpen.length === 0 && open.rows.length > 0 && <StateMessage {...empty} />}
+            {declined.rows.length > 0 && (
+              <YStack paddingTop="$md">
+                <Section title="Changed your mind?">
+                  <AppText tone="quiet">You turned these down, but they are still open.</AppText>
+                  {declined.rows.map((offer) => card(offer, declined.hasLeft(offer.id)))}
+                  <MoreButton query={declinedQuery} />
+                </Section>
+              </YStack>
+            )}
+          </TapGuard>
         }
       />
     </Page>

@@ -10,9 +10,11 @@ interface CheckedInProps {
   time: string
   /** Not yet on the server. */
   waiting: boolean
+  /** The booking was cancelled, which they may not have known when they checked in. */
+  cancelled: boolean
 }
 
-export function CheckedIn({ time, waiting }: CheckedInProps): ReactElement {
+export function CheckedIn({ time, waiting, cancelled }: CheckedInProps): ReactElement {
   return (
     <XStack
       role="status"
@@ -31,7 +33,9 @@ export function CheckedIn({ time, waiting }: CheckedInProps): ReactElement {
         <AppText>
           {waiting
             ? "Saved on this device. It will be sent by itself."
-            : "Your manager can see it."}
+            : cancelled
+              ? "You are no longer booked, but your managers know that you came."
+              : "Your manager can see it."}
         </AppText>
       </YStack>
     </XStack>

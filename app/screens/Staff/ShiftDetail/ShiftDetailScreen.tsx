@@ -3,39 +3,41 @@ import UserCheck from "lucide-react-native/icons/user-check"
 
 import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
+import { ClockWarning } from "@/components/Common/ClockWarning"
 import { Notice } from "@/components/Common/Notice"
 import { Page } from "@/components/Common/Page"
-import { showToast } from "@/components/Common/Toasts"
+import { RowOutcome } from "@/components/Common/RowOutcome"
+import { TapGuard } from "@/components/Common/TapGuard"
 import { OfflineNote } from "@/components/Forms/OfflineNote"
 import { QueryGate } from "@/components/Forms/QueryGate"
 import { OfferButtons } from "@/components/Shifts/OfferButtons"
 import { ShiftHeading } from "@/components/Shifts/ShiftHeading"
+import { HistoryList } from "@/screens/History/HistoryList"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { shiftName, useOfferAnswers } from "@/screens/Staff/Offers/useOfferAnswers"
 import { useCheckIn } from "@/services/hooks/useCheckIn"
-import { useGateways } from "@/services/hooks/useGateways"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useMinute } from "@/services/hooks/useMinute"
-import { useSteadyRows } from "@/services/hooks/useSteadyRows"
+import { useOpenInMaps } from "@/services/hooks/useOpenInMaps"
 import { useOwnShift } from "@/services/offline/savedWork"
-import { mapsLink } from "@/utils/mapsLink"
 import type { OwnShift } from "@core/contract/bookings"
-import { bookingActions, CHECK_IN_OPENS_MS } from "@core/rules/bookings"
+import { bookingActions, canReportAbsence, CHECK_IN_OPENS_MS } from "@core/rules/bookings"
 import { isBooked, offerActions } from "@core/rules/offers"
 import { hasStarted } from "@core/rules/shifts"
 import { counted } from "@core/rules/text"
 import { formatMinutes, MINUTE_MS, timeIn } from "@core/rules/time"
 
+import { CannotAttend, CannotAttendNotice } from "./CannotAttend"
 import { CheckedIn } from "./CheckedIn"
 import { GiveUpShift } from "./GiveUpShift"
 import { ownShiftState } from "./ownShiftState"
 import { ShiftFacts } from "./ShiftFacts"
+import { useMarkSeen } from "./useMarkSeen"
 
 interface OwnShiftPageProps {
   own: OwnShift
   staleNotice: ReactElement
   onRefresh: () => unknown
-  onAnswer: () => void
   onOpenTimesheet: (bookingId: string) => void
 }
 
@@ -43,29 +45,26 @@ function OwnShiftPage({
   own,
   staleNotice,
   onRefresh,
-  onAnswer,
   onOpenTimesheet,
 }: OwnShiftPageProps): ReactElement {
   const { shift, offer, booking } = own
-  const { links } = useGateways()
+  const openInMaps = useOpenInMaps()
   const offline = useIsOffline()
   const now = useMinute()
-  const { busy, refusal, answer } = useOfferAnswers()
+  const { busy, refusal, answer, outcomeOf } = useOfferAnswers()
   const arrival = useCheckIn(booking)
+  useMarkSeen(booking)
 
   const { pill, explanation } = ownShiftState(own, now)
   const booked = isBooked(offer)
   const answers = offerActions(offer, shift, now)
   const can = booking && bookingActions({ ...booking, checkInAt: arrival.at }, shift, now)
+  const isAwaited = booking && canReportAbsence({ ...booking, checkInAt: arrival.at }, now)
   const placesPill = { ...pill, label: `${counted(shift.placesLeft, "place")} left` }
 
-  async function openMaps(): Promise<void> {
-    if (await links.open(mapsLink(shift.address))) return
-    const copied = await links.copy(shift.address)
-    showToast(`No maps app was found${copied ? ", so the address is copied" : ""}`, "info")
-  }
-
   function mainAction(): ReactElement | undefined {
+    const outcome = outcomeOf(offer, shift)
+    if (outcome) return <RowOutcome done text={outcome} />
     if (!booked && Object.values(answers).includes(true)) {
       return (
         <>
@@ -74,10 +73,7 @@ function OwnShiftPage({
             allowed={answers}
             busy={busy[offer.id]}
             disabled={offline}
-            onAnswer={(kind) => {
-              onAnswer()
-              answer(offer, shift, kind)
-            }}
+            onAnswer={(kind) => answer(offer, shift, kind)}
           />
           <OfflineNote to="answer offers" />
         </>
@@ -102,48 +98,57 @@ function OwnShiftPage({
         (refusal ?? action) && (
           <>
             {refusal}
-            {action}
+            <TapGuard gap="$sm" content={`${offer.status} ${shift.version}`}>
+              {action}
+            </TapGuard>
           </>
         )
       }
     >
       {staleNotice}
+      <ClockWarning />
       <ShiftHeading
         shift={shift}
         now={now}
         pill={offer.status === "pending" && answers.decline ? placesPill : pill}
       />
       {explanation ? <Notice message={explanation} /> : null}
+      {isAwaited && <CannotAttendNotice booking={booking} />}
       {arrival.problem ? (
         <Notice tone="error" title="Your check-in was not recorded" message={arrival.problem} />
       ) : null}
       {arrival.at ? (
-        <CheckedIn time={timeIn(arrival.at, shift.timezone)} waiting={arrival.waiting} />
+        <CheckedIn
+          time={timeIn(arrival.at, shift.timezone)}
+          waiting={arrival.waiting}
+          cancelled={Boolean(booking?.cancelledAt)}
+        />
       ) : null}
       <ShiftFacts
         shift={shift}
         payRate={booking && (booked || booking.timesheet) ? booking.payRate : shift.payRate}
-        onOpenMaps={() => void openMaps()}
+        onOpenMaps={() => openInMaps(shift.address)}
       />
       {booked && !arrival.at && !can?.checkIn && !hasStarted(shift, now) && (
         <AppText tone="quiet" textAlign="center">
           Check-in opens {formatMinutes(CHECK_IN_OPENS_MS / MINUTE_MS)} before the start.
         </AppText>
       )}
-      {booked && !arrival.at && (
+      {isAwaited && <CannotAttend booking={booking} />}
+      {booked && answers.decline && (
         <GiveUpShift
           shift={shift}
-          now={now}
           busy={busy[offer.id] === "decline"}
           onDecline={() => answer(offer, shift, "decline")}
         />
       )}
+      {booking && <HistoryList subject="shift" id={shift.id} />}
     </Page>
   )
 }
 
 export function ShiftDetailScreen({ navigation, route }: ScreenProps<"ShiftDetail">): ReactElement {
-  const [query, hold] = useSteadyRows(useOwnShift(route.params.shiftId))
+  const query = useOwnShift(route.params.shiftId)
   return (
     <QueryGate query={query}>
       {(own, staleNotice) => (
@@ -151,7 +156,6 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<"ShiftDetai
           own={own}
           staleNotice={staleNotice}
           onRefresh={query.refetch}
-          onAnswer={hold}
           onOpenTimesheet={(bookingId) => navigation.navigate("TimesheetForm", { bookingId })}
         />
       )}

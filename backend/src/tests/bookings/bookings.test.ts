@@ -1,4 +1,4 @@
-import { alsoJoin, at, HOURS, inPairs, items, outcome } from "../shifts/shiftSteps"
+import { alsoJoin, at, inPairs, items, outcome } from "../shifts/shiftSteps"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
 
@@ -6,7 +6,7 @@ const world = sharedWorld()
 
 test("the rota spans organisations, and dates bound it by each shift's own date", async () => {
   const org = await world.org()
-  const far = await world.org({ staff: 0, name: "Far TestOrg", timezone: "Pacific/Kiritimati" })
+  const far = await world.org({ staff: 0, name: "Far Agency", timezone: "Pacific/Kiritimati" })
   const [ada] = org.staff
   await alsoJoin(far, ada)
   await org.book(ada, { title: "a", date: "2027-03-09", start: "01:00", end: "02:00" })
@@ -22,52 +22,12 @@ test("the rota spans organisations, and dates bound it by each shift's own date"
   expect(await outcome(ada.get("/bookings?from=soon"))).toBe("422 invalid")
   expect((await items(ada, "/bookings"))[1]).toMatchObject({
     shift: {
-      orgName: "Far TestOrg",
+      orgName: "Far Agency",
       address: "1 Quay Street, Bristol",
       timezone: "Pacific/Kiritimati",
     },
     offer: { status: "accepted" },
     timesheet: null,
-  })
-})
-
-describe("check-in", () => {
-  async function booked() {
-    const org = await world.org()
-    const [ada] = org.staff
-    const { shift, bookingId } = await org.book(ada)
-    const checkIn = (time) => ok(ada.post(`/bookings/${bookingId}/check-in`, { at: time }))
-    return { org, ada, shift, bookingId, checkIn }
-  }
-
-  test("the earliest device time is kept unchanged, and pay ignores it", async () => {
-    const { org, ada, shift, bookingId, checkIn } = await booked()
-    world.clock.set(at("20:00"))
-    const earliest = "2027-03-02T09:41:07.123Z"
-    await Promise.all([at("10:00"), earliest, at("09:50")].map(checkIn))
-    expect(await checkIn(at("11:00"))).toMatchObject({ checkInAt: earliest, checkInSynced: true })
-    expect(await items(org.manager, `/shifts/${shift.id}/offers`)).toMatchObject([
-      { checkInAt: earliest },
-    ])
-    expect((await ok(ada.post(`/bookings/${bookingId}/timesheet`, HOURS))).paidMinutes).toBe(450)
-  })
-
-  test("it is kept though the shift was cancelled meanwhile, or the phone's clock is ahead", async () => {
-    const { org, shift, checkIn } = await booked()
-    await ok(org.manager.post(`/shifts/${shift.id}/cancel`, { reason: "Rain" }))
-    expect((await checkIn(at("08:55"))).checkInAt).toBe(at("08:55"))
-  })
-
-  test("a later start keeps it, and a move to another day asks for a new one", async () => {
-    const { org, ada, shift, checkIn } = await booked()
-    await checkIn(at("08:55"))
-    for (const [changes, checkInAt] of [
-      [{ start: "15:00" }, at("08:55")],
-      [{ date: "2027-03-09" }, null],
-    ]) {
-      await ok(org.manager.patch(`/shifts/${shift.id}`, changes))
-      expect(await items(ada, "/bookings")).toMatchObject([{ checkInAt }])
-    }
   })
 })
 

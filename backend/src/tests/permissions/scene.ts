@@ -14,7 +14,7 @@ export function fileForm() {
 export async function buildScene(world: World) {
   world.clock.set(TEST_EPOCH)
   const org = await world.org({ staff: ["Owner Person", "Colleague Person", "Former Person"] })
-  const rival = await world.org({ staff: 0, name: "Rival TestOrg" })
+  const rival = await world.org({ staff: 0, name: "Rival Agency" })
   const [owner, colleague, deactivated] = org.staff
   const host = await org.hire({ role: "manager", jobRoles: [] })
   const { manager, id: orgId } = org
@@ -32,6 +32,7 @@ export async function buildScene(world: World) {
   const due = await org.book(owner, { date: "2027-03-01" })
   const worked = await org.book(owner, { date: "2027-03-02" })
   const recalled = await org.book(owner, { date: "2027-03-03" })
+  const running = await org.book(owner, { date: "2027-03-04", start: "07:00", end: "10:00" })
   const booked = await org.book(owner, { date: "2027-03-09" })
   const open = await org.offer({ date: "2027-03-10" }, [owner])
   const toConfirm = await org.offer({ date: "2027-03-11", mode: "confirm" }, [owner])
@@ -69,7 +70,7 @@ export async function buildScene(world: World) {
 
   return {
     ...{ org, rival, orgId, owner, colleague, deactivated, manager, host, deactivate },
-    ...{ clashing, due, booked, open, toConfirm, unrated, sheet, draft },
+    ...{ clashing, due, running, booked, open, toConfirm, unrated, sheet, draft },
     ...{ chat, attachment, share, tablet },
     outsider: await world.person(),
   }

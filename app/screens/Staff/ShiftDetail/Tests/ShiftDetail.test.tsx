@@ -28,6 +28,7 @@ test("a booked shift is given up after a question, and can be taken again", asyn
   renderApp({ as: ada, at })
   await press("Decline shift")
   await press("Give up my place")
+  await see("You gave up your place on Gala dinner, Tue 2 Mar")
   await see("Declined")
   await press(/^Accept/)
   expect(await screen.findByRole("button", { name: "Decline shift" })).toBeTruthy()
@@ -41,7 +42,7 @@ test("an open screen follows the clock: decline, then check in, then submit", as
   expect(screen.queryByText("Check in")).toBeNull()
 
   await world.travel("2027-03-01T09:00:00Z")
-  await see(/starts within 24 hours/)
+  await see("I can't make it")
   await gone("Decline shift")
 
   await world.travel("2027-03-02T08:55:00Z")
