@@ -32,11 +32,25 @@ const FRAME = `
 .content > * { flex: none; }
 .unseen { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%);
   white-space: nowrap; }
-@media (max-width: 50rem) {
+.menu-toggle { display: none; }
+/* Without room for the menu at the side, it goes on top and the page has the whole width. */
+@media (max-width: 75rem) {
   .layout { display: block; overflow-y: auto; }
-  .menu { width: auto; gap: ${SPACE.sm}px; }
+  .menu { width: auto; flex-flow: row wrap; align-items: center; gap: ${SPACE.xs}px ${SPACE.lg}px;
+    padding: ${SPACE.sm}px ${SPACE.md}px; }
+  .menu > :first-child { flex: 1; }
+  .menu > .control { width: auto; max-width: 100%; }
   .menu ul { flex-flow: row wrap; }
+  .menu .pages { order: 1; flex-basis: 100%; }
+  .menu ul:last-child { margin-top: 0; max-width: 100%; }
+  .menu li { max-width: 100%; }
   .content { padding: ${SPACE.lg}px; }
+}
+@media (max-width: 50rem) {
+  .menu-toggle { display: flex; width: auto; }
+  .menu > .control, .menu ul { flex: 1 0 100%; flex-flow: column; }
+  .menu .pages { order: 0; }
+  .menu-toggle[aria-expanded="false"] ~ * { display: none; }
 }`
 
 const CONTROLS = `
@@ -48,17 +62,17 @@ const CONTROLS = `
 .control[aria-invalid="true"] { border: 2px solid ${COLOURS.danger}; }`
 
 const TABLES = `
-.table-frame { position: relative; overflow-x: auto; border: ${LINE};
+.table-frame { position: relative; container-type: inline-size; overflow-x: auto; border: ${LINE};
   border-radius: ${RADIUS.md}px; }
 .table-frame table { width: 100%; border-collapse: collapse; font: inherit; }
 .table-frame th, .table-frame td { font-weight: normal; text-align: left; }
 .table-frame thead th { padding: ${SPACE.md}px; background: ${COLOURS.sunken};
-  font-family: ${FONTS.strong}; white-space: nowrap; }
+  font-family: ${FONTS.strong}; }
 .rows tbody tr { border-top: ${LINE}; }
 .rows tbody tr:hover { background: ${COLOURS.card}; }
-.rows tbody :is(th, td) { height: ${TOUCH_TARGET}px; padding: ${SPACE.xs}px ${SPACE.md}px;
-  white-space: nowrap; }
-.rows tbody th { min-width: 9rem; font-family: ${FONTS.strong}; white-space: normal;
+.rows tbody :is(th, td) { height: ${TOUCH_TARGET}px; padding: ${SPACE.xs}px ${SPACE.md}px; }
+.rows tbody .figure { white-space: nowrap; }
+.rows tbody th { min-width: 9rem; font-family: ${FONTS.strong};
   overflow-wrap: anywhere; }
 .table-frame .figure { font-variant-numeric: tabular-nums; text-align: right; }
 .aside { display: block; color: ${COLOURS.quiet}; font: 0.75rem/1rem ${FONTS.body}; }
@@ -69,7 +83,7 @@ const TABLES = `
 .totals dd { margin: 0; color: ${COLOURS.bar}; font: 1.25rem/1.75rem ${FONTS.heading}; }`
 
 const CALENDAR = `
-.calendar { min-width: 56rem; table-layout: fixed; }
+.calendar { table-layout: fixed; }
 .calendar td { height: 6rem; padding: ${SPACE.xs}px; border-top: ${LINE}; vertical-align: top; }
 .calendar.week td { height: 28rem; }
 .calendar td + td { border-left: ${LINE}; }
@@ -90,5 +104,23 @@ const CALENDAR = `
 .shift-tile.draft, .shift-tile.cancelled { background: ${COLOURS.sunken}; }
 .shift-tile b { font: 0.875rem/1.125rem ${FONTS.strong}; }`
 
+/** In a narrow window a row becomes a card of labelled lines, and the calendar a list of days. */
+const NARROW_TABLES = `
+@container (max-width: 50rem) {
+  .table-frame table, .table-frame tbody, .table-frame tr { display: block; }
+  .table-frame thead { display: none; }
+  .rows tbody tr { padding: ${SPACE.sm}px 0; }
+  .rows tbody tr:first-child { border-top: 0; }
+  .rows tbody :is(th, td) { display: flex; align-items: center; justify-content: space-between;
+    gap: ${SPACE.lg}px; height: auto; overflow-wrap: anywhere; }
+  .rows tbody td { text-align: right; }
+  .rows tbody td::before { content: attr(data-title); flex: none; color: ${COLOURS.quiet}; }
+  .rows tbody td:has(> :empty), .calendar td:empty { display: none; }
+  .calendar td, .calendar.week td { display: block; height: auto; padding: ${SPACE.sm}px; }
+  .calendar td + td { border-left: 0; }
+  .calendar td[data-weekday]::before { content: attr(data-weekday); float: left;
+    padding-right: ${SPACE.xs}px; font-family: ${FONTS.strong}; line-height: 2.5rem; }
+}`
+
 /** For the HTML that React Native has no part for: the menu, tables, and the browser's pickers. */
-export const STYLESHEET = [FRAME, CONTROLS, TABLES, CALENDAR].join("\n")
+export const STYLESHEET = [FRAME, CONTROLS, TABLES, CALENDAR, NARROW_TABLES].join("\n")

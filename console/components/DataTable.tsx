@@ -39,11 +39,11 @@ export function DataTable<Row>({
               {columns.map(({ title, kind, cell }) =>
                 kind === "name" ? (
                   <th key={title} scope="row">
-                    {cell(row)}
+                    <div>{cell(row)}</div>
                   </th>
                 ) : (
-                  <td key={title} className={kind}>
-                    {cell(row)}
+                  <td key={title} className={kind} data-title={title}>
+                    <div>{cell(row)}</div>
                   </td>
                 ),
               )}

@@ -1,5 +1,6 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import LogOut from "lucide-react-native/icons/log-out"
+import Menu from "lucide-react-native/icons/menu"
 import Plus from "lucide-react-native/icons/plus"
 import Smartphone from "lucide-react-native/icons/smartphone"
 import { Link, useLocation, useNavigate } from "react-router"
@@ -36,6 +37,7 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
   const here = useAddress()
   const { state } = useLocation()
   const navigate = useNavigate()
+  const [expanded, setExpanded] = useState(false)
   const org = managed.find((membership) => membership.orgId === orgId) ?? managed[0]
 
   function link(title: string, icon: IconShape, to: Address): ReactElement {
@@ -49,7 +51,10 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
           replace={isShowing}
           state={isShowing ? state : FOLLOWS_OWN_PAGE}
           aria-current={current ? "page" : undefined}
-          onClick={onOpened}
+          onClick={() => {
+            setExpanded(false)
+            onOpened()
+          }}
         >
           <Icon of={icon} colour={current ? "onBarActive" : "onBar"} />
           {title}
@@ -72,6 +77,15 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
           {managed.length === 1 && <AppText tone="inverse">{org?.orgName}</AppText>}
         </YStack>
       </XStack>
+      <button
+        type="button"
+        className="menu-item menu-toggle"
+        aria-expanded={expanded}
+        onClick={() => setExpanded(!expanded)}
+      >
+        <Icon of={Menu} colour="onBar" />
+        Menu
+      </button>
       {managed.length > 1 && (
         <select
           className="control"
@@ -87,7 +101,7 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
         </select>
       )}
       {org && (
-        <ul>
+        <ul className="pages">
           {PAGES.map(({ path, title, icon, keeps = [] }) => {
             const kept = Object.fromEntries(keeps.map((name) => [name, here.params[name]]))
             return link(title, icon, { page: path, params: { org: org.orgId, ...kept } })
