@@ -1,10 +1,15 @@
-import { HOUR_MS } from "@core/rules/time"
+import { HOUR_MS, MINUTE_MS } from "@core/rules/time"
 
-import { mailAlerts } from "../services/alerts/alertMail.service"
-import { sweepAlerts } from "../services/alerts/alertSweep.service"
+import { endImpossibleWaits, sweepAlerts } from "../services/alerts/alertSweep.service"
+import { sendDueMail } from "../services/alerts/mailRun.service"
+import { tellOfOutdatedOffers } from "../services/alerts/offerUpdates.service"
+import { pushOverdueAlerts } from "../services/alerts/pushAlerts.service"
 import type { Job } from "./schedule"
 
 export const alertJobs: Job[] = [
-  { name: "alert-mail", everyMs: 2000, run: mailAlerts },
+  { name: "alert-waits", everyMs: MINUTE_MS, run: endImpossibleWaits },
+  { name: "offer-updates", everyMs: 5000, run: tellOfOutdatedOffers },
+  { name: "overdue-pushes", everyMs: 5000, run: pushOverdueAlerts },
+  { name: "alert-mail", everyMs: 1000, run: sendDueMail },
   { name: "sweep-alerts", everyMs: HOUR_MS, run: sweepAlerts },
 ]

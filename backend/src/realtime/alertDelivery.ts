@@ -1,14 +1,19 @@
 import { randomUUID } from "node:crypto"
+import { setTimeout as sleep } from "node:timers/promises"
 
 import type { WebSocket } from "ws"
 
 import type { Context } from "../context"
 import { alertsToDeliver } from "../services/alerts/alerts.queries"
 import { markReceived } from "../services/alerts/alerts.service"
+import { PUSH_AFTER_MS } from "../services/alerts/alertTimings"
+import { pushAlerts } from "../services/alerts/pushAlerts.service"
 import { Batch } from "./batch"
 import type { Hub } from "./hub"
+import type { Signal } from "./signals"
 
-const RECEIPT_BATCH_MS = 200
+const RECEIPT_BATCH_MS = 100
+const PUSH_BATCH_MS = 100
 
 /**
  * A phone that lost its signal leaves a socket that still takes writes. A pong to a ping sent after
@@ -24,34 +29,51 @@ function whenReceived(socket: WebSocket, received: () => void): void {
   socket.setMaxListeners(0).on("pong", onPong).ping(mark)
 }
 
+/** Sends new alerts to this node's sockets, and pushes those that no socket on any node received. */
 export class AlertDelivery {
   private readonly receipts: Batch<string>
+  private readonly toPush: Batch<string>
+  private readonly pushing = new Set<Promise<void>>()
 
   constructor(
     private readonly ctx: Context,
     private readonly hub: Hub,
   ) {
     this.receipts = new Batch(RECEIPT_BATCH_MS, ctx.log, (ids) => markReceived(ctx.db, ids))
+    this.toPush = new Batch(PUSH_BATCH_MS, ctx.log, async (batchIds) => this.pushLater(batchIds))
+    if (ctx.config.pushContact) ctx.bus.on("signal", this.onSignal)
+  }
+
+  private readonly onSignal = (signal: Signal): void => {
+    if (signal.kind === "alerts") this.toPush.add(signal.batchId)
+  }
+
+  private pushLater(batchIds: string[]): void {
+    const pushed = sleep(PUSH_AFTER_MS)
+      .then(() => this.receipts.flush())
+      .then(() => pushAlerts(this.ctx, batchIds))
+      .catch((err: unknown) => this.ctx.log.warn({ err }, "Alerts were not pushed"))
+      .finally(() => this.pushing.delete(pushed))
+    this.pushing.add(pushed)
   }
 
   async deliver(batchId: string): Promise<void> {
-    for (const { notificationsOn, emailed, ...alert } of await alertsToDeliver(
-      this.ctx.db,
-      batchId,
-    )) {
-      if (!notificationsOn) {
+    for (const { wanted, awaited, ...alert } of await alertsToDeliver(this.ctx.db, batchId)) {
+      if (!wanted) {
         this.hub.send([alert.userId], { type: "data.changed", topics: ["alerts"] })
         continue
       }
       this.hub.send([alert.userId], { type: "notification.new", notification: alert })
-      if (!emailed) continue
+      if (!awaited) continue
       for (const { socket } of this.hub.of(alert.userId)) {
         whenReceived(socket, () => this.receipts.add(alert.id))
       }
     }
   }
 
-  close(): Promise<void> {
-    return this.receipts.flush()
+  async close(): Promise<void> {
+    this.ctx.bus.off("signal", this.onSignal)
+    await Promise.all([this.receipts.flush(), this.toPush.flush()])
+    await Promise.all(this.pushing)
   }
 }

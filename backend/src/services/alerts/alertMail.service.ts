@@ -1,57 +1,87 @@
-import type { AlertType } from "@core/rules/alertKinds"
+import { REPLY_TYPES } from "@core/rules/alertKinds"
 
 import type { Context } from "../../context"
-import { MailError } from "../../gateways/mail.gateway"
 import { renderMail } from "../../gateways/mailLayout"
-import { claim, type Claimed } from "./alertMail.queries"
-import { markReceived } from "./alerts.service"
+import { unreadPreviews } from "../chat/previews.service"
+import { transact } from "../shared/transaction"
+import { readShifts } from "../shifts/shifts.queries"
+import { holdMailbox, type WaitingAlert, waitingAlerts } from "./alertMail.queries"
+import { composeAlertMail, type CurrentState } from "./alertMailText"
+import { attemptMail, isFinal, type MailOutcome, retryAt } from "./mailAttempt"
+import { recordAnnouncedOffers } from "./offerUpdates.queries"
+import { summariseReplies } from "./replySummary.service"
+import { unsubscribeUrl } from "./unsubscribe.service"
 
-/** A run stops taking more after this long, so that shutting down never waits on a backlog. */
-const RUN_FOR_MS = 3000
+const MAX_MESSAGES_QUOTED = 5
 
-const SUBJECTS: Partial<Record<AlertType, string>> = {
-  offer: "Shift offer",
-  confirmed: "You are booked",
-  notSelected: "Not selected",
-  changed: "Shift changed",
-  cancelled: "Booking cancelled",
-  return: "Timesheet returned",
-  reminder: "Reminder to submit your hours",
-}
-
-/** False when the mail should be tried again. */
-async function deliver(
-  ctx: Context,
-  { id, type, text, orgName, title, to }: Claimed,
-): Promise<boolean> {
-  try {
-    if (to) {
-      const subject = `${SUBJECTS[type] ?? "Update"}${title ? `: ${title}` : ""} (${orgName})`
-      const paragraphs = [
-        `From ${orgName}:`,
-        text,
-        `Open the Shift Timesheet app, or go to ${ctx.config.publicUrl}`,
-        "To stop these emails, turn notifications off in Profile.",
-      ]
-      await ctx.mail.send(renderMail({ to, subject, paragraphs }))
-    }
-  } catch (err) {
-    const isFinal = err instanceof MailError && err.reason === "refused"
-    ctx.log.warn(
-      { err, alertId: id },
-      isFinal ? "an alert's mail was refused" : "an alert's mail will be retried",
-    )
-    if (!isFinal) return false
+async function readCurrentState(
+  { db, clock }: Context,
+  alerts: WaitingAlert[],
+): Promise<CurrentState> {
+  const shiftIdsOf = (some: WaitingAlert[]): string[] => [
+    ...new Set(some.flatMap(({ shiftId }) => shiftId ?? [])),
+  ]
+  const shifts = await readShifts(db, clock.now(), shiftIdsOf(alerts))
+  const replies = alerts.filter(({ type }) => REPLY_TYPES.includes(type))
+  const conversations: CurrentState["conversations"] = new Map()
+  for (const { userId, refId } of alerts.filter(({ type }) => type === "message")) {
+    conversations.set(refId, await unreadPreviews(db, userId, refId, MAX_MESSAGES_QUOTED))
   }
-  await markReceived(ctx.db, [id])
-  return true
+  return {
+    shifts: new Map(shifts.map((shift) => [shift.id, shift])),
+    replies: await summariseReplies(db, clock.now(), shiftIdsOf(replies)),
+    conversations,
+  }
 }
 
-/** Mails the alerts that no open app received. No transaction is held while mail is sent. */
-export async function mailAlerts(ctx: Context): Promise<void> {
-  const stopAt = performance.now() + RUN_FOR_MS
-  do {
-    const done = await Promise.all((await claim(ctx)).map((alert) => deliver(ctx, alert)))
-    if (!done.includes(true)) return
-  } while (performance.now() < stopAt)
+function recordMailed(
+  ctx: Context,
+  userId: string,
+  alerts: WaitingAlert[],
+  { shifts }: CurrentState,
+): Promise<void> {
+  return transact(ctx, async (tx, now) => {
+    await tx.notification.updateMany({
+      where: { id: { in: alerts.map(({ id }) => id) } },
+      data: { emailDueAt: null, emailedAt: now },
+    })
+    const hadOffers = alerts.some(({ type }) => type === "offer")
+    await tx.alertMailbox.updateMany({
+      where: { userId },
+      data: { heldUntil: null, failures: 0, ...(hadOffers && { offersEmailedAt: now }) },
+    })
+    await recordAnnouncedOffers(
+      tx,
+      alerts.map((alert) => ({ ...alert, shiftVersion: shifts.get(alert.refId)?.version ?? null })),
+    )
+  })
+}
+
+/**
+ * Sends one person one mail of everything that waits for them, written as things stand now. Their
+ * mailbox is held meanwhile, so their mails keep their order, and a crash delays one but loses none.
+ */
+export async function mailAlertsTo(ctx: Context, userId: string): Promise<MailOutcome> {
+  const { db, clock, config } = ctx
+  const mailbox = await holdMailbox(db, clock.now(), userId, retryAt(clock.now()))
+  if (!mailbox) return "skipped"
+  const alerts = await waitingAlerts(db, clock.now(), userId)
+  const due = alerts.find(({ emailDueAt }) => emailDueAt <= clock.now())
+  if (!due) {
+    await db.alertMailbox.updateMany({ where: { userId }, data: { heldUntil: null } })
+    return "skipped"
+  }
+
+  const state = await readCurrentState(ctx, alerts)
+  const draft = composeAlertMail(alerts, state, config.publicUrl, unsubscribeUrl(ctx, userId))
+  const outcome = draft
+    ? await attemptMail(ctx, renderMail({ to: due.address, ...draft }), { userId })
+    : "skipped"
+  if (outcome === "skipped" || isFinal(outcome)) await recordMailed(ctx, userId, alerts, state)
+  else {
+    const { failures } = mailbox
+    const data = { failures: failures + 1, heldUntil: retryAt(clock.now(), failures, outcome) }
+    await db.alertMailbox.updateMany({ where: { userId }, data })
+  }
+  return outcome
 }
