@@ -14,6 +14,8 @@ import {
 } from "./alertConditions.queries"
 import { MAIL_TIMINGS, PUSH_AFTER_MS, SAME_CONVERSATION_GAP_MS } from "./alertTimings"
 
+export { VISIBLE_ALERTS }
+
 export interface AlertDraft {
   orgId: string
   /** The people to tell, or the organisation's active managers other than `actorId`. */
@@ -57,7 +59,7 @@ function recipientsOf(
           max(replaced."emailedAt") + interval '1 millisecond' * ${SAME_CONVERSATION_GAP_MS}::int)) AS "dueAt"
       FROM "ConversationMember" cm
       LEFT JOIN replaced ON replaced."userId" = cm."userId" AND NOT replaced.read
-      WHERE cm."conversationId" = ${refId}::uuid AND cm."userId" IN (${ids}) AND NOT cm.muted
+      WHERE cm."conversationId" = ${refId}::uuid AND cm."userId" IN (${ids})
       GROUP BY cm."userId")`
 }
 

@@ -6,7 +6,6 @@ import type { Tx } from "../../database/client"
 import { announce, publish } from "../../realtime/signals"
 import { type AlertDraft, insertAlerts } from "./alerts.queries"
 
-export { VISIBLE_ALERTS } from "./alertConditions.queries"
 export type { AlertDraft }
 
 const NOT_TO_SEND = { emailDueAt: null, pushDueAt: null }
