@@ -5,6 +5,8 @@ import { api } from "@/services/api/api"
 import { callRoutes } from "@/services/api/callRoutes"
 import { asFailure } from "@/services/api/failure"
 import type { Gateways } from "@/services/gateways/gateways"
+import { offerUpdates } from "@/services/live/offerUpdates"
+import { rereads } from "@/services/live/rereads"
 import { keepForOffline } from "@/services/offline/savedQueries"
 
 import { reducer } from "./reducer"
@@ -43,7 +45,7 @@ export function createRuntime(gateways: Gateways): Runtime {
         thunk: { extraArgument: gateways },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(callRoutes, rememberMe, keepForOffline, api.middleware),
+      }).concat(callRoutes, rereads, offerUpdates, rememberMe, keepForOffline, api.middleware),
     // The default waits for an animation frame, which a hidden page never gets.
     enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
   })

@@ -11,6 +11,7 @@ import { type Job, schedule } from "./jobs/schedule"
 import { type Gateways, openContext } from "./openContext"
 import { codeOf, OperatorError, reasonOf } from "./operatorError"
 import { attachSockets } from "./realtime/sockets"
+import { watchClock } from "./services/shared/clockWatch"
 import { loadZoneRules } from "./zoneRules"
 
 /** How long requests under way get to finish. Docker sends SIGKILL after 10 s. */
@@ -72,6 +73,8 @@ export async function startServer(
   }
   try {
     const ctx = await openContext({ ...config }, database, overrides)
+    const toRun = overrides.jobs ?? allJobs
+    if (toRun.some(({ irreversible }) => irreversible)) await watchClock(ctx)
     const limits = { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_MS }
     const http = createServer(limits, createApp(ctx)).setTimeout(SILENCE_MS)
     const drain = drainable(http)
@@ -79,12 +82,13 @@ export async function startServer(
     // With PORT=0 the default address is known only now.
     if (config.publicUrl === listeningUrl(config.host, 0)) ctx.config.publicUrl = url
     const sockets = attachSockets(ctx, http)
-    const jobs = schedule(ctx, overrides.jobs ?? allJobs)
+    const jobs = schedule(ctx, toRun)
 
     let closing: Promise<void> | undefined
     const close = async (): Promise<void> => {
       await Promise.all([drain(), sockets.close(), jobs.stop()])
       await ctx.mail.close()
+      ctx.push.close()
       await closeDatabase()
     }
     return { url, ctx, close: () => (closing ??= close()) }

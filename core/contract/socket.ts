@@ -3,6 +3,8 @@ import { z } from "zod"
 import { alert } from "./alerts"
 import { chatClientFrames, chatServerFrames } from "./chat"
 import { errorDetail } from "./errors"
+import { offer } from "./offers"
+import { shift } from "./shifts"
 
 export const SOCKET_PATH = "/api/socket"
 
@@ -23,10 +25,18 @@ export const TOPICS = [
   "conversations",
   "alerts",
   "devices",
+  "invitations",
+  "payRuns",
+  "alertSettings",
 ] as const
 export type Topic = (typeof TOPICS)[number]
 
-const helloFrame = z.object({ type: z.literal("hello"), token: z.string().max(256) })
+const helloFrame = z.object({
+  type: z.literal("hello"),
+  token: z.string().max(256),
+  /** The last `synced` frame's cursor, or null to start receiving those frames. */
+  since: z.string().max(64).nullable().optional(),
+})
 
 export const clientFrame = z.discriminatedUnion("type", [
   helloFrame,
@@ -36,13 +46,38 @@ export const clientFrame = z.discriminatedUnion("type", [
 export type ClientFrame = z.input<typeof clientFrame>
 
 export const serverFrame = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("ready") }),
+  /** With `resumed`, whatever changed since the cursor follows. Without, read everything again. */
+  z.object({ type: z.literal("ready"), resumed: z.literal(true).optional() }),
+  /** Every change up to this cursor has been sent. */
+  z.object({ type: z.literal("synced"), cursor: z.string() }),
   z.object({ type: z.literal("pong") }),
   /** Carries no data: the client reads those topics again, as whoever it now is. */
-  z.object({ type: z.literal("data.changed"), topics: z.array(z.enum(TOPICS)) }),
-  z.object({ type: z.literal("notification.new"), notification: alert }),
+  z.object({
+    type: z.literal("data.changed"),
+    topics: z.array(z.enum(TOPICS)),
+    /** When given, what belongs to any other single shift has not changed. */
+    shiftIds: z.array(z.string()).optional(),
+    /** Many were told, so each should read at a random moment within this time. */
+    withinMs: z.number().optional(),
+  }),
+  /** A shift that was offered to this person, and their own offer, as both are now. */
+  z.object({ type: z.literal("shift.changed"), shift, offer, offersToAnswer: z.number() }),
+  /** Someone else took or gave up a place, and nothing more changed. */
+  z.object({
+    type: z.literal("shift.places"),
+    shiftId: z.string(),
+    filled: z.number(),
+    placesLeft: z.number(),
+  }),
+  z.object({
+    type: z.literal("notification.new"),
+    notification: alert,
+    /** It takes the place of an unread alert, so the number unread stays the same. */
+    replacesUnread: z.boolean().optional(),
+  }),
   /** `clientId` is that of the refused frame, when it had one. */
   z.object({ type: z.literal("error"), error: errorDetail, clientId: z.string().optional() }),
   ...chatServerFrames,
 ])
 export type ServerFrame = z.output<typeof serverFrame>
+export type FrameOf<Type extends ServerFrame["type"]> = Extract<ServerFrame, { type: Type }>

@@ -3,6 +3,7 @@ import type {
   InfiniteQueryDefinition,
   MutationDefinition,
   QueryDefinition,
+  TagDescription,
 } from "@reduxjs/toolkit/query"
 
 import type { Page } from "@core/contract/common"
@@ -21,6 +22,22 @@ interface EndpointOptions {
   saved?: boolean
 }
 
+/** The tag id of every read that is not about one shift. */
+export const ANY_SHIFT = "any"
+
+/**
+ * A read of one shift is tagged with its id, so that a change to another leaves it alone. The path
+ * is a tag too, by which one route can be read again without the rest of its topic.
+ */
+function tagsOf(route: Route, shows: readonly Topic[], args: object): TagDescription<Topic>[] {
+  const isOneShift = typeof route.access === "object" && route.access.on === "shift"
+  const id = isOneShift ? (args as { params: { id: string } }).params.id : ANY_SHIFT
+  return shows.flatMap((type) => [
+    { type, id },
+    { type, id: route.path },
+  ])
+}
+
 // RTK's option types cannot be resolved while the route is still generic, so each helper builds on
 // plain types and states the route's own in its signature.
 
@@ -33,7 +50,7 @@ export function queryEndpoint<R extends Route>(
 ): QueryDefinition<RouteArgs<R>, RouteQuery, Topic, ReplyOf<R>, "api"> {
   return build.query<unknown, object>({
     query: (args) => ({ route, args }),
-    providesTags: shows,
+    providesTags: (_data, _error, args) => tagsOf(route, shows, args),
     extraOptions: { saved },
   }) as never
 }
@@ -51,13 +68,14 @@ export function pagedEndpoint<R extends Route>(
       route,
       args: { ...queryArg, query: { ...queryArg.query, cursor: pageParam ?? undefined } },
     }),
-    providesTags: shows,
+    providesTags: (_data, _error, args) => tagsOf(route, shows, args),
     extraOptions: { saved },
   }) as never
 }
 
 /** Bad input and waits change nothing. Any other failure may mean that what is shown is old. */
-function mayHaveChanged(error: Failure | undefined): boolean {
+export function mayHaveChanged(error: Failure | undefined): boolean {
+  if (error?.unconfirmed) return true
   return !error || !(error.status === 422 || error.status === 429 || error.kind === "offline")
 }
 

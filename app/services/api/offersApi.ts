@@ -9,10 +9,12 @@ const WORK = ["shifts", "offers", "bookings"] as const
 export const offersApi = api.injectEndpoints({
   endpoints: (build) => ({
     ownOfferPages: pagedEndpoint(build, offerRoutes.listOwnOffers, ["offers"]),
-    acceptOffer: mutationEndpoint(build, offerRoutes.acceptOffer, WORK),
+    offerPages: pagedEndpoint(build, offerRoutes.listAllOwnOffers, ["offers"]),
+    // In a rush, reads after each accept would slow the next. `offerUpdates` makes the fewest.
+    acceptOffer: mutationEndpoint(build, offerRoutes.acceptOffer, []),
     markAvailable: mutationEndpoint(build, offerRoutes.markAvailable, WORK),
     declineOffer: mutationEndpoint(build, offerRoutes.declineOffer, WORK),
   }),
 })
 
-export const { useOwnOfferPagesInfiniteQuery } = offersApi
+export const { useOfferPagesInfiniteQuery, useOwnOfferPagesInfiniteQuery } = offersApi

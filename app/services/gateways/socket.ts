@@ -13,7 +13,7 @@ export interface SocketGateway {
   isReady(): boolean
   /** False when the frame could not be sent. Nothing is queued. */
   send(frame: ClientFrame): boolean
-  /** Every server frame. `ready` marks each connection, after which to catch up. */
+  /** Every server frame. `ready` marks each connection, and says whether it resumed the last. */
   subscribe(listener: (frame: ServerFrame) => void): Stop
   onDrop(listener: (drop: SocketDrop) => void): Stop
 }
@@ -30,6 +30,8 @@ export function createSocket(open: () => WebSocket): SocketGateway {
   let socket: WebSocket | undefined
   let ready = false
   let failures = 0
+  /** Where the last connection had got to, from which the next with the same token resumes. */
+  let synced: { token: string | null; cursor: string } | undefined
   let timer: ReturnType<typeof setTimeout> | undefined
 
   function after(ms: number, action: () => void): void {
@@ -72,7 +74,8 @@ export function createSocket(open: () => WebSocket): SocketGateway {
     const opened = open()
     socket = opened
     after(ANSWER_WITHIN_MS, dropped)
-    opened.onopen = () => opened.send(JSON.stringify({ type: "hello", token }))
+    const since = synced?.token === token ? synced.cursor : null
+    opened.onopen = () => opened.send(JSON.stringify({ type: "hello", token, since }))
     opened.onclose = ({ code }) => dropped(code)
     opened.onmessage = ({ data }) => {
       const frame = JSON.parse(data as string) as ServerFrame
@@ -80,6 +83,7 @@ export function createSocket(open: () => WebSocket): SocketGateway {
         ready = true
         failures = 0
       }
+      if (frame.type === "synced") synced = { token, cursor: frame.cursor }
       if (ready) watchForSilence()
       frames.emit(frame)
     }

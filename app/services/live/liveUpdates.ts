@@ -1,37 +1,39 @@
-import { api } from "@/services/api/api"
 import { callRoute } from "@/services/api/client"
+import { asFailure, isRetryable } from "@/services/api/failure"
 import { connectionLost, selectIsOffline, serverReached } from "@/store/connectionSlice"
 import { selectToken } from "@/store/sessionSlice"
 import { restoreSession } from "@/store/sessionThunks"
-import type { Service } from "@/store/types"
+import type { RootState, Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
 import { accountRoutes } from "@core/contract/account"
 import { healthRoutes } from "@core/contract/health"
 import { type ServerFrame, type Topic, TOPICS } from "@core/contract/socket"
 
+import { addAlert } from "./alertPatches"
+import { offerNewsArrived } from "./offerUpdates"
+import { rereadRequested, rereadsStopped, someTimeWithin } from "./rereads"
+
 const PROBE_EVERY_MS = 3000
 /** Some proxies let requests through and block sockets. */
 const WITHOUT_SOCKET_EVERY_MS = 30_000
-/** Two hundred people answering one offer cost a manager's app a few reads, not two hundred. */
-const GATHER_MS = 400
+/** Once the server can be reached again, the socket has this long to say what was missed. */
+const AWAIT_SOCKET_MS = 5000
 
-/** Keeps the socket open while the app is in use, and reads again whatever it says has changed. */
+/** The topics of the reads that failed for want of a server, and so show old replies or none. */
+function failedTopics({ api: { queries, provided } }: RootState): Topic[] {
+  return Object.entries(queries)
+    .filter(([, entry]) => entry?.error && isRetryable(asFailure(entry.error)))
+    .flatMap(([key]) => provided.keys[key as never] ?? [])
+    .map(({ type }) => type as Topic)
+}
+
+/** Keeps the socket open while the app is in use, and the cache in step with what it says. */
 export const liveUpdates: Service = (store, { socket, network, lifecycle, push }) => {
-  const changed = new Set<Topic>()
-  let gathering: ReturnType<typeof setTimeout> | undefined
   let probing: ReturnType<typeof setInterval> | undefined
+  let awaitingSocket: ReturnType<typeof setTimeout> | undefined
 
-  /** The first change is read at once, and any that follow it closely are read together. */
   function refresh(topics: readonly Topic[]): void {
-    topics.forEach((topic) => changed.add(topic))
-    if (gathering !== undefined || changed.size === 0) return
-    gathering = setTimeout(() => {
-      gathering = undefined
-      refresh([])
-    }, GATHER_MS)
-    const due = [...changed]
-    changed.clear()
-    store.dispatch(api.util.invalidateTags(due))
+    store.dispatch(rereadRequested({ topics }))
   }
 
   function connect(): void {
@@ -48,19 +50,36 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
     if (isReachable && !socket.isReady()) refresh(TOPICS)
   }, WITHOUT_SOCKET_EVERY_MS)
 
+  function onReady(hasResumed: boolean): void {
+    if (selectIsOffline(store.getState())) store.dispatch(serverReached())
+    clearTimeout(awaitingSocket)
+    refresh(hasResumed ? failedTopics(store.getState()) : TOPICS)
+  }
+
   function onFrame(frame: ServerFrame): void {
-    if (frame.type === "data.changed") refresh(frame.topics)
-    if (frame.type === "notification.new") refresh(["alerts"])
-    if (frame.type === "message.new") refresh(["conversations"])
-    if (frame.type === "ready") {
-      if (selectIsOffline(store.getState())) store.dispatch(serverReached())
-      else refresh(TOPICS)
+    if (frame.type === "ready") onReady(frame.resumed === true)
+    if (frame.type === "data.changed") {
+      const { topics, shiftIds, withinMs } = frame
+      store.dispatch(rereadRequested({ topics, shiftIds, afterMs: someTimeWithin(withinMs) }))
     }
+    if (frame.type === "shift.changed" || frame.type === "shift.places") {
+      store.dispatch(offerNewsArrived(frame))
+    }
+    if (frame.type === "notification.new")
+      store.dispatch(addAlert(frame.notification, frame.replacesUnread))
+    if (frame.type === "message.new") refresh(["conversations"])
+  }
+
+  function onBackOnline(): void {
+    connect()
+    if (socket.isReady()) refresh(failedTopics(store.getState()))
+    else awaitingSocket = setTimeout(() => refresh(TOPICS), AWAIT_SOCKET_MS)
   }
 
   const stop = stopAll(
     socket.subscribe(onFrame),
-    push.onReceive(() => refresh(["alerts"])),
+    // While the socket is open, it has brought the same alert.
+    push.onReceive(() => socket.isReady() || refresh(["alerts"])),
     socket.onDrop(({ deadToken }) => {
       // The 401 that this earns signs out, with the server's own reason.
       if (deadToken) void store.dispatch(callRoute(accountRoutes.readMe, {}))
@@ -69,12 +88,9 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
     watch(store, selectToken, connect),
     watch(store, selectIsOffline, (offline) => {
       clearInterval(probing)
-      if (offline) {
-        probing = setInterval(probe, PROBE_EVERY_MS)
-        return
-      }
-      connect()
-      refresh(TOPICS)
+      clearTimeout(awaitingSocket)
+      if (offline) probing = setInterval(probe, PROBE_EVERY_MS)
+      else onBackOnline()
     }),
     network.onChange((online) => {
       if (online) return probe()
@@ -88,7 +104,8 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
       if (active) refresh(TOPICS)
     }),
     () => {
-      clearTimeout(gathering)
+      store.dispatch(rereadsStopped())
+      clearTimeout(awaitingSocket)
       clearInterval(probing)
       clearInterval(polling)
       socket.connectAs(null)

@@ -33,6 +33,10 @@ export function isDeadlock(error: unknown): boolean {
   return hasMark(error, /^(P2034|40P01|40001)$/)
 }
 
+export function isDatabaseFull(error: unknown): boolean {
+  return hasMark(error, /^53100$/)
+}
+
 /** The code that the pool gives to every failure to reach or keep a connection. */
 export const CONNECTION_LOST = "DATABASE_CONNECTION_LOST"
 

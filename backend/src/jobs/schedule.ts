@@ -1,8 +1,12 @@
 import type { Context } from "../context"
+import { isDiskFull } from "../disk"
+import { clockIsInDoubt } from "../services/shared/clockWatch"
 
 export interface Job {
   name: string
   everyMs: number
+  /** What it does cannot be undone, so it holds off while the clock is in doubt. */
+  irreversible?: boolean
   /** Every node runs it, so work that must happen once has to be claimed in the database. */
   run(ctx: Context): Promise<unknown>
 }
@@ -19,9 +23,11 @@ export function schedule(ctx: Context, jobs: Job[]): { stop(): Promise<void> } {
   async function runOnce(job: Job): Promise<void> {
     let wait = job.everyMs
     try {
-      await job.run(ctx)
+      if (job.irreversible && clockIsInDoubt(ctx)) wait = Math.min(wait, RETRY_MS)
+      else await job.run(ctx)
     } catch (err) {
-      ctx.log.error({ err, job: job.name }, "A job failed and will run again")
+      if (isDiskFull(err)) ctx.log.error({ job: job.name }, "A job could not run: disk full")
+      else ctx.log.error({ err, job: job.name }, "A job failed and will run again")
       wait = Math.min(wait, RETRY_MS)
     }
     if (!stopped) timers.set(job, setTimeout(begin, wait, job))

@@ -17,12 +17,13 @@ function ownedRow(table: "Offer" | "Booking" | "Timesheet"): Lookup {
 }
 
 /** For each kind of record: whose organisation it is in, and whether it is the caller's own. */
-const LOOKUPS: Record<Exclude<Subject, "org">, Lookup> = {
+const LOOKUPS: Record<Exclude<Subject, "org"> | "payRun", Lookup> = {
   jobRole: (id) => Prisma.sql`SELECT "orgId", false AS own FROM "JobRole" WHERE id = ${id}::uuid`,
   shift: (id, userId) => Prisma.sql`
     SELECT "orgId", EXISTS (
       SELECT FROM "Offer" WHERE "shiftId" = s.id AND "userId" = ${userId}::uuid) AS own
     FROM "Shift" s WHERE id = ${id}::uuid`,
+  payRun: (id) => Prisma.sql`SELECT "orgId", false AS own FROM "PayRun" WHERE id = ${id}::uuid`,
   offer: ownedRow("Offer"),
   booking: ownedRow("Booking"),
   timesheet: ownedRow("Timesheet"),

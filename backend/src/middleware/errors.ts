@@ -11,7 +11,10 @@ export const MAX_BODY_KB = 256
 function clientFault(error: unknown): Refusal | null {
   const status = error instanceof Error && "status" in error ? Number(error.status) : 500
   if (!(status >= 400 && status < 500)) return null
-  if (status === 413) return tooLarge(`A request can be at most ${MAX_BODY_KB} KB`)
+  if (status === 413) {
+    const { limit = MAX_BODY_KB * 1024 } = error as { limit?: number }
+    return tooLarge(`A request can be at most ${limit / 1024} KB`)
+  }
   if (status === 404) return notFound()
   if (error instanceof URIError)
     return invalid("bad_address", "The address is not properly encoded")

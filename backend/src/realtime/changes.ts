@@ -1,36 +1,66 @@
 import type { Topic } from "@core/contract/socket"
 
-import type { Context } from "../context"
-import type { Hub } from "./hub"
-import type { Change } from "./signals"
+import type { Tx } from "../database/client"
+import { GROUP_KINDS, type GroupKind, selectGroups } from "./audiences.queries"
+import { type Hub, spreadFor } from "./hub"
 
-/** Sends each affected user one `data.changed`, however many changes touched them. */
-export async function deliverChanges({ db }: Context, hub: Hub, changes: Change[]): Promise<void> {
-  const named = (part: "managersOf" | "membersOf" | "offeredShift"): string[] => [
-    ...new Set(changes.flatMap((change) => change[part] ?? [])),
-  ]
-  const groups = await db.$queryRaw<{ part: string; id: string; userIds: string[] }[]>`
-    SELECT part, id, array_agg("userId"::text) AS "userIds" FROM (
-      SELECT 'managersOf' AS part, "orgId" AS id, "userId" FROM "Membership"
-      WHERE "orgId" = ANY (${named("managersOf")}::uuid[]) AND role = 'manager' AND active
-      UNION ALL
-      SELECT 'membersOf', "orgId", "userId" FROM "Membership"
-      WHERE "orgId" = ANY (${named("membersOf")}::uuid[])
-      UNION ALL
-      SELECT 'offeredShift', "shiftId", "userId" FROM "Offer"
-      WHERE "shiftId" = ANY (${named("offeredShift")}::uuid[])
-    ) audience GROUP BY part, id`
+/** A `Change`, or one that delivery has worked out from another kind of signal. */
+export interface Reread extends Partial<Record<GroupKind, string>> {
+  topics: Topic[]
+  userIds?: string[]
+  /** Of the records that belong to one shift, only this shift's have changed. */
+  shiftId?: string
+}
 
-  const topicsByUser = new Map<string, Set<Topic>>()
-  for (const change of changes) {
-    const reached = groups.filter(({ part, id }) => change[part as keyof Change] === id)
-    for (const userId of [change, ...reached].flatMap(({ userIds }) => userIds ?? [])) {
-      const topics = topicsByUser.get(userId) ?? new Set()
-      change.topics.forEach((topic) => topics.add(topic))
-      topicsByUser.set(userId, topics)
+interface Gathered {
+  userId: string
+  topics: Set<Topic>
+  shiftIds: Set<string> | undefined
+  isSpread: boolean
+}
+
+/** The ids of the people that each change is for, in one query. */
+export async function selectAudiences(db: Tx, rereads: Reread[]): Promise<string[][]> {
+  const named = GROUP_KINDS.map((kind) => [
+    kind,
+    [...new Set(rereads.flatMap((reread) => reread[kind] ?? []))],
+  ])
+  const groups = await selectGroups(db, Object.fromEntries(named))
+  return rereads.map((reread) => [
+    ...(reread.userIds ?? []),
+    ...GROUP_KINDS.flatMap((kind) => groups.get(`${kind}:${reread[kind]}`) ?? []),
+  ])
+}
+
+/** Sends each affected person a few `data.changed` frames, however many changes touched them. */
+export async function deliverRereads(db: Tx, hub: Hub, rereads: Reread[]): Promise<void> {
+  const audiences = await selectAudiences(db, rereads)
+  const frames = new Map<string, Gathered>()
+  for (const [index, { topics, shiftId }] of rereads.entries()) {
+    const audience = audiences[index]?.filter((userId) => hub.has(userId)) ?? []
+    const isSpread = spreadFor(audience.length) !== undefined
+    for (const userId of audience) {
+      const key = `${userId} ${isSpread} ${shiftId !== undefined}`
+      const frame = frames.get(key) ?? {
+        userId,
+        topics: new Set(),
+        shiftIds: shiftId ? new Set() : undefined,
+        isSpread,
+      }
+      topics.forEach((topic) => frame.topics.add(topic))
+      if (shiftId) frame.shiftIds?.add(shiftId)
+      frames.set(key, frame)
     }
   }
-  for (const [userId, topics] of topicsByUser) {
-    hub.send([userId], { type: "data.changed", topics: [...topics] })
+
+  // A long list of people arrives as several signals, so the spread is set by all of them together.
+  const spread = spreadFor([...frames.values()].filter(({ isSpread }) => isSpread).length)
+  for (const { userId, topics, shiftIds, isSpread } of frames.values()) {
+    hub.send([userId], {
+      type: "data.changed",
+      topics: [...topics],
+      shiftIds: shiftIds && [...shiftIds],
+      withinMs: isSpread ? spread : undefined,
+    })
   }
 }

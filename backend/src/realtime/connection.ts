@@ -11,8 +11,15 @@ import { identify } from "../services/shared/caller.service"
 import { PER_TOKEN, spend } from "../services/shared/limits"
 import { hashToken } from "../services/signIn/session.service"
 import { handleChatFrame } from "./chat.socket"
-import { CLOSE_RECONNECT } from "./delivery"
-import { type Connection, encodeFrame, type Hub, type OutgoingFrame, write } from "./hub"
+import type { Delivery } from "./delivery"
+import {
+  CLOSE_RECONNECT,
+  type Connection,
+  encodeFrame,
+  type Hub,
+  type OutgoingFrame,
+  write,
+} from "./hub"
 
 const HELLO_WITHIN_MS = 10_000
 const MAX_SOCKETS_PER_USER = 20
@@ -29,11 +36,16 @@ function readJson(data: RawData): unknown {
 }
 
 /** Serves one socket until it closes, a frame at a time so that messages keep their order. */
-export async function serveSocket(ctx: Context, hub: Hub, socket: WebSocket): Promise<void> {
+export async function serveSocket(
+  ctx: Context,
+  hub: Hub,
+  delivery: Delivery,
+  socket: WebSocket,
+): Promise<void> {
   let connection: Connection | undefined
   const reply = (frame: OutgoingFrame): void => write(socket, encodeFrame(frame))
 
-  async function greet(token: string): Promise<void> {
+  async function greet(token: string, since: string | null | undefined): Promise<void> {
     const { userId, sessionId, tokenHash } = await identify(ctx, hashToken(token))
     await spend(ctx, PER_TOKEN, sessionId)
     if (socket.readyState !== socket.OPEN) return
@@ -41,7 +53,8 @@ export async function serveSocket(ctx: Context, hub: Hub, socket: WebSocket): Pr
     oldest?.socket.close(CLOSE_POLICY, "too many sockets")
     connection = { socket, userId, sessionId, tokenHash }
     hub.add(connection)
-    reply({ type: "ready" })
+    reply({ type: "ready", resumed: since ? true : undefined })
+    if (since !== undefined) delivery.resume(connection, since || null)
     // A sign-out between the first look and joining the hub would otherwise go unnoticed.
     await identify(ctx, tokenHash)
   }
@@ -51,7 +64,7 @@ export async function serveSocket(ctx: Context, hub: Hub, socket: WebSocket): Pr
     const frame = validate(clientFrame, sent)
     if (!connection) {
       if (frame.type !== "hello") throw invalid("hello_first", "The first frame must be hello")
-      return greet(frame.token)
+      return greet(frame.token, frame.since)
     }
     if (frame.type === "hello") throw invalid("hello_twice", "This socket has already said hello")
     if (frame.type === "ping") return reply({ type: "pong" })

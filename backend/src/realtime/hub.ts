@@ -1,15 +1,20 @@
 import type { WebSocket } from "ws"
 import type { z } from "zod"
 
-import { serverFrame } from "@core/contract/socket"
+import { serverFrame, type Topic } from "@core/contract/socket"
 
 export type OutgoingFrame = z.input<typeof serverFrame>
+
+/** The standard close code that asks a client to connect again. */
+export const CLOSE_RECONNECT = 1012
 
 export interface Connection {
   socket: WebSocket
   userId: string
   sessionId: string
   tokenHash: string
+  /** Whether it asked for cursors, and has been sent all that it had missed. */
+  takesCursors?: boolean
 }
 
 /** Only the fields in the frame's schema leave the server. */
@@ -23,6 +28,18 @@ const MAX_BACKLOG_BYTES = 4 * 1024 * 1024
 export function write(socket: WebSocket, text: string): void {
   if (socket.bufferedAmount > MAX_BACKLOG_BYTES) socket.terminate()
   else socket.send(text)
+}
+
+/** This many can read at once without anyone noticing. */
+const SMALL_AUDIENCE = 25
+/** Beyond that, reads are spread so that about forty apps a second make them. */
+const SPREAD_MS_EACH = 25
+const LONGEST_SPREAD_MS = 60_000
+
+/** The `withinMs` of a `data.changed` frame that goes to this many people. */
+export function spreadFor(audience: number): number | undefined {
+  if (audience <= SMALL_AUDIENCE) return undefined
+  return Math.min(audience * SPREAD_MS_EACH, LONGEST_SPREAD_MS)
 }
 
 /** This node's signed-in sockets, by user. */
@@ -44,6 +61,15 @@ export class Hub {
     return this.byUser.size === 0
   }
 
+  /** How many people are connected. */
+  get size(): number {
+    return this.byUser.size
+  }
+
+  has(userId: string): boolean {
+    return this.byUser.has(userId)
+  }
+
   of(userId: string): Connection[] {
     return [...(this.byUser.get(userId) ?? [])]
   }
@@ -55,7 +81,17 @@ export class Hub {
   send(userIds: Iterable<string>, frame: OutgoingFrame): void {
     let text: string | undefined
     for (const userId of userIds) {
-      for (const { socket } of this.of(userId)) write(socket, (text ??= encodeFrame(frame)))
+      if (this.has(userId)) this.sendText(userId, (text ??= encodeFrame(frame)))
     }
+  }
+
+  sendText(userId: string, text: string): void {
+    for (const { socket } of this.byUser.get(userId) ?? []) write(socket, text)
+  }
+
+  /** Has these people read the topics again, spread in time if they are many. */
+  sendChange(userIds: string[], topics: Topic[]): void {
+    const reached = userIds.filter((userId) => this.has(userId))
+    this.send(reached, { type: "data.changed", topics, withinMs: spreadFor(reached.length) })
   }
 }

@@ -6,8 +6,8 @@ import { SOCKET_PATH } from "@core/contract/socket"
 
 import type { Context } from "../context"
 import { serveSocket } from "./connection"
-import { CLOSE_RECONNECT, dropEnded, startDelivery } from "./delivery"
-import { Hub } from "./hub"
+import { dropEnded, startDelivery } from "./delivery"
+import { CLOSE_RECONNECT, Hub } from "./hub"
 
 const MAX_FRAME_BYTES = 64 * 1024
 const HEARTBEAT_MS = 30_000
@@ -27,7 +27,7 @@ export function attachSockets(ctx: Context, server: Server): { close(): Promise<
   server.on("upgrade", (request, stream, head) => {
     sockets.handleUpgrade(request, stream, head, (socket) => {
       socket.on("pong", () => silent.delete(socket))
-      const served = serveSocket(ctx, hub, socket).finally(() => serving.delete(served))
+      const served = serveSocket(ctx, hub, delivery, socket).finally(() => serving.delete(served))
       serving.add(served)
     })
   })

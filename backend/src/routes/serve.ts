@@ -1,12 +1,14 @@
 import { createHash, randomUUID } from "node:crypto"
 import { promisify } from "node:util"
 
-import express, { type Request, type RequestHandler } from "express"
+import express, { type Request, type RequestHandler, type Response } from "express"
 
+import { version } from "../../../package.json"
 import type { Context } from "../context"
 import { authorise, pathId } from "../middleware/authorise"
 import { addressOf } from "../middleware/clientAddress"
 import { MAX_BODY_KB } from "../middleware/errors"
+import { readQueueOf, yieldsToWrites } from "../middleware/readQueue"
 import { validate } from "../middleware/validate"
 import { invalid, Refusal } from "../refusal"
 import { type Caller, identify } from "../services/shared/caller.service"
@@ -15,9 +17,6 @@ import { hashToken } from "../services/signIn/session.service"
 import type { Endpoint } from "./handle"
 
 const MAX_KEY_LENGTH = 255
-
-// No route trusts a cookie, so a body is read as JSON whatever type the client gave it.
-const readJson = promisify(express.json({ limit: `${MAX_BODY_KB}kb`, type: () => true }))
 
 async function authenticate(ctx: Context, req: Request): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? "")?.[1] ?? ""
@@ -45,9 +44,11 @@ function idFrom(parts: unknown[]): string {
 
 /** Authenticates, authorises and validates, in that order, then runs the endpoint. */
 export function serve(ctx: Context, { route, run }: Endpoint): RequestHandler {
-  const { access } = route
-  return async (req, res) => {
-    res.setHeader("Cache-Control", "no-store")
+  const { access, maxBodyKb = MAX_BODY_KB } = route
+  // No route trusts a cookie, so a body is read as JSON whatever type the client gave it.
+  const readJson = promisify(express.json({ limit: `${maxBodyKb}kb`, type: () => true }))
+
+  async function respond(req: Request, res: Response): Promise<void> {
     if (access === "public") await spend(ctx, PER_ADDRESS, addressOf(req))
     const caller = access === "public" ? undefined : await authenticate(ctx, req)
 
@@ -72,7 +73,17 @@ export function serve(ctx: Context, { route, run }: Endpoint): RequestHandler {
     const call = { ctx, caller, membership, orgId, params, query, body, newId, idempotencyKey }
     const answer = await run({ ...call, req, res })
     if (route.download) return
+    res.setHeader("Server-Time", ctx.clock.now().getTime())
     res.setHeader("Content-Type", "application/json; charset=utf-8")
     res.end(JSON.stringify(route.reply.parse(answer ?? {})))
+  }
+
+  return (req, res) => {
+    res.setHeader("Cache-Control", "no-store")
+    res.setHeader("Server-Release", version)
+    res.setHeader("Server-Time", ctx.clock.now().getTime())
+    return yieldsToWrites(route)
+      ? readQueueOf(ctx).run(() => (res.destroyed ? undefined : respond(req, res)))
+      : respond(req, res)
   }
 }

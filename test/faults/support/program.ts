@@ -22,6 +22,7 @@ export function launch(args: string[], env: Env, program = BUILT) {
       PORT: "0",
       RATE_LIMIT_SCALE: "1000",
       MAIL_PER_MINUTE: "60000",
+      NEW_ORGANISATIONS: "anyone",
       ...env,
     },
   })

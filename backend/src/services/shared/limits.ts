@@ -1,6 +1,7 @@
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible"
 
 import { waitInWords } from "@core/rules/text"
+import { DAY_MS } from "@core/rules/time"
 
 import type { Context } from "../../context"
 import { perNode } from "../../perNode"
@@ -27,6 +28,9 @@ export const PER_ADDRESS: Limit = { name: "address", points: 1500, ...perMinute 
 /** A node reports its count in this many steps, so that most requests cost no write. */
 const REPORTS_PER_LIMIT = 50
 
+/** The nodes' clocks may differ by this much. */
+const CLOCK_SLACK_SECONDS = 5
+
 interface Counter {
   local: RateLimiterMemory
   shared: RateLimiterPostgres
@@ -40,7 +44,10 @@ function createCounter({ config, db }: Context, limit: Limit): Counter {
   const options = { keyPrefix: limit.name, points, duration: limit.seconds }
   const query = async ({ text, values }: { text: string; values: unknown[] }): Promise<object> => {
     const rows = await db.$queryRawUnsafe<{ points: number; expire: bigint }[]>(text, ...values)
-    return { rows: rows.map((row) => ({ ...row, expire: Number(row.expire) })) }
+    return {
+      rowCount: rows.length,
+      rows: rows.map((row) => ({ ...row, expire: Number(row.expire) })),
+    }
   }
   return {
     local: new RateLimiterMemory(options),
@@ -72,6 +79,11 @@ export async function spend(ctx: Context, limit: Limit, key: string): Promise<vo
   } catch (refused) {
     if (!(refused instanceof RateLimiterRes)) throw refused
     const seconds = Math.max(refused.msBeforeNext, 1) / 1000
+    // A window longer than the rule was opened while the clock was ahead, so it starts afresh.
+    if (seconds > limit.seconds + CLOCK_SLACK_SECONDS) {
+      await Promise.all([local.delete(key), shared.delete(key)])
+      return spend(ctx, limit, key)
+    }
     await local.block(key, seconds)
     throw tooMany("rate_limited", `${limit.message} Try again in ${waitInWords(seconds)}.`, seconds)
   }
@@ -81,4 +93,15 @@ export async function spend(ctx: Context, limit: Limit, key: string): Promise<vo
 export async function refund(ctx: Context, limit: Limit, key: string): Promise<void> {
   const { local, shared } = counterFor(ctx, limit)
   await Promise.all([local.reward(key), shared.reward(key)])
+}
+
+/**
+ * Keys hold people's ids and addresses, so they go when their window ends. The limiter keeps the
+ * system's time, and no window is longer than a day unless that was ahead.
+ */
+export async function sweepLimits({ db }: Context): Promise<void> {
+  const now = Date.now()
+  await db.rateWindow.deleteMany({
+    where: { OR: [{ expire: { lte: now } }, { expire: { gt: now + DAY_MS } }, { expire: null }] },
+  })
 }
