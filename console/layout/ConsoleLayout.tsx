@@ -30,7 +30,7 @@ export function ConsoleLayout({
     main.current?.scrollTo(0, 0)
     return () => void (document.title = "Shift Timesheet")
   }, [title])
-  const focusPage = (): void => main.current?.focus()
+  const focusPage = (): void => main.current?.focus({ preventScroll: true })
   const { goBack: onBack } = useAddress()
 
   return (

@@ -4,7 +4,7 @@ import type { Action } from "../rules/permissions"
 
 /** The kind of record that a route's `:id` names. Its organisation decides the caller's role. */
 export type Subject =
-  "org" | "jobRole" | "shift" | "offer" | "booking" | "timesheet" | "conversation"
+  "org" | "jobRole" | "shift" | "offer" | "booking" | "timesheet" | "conversation" | "payRun"
 
 export interface Guard {
   action: Action

@@ -67,7 +67,7 @@ function useOrSavedRow<Data, Endpoint extends List>(
 }
 
 const { upcomingPages, bookingPages, hoursDuePages } = bookingsApi.endpoints
-const { ownOfferPages } = offersApi.endpoints
+const { offerPages } = offersApi.endpoints
 const { shiftPages } = shiftsApi.endpoints
 const { timesheetPages } = timesheetsApi.endpoints
 
@@ -85,7 +85,7 @@ function asOwnShift(row: Booking | OwnOffer): OwnShift {
 
 export function useOwnShift(id: string): Read<OwnShift> {
   const query = useReadOwnShiftQuery({ params: { id } })
-  const lists = [...BOOKING_LISTS, ownOfferPages]
+  const lists = [...BOOKING_LISTS, offerPages]
   return useOrSavedRow(query, lists, (row) => row.shiftId === id, asOwnShift)
 }
 

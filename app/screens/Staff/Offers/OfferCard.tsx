@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import Banknote from "lucide-react-native/icons/banknote"
 import Briefcase from "lucide-react-native/icons/briefcase"
 import Hourglass from "lucide-react-native/icons/hourglass"
 import MapPin from "lucide-react-native/icons/map-pin"
+import { YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { IconLine } from "@/components/Common/IconLine"
@@ -34,26 +35,33 @@ export function OfferCard({
   const { shift, status } = offer
   const isWaiting = status === "available"
   const pendingGround = status === "pending" ? "openRow" : "card"
+  // A closed card has fewer lines, and keeps its room so that the next card stays put.
+  const [openHeight, setOpenHeight] = useState<number>()
   return (
-    <ShiftRow
-      shift={shift}
-      day={day}
-      pill={status === "pending" || hasLeft ? undefined : OFFER_PILLS[status]}
-      ground={hasLeft ? "card" : isWaiting ? "waitingRow" : pendingGround}
-      footer={footer}
-      onPress={onPress}
+    <YStack
+      minHeight={hasLeft ? openHeight : undefined}
+      onLayout={({ nativeEvent }) => hasLeft || setOpenHeight(nativeEvent.layout.height)}
     >
-      <IconLine icon={MapPin}>{shift.address}</IconLine>
-      <IconLine icon={Briefcase}>
-        {namesOrganisation ? `${shift.jobRoleName} at ${shift.orgName}` : shift.jobRoleName}
-        {hasLeft ? "" : ` · ${counted(shift.placesLeft, "place")} left`}
-      </IconLine>
-      <IconLine icon={Banknote}>
-        <AppText bold>{formatRate(shift.payRate, shift.currency)}</AppText>
-      </IconLine>
-      {isWaiting && !hasLeft && (
-        <IconLine icon={Hourglass}>Your manager will pick the team</IconLine>
-      )}
-    </ShiftRow>
+      <ShiftRow
+        shift={shift}
+        day={day}
+        pill={status === "pending" || hasLeft ? undefined : OFFER_PILLS[status]}
+        ground={hasLeft ? "card" : isWaiting ? "waitingRow" : pendingGround}
+        footer={footer}
+        onPress={onPress}
+      >
+        <IconLine icon={MapPin}>{shift.address}</IconLine>
+        <IconLine icon={Briefcase}>
+          {namesOrganisation ? `${shift.jobRoleName} at ${shift.orgName}` : shift.jobRoleName}
+          {hasLeft ? "" : ` · ${counted(shift.placesLeft, "place")} left`}
+        </IconLine>
+        <IconLine icon={Banknote}>
+          <AppText bold>{formatRate(shift.payRate, shift.currency)}</AppText>
+        </IconLine>
+        {isWaiting && !hasLeft && (
+          <IconLine icon={Hourglass}>Your manager will pick the team</IconLine>
+        )}
+      </ShiftRow>
+    </YStack>
   )
 }

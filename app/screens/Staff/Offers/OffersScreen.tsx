@@ -15,10 +15,9 @@ import { MoreButton } from "@/components/Shifts/MoreButton"
 import { OfferButtons } from "@/components/Shifts/OfferButtons"
 import { GreetingHeader } from "@/screens/Account/Organisations/GreetingHeader"
 import { StaffAgenda } from "@/screens/Staff/Home/StaffAgenda"
-import { useOwnOfferPagesInfiniteQuery } from "@/services/api/offersApi"
+import { useOfferPagesInfiniteQuery } from "@/services/api/offersApi"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useMe } from "@/services/hooks/useMe"
-import { useMembership } from "@/services/hooks/useMembership"
 import { useMinute } from "@/services/hooks/useMinute"
 import { useRowsInPlace } from "@/services/hooks/useRowsInPlace"
 import { shiftDay } from "@/utils/dates"
@@ -45,9 +44,8 @@ export function OffersScreen(): ReactElement {
   const offline = useIsOffline()
   const now = useMinute()
   const namesOrganisation = useMe().memberships.length > 1
-  const params = { id: useMembership().orgId }
-  const openQuery = useOwnOfferPagesInfiniteQuery({ params })
-  const declinedQuery = useOwnOfferPagesInfiniteQuery({ params, query: { show: "declined" } })
+  const openQuery = useOfferPagesInfiniteQuery({})
+  const declinedQuery = useOfferPagesInfiniteQuery({ query: { show: "declined" } })
   const stillOpen = useOffersAhead(openQuery.currentData, now)
   const open = useRowsInPlace(stillOpen, openQuery.hasNextPage)
   const declined = useRowsInPlace(
