@@ -1,6 +1,8 @@
 import { NewConversationScreen } from "@/screens/Messages/Conversations/NewConversationScreen"
 import { AddPeopleScreen } from "@/screens/Messages/Members/AddPeopleScreen"
 import { ConversationMembersScreen } from "@/screens/Messages/Members/ConversationMembersScreen"
+import { ReportedMessagesScreen } from "@/screens/Messages/Moderation/ReportedMessagesScreen"
+import { UnmanagedConversationsScreen } from "@/screens/Messages/Moderation/UnmanagedConversationsScreen"
 import { ThreadScreen } from "@/screens/Messages/Thread/ThreadScreen"
 
 import type { ScreenList } from "./screenList"
@@ -10,6 +12,8 @@ export type MessageParams = {
   ConversationMembers: { conversationId: string }
   AddPeople: { conversationId: string }
   NewConversation: undefined
+  ReportedMessages: undefined
+  UnmanagedConversations: undefined
 }
 
 export const MESSAGE_SCREENS: ScreenList<MessageParams> = {
@@ -38,5 +42,19 @@ export const MESSAGE_SCREENS: ScreenList<MessageParams> = {
     audiences: ["staff", "manager"],
     needs: "chat.create",
     component: NewConversationScreen,
+  },
+  ReportedMessages: {
+    path: "reported-messages",
+    title: "Reported messages",
+    audiences: ["staff", "manager"],
+    needs: "chat.moderate",
+    component: ReportedMessagesScreen,
+  },
+  UnmanagedConversations: {
+    path: "unmanaged-conversations",
+    title: "With no manager",
+    audiences: ["staff", "manager"],
+    needs: "chat.moderate",
+    component: UnmanagedConversationsScreen,
   },
 }

@@ -17,7 +17,13 @@ export interface Outgoing {
   /** For a live location: how long it runs, and where it starts. */
   minutes?: number
   point?: Point
-  status: "preparing" | "sending" | "failed"
+  /**
+   * `waiting` is ready, behind an upload. `unconfirmed` went out and got no answer, so it may have
+   * arrived. `failed` is known not to have.
+   */
+  status: "preparing" | "waiting" | "sending" | "unconfirmed" | "failed"
+  /** It has been put on the socket, and the server has not refused it. */
+  mayHaveArrived?: boolean
   /** Of the upload, from 0 to 1. */
   progress?: number
   problem?: string
@@ -45,3 +51,12 @@ export const outboxSlice = createSlice({
 })
 
 export const { outboxRestored, queued, outgoingChanged, unqueued } = outboxSlice.actions
+
+export function isStuck({ status }: Outgoing): boolean {
+  return status === "failed" || status === "unconfirmed"
+}
+
+/** Whether any message has failed or gone unanswered, for the mark on the Messages tab. */
+export function selectHasStuckMessage({ outbox }: { outbox: Outgoing[] }): boolean {
+  return outbox.some(isStuck)
+}

@@ -5,6 +5,7 @@ import { api } from "@/services/api/api"
 import { awaitedCodeSlice } from "./awaitedCodeSlice"
 import { checkInsSlice } from "./checkInsSlice"
 import { connectionSlice } from "./connectionSlice"
+import { draftsSlice } from "./draftsSlice"
 import { outboxSlice } from "./outboxSlice"
 import { sessionSlice } from "./sessionSlice"
 import { shareSlice } from "./shareSlice"
@@ -17,6 +18,7 @@ export const reducer = combineSlices(
   awaitedCodeSlice,
   connectionSlice,
   sessionSlice,
+  draftsSlice,
   outboxSlice,
   shareSlice,
   threadsSlice,

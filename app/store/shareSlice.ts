@@ -8,10 +8,12 @@ export interface ShareRef {
 }
 
 export interface ShareState {
-  /** The one live location that this device is sending. `endsAt` is on the device's own clock. */
+  /** The one live location that this device is sending. `endsAt` is on the server's clock. */
   running: (ShareRef & { endsAt: number }) | null
-  /** Shares that were stopped here, until the server has erased them. */
-  stopping: ShareRef[]
+  /** Set while the running share's points are not getting through, or none can be read. */
+  stalled?: boolean
+  /** Shares that were stopped here, until the server has erased them or they have run out. */
+  stopping: (ShareRef & { endsAt: number })[]
   /** The last share ended because the device would not go on reading its position. */
   brokeOff: boolean
 }
@@ -28,10 +30,18 @@ export const shareSlice = createSlice({
       stopping: state.running ? [...state.stopping, state.running] : state.stopping,
       brokeOff: false,
     }),
-    shareStopped: (state, { payload }: PayloadAction<ShareRef & { brokeOff?: boolean }>) => {
-      if (state.running?.messageId === payload.messageId) state.running = null
-      state.stopping.push(payload)
-      state.brokeOff = payload.brokeOff ?? false
+    shareStalled: (state, { payload }: PayloadAction<boolean>) => {
+      state.stalled = payload
+    },
+    shareStopped: (
+      state,
+      {
+        payload: { brokeOff = false, ...share },
+      }: PayloadAction<ShareRef & { endsAt: number; brokeOff?: boolean }>,
+    ) => {
+      if (state.running?.messageId === share.messageId) state.running = null
+      state.stopping.push(share)
+      state.brokeOff = brokeOff
     },
     /** The server no longer has it. */
     shareErased: (state, { payload: messageId }: PayloadAction<string>) => {
@@ -48,5 +58,11 @@ export const shareSlice = createSlice({
   },
 })
 
-export const { shareRestored, shareBegan, shareStopped, shareErased, breakOffDismissed } =
-  shareSlice.actions
+export const {
+  shareRestored,
+  shareBegan,
+  shareStalled,
+  shareStopped,
+  shareErased,
+  breakOffDismissed,
+} = shareSlice.actions

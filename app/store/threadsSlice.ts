@@ -10,7 +10,7 @@ import { signedOut } from "./sessionSlice"
 export const PAGE_SIZE = 50
 
 export interface Thread {
-  /** Consecutive by `seq`, oldest first. Null until the first page has come. */
+  /** Oldest first, with none missing between them. Null until the first page has come. */
   messages: Message[] | null
   /** False for a saved copy, which holds no positions. */
   fromServer: boolean
@@ -18,6 +18,10 @@ export interface Thread {
   needs: "latest" | "missed" | null
   syncing: boolean
   error?: Failure
+  /** False once the conversation's beginning is held. */
+  hasOlder: boolean
+  /** What was unread as the thread was opened. It is undefined until the server has said. */
+  firstUnreadSeq?: number | null
   /** The state of the page before the first message held. */
   older?: "loading" | Failure
   open: boolean
@@ -30,9 +34,10 @@ type Threads = Record<string, Thread>
 type About<Fields = object> = PayloadAction<{ conversationId: string } & Fields>
 type Head = Pick<Conversation, "id" | "orgId" | "revision" | "lastSeq">
 
-export const UNREAD_THREAD: Thread = {
+export const UNLOADED_THREAD: Thread = {
   messages: null,
   fromServer: false,
+  hasOlder: true,
   needs: "latest",
   syncing: false,
   open: false,
@@ -72,28 +77,52 @@ export const threadsSlice = createSlice({
   reducers: {
     threadsRestored: (_, { payload }: PayloadAction<Threads>) => payload,
     threadOpened: (threads, { payload: { conversationId } }: About) => {
-      const held = original(threads)?.[conversationId] ?? UNREAD_THREAD
+      const held = original(threads)?.[conversationId] ?? UNLOADED_THREAD
       // Added afresh, so that the keys run from the least to the most recently opened.
       delete threads[conversationId]
-      threads[conversationId] = { ...held, open: true, needs: "latest", error: undefined }
+      threads[conversationId] = {
+        ...held,
+        open: true,
+        needs: "latest",
+        error: undefined,
+        firstUnreadSeq: undefined,
+      }
     },
     threadClosed: onThread((thread) => {
       thread.open = false
       thread.older = undefined
-      if (thread.messages) thread.messages = heldIn(thread).slice(-PAGE_SIZE)
+      thread.firstUnreadSeq = undefined
+      if (heldIn(thread).length <= PAGE_SIZE) return
+      thread.messages = heldIn(thread).slice(-PAGE_SIZE)
+      thread.hasOlder = true
     }),
     threadRetried: onThread(fallBehind),
     syncBegan: onThread((thread) => Object.assign(thread, { syncing: true, needs: null })),
     syncEnded: onThread<{ failed?: Pick<Thread, "needs" | "error"> }>((thread, { failed }) => {
       Object.assign(thread, { syncing: false }, failed)
     }),
-    latestFetched: onThread<{ messages: Message[] }>((thread, { messages }) => {
-      Object.assign(thread, { messages, fromServer: true, older: undefined })
-    }),
-    pageFetched: onThread<{ messages: Message[] }>((thread, { messages }) => {
-      const joined = thread.messages && joinMessages(heldIn(thread), messages)
-      if (joined) thread.messages = joined
-    }),
+    latestFetched: onThread<Required<Pick<Thread, "messages" | "hasOlder" | "firstUnreadSeq">>>(
+      (thread, { messages, hasOlder, firstUnreadSeq }) => {
+        Object.assign(thread, { messages, hasOlder, fromServer: true, older: undefined })
+        if (thread.firstUnreadSeq === undefined) thread.firstUnreadSeq = firstUnreadSeq
+      },
+    ),
+    newerFetched: onThread<{ messages: Message[]; after: number }>(
+      (thread, { messages, after }) => {
+        const held = heldIn(thread)
+        if (thread.messages && after <= lastSeqOf({ messages: held }))
+          thread.messages = joinMessages(held, messages)
+      },
+    ),
+    olderFetched: onThread<{ messages: Message[]; before: number; hasOlder: boolean }>(
+      (thread, { messages, before, hasOlder }) => {
+        const held = heldIn(thread)
+        thread.older = undefined
+        // The thread may have started again from its newest page while this one was on its way.
+        if (held[0]?.seq === before)
+          Object.assign(thread, { messages: joinMessages(held, messages), hasOlder })
+      },
+    ),
     olderChanged: onThread<Pick<Thread, "older">>((thread, { older }) => {
       thread.older = older
     }),
@@ -104,6 +133,16 @@ export const threadsSlice = createSlice({
       // A fetch under way may have been answered before this, and would then overwrite it.
       if (thread.syncing || (!isNext && message.seq > last)) fallBehind(thread)
     }),
+    messageErased: onThread<{ message: Message; revision?: number }>(
+      (thread, { message, revision }) => {
+        const held = heldIn(thread)
+        if (held.some(({ id }) => id === message.id))
+          thread.messages = joinMessages(held, [message])
+        // A revision that skips one leaves the copy marked as old, so that it is dropped later.
+        if (revision !== undefined && thread.revision === revision - 1) thread.revision = revision
+        if (thread.syncing) thread.needs = "latest"
+      },
+    ),
     locationChanged: onThread<{ messageId: string; liveLocation: LiveLocation | null }>(
       (thread, { messageId, liveLocation }) => {
         const held = heldIn(thread)

@@ -27,13 +27,17 @@ export type Attachment = z.output<typeof attachment>
 export const message = z.object({
   id: z.string(),
   conversationId: z.string(),
-  /** 1, 2, 3… within the conversation, with no gaps. */
+  orgId: z.string(),
+  /** 1, 2, 3… within the conversation, skipping only what was sent while the reader was away. */
   seq: z.number(),
   clientId: z.string(),
   senderId: z.string(),
   senderName: z.string(),
-  /** What it was sent as. It stays when the attachment or the location has been erased. */
-  kind: z.enum(["text", "attachment", "location"]),
+  /**
+   * The first three stay when the attachment or the location has been erased. The rest have no
+   * content: `hidden` is any message from someone whom the reader has hidden.
+   */
+  kind: z.enum(["text", "attachment", "location", "takeover", "deleted", "removed", "hidden"]),
   text: z.string().nullable(),
   attachment: attachment.nullable(),
   liveLocation: liveLocation.nullable(),
@@ -45,15 +49,28 @@ const conversationHead = z.object({
   id: z.string(),
   orgId: z.string(),
   title: z.string(),
-  /** Set on a person's line to the managers, whose members follow who manages the organisation. */
+  /** Set on a person's conversation with whoever manages the organisation. */
   staffId: z.string().nullable(),
+  /** Set on a shift's crew conversation, whose members follow its bookings. */
+  shiftId: z.string().nullable(),
+  muted: z.boolean(),
   lastSeq: z.number(),
   unread: z.number(),
   /** Goes up when earlier messages change, so that a client knows to drop its copies. */
   revision: z.number(),
 })
 
-export const conversation = conversationHead.extend({ memberIds: z.array(z.string()) })
+const absence = z.object({
+  reason: z.enum(["deactivated", "left", "deleted", "alone"]),
+  name: z.string().nullable(),
+})
+export type Absence = z.output<typeof absence>
+
+export const conversation = conversationHead.extend({
+  memberIds: z.array(z.string()),
+  /** Set when the person whom the caller would be writing to cannot read it. */
+  absence: absence.nullable(),
+})
 export type Conversation = z.output<typeof conversation>
 
 export const conversationSummary = conversationHead.extend({
@@ -66,6 +83,23 @@ export type ConversationSummary = z.output<typeof conversationSummary>
 /** All that a colleague may know of a person. */
 const participant = z.object({ userId: z.string(), name: z.string(), role })
 export type Participant = z.output<typeof participant>
+
+export const messagePage = pageOf(message).extend({
+  /** The caller's first unread message. It is given with the newest page, and is otherwise null. */
+  firstUnreadSeq: z.number().nullable(),
+})
+export type MessagePage = z.output<typeof messagePage>
+
+export const messageReport = z.object({
+  id: z.string(),
+  reporterName: z.string(),
+  createdAt: instant,
+  message,
+})
+export type MessageReport = z.output<typeof messageReport>
+
+const unmanagedConversation = z.object({ id: z.string(), title: z.string(), members: z.number() })
+export type UnmanagedConversation = z.output<typeof unmanagedConversation>
 
 const seq = z.int().min(0).max(LAST_SEQ)
 const seqInQuery = z.coerce.number<number>().int().min(0).max(LAST_SEQ).optional()
@@ -108,6 +142,8 @@ export const chatClientFrames = [sendFrame, readFrame] as const
 
 export const chatServerFrames = [
   z.object({ type: z.literal("message.new"), message }),
+  /** The message has been deleted or removed, which brought its conversation to `revision`. */
+  z.object({ type: z.literal("message.erased"), message, revision: z.number() }),
   /** `liveLocation` is null once the share has ended. */
   z.object({
     type: z.literal("location.update"),
@@ -119,6 +155,7 @@ export const chatServerFrames = [
 
 const inOrganisation = { action: "chat.list", on: "org" } as const
 const asMember = { action: "chat.use", on: "conversation" } as const
+const asModerator = { action: "chat.moderate", on: "org" } as const
 
 export const chatRoutes = {
   listConversations: defineRoute({
@@ -138,11 +175,55 @@ export const chatRoutes = {
     reply: conversation,
     creates: true,
   }),
-  openManagersLine: defineRoute({
+  openManagersConversation: defineRoute({
     method: "POST",
     path: "/orgs/:id/conversations/managers",
     summary: "The caller's one conversation with all the managers, made on first use",
     access: inOrganisation,
+    reply: conversation,
+  }),
+  openMemberConversation: defineRoute({
+    method: "POST",
+    path: "/orgs/:id/members/:userId/conversation",
+    summary: "That person's conversation with all the managers, made on first use",
+    access: { action: "chat.create", on: "org" },
+    reply: conversation,
+  }),
+  openCrewConversation: defineRoute({
+    method: "POST",
+    path: "/shifts/:id/conversation",
+    summary: "Join the shift's crew conversation, which is made on first use",
+    access: { action: "chat.create", on: "shift" },
+    reply: conversation,
+  }),
+  listUnmanagedConversations: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/conversations/unmanaged",
+    summary: "The team conversations that have no manager left in them",
+    access: asModerator,
+    query: pageQuery,
+    reply: pageOf(unmanagedConversation),
+  }),
+  takeOverConversation: defineRoute({
+    method: "POST",
+    path: "/conversations/:id/take-over",
+    summary: "Join a team conversation that has no manager. Its members are told",
+    access: { action: "chat.moderate", on: "conversation" },
+    reply: conversation,
+  }),
+  leaveConversation: defineRoute({
+    method: "POST",
+    path: "/conversations/:id/leave",
+    summary: "Leave a team conversation",
+    access: asMember,
+    reply: nothing,
+  }),
+  muteConversation: defineRoute({
+    method: "PUT",
+    path: "/conversations/:id/mute",
+    summary: "Turn the caller's alerts for a conversation off or on",
+    access: asMember,
+    body: z.object({ muted: z.boolean() }),
     reply: conversation,
   }),
   readConversation: defineRoute({
@@ -174,7 +255,45 @@ export const chatRoutes = {
     summary: "Messages in order of `seq`: forwards from `after`, or backwards from `before`",
     access: asMember,
     query: pageQuery.extend({ after: seqInQuery, before: seqInQuery }),
-    reply: pageOf(message),
+    reply: messagePage,
+  }),
+  eraseMessage: defineRoute({
+    method: "DELETE",
+    path: "/conversations/:id/messages/:messageId",
+    summary: "Delete one's own message or, as a manager, remove someone else's",
+    access: asMember,
+    reply: message,
+  }),
+  reportMessage: defineRoute({
+    method: "POST",
+    path: "/conversations/:id/messages/:messageId/report",
+    summary: "Show a message to the organisation's managers",
+    access: asMember,
+    reply: nothing,
+  }),
+  listMessageReports: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/message-reports",
+    summary: "The reports that no manager has dealt with, oldest first",
+    access: asModerator,
+    query: pageQuery,
+    reply: pageOf(messageReport),
+  }),
+  resolveMessageReport: defineRoute({
+    method: "POST",
+    path: "/orgs/:id/message-reports/:reportId/resolve",
+    summary: "Close every report of that message, and remove the message or keep it",
+    access: asModerator,
+    body: z.object({ removeMessage: z.boolean() }),
+    reply: nothing,
+  }),
+  hideSender: defineRoute({
+    method: "PUT",
+    path: "/orgs/:id/hidden-senders/:userId",
+    summary: "Hide a colleague's messages from the caller, or show them again",
+    access: inOrganisation,
+    body: z.object({ hidden: z.boolean() }),
+    reply: nothing,
   }),
   moveShare: defineRoute({
     method: "PUT",
@@ -194,7 +313,7 @@ export const chatRoutes = {
   uploadFile: defineRoute({
     method: "POST",
     path: "/uploads",
-    summary: "Store a file of at most 20 MB, to attach to a message within a day",
+    summary: "Store a file of at most 20 MB, to attach within a day. Needs an active membership",
     access: "signedIn",
     multipart: true,
     reply: attachment,

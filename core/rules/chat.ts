@@ -21,8 +21,22 @@ const PREVIEW_LENGTH = 80
 const MAX_NAME_LENGTH = 200
 const MAX_EXTENSION_LENGTH = 12
 
-interface Previewable {
-  kind: "text" | "attachment" | "location"
+/** What stands in for a message that has no content of its own to show. */
+export const MESSAGE_NOTES = {
+  takeover: "Took over this conversation",
+  deleted: "Message deleted",
+  removed: "Message removed by a manager",
+  hidden: "Message hidden",
+} as const
+
+export type NoteKind = keyof typeof MESSAGE_NOTES
+
+export function isNoteKind(kind: string): kind is NoteKind {
+  return kind in MESSAGE_NOTES
+}
+
+export interface Previewable {
+  kind: "text" | "attachment" | "location" | NoteKind
   text: string | null
   attachment: { kind: "image" | "file"; name: string } | null
 }
@@ -33,6 +47,7 @@ function firstCharacters(text: string, count: number): string {
 
 /** A message on one short line, for the conversation list and for alerts. */
 export function previewOf({ kind, text, attachment }: Previewable): string {
+  if (isNoteKind(kind)) return MESSAGE_NOTES[kind]
   const line = text?.replace(/\s+/g, " ")
   if (line) {
     const start = firstCharacters(line, PREVIEW_LENGTH)

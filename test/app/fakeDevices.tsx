@@ -1,5 +1,7 @@
 import { useEffect } from "react"
 
+import { createListeners } from "@/services/gateways/listeners"
+import type { LocationTrouble } from "@/services/gateways/locationTypes"
 import type { LocalFile, ViewfinderProps } from "@/services/gateways/mediaTypes"
 import type { Point } from "@core/contract/chat"
 
@@ -26,6 +28,7 @@ export function fakeMedia() {
     discard: jest.fn(),
     download: jest.fn(async ({ path }: { path: string }) => `file:///cache/${path}`),
     open: jest.fn(async () => {}),
+    share: jest.fn(async () => {}),
     forgetDownloads: jest.fn(),
     wipe: jest.fn(),
   }
@@ -33,6 +36,7 @@ export function fakeMedia() {
 
 export function fakeLocation() {
   const listeners = new Set<(point: Point) => Promise<void>>()
+  const troubles = createListeners<LocationTrouble>()
   const location = {
     following: false,
     ask: jest.fn(async () => true),
@@ -45,6 +49,8 @@ export function fakeLocation() {
     },
     /** A fix from the system. It resolves when the app could be put back to sleep. */
     move: (point: Point) => Promise.all([...listeners].map((listener) => listener(point))),
+    onTrouble: troubles.add,
+    trouble: troubles.emit,
     openSettings: jest.fn(),
     Map: null as unknown,
   }

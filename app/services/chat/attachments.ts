@@ -1,4 +1,5 @@
 import type { LocalFile, MediaGateway } from "@/services/gateways/mediaTypes"
+import { draftChanged, EMPTY_DRAFT } from "@/store/draftsSlice"
 import type { AppThunk } from "@/store/types"
 import type { Attachment } from "@core/contract/chat"
 import { FILE_EMPTY, FILE_TOO_LARGE, MAX_FILE_BYTES } from "@core/rules/chat"
@@ -9,24 +10,40 @@ import { guardAgainstStall } from "./stallGuard"
 const PHOTO_TYPE = /^image\/(jpeg|png|webp|hei[cf]|avif|tiff|x-adobe-dng)$/
 const PHOTO_NAME = /\.(jpe?g|png|webp|hei[cf]|avif|tiff?|dng)$/i
 
-export function isPhoto({ mimeType, name }: LocalFile): boolean {
-  return PHOTO_TYPE.test(mimeType) || PHOTO_NAME.test(name)
+export function isPhoto({ mimeType, name, undecoded }: LocalFile): boolean {
+  return !undecoded && (PHOTO_TYPE.test(mimeType) || PHOTO_NAME.test(name))
 }
 
-/** A photo is compressed however it was picked, so that its place never leaves the device. */
+const MAX_DRAFT_FILES = 10
+
+/** Null when the device cannot decode it. A photo is compressed, so that its place is left behind. */
 export async function prepareFile(
   media: MediaGateway,
   picked: LocalFile,
-): Promise<{ file: LocalFile; problem?: undefined } | { file?: undefined; problem: string }> {
-  let file: LocalFile | null = picked
-  if (isPhoto(picked)) {
-    file = await media.compress(picked).catch(() => null)
-    media.discard(picked)
+): Promise<LocalFile | null> {
+  if (!isPhoto(picked)) return picked
+  const compressed = await media.compress(picked).catch(() => null)
+  if (compressed) media.discard(picked)
+  return compressed
+}
+
+function problemWith({ sizeBytes }: LocalFile, attached: number): string | undefined {
+  if (sizeBytes === 0) return FILE_EMPTY
+  if (sizeBytes > MAX_FILE_BYTES) return FILE_TOO_LARGE
+  return attached < MAX_DRAFT_FILES
+    ? undefined
+    : `Send these first. You can attach ${MAX_DRAFT_FILES} files at a time.`
+}
+
+/** Adds the file to the conversation's draft, or returns why it cannot be sent. */
+export function attachFile(conversationId: string, file: LocalFile): AppThunk<string | undefined> {
+  return (dispatch, getState, { media }) => {
+    const { files } = getState().drafts[conversationId] ?? EMPTY_DRAFT
+    const problem = problemWith(file, files.length)
+    if (problem) media.discard(file)
+    else dispatch(draftChanged({ conversationId, files: [...files, file] }))
+    return problem
   }
-  if (!file) return { problem: "That photo could not be read. Save it as a JPEG and try again." }
-  if (file.sizeBytes > 0 && file.sizeBytes <= MAX_FILE_BYTES) return { file }
-  media.discard(file)
-  return { problem: file.sizeBytes === 0 ? FILE_EMPTY : FILE_TOO_LARGE }
 }
 
 const downloading = new Map<string, Promise<string>>()
@@ -47,7 +64,10 @@ export function fetchAttachment({ path, name }: Attachment): AppThunk<Promise<st
   }
 }
 
-export function openAttachment(attachment: Attachment): AppThunk<Promise<void>> {
+export function openAttachment(
+  attachment: Attachment,
+  how: "open" | "share",
+): AppThunk<Promise<void>> {
   return async (dispatch, _, { media }) =>
-    media.open(await dispatch(fetchAttachment(attachment)), attachment.name)
+    media[how](await dispatch(fetchAttachment(attachment)), attachment.name)
 }

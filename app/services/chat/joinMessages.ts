@@ -1,16 +1,14 @@
 /**
- * Joins two runs of consecutive messages, preferring the incoming copy of any that both hold.
- * Null means that something is missing between them.
+ * Joins two runs of messages that overlap or meet, preferring the incoming copy of any that both
+ * hold. Their `seq` may skip what was sent while the reader was away.
  */
-export function joinMessages<Item extends { seq: number }>(
-  held: Item[],
-  incoming: Item[],
-): Item[] | null {
-  const [heldFirst, incomingFirst] = [held[0], incoming[0]]
-  if (!incomingFirst) return held
-  if (!heldFirst) return incoming
-  const start = incomingFirst.seq - heldFirst.seq
-  const end = start + incoming.length
-  if (start > held.length || end < 0) return null
-  return held.slice(0, Math.max(0, start)).concat(incoming, held.slice(end))
+export function joinMessages<Item extends { seq: number }>(held: Item[], incoming: Item[]): Item[] {
+  const [first, last] = [incoming[0], incoming.at(-1)]
+  if (!first || !last) return held
+  return held
+    .filter(({ seq }) => seq < first.seq)
+    .concat(
+      incoming,
+      held.filter(({ seq }) => seq > last.seq),
+    )
 }

@@ -1,6 +1,7 @@
 import { callRoute } from "@/services/api/client"
 import { isRetryable } from "@/services/api/failure"
-import { shareErased, type ShareRef, shareStopped } from "@/store/shareSlice"
+import { serverNow } from "@/services/serverClock"
+import { shareErased, type ShareRef, shareStalled, shareStopped } from "@/store/shareSlice"
 import type { Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
 import { chatRoutes, type Point } from "@core/contract/chat"
@@ -28,7 +29,12 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
 
   function stopIfOver(): void {
     const { running } = store.getState().share
-    if (running && Date.now() >= running.endsAt) store.dispatch(shareStopped(running))
+    if (running && serverNow() >= running.endsAt) store.dispatch(shareStopped(running))
+  }
+
+  function breakOff(): void {
+    const { running } = store.getState().share
+    if (running) store.dispatch(shareStopped({ ...running, brokeOff: true }))
   }
 
   function switchReading(): Promise<void> {
@@ -37,7 +43,7 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
       try {
         await (running ? location.follow() : location.stop())
       } catch {
-        if (running) store.dispatch(shareStopped({ ...running, brokeOff: true }))
+        if (running) breakOff()
       }
     })
     return switching
@@ -50,7 +56,7 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
     clearTimeout(endTimer)
     if (running) {
       const stop = (): unknown => store.dispatch(shareStopped(running))
-      endTimer = setTimeout(stop, running.endsAt - Date.now())
+      endTimer = setTimeout(stop, running.endsAt - serverNow())
     }
     void switchReading()
   }
@@ -68,6 +74,7 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
     const { error } = await store.dispatch(
       callRoute(chatRoutes.moveShare, { params: paramsOf(running), body: point }),
     )
+    store.dispatch(shareStalled(Boolean(error)))
     if (!error && unsent === point) unsent = undefined
     if (error && !isRetryable(error)) store.dispatch(shareErased(running.messageId))
   }
@@ -77,6 +84,8 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
     clearTimeout(eraseTimer)
     const [ref] = store.getState().share.stopping
     if (!ref) return
+    // The server ends a share at its time without being told.
+    if (serverNow() >= ref.endsAt) return void store.dispatch(shareErased(ref.messageId))
     eraseTimer = setTimeout(() => void eraseStopped(), SEND_EVERY_MS)
     const { error } = await store.dispatch(
       callRoute(chatRoutes.stopShare, { params: paramsOf(ref) }),
@@ -107,7 +116,14 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
       unsent = undefined
       await switchReading()
     }),
-    lifecycle.onChange(stopIfOver),
+    location.onTrouble((trouble) =>
+      trouble === "denied" ? breakOff() : store.dispatch(shareStalled(true)),
+    ),
+    lifecycle.onChange((active) => {
+      stopIfOver()
+      // Permission may have been withdrawn in the system's settings, which `follow` finds out.
+      if (active && store.getState().share.running) void switchReading()
+    }),
     socket.subscribe((frame) => {
       const chatsChanged = frame.type === "data.changed" && frame.topics.includes("conversations")
       if (frame.type === "ready") void eraseStopped()

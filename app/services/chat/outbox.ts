@@ -1,10 +1,10 @@
 import { sendRequest } from "@/services/api/client"
 import type { LocalFile } from "@/services/gateways/mediaTypes"
+import { draftChanged, EMPTY_DRAFT } from "@/store/draftsSlice"
 import { type Outgoing, outgoingChanged, queued, unqueued } from "@/store/outboxSlice"
 import { shareBegan } from "@/store/shareSlice"
 import type { AppThunk } from "@/store/types"
 import type { Attachment, Message, Point } from "@core/contract/chat"
-import { MINUTE_MS } from "@core/rules/time"
 
 import { guardAgainstStall } from "./stallGuard"
 
@@ -14,7 +14,13 @@ type Content = Pick<Outgoing, "text" | "file" | "minutes">
 const uploads = new Map<string, AbortController>()
 
 export function failed(clientId: string, problem: string): ReturnType<typeof outgoingChanged> {
-  return outgoingChanged({ clientId, status: "failed", problem, point: undefined })
+  return outgoingChanged({
+    clientId,
+    status: "failed",
+    problem,
+    point: undefined,
+    mayHaveArrived: false,
+  })
 }
 
 function upload(clientId: string, file: LocalFile): AppThunk<Promise<string>> {
@@ -70,7 +76,7 @@ export function retryOutgoing(entry: Outgoing): AppThunk<Promise<void>> {
     try {
       const uploaded = file && (entry.uploaded ?? (await dispatch(upload(clientId, file))))
       const point = minutes ? await dispatch(locate()) : undefined
-      dispatch(outgoingChanged({ clientId, status: "sending", uploaded, point }))
+      dispatch(outgoingChanged({ clientId, status: "waiting", uploaded, point }))
     } catch (error) {
       dispatch(failed(clientId, (error as Error).message))
     }
@@ -90,6 +96,16 @@ export function sendContent(conversationId: string, content: Content): AppThunk 
   }
 }
 
+/** Each file is a message of its own, in the order attached. The text goes with the last. */
+export function sendDraft(conversationId: string): AppThunk {
+  return (dispatch, getState) => {
+    const { text, files } = getState().drafts[conversationId] ?? EMPTY_DRAFT
+    for (const file of files.slice(0, -1)) dispatch(sendContent(conversationId, { file }))
+    dispatch(sendContent(conversationId, { text: text.trim() || undefined, file: files.at(-1) }))
+    dispatch(draftChanged({ conversationId, ...EMPTY_DRAFT }))
+  }
+}
+
 export function callOffUpload(clientId: string): void {
   uploads.get(clientId)?.abort()
 }
@@ -99,6 +115,17 @@ export function dropOutgoing({ clientId, file }: Outgoing): AppThunk {
     dispatch(unqueued(clientId))
     callOffUpload(clientId)
     if (file) media.discard(file)
+  }
+}
+
+/** Throws away what was written to a conversation that the user has left. */
+export function dropUnsent(conversationId: string): AppThunk {
+  return (dispatch, getState, { media }) => {
+    const { outbox, drafts } = getState()
+    for (const entry of outbox)
+      if (entry.conversationId === conversationId) dispatch(dropOutgoing(entry))
+    drafts[conversationId]?.files.forEach((file) => media.discard(file))
+    dispatch(draftChanged({ conversationId, ...EMPTY_DRAFT }))
   }
 }
 
@@ -113,10 +140,7 @@ export function acknowledge(messages: Message[]): AppThunk {
       if (!posted) continue
       dispatch(dropOutgoing(entry))
       if (!entry.minutes || !posted.liveLocation) continue
-      // A late acknowledgement leaves less than was asked. A clock that is out cannot add to it.
-      const left = Date.parse(posted.liveLocation.expiresAt) - Date.now()
-      const asked = entry.minutes * MINUTE_MS
-      const endsAt = Date.now() + (left > 0 ? Math.min(left, asked) : asked)
+      const endsAt = Date.parse(posted.liveLocation.expiresAt)
       dispatch(shareBegan({ conversationId: entry.conversationId, messageId: posted.id, endsAt }))
     }
   }

@@ -4,10 +4,11 @@ import { shareErased } from "@/store/shareSlice"
 import { lastSeqOf, PAGE_SIZE, type Thread, threadActions } from "@/store/threadsSlice"
 import type { AppThunk, Service } from "@/store/types"
 import { stopAll } from "@/store/watch"
-import { chatRoutes, type Message } from "@core/contract/chat"
-import { MAX_PAGE_SIZE, type Page } from "@core/contract/common"
+import { chatRoutes, type MessagePage } from "@core/contract/chat"
+import { MAX_PAGE_SIZE } from "@core/contract/common"
 import { LAST_SEQ } from "@core/rules/chat"
 
+import { eraseInLists, showInLists } from "./conversationLists"
 import { acknowledge } from "./outbox"
 
 /** Someone further behind than this many pages starts from the newest, and pages back. */
@@ -16,7 +17,7 @@ const CATCH_UP_PAGES = 5
 function fetchPage(
   id: string,
   query: { after?: number; before?: number; limit: number },
-): AppThunk<Promise<Page<Message>>> {
+): AppThunk<Promise<MessagePage>> {
   return async (dispatch) => {
     const { data, error } = await dispatch(
       callRoute(chatRoutes.listMessages, { params: { id }, query }),
@@ -40,12 +41,37 @@ function catchUp(conversationId: string, from: number): AppThunk<Promise<boolean
       const { items, nextCursor } = await dispatch(
         fetchPage(conversationId, { after, limit: MAX_PAGE_SIZE }),
       )
-      dispatch(threadActions.pageFetched({ conversationId, messages: items }))
+      dispatch(threadActions.newerFetched({ conversationId, messages: items, after }))
       dispatch(acknowledge(items))
       if (!nextCursor) return true
-      after += items.length
+      after = lastSeqOf({ messages: items })
     }
     return false
+  }
+}
+
+/** Fetches the newest page, and pages back as far as the first unread message. */
+function fetchLatest(conversationId: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const latest = await dispatch(fetchPage(conversationId, { before: LAST_SEQ, limit: PAGE_SIZE }))
+    const { firstUnreadSeq } = latest
+    let { items: messages, nextCursor } = latest
+    for (let page = 0; page < CATCH_UP_PAGES && nextCursor && firstUnreadSeq; page++) {
+      const before = messages[0]?.seq ?? 0
+      if (before <= firstUnreadSeq) break
+      const older = await dispatch(fetchPage(conversationId, { before, limit: MAX_PAGE_SIZE }))
+      messages = older.items.concat(messages)
+      nextCursor = older.nextCursor
+    }
+    dispatch(
+      threadActions.latestFetched({
+        conversationId,
+        messages,
+        firstUnreadSeq,
+        hasOlder: nextCursor !== null,
+      }),
+    )
+    dispatch(acknowledge(messages))
   }
 }
 
@@ -58,11 +84,7 @@ export function syncThread(conversationId: string): AppThunk<Promise<void>> {
     try {
       const continues = thread.needs === "missed" && thread.messages !== null
       if (!continues || !(await dispatch(catchUp(conversationId, lastSettledSeq(thread))))) {
-        const { items } = await dispatch(
-          fetchPage(conversationId, { before: LAST_SEQ, limit: PAGE_SIZE }),
-        )
-        dispatch(threadActions.latestFetched({ conversationId, messages: items }))
-        dispatch(acknowledge(items))
+        await dispatch(fetchLatest(conversationId))
       }
       dispatch(threadActions.syncEnded({ conversationId }))
     } catch (thrown) {
@@ -77,13 +99,21 @@ export function syncThread(conversationId: string): AppThunk<Promise<void>> {
 export function loadOlder(conversationId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const thread = getState().threads[conversationId]
-    const before = thread?.messages?.[0]?.seq ?? 1
-    if (before === 1 || thread?.older === "loading") return
+    const before = thread?.messages?.[0]?.seq
+    if (!before || !thread.hasOlder || thread.older === "loading") return
     dispatch(threadActions.olderChanged({ conversationId, older: "loading" }))
     try {
-      const { items } = await dispatch(fetchPage(conversationId, { before, limit: 2 * PAGE_SIZE }))
-      dispatch(threadActions.pageFetched({ conversationId, messages: items }))
-      dispatch(threadActions.olderChanged({ conversationId, older: undefined }))
+      const { items, nextCursor } = await dispatch(
+        fetchPage(conversationId, { before, limit: 2 * PAGE_SIZE }),
+      )
+      dispatch(
+        threadActions.olderFetched({
+          conversationId,
+          messages: items,
+          before,
+          hasOlder: nextCursor !== null,
+        }),
+      )
     } catch (error) {
       dispatch(threadActions.olderChanged({ conversationId, older: asFailure(error) }))
     }
@@ -98,6 +128,13 @@ export const threadUpdates: Service = ({ dispatch, getState }, { socket, lifecyc
       if (frame.type === "message.new") {
         dispatch(threadActions.messageArrived(frame.message))
         dispatch(acknowledge([frame.message]))
+        dispatch(showInLists(frame.message))
+      }
+      if (frame.type === "message.erased") {
+        dispatch(
+          threadActions.messageErased({ ...frame, conversationId: frame.message.conversationId }),
+        )
+        dispatch(eraseInLists(frame.message))
       }
       if (frame.type === "location.update") {
         dispatch(threadActions.locationChanged(frame))

@@ -3,6 +3,7 @@ import Constants from "expo-constants"
 import {
   Accuracy,
   getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   hasStartedLocationUpdatesAsync,
   type LocationObject,
@@ -15,7 +16,8 @@ import { defineTask } from "expo-task-manager"
 
 import type { Point } from "@core/contract/chat"
 
-import { type LocationGateway, pointOf } from "./locationTypes"
+import { createListeners } from "./listeners"
+import { type LocationGateway, type LocationTrouble, pointOf } from "./locationTypes"
 import { PinMap } from "./PinMap"
 
 const TASK = "live-location"
@@ -37,11 +39,17 @@ const UPDATES: LocationTaskOptions = {
   },
 }
 
+async function isAllowed(): Promise<boolean> {
+  return (await getForegroundPermissionsAsync()).granted && (await hasServicesEnabledAsync())
+}
+
 /** Call it as the bundle loads: the system may start the app only to run the task. */
 export function createLocation(): LocationGateway {
   const listeners = new Set<(point: Point) => Promise<void>>()
+  const troubles = createListeners<LocationTrouble>()
 
-  defineTask<{ locations?: LocationObject[] } | null>(TASK, async ({ data }) => {
+  defineTask<{ locations?: LocationObject[] } | null>(TASK, async ({ data, error }) => {
+    if (error) troubles.emit((await isAllowed()) ? "noFix" : "denied")
     const latest = data?.locations?.at(-1)
     if (latest) await Promise.all([...listeners].map((listener) => listener(pointOf(latest))))
   })
@@ -51,6 +59,7 @@ export function createLocation(): LocationGateway {
       (await requestForegroundPermissionsAsync()).granted && (await hasServicesEnabledAsync()),
     current: async () => pointOf(await getCurrentPositionAsync({ accuracy: Accuracy.Balanced })),
     follow: async () => {
+      if (!(await isAllowed())) throw new Error("Location access is off")
       // Android refuses to start the service from the background, where it may be running already.
       if (!(await hasStartedLocationUpdatesAsync(TASK)))
         await startLocationUpdatesAsync(TASK, UPDATES)
@@ -62,6 +71,7 @@ export function createLocation(): LocationGateway {
       listeners.add(listener)
       return () => void listeners.delete(listener)
     },
+    onTrouble: troubles.add,
     openSettings: () => void Linking.openSettings(),
     Map: Constants.expoConfig?.extra?.hasMapsKey ? PinMap : null,
   }

@@ -1,7 +1,7 @@
 import type { Point } from "@core/contract/chat"
 
 import { createListeners } from "./listeners"
-import { type LocationGateway, pointOf } from "./locationTypes"
+import { type LocationGateway, type LocationTrouble, pointOf } from "./locationTypes"
 
 const PERMISSION_DENIED = 1
 const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 5000, timeout: 15_000 }
@@ -15,7 +15,9 @@ function current(): Promise<Point> {
 /** A browser reports positions only while the page is open. */
 export function createLocation(): LocationGateway {
   const moves = createListeners<Point>()
+  const troubles = createListeners<LocationTrouble>()
   let watching: number | undefined
+  let permission: PermissionStatus | undefined
   return {
     // Reading the position is a browser's only way to ask.
     ask: () =>
@@ -27,15 +29,24 @@ export function createLocation(): LocationGateway {
     follow: async () => {
       watching ??= navigator.geolocation.watchPosition(
         (at) => moves.emit(pointOf(at)),
-        null,
-        OPTIONS,
+        ({ code }) => troubles.emit(code === PERMISSION_DENIED ? "denied" : "noFix"),
+        // With a timeout, a device that is lying still would be reported as having no position.
+        { ...OPTIONS, timeout: Infinity },
       )
+      // Some browsers go silent when permission is withdrawn, and report no error to the watch.
+      permission = await navigator.permissions
+        ?.query({ name: "geolocation" })
+        .catch(() => undefined)
+      if (permission)
+        permission.onchange = () => permission?.state === "granted" || troubles.emit("denied")
     },
     stop: async () => {
       if (watching !== undefined) navigator.geolocation.clearWatch(watching)
       watching = undefined
+      if (permission) permission.onchange = null
     },
     onMove: (listener) => moves.add((point) => void listener(point)),
+    onTrouble: troubles.add,
     openSettings: null,
     Map: null,
   }

@@ -1,5 +1,7 @@
+import { Platform } from "react-native"
 import { Directory, File, Paths } from "expo-file-system"
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
+import { startActivityAsync } from "expo-intent-launcher"
 import { shareAsync } from "expo-sharing"
 
 import { API_URL } from "@/config/server"
@@ -23,6 +25,7 @@ const WORKING_FOLDERS = ["Camera", "DocumentPicker", "ImageManipulator", "ImageP
 const NAME_LENGTH_ON_DISK = 60
 /** expo-file-system leaves these unescaped in a file's address, which Android then refuses. */
 const UNFIT_IN_ADDRESS = /[[\]|]/g
+const GRANT_READ_URI_PERMISSION = 1
 
 function remove(entry: File | Directory): void {
   try {
@@ -76,6 +79,26 @@ async function download({ path, name, token, signal, onProgress }: Download): Pr
   return copy.uri
 }
 
+function share(uri: string, name: string): Promise<void> {
+  return shareAsync(uri, { dialogTitle: name })
+}
+
+/** iOS offers its viewers in the share sheet. Android's sheet only sends, so it needs an intent. */
+async function open(uri: string, name: string): Promise<void> {
+  if (Platform.OS !== "android") return share(uri, name)
+  const { contentUri: data, type } = new File(uri)
+  try {
+    await startActivityAsync("android.intent.action.VIEW", {
+      data,
+      type: type || undefined,
+      flags: GRANT_READ_URI_PERMISSION,
+    })
+  } catch {
+    // No app on the phone shows this kind of file, but it can still be saved or passed on.
+    await share(uri, name)
+  }
+}
+
 export function createMedia(): MediaGateway {
   const clear = (name: string): void => remove(new Directory(Paths.cache, name))
   return {
@@ -92,7 +115,8 @@ export function createMedia(): MediaGateway {
       if (uri.startsWith(Paths.cache.uri)) remove(new File(uri))
     },
     download,
-    open: (uri, name) => shareAsync(uri, { dialogTitle: name }),
+    open,
+    share,
     forgetDownloads: () => clear(DOWNLOADS),
     wipe: () => [DOWNLOADS, ...WORKING_FOLDERS].forEach(clear),
   }

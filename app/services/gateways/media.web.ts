@@ -37,6 +37,10 @@ async function compress(photo: LocalFile): Promise<LocalFile> {
   return { uri: URL.createObjectURL(jpeg), name, mimeType: jpeg.type, sizeBytes: jpeg.size }
 }
 
+async function saveAs(href: string, name: string): Promise<void> {
+  Object.assign(document.createElement("a"), { href, download: name }).click()
+}
+
 export function createMedia(): MediaGateway {
   const http = createHttp({ timeout: 0, responseType: "blob" })
   const downloads = new Map<string, string>()
@@ -82,9 +86,8 @@ export function createMedia(): MediaGateway {
     },
     discard: ({ uri }) => URL.revokeObjectURL(uri),
     download,
-    open: async (href, name) => {
-      Object.assign(document.createElement("a"), { href, download: name }).click()
-    },
+    open: saveAs,
+    share: saveAs,
     forgetDownloads,
     wipe: forgetDownloads,
   }

@@ -6,6 +6,8 @@ export interface LocalFile {
   name: string
   mimeType: string
   sizeBytes: number
+  /** An image that this device cannot decode, which goes as an ordinary file. */
+  undecoded?: boolean
 }
 
 export interface Download {
@@ -37,15 +39,23 @@ export interface MediaGateway {
   discard(file: LocalFile): void
   /** The address of a local copy, which is fetched if there is none. */
   download(request: Download): Promise<string>
-  /** Hands a local copy to another app, or to the browser's downloads. */
+  /** Shows a local copy in another app, or puts it in the browser's downloads. */
   open(uri: string, name: string): Promise<void>
+  /** Offers to save a local copy or pass it on. */
+  share(uri: string, name: string): Promise<void>
   forgetDownloads(): void
   /** Removes every copy that the app has made, sent or not. */
   wipe(): void
 }
 
 export const PHOTO_QUALITY = 0.75
-const LONGEST_SIDE = 2048
+/** An ordinary photo comes out at 2048 by 1536. */
+const PHOTO_PIXELS = 2048 * 1536
+/** A long screenshot keeps a phone's width, so that its text can still be read. */
+const READABLE_SIDE = 1080
+/** What every browser's canvas can hold, Safari's being the smallest. */
+const MOST_PIXELS = 16_000_000
+const LONGEST_SIDE = 16_384
 
 interface Size {
   width: number
@@ -53,7 +63,9 @@ interface Size {
 }
 
 export function photoSize({ width, height }: Size): Size {
-  const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height))
+  const scaleTo = (pixels: number): number => Math.sqrt(pixels / (width * height))
+  const wanted = Math.max(scaleTo(PHOTO_PIXELS), READABLE_SIDE / Math.min(width, height))
+  const scale = Math.min(1, wanted, scaleTo(MOST_PIXELS), LONGEST_SIDE / Math.max(width, height))
   const scaled = (length: number): number => Math.max(1, Math.round(length * scale))
   return { width: scaled(width), height: scaled(height) }
 }

@@ -1,9 +1,11 @@
+import type { LocalFile } from "@/services/gateways/mediaTypes"
 import { type StorageGateway, USER_KEY_PREFIX } from "@/services/gateways/storage"
+import { type Drafts, draftsRestored, EMPTY_DRAFT } from "@/store/draftsSlice"
 import { onSessionEnd } from "@/store/onSessionEnd"
 import { outboxRestored, type Outgoing } from "@/store/outboxSlice"
 import { shareRestored, type ShareState } from "@/store/shareSlice"
-import { PAGE_SIZE, type Thread, threadActions, UNREAD_THREAD } from "@/store/threadsSlice"
-import type { AppThunk, RootState, Service } from "@/store/types"
+import { PAGE_SIZE, type Thread, threadActions, UNLOADED_THREAD } from "@/store/threadsSlice"
+import type { RootState, Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
 import { orgsWithChangedRole, selectMe } from "@/store/workspaceSlice"
 
@@ -26,35 +28,67 @@ function write(storage: StorageGateway, state: RootState, part: string, value: u
 function savedThreads(threads: Threads): Threads {
   const kept: [string, Thread][] = []
   let room = MAX_CHARACTERS
-  for (const [id, { messages: held, orgId, revision }] of Object.entries(threads).reverse()) {
+  for (const [id, { messages: held, orgId, revision, hasOlder }] of Object.entries(
+    threads,
+  ).reverse()) {
     if (!held) continue
     const messages = held.slice(-PAGE_SIZE).map((message) => ({ ...message, liveLocation: null }))
     room -= JSON.stringify(messages).length
     if (room < 0) break
-    kept.unshift([id, { ...UNREAD_THREAD, messages, orgId, revision }])
+    kept.unshift([
+      id,
+      {
+        ...UNLOADED_THREAD,
+        messages,
+        orgId,
+        revision,
+        hasOlder: hasOlder || held.length > PAGE_SIZE,
+      },
+    ])
   }
   return Object.fromEntries(kept)
 }
 
-/** After a restart nothing is sent unasked: each entry waits for its retry. */
+/** After a restart, a message that never left waits for its retry. One that did is settled. */
 function savedOutbox(outbox: Outgoing[]): Outgoing[] {
-  return outbox.map((entry) => ({ ...entry, status: "failed", point: undefined }))
+  return outbox.map((entry) => ({
+    ...entry,
+    status: entry.mayHaveArrived ? "unconfirmed" : "failed",
+    point: undefined,
+  }))
 }
 
 function lostAnyCopy(threads: Threads, before: Threads): boolean {
   return Object.entries(before).some(([id, { messages }]) => messages && !threads[id]?.messages)
 }
 
-export function readDraft(conversationId: string): AppThunk<string> {
-  return (_, getState, { storage }) =>
-    storage.read<string>(keyFor(getState(), `draft.${conversationId}`)) ?? ""
+function lostAnyFile(threads: Threads, before: Threads): boolean {
+  const filesIn = (thread?: Thread): number =>
+    thread?.messages?.filter(({ attachment }) => attachment).length ?? 0
+  return Object.entries(threads).some(
+    ([id, thread]) =>
+      thread.revision !== before[id]?.revision && filesIn(thread) < filesIn(before[id]),
+  )
 }
 
-export function saveDraft(conversationId: string, text: string): AppThunk {
-  return (_, getState, { storage }) => write(storage, getState(), `draft.${conversationId}`, text)
+/** A draft's text is saved apart from its files, since it changes with every key. */
+function readDrafts(storage: StorageGateway, state: RootState): Drafts {
+  const drafts: Drafts = {}
+  const prefix = keyFor(state, "draft.")
+  for (const key of storage.keys().filter((one) => one.startsWith(prefix))) {
+    const id = key.slice(prefix.length)
+    const text = storage.read<string>(key) ?? ""
+    // A browser forgets the address of a chosen file when its page closes.
+    const files =
+      storage
+        .read<LocalFile[]>(keyFor(state, `draftFiles.${id}`))
+        ?.filter(({ uri }) => !uri.startsWith("blob:")) ?? []
+    if (text || files.length > 0) drafts[id] = { text, files }
+  }
+  return drafts
 }
 
-/** Keeps threads, unsent messages and a running share across restarts, and clears what has gone. */
+/** Keeps threads, drafts, unsent messages and a running share across restarts. */
 export const savedChats: Service = (store, { storage, lifecycle, media }) => {
   const save = (part: string, value: unknown): void => write(storage, store.getState(), part, value)
   const read = <Value>(part: string): Value | undefined =>
@@ -63,6 +97,7 @@ export const savedChats: Service = (store, { storage, lifecycle, media }) => {
   const saved = ifThisRelease(read<Stamped<Threads>>("threads"))
   store.dispatch(threadActions.threadsRestored(saved ?? {}))
   store.dispatch(outboxRestored(read<Outgoing[]>("outbox") ?? []))
+  store.dispatch(draftsRestored(readDrafts(storage, store.getState())))
   const share = read<ShareState>("share")
   if (share) store.dispatch(shareRestored(share))
 
@@ -77,13 +112,24 @@ export const savedChats: Service = (store, { storage, lifecycle, media }) => {
       store,
       (state) => state.threads,
       (threads, before) => {
-        if (lostAnyCopy(threads, before)) media.forgetDownloads()
+        if (lostAnyCopy(threads, before) || lostAnyFile(threads, before)) media.forgetDownloads()
       },
     ),
     watch(
       store,
       (state) => state.outbox,
       (outbox) => save("outbox", savedOutbox(outbox)),
+    ),
+    watch(
+      store,
+      (state) => state.drafts,
+      (drafts, before) => {
+        for (const id of Object.keys({ ...before, ...drafts })) {
+          const [draft, was] = [drafts[id] ?? EMPTY_DRAFT, before[id] ?? EMPTY_DRAFT]
+          if (draft !== was) save(`draft.${id}`, draft.text)
+          if (draft.files !== was.files) save(`draftFiles.${id}`, draft.files)
+        }
+      },
     ),
     watch(
       store,

@@ -2,8 +2,10 @@ model Conversation {
   id        String   @id @default(uuid(7)) @db.Uuid
   orgId     String   @db.Uuid
   title     String
-  /// Set on a person's line to the managers. Its title is worked out on reading, from their name.
+  /// Set on a person's conversation with the managers, who see it under that person's name.
   staffId   String?  @db.Uuid
+  /// Set on a shift's crew conversation, whose members follow its bookings.
+  shiftId   String?  @unique @db.Uuid
   lastSeq   Int      @default(0)
   /// Goes up when earlier messages change.
   revision  Int      @default(0)
@@ -20,10 +22,11 @@ model Conversation {
 model ConversationMember {
   conversationId String    @db.Uuid
   userId         String    @db.Uuid
-  /// `lastSeq - readSeq` is their unread count, so each message of their own adds one here too.
+  /// `lastSeq - readSeq` is their unread count, so a message that is not news to them adds one here.
   readSeq        Int       @default(0)
   /// Until then the thread is on their screen, and a new message raises no alert.
   openUntil      DateTime? @db.Timestamptz(3)
+  muted          Boolean   @default(false)
 
   conversation Conversation @relation(fields: [conversationId], references: [id])
   user         User         @relation(fields: [userId], references: [id])
@@ -37,6 +40,12 @@ enum MessageKind {
   text
   attachment
   location
+  /// Tells the members that its sender, a manager, has taken the conversation over.
+  takeover
+  /// Erased by its sender.
+  deleted
+  /// Erased by a manager.
+  removed
 }
 
 model Message {
@@ -48,12 +57,15 @@ model Message {
   kind           MessageKind @default(text)
   text           String?
   uploadPath     String?
+  /// The members who had left the organisation when it was sent. They never see it.
+  withheldFrom   String[]    @default([]) @db.Uuid
   sentAt         DateTime    @db.Timestamptz(3)
 
   conversation Conversation @relation(fields: [conversationId], references: [id])
   sender       User         @relation(fields: [senderId], references: [id])
   upload       Upload?      @relation(fields: [uploadPath], references: [path])
   share        LiveShare?
+  reports      MessageReport[]
 
   @@unique([conversationId, seq])
   @@unique([senderId, conversationId, clientId])
@@ -95,4 +107,35 @@ model Upload {
   messages Message[]
 
   @@index([userId, createdAt])
+}
+
+/// Room that is set aside for an upload while its bytes arrive.
+model PendingUpload {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  userId    String   @db.Uuid
+  sizeBytes Int
+  startedAt DateTime @db.Timestamptz(3)
+}
+
+model MessageReport {
+  id         String    @id @default(uuid(7)) @db.Uuid
+  orgId      String    @db.Uuid
+  messageId  String    @db.Uuid
+  reporterId String    @db.Uuid
+  createdAt  DateTime  @db.Timestamptz(3)
+  resolvedAt DateTime? @db.Timestamptz(3)
+
+  message Message @relation(fields: [messageId], references: [id])
+
+  @@unique([messageId, reporterId])
+  @@index([reporterId])
+}
+
+/// `userId` has chosen not to see what `senderId` writes in the organisation.
+model HiddenSender {
+  userId   String @db.Uuid
+  orgId    String @db.Uuid
+  senderId String @db.Uuid
+
+  @@id([userId, orgId, senderId])
 }

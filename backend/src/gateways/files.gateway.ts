@@ -1,4 +1,4 @@
-import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises"
+import { mkdir, open, readdir, rename, rm, stat, statfs } from "node:fs/promises"
 import { join } from "node:path"
 
 import type { Config } from "../config"
@@ -10,12 +10,19 @@ export interface FileStore {
   /** Moves a file from `incoming` to its place, and returns once both are on the disk. */
   keep(incomingFile: string, path: string): Promise<void>
   remove(path: string): Promise<void>
+  /** The free bytes on the disk, less what is kept back for the database and its backups. */
+  roomForUploads(): Promise<number>
   /** Clears what a crash left in `incoming`. */
   sweepIncoming(): Promise<void>
 }
 
 /** Compared with file times, which follow the machine's clock and not the business one. */
 const ABANDONED_AFTER_MS = 86_400_000
+
+/** A gigabyte is kept back, or a quarter of a disk that is smaller than four. */
+function reserveOn(diskBytes: number): number {
+  return Math.min(1024 ** 3, diskBytes / 4)
+}
 
 async function flush(path: string): Promise<void> {
   const handle = await open(path)
@@ -38,6 +45,10 @@ export function createFileStore({ uploadsDir: folder }: Config): FileStore {
       await flush(folder)
     },
     remove: (path) => rm(join(folder, path), { force: true }),
+    async roomForUploads() {
+      const { bavail, blocks, bsize } = await statfs(await incoming())
+      return bavail * bsize - reserveOn(blocks * bsize)
+    },
     async sweepIncoming() {
       const parent = await incoming()
       for (const name of await readdir(parent)) {

@@ -1,18 +1,23 @@
 import { type ReactElement, useState } from "react"
+import BellOff from "lucide-react-native/icons/bell-off"
+import LogOut from "lucide-react-native/icons/log-out"
 import Pencil from "lucide-react-native/icons/pencil"
 import UserPlus from "lucide-react-native/icons/user-plus"
 
 import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
+import { FailureNotice } from "@/components/Common/FailureNotice"
 import { MenuRow } from "@/components/Common/MenuRow"
 import { Page } from "@/components/Common/Page"
 import { PagedList } from "@/components/Common/PagedList"
 import { PersonRow } from "@/components/Common/PersonRow"
 import { RowGroup } from "@/components/Common/RowGroup"
+import { SwitchRow } from "@/components/Common/SwitchRow"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import {
   useEditConversationMutation,
+  useMuteConversationMutation,
   useParticipantPagesInfiniteQuery,
   useReadConversationQuery,
 } from "@/services/api/chatApi"
@@ -20,7 +25,9 @@ import { useMe } from "@/services/hooks/useMe"
 import { membershipIn } from "@/store/workspaceSlice"
 import type { Participant } from "@core/contract/chat"
 import { can } from "@core/rules/permissions"
+import { isolate } from "@core/rules/text"
 
+import { LeaveSheet } from "./LeaveSheet"
 import { RenameSheet } from "./RenameSheet"
 
 export function ConversationMembersScreen({
@@ -35,8 +42,12 @@ export function ConversationMembersScreen({
   const [edit, editing] = useEditConversationMutation()
   const [removing, setRemoving] = useState<Participant>()
   const [renaming, setRenaming] = useState(false)
-  const editable =
-    conversation?.staffId === null && can(membershipIn(me, conversation.orgId), "chat.manage")
+  const [leaving, setLeaving] = useState(false)
+  const [mute, muting] = useMuteConversationMutation()
+  const manages = can(membershipIn(me, conversation?.orgId ?? null), "chat.manage")
+  const isTeam = conversation?.staffId === null && !conversation.shiftId
+  const editable = isTeam && manages
+  const canLeave = isTeam || (Boolean(conversation?.shiftId) && manages)
 
   function stopRemoving(): void {
     setRemoving(undefined)
@@ -54,20 +65,43 @@ export function ConversationMembersScreen({
         gap={0}
         keyOf={({ userId }) => userId}
         header={
-          editable && (
-            <RowGroup>
-              <MenuRow
-                icon={Pencil}
-                label="Rename"
-                value={conversation.title}
-                onPress={() => setRenaming(true)}
-              />
-              <MenuRow
-                icon={UserPlus}
-                label="Add people"
-                onPress={() => navigation.navigate("AddPeople", { conversationId })}
-              />
-            </RowGroup>
+          conversation && (
+            <>
+              <FailureNotice error={muting.error} onDismiss={muting.reset} />
+              <RowGroup>
+                <SwitchRow
+                  icon={BellOff}
+                  label="Mute"
+                  hint="No alerts for its new messages"
+                  value={conversation.muted}
+                  disabled={muting.isLoading}
+                  onChange={(muted) => void mute({ params, body: { muted } })}
+                />
+                {editable && (
+                  <MenuRow
+                    icon={Pencil}
+                    label="Rename"
+                    value={conversation.title}
+                    onPress={() => setRenaming(true)}
+                  />
+                )}
+                {editable && (
+                  <MenuRow
+                    icon={UserPlus}
+                    label="Add people"
+                    onPress={() => navigation.navigate("AddPeople", { conversationId })}
+                  />
+                )}
+                {canLeave && (
+                  <MenuRow
+                    danger
+                    icon={LogOut}
+                    label="Leave conversation"
+                    onPress={() => setLeaving(true)}
+                  />
+                )}
+              </RowGroup>
+            </>
           )
         }
         renderItem={(member) => (
@@ -94,12 +128,19 @@ export function ConversationMembersScreen({
       {renaming && conversation && (
         <RenameSheet conversation={conversation} onClose={() => setRenaming(false)} />
       )}
+      {leaving && conversation && (
+        <LeaveSheet
+          conversation={conversation}
+          onLeft={() => navigation.popToTop()}
+          onClose={() => setLeaving(false)}
+        />
+      )}
       {removing && (
         <ConfirmSheet
           open
           danger
-          title={`Remove ${removing.name}?`}
-          message="They will no longer see this conversation. What they wrote stays."
+          title={`Remove ${isolate(removing.name)}?`}
+          message="They are told, and will no longer see this conversation. What they wrote stays."
           confirmLabel="Remove"
           busy={editing.isLoading}
           error={editing.error}

@@ -1,26 +1,26 @@
 import type { ReactElement, ReactNode } from "react"
-import { Platform } from "react-native"
-import { styled, YStack } from "tamagui"
+import { styled, XStack, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
-
-/** Arabic or Hebrew runs from the right. A phone sees to that by itself. */
-const OWN_DIRECTION = Platform.OS === "web" ? ({ dir: "auto" } as const) : {}
+import { LinkedText } from "@/components/Common/LinkedText"
 
 const BubbleFrame = styled(YStack, {
   maxWidth: "85%",
   gap: "$xs",
-  marginTop: "$sm",
+  flexShrink: 1,
   paddingVertical: "$sm",
   paddingHorizontal: "$md",
   borderRadius: "$lg",
   variants: {
     own: {
-      true: { alignSelf: "flex-end", backgroundColor: "$payPanel", borderBottomRightRadius: 4 },
-      false: { alignSelf: "flex-start", backgroundColor: "$sunken", borderBottomLeftRadius: 4 },
+      true: { backgroundColor: "$payPanel", borderBottomRightRadius: 4 },
+      false: { backgroundColor: "$sunken", borderBottomLeftRadius: 4 },
     },
     wide: { true: { width: 280, paddingTop: "$md" } },
-    failed: { true: { backgroundColor: "$dangerGround" } },
+    trouble: {
+      failed: { backgroundColor: "$dangerGround" },
+      unconfirmed: { backgroundColor: "$waitingRow" },
+    },
   } as const,
 })
 
@@ -31,10 +31,14 @@ interface BubbleProps {
   text?: string | null
   /** The time, or how the sending is going. */
   note: string
-  failed?: boolean
+  trouble?: "failed" | "unconfirmed"
+  /** Takes a fixed width, for an attachment or a location. */
+  wide: boolean
   /** An attachment or a location, above the text. */
   children?: ReactNode
   actions?: ReactNode
+  /** A button beside the bubble. */
+  menu?: ReactNode
 }
 
 export function Bubble({
@@ -42,32 +46,33 @@ export function Bubble({
   sender,
   text,
   note,
-  failed = false,
+  trouble,
+  wide,
   children,
   actions,
+  menu,
 }: BubbleProps): ReactElement {
   return (
-    <BubbleFrame testID="message" own={own} wide={Boolean(children)} failed={failed}>
-      {sender ? (
-        <AppText bold tone="brand">
-          {sender}
+    <XStack flexDirection={own ? "row-reverse" : "row"} alignItems="flex-end" marginTop="$sm">
+      <BubbleFrame testID="message" own={own} wide={wide} trouble={trouble}>
+        {sender ? (
+          <AppText bold tone="brand">
+            {sender}
+          </AppText>
+        ) : null}
+        {children}
+        {text ? <LinkedText size="large">{text}</LinkedText> : null}
+        <AppText
+          size={trouble ? "medium" : "small"}
+          tone={trouble ? "ink" : "quiet"}
+          role={trouble ? "alert" : undefined}
+          alignSelf={trouble ? "flex-start" : "flex-end"}
+        >
+          {note}
         </AppText>
-      ) : null}
-      {children}
-      {text ? (
-        <AppText size="large" userSelect="text" {...OWN_DIRECTION}>
-          {text}
-        </AppText>
-      ) : null}
-      <AppText
-        size={failed ? "medium" : "small"}
-        tone={failed ? "ink" : "quiet"}
-        role={failed ? "alert" : undefined}
-        alignSelf={failed ? "flex-start" : "flex-end"}
-      >
-        {note}
-      </AppText>
-      {actions}
-    </BubbleFrame>
+        {actions}
+      </BubbleFrame>
+      {menu}
+    </XStack>
   )
 }

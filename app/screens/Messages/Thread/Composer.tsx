@@ -1,19 +1,20 @@
 import { type ReactElement, useState } from "react"
 import X from "lucide-react-native/icons/x"
-import { XStack } from "tamagui"
+import { ScrollView, XStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { FieldError } from "@/components/Common/FieldError"
 import { IconButton } from "@/components/Common/IconButton"
 import { Notice } from "@/components/Common/Notice"
-import { isPhoto, prepareFile } from "@/services/chat/attachments"
-import { sendContent } from "@/services/chat/outbox"
+import { attachFile, isPhoto, prepareFile } from "@/services/chat/attachments"
+import { sendDraft } from "@/services/chat/outbox"
 import type { LocalFile } from "@/services/gateways/mediaTypes"
 import { useGateways } from "@/services/hooks/useGateways"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
-import { readDraft, saveDraft } from "@/services/offline/savedChats"
-import { useAppDispatch } from "@/store/hooks"
-import { sendFrame } from "@core/contract/chat"
+import { draftChanged, EMPTY_DRAFT } from "@/store/draftsSlice"
+import { useAppDispatch, useAppSelector } from "@/store/hooks"
+import { type Absence, sendFrame } from "@core/contract/chat"
+import { isolate } from "@core/rules/text"
 
 import { type AttachChoice, AttachMenu } from "./AttachMenu"
 import { CameraSheet } from "./CameraSheet"
@@ -21,29 +22,35 @@ import { FileLine } from "./FileLine"
 import { MessageInput } from "./MessageInput"
 import { ShareSheet } from "./ShareSheet"
 
-interface ComposerProps {
-  conversationId: string
+function absenceInWords({ reason, name }: Absence): string {
+  const who = isolate(name ?? "")
+  return {
+    deactivated: `${who} is deactivated, and cannot read this unless they are reactivated.`,
+    left: `${who} has left the organisation, and cannot read this.`,
+    deleted: "This person has deleted their account, and cannot read this.",
+    alone: "Nobody else is in this conversation, so nobody can read this now.",
+  }[reason]
 }
 
-export function Composer({ conversationId }: ComposerProps): ReactElement {
+interface ComposerProps {
+  conversationId: string
+  absence: Absence | null | undefined
+}
+
+export function Composer({ conversationId, absence }: ComposerProps): ReactElement {
   const dispatch = useAppDispatch()
   const { media } = useGateways()
   const offline = useIsOffline()
-  const [text, setText] = useState(() => dispatch(readDraft(conversationId)))
-  const [file, setFile] = useState<LocalFile>()
-  const [preparing, setPreparing] = useState(false)
+  const { text, files } = useAppSelector(({ drafts }) => drafts[conversationId] ?? EMPTY_DRAFT)
+  const [preparing, setPreparing] = useState(0)
   const [problem, setProblem] = useState<string>()
+  const [undecoded, setUndecoded] = useState<LocalFile>()
   const [panel, setPanel] = useState<"menu" | "camera" | "location">()
   const closePanel = (): void => setPanel(undefined)
 
-  function changeText(typed: string): void {
-    setText(typed)
-    dispatch(saveDraft(conversationId, typed))
-  }
-
-  function replaceFile(next?: LocalFile): void {
-    if (file) media.discard(file)
-    setFile(next)
+  function remove(file: LocalFile): void {
+    dispatch(draftChanged({ conversationId, files: files.filter((other) => other !== file) }))
+    media.discard(file)
   }
 
   async function attach(picking: Promise<LocalFile | null>): Promise<void> {
@@ -51,11 +58,17 @@ export function Composer({ conversationId }: ComposerProps): ReactElement {
     setProblem(undefined)
     const picked = await picking.catch(() => setProblem("That file could not be read"))
     if (!picked) return
-    setPreparing(true)
-    const prepared = await prepareFile(media, picked)
-    setPreparing(false)
-    setProblem(prepared.problem)
-    if (prepared.file) replaceFile(prepared.file)
+    setPreparing((count) => count + 1)
+    const file = await prepareFile(media, picked)
+    setPreparing((count) => count - 1)
+    if (file) setProblem(dispatch(attachFile(conversationId, file)))
+    else setUndecoded(picked)
+  }
+
+  function settleUndecoded(file: LocalFile, keep: boolean): void {
+    setUndecoded(undefined)
+    if (keep) setProblem(dispatch(attachFile(conversationId, { ...file, undecoded: true })))
+    else media.discard(file)
   }
 
   function choose(choice: AttachChoice): void {
@@ -66,14 +79,9 @@ export function Composer({ conversationId }: ComposerProps): ReactElement {
 
   const { data: words, error } = sendFrame.shape.text.safeParse(text)
 
-  function send(): void {
-    dispatch(sendContent(conversationId, { text: words || undefined, file }))
-    changeText("")
-    setFile(undefined)
-  }
-
   return (
     <>
+      {absence && <Notice tone="warning" message={absenceInWords(absence)} />}
       {offline && (
         <AppText role="status" tone="quiet">
           Sending needs a connection. Your draft is kept.
@@ -82,25 +90,48 @@ export function Composer({ conversationId }: ComposerProps): ReactElement {
       {problem ? (
         <Notice tone="error" message={problem} onDismiss={() => setProblem(undefined)} />
       ) : null}
-      {preparing && (
+      {preparing > 0 && (
         <AppText role="status" tone="quiet">
           Preparing…
         </AppText>
       )}
-      {file && (
-        <XStack alignItems="center" padding="$xs" borderRadius="$md" backgroundColor="$sunken">
-          <FileLine {...file} thumbnail={isPhoto(file) ? file.uri : undefined} />
-          <IconButton icon={X} label={`Remove ${file.name}`} onPress={() => replaceFile()} />
-        </XStack>
+      {undecoded && (
+        <Notice
+          tone="warning"
+          message={`${isolate(undecoded.name)} cannot be shown as a photo here. It can go as a file, with its metadata, which may say where and when it was taken.`}
+          action={{ label: "Attach as a file", onPress: () => settleUndecoded(undecoded, true) }}
+          onDismiss={() => settleUndecoded(undecoded, false)}
+        />
+      )}
+      {files.length > 0 && (
+        <ScrollView
+          maxHeight={132}
+          flexGrow={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ gap: 4 }}
+        >
+          {files.map((file) => (
+            <XStack
+              key={file.uri}
+              alignItems="center"
+              padding="$xs"
+              borderRadius="$md"
+              backgroundColor="$sunken"
+            >
+              <FileLine {...file} thumbnail={isPhoto(file) ? file.uri : undefined} />
+              <IconButton icon={X} label={`Remove ${file.name}`} onPress={() => remove(file)} />
+            </XStack>
+          ))}
+        </ScrollView>
       )}
       {panel === "menu" && <AttachMenu onChoose={choose} />}
       <MessageInput
         text={text}
-        onChangeText={changeText}
+        onChangeText={(typed) => dispatch(draftChanged({ conversationId, text: typed }))}
         menuOpen={panel === "menu"}
         onToggleMenu={() => setPanel(panel ? undefined : "menu")}
-        canSend={!offline && !preparing && !error && Boolean(words || file)}
-        onSend={send}
+        canSend={!offline && preparing === 0 && !error && (Boolean(words) || files.length > 0)}
+        onSend={() => dispatch(sendDraft(conversationId))}
       />
       <FieldError message={error?.issues[0]?.message} />
       {panel === "camera" && (

@@ -8,6 +8,7 @@ import { Button } from "@/components/Common/Button"
 import { IconLine } from "@/components/Common/IconLine"
 import { Pill } from "@/components/Common/Pill"
 import { ageInWords } from "@/components/Messages/wording"
+import { serverNow } from "@/services/serverClock"
 import type { LiveLocation, Point } from "@core/contract/chat"
 import { timeIn } from "@core/rules/time"
 
@@ -31,9 +32,9 @@ export function LocationCard({
   onOpenInMaps,
   onStop,
 }: LocationCardProps): ReactElement {
-  const [now, setNow] = useState(() => Date.now())
+  const [now, setNow] = useState(serverNow)
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 1000)
+    const timer = setInterval(() => setNow(serverNow()), 1000)
     return () => clearInterval(timer)
   }, [])
   if (now >= Date.parse(expiresAt)) return <LocationEnded />

@@ -1,44 +1,63 @@
 import { memo, type ReactElement } from "react"
-import { View } from "react-native"
-import FileX from "lucide-react-native/icons/file-x"
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical"
+import { XStack, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
-import { IconLine } from "@/components/Common/IconLine"
+import { IconButton } from "@/components/Common/IconButton"
 import { dayInWords } from "@/utils/dates"
 import type { Message } from "@core/contract/chat"
+import { isolate } from "@core/rules/text"
 import { dateIn, timeIn } from "@core/rules/time"
 
 import { Bubble } from "./Bubble"
-import { SharedFile, SharedPhoto } from "./SharedAttachment"
-import { SharedLocation } from "./SharedLocation"
+import { MessageContent } from "./MessageContent"
 
 interface MessageRowProps {
   message: Message
   previous: Message | undefined
   own: boolean
   fromServer: boolean
+  /** Has the "New messages" marker above it. */
+  startsUnread: boolean
   today: string
   zone: string
+  onMenu: (message: Message) => void
 }
 
-function contentOf({ message, own, fromServer, zone }: MessageRowProps): ReactElement | null {
-  const { kind, attachment } = message
-  if (kind === "text") return null
-  if (kind === "location") {
-    return <SharedLocation message={message} own={own} known={fromServer} zone={zone} />
-  }
-  if (!attachment) return <IconLine icon={FileX}>Attachment removed</IconLine>
-  const Shared = attachment.kind === "image" ? SharedPhoto : SharedFile
-  return <Shared attachment={attachment} />
-}
-
-export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
-  const { message, previous, own, today, zone } = props
-  const date = dateIn(message.sentAt, zone)
-  const startsDay = !previous || dateIn(previous.sentAt, zone) !== date
-  const startsRun = startsDay || previous.senderId !== message.senderId
+function UnreadMarker(): ReactElement {
+  const rule = <YStack flex={1} height={1} backgroundColor="$primary" />
   return (
-    <View>
+    <XStack alignItems="center" gap="$sm" marginTop="$md">
+      {rule}
+      <AppText bold size="small" tone="brand">
+        New messages
+      </AppText>
+      {rule}
+    </XStack>
+  )
+}
+
+export const MessageRow = memo(function MessageRow({
+  message,
+  previous,
+  own,
+  fromServer,
+  startsUnread,
+  today,
+  zone,
+  onMenu,
+}: MessageRowProps): ReactElement {
+  const { kind, senderId, senderName, sentAt } = message
+  const date = dateIn(sentAt, zone)
+  const time = timeIn(sentAt, zone)
+  const startsDay = !previous || dateIn(previous.sentAt, zone) !== date
+  const startsRun =
+    startsDay || startsUnread || previous.senderId !== senderId || previous.kind === "takeover"
+  const sender = own ? "You" : isolate(senderName)
+  const isErased = kind === "deleted" || kind === "removed"
+  const menuLabel = `Options for ${own ? "your message" : `the message from ${sender}`} at ${time}`
+  return (
+    <YStack>
       {startsDay && (
         <AppText
           bold
@@ -51,14 +70,32 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           {dayInWords(date, today)}
         </AppText>
       )}
-      <Bubble
-        own={own}
-        sender={startsRun && !own ? message.senderName : undefined}
-        text={message.text}
-        note={timeIn(message.sentAt, zone)}
-      >
-        {contentOf(props)}
-      </Bubble>
-    </View>
+      {startsUnread && <UnreadMarker />}
+      {kind === "takeover" ? (
+        <AppText tone="quiet" textAlign="center" marginVertical="$md">
+          {`${sender} took over this conversation as its manager, and can read its earlier messages.`}
+        </AppText>
+      ) : (
+        <Bubble
+          own={own}
+          sender={startsRun && !own ? senderName : undefined}
+          text={message.text}
+          note={time}
+          wide={kind === "attachment" || kind === "location"}
+          menu={
+            !isErased && (
+              <IconButton
+                icon={EllipsisVertical}
+                colour="fieldBorder"
+                label={menuLabel}
+                onPress={() => onMenu(message)}
+              />
+            )
+          }
+        >
+          <MessageContent message={message} own={own} fromServer={fromServer} zone={zone} />
+        </Bubble>
+      )}
+    </YStack>
   )
 })

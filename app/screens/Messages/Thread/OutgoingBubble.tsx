@@ -19,6 +19,9 @@ interface OutgoingBubbleProps {
 
 function noteFor({ status, file, minutes, problem }: Outgoing, percent: number): string {
   if (status === "failed") return `Not sent. ${problem ?? ""}`.trim()
+  if (status === "unconfirmed")
+    return "Not confirmed. It may have arrived. This is settled when the connection is back."
+  if (status === "waiting") return "Waiting for the file above"
   if (status === "preparing" && file) return `Uploading ${percent}%`
   return status === "preparing" && minutes ? "Finding your position…" : "Sending…"
 }
@@ -53,7 +56,11 @@ export function OutgoingBubble({
         <Button compact kind="link" label="Cancel upload" onPress={onDiscard} />
       </>
     ),
+    waiting: <Button compact kind="link" label="Discard" onPress={onDiscard} />,
     sending: null,
+    unconfirmed: (
+      <Button compact kind="secondary" label="Retry" disabled={offline} onPress={onRetry} />
+    ),
   }
   const share = minutes && <IconLine icon={MapPin}>{`Live location, ${minutes} minutes`}</IconLine>
   return (
@@ -61,7 +68,8 @@ export function OutgoingBubble({
       own
       text={text}
       note={noteFor(entry, percent)}
-      failed={status === "failed"}
+      trouble={status === "failed" || status === "unconfirmed" ? status : undefined}
+      wide={Boolean(file ?? minutes)}
       actions={actions[status]}
     >
       {file ? <FileLine {...file} thumbnail={isPhoto(file) ? file.uri : undefined} /> : share}

@@ -6,7 +6,6 @@ import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
 import { FieldError } from "@/components/Common/FieldError"
 import { Loading } from "@/components/Common/Loading"
-import { Sheet } from "@/components/Common/Sheet"
 import { Tappable } from "@/components/Common/Tappable"
 import { formatSize } from "@/components/Messages/wording"
 import { fetchAttachment, openAttachment } from "@/services/chat/attachments"
@@ -15,6 +14,7 @@ import { useAppDispatch } from "@/store/hooks"
 import type { Attachment } from "@core/contract/chat"
 
 import { FileLine } from "./FileLine"
+import { PhotoViewer } from "./PhotoViewer"
 
 const PHOTO_FRAME = {
   width: "100%",
@@ -28,7 +28,10 @@ interface SharedProps {
   attachment: Attachment
 }
 
-function useOpening(attachment: Attachment): { busy: boolean; problem?: string; open(): void } {
+function useOpening(
+  attachment: Attachment,
+  how: "open" | "share",
+): { busy: boolean; problem?: string; open(): void } {
   const dispatch = useAppDispatch()
   const [state, setState] = useState<"idle" | "busy" | "failed">("idle")
   return {
@@ -39,7 +42,7 @@ function useOpening(attachment: Attachment): { busy: boolean; problem?: string; 
         : undefined,
     open() {
       setState("busy")
-      dispatch(openAttachment(attachment)).then(
+      dispatch(openAttachment(attachment, how)).then(
         () => setState("idle"),
         () => setState("failed"),
       )
@@ -48,7 +51,7 @@ function useOpening(attachment: Attachment): { busy: boolean; problem?: string; 
 }
 
 export function SharedFile({ attachment }: SharedProps): ReactElement {
-  const { busy, problem, open } = useOpening(attachment)
+  const { busy, problem, open } = useOpening(attachment, "open")
   const { name, sizeBytes } = attachment
   return (
     <>
@@ -63,7 +66,7 @@ export function SharedFile({ attachment }: SharedProps): ReactElement {
 export function SharedPhoto({ attachment }: SharedProps): ReactElement {
   const dispatch = useAppDispatch()
   const offline = useIsOffline()
-  const opening = useOpening(attachment)
+  const opening = useOpening(attachment, "share")
   /** Null once the download has failed. */
   const [uri, setUri] = useState<string | null>()
   const [tries, setTries] = useState(0)
@@ -103,24 +106,23 @@ export function SharedPhoto({ attachment }: SharedProps): ReactElement {
       <Tappable label={`View photo ${name}`} onPress={() => setEnlarged(true)} {...frame}>
         <Image source={{ uri }} style={StyleSheet.absoluteFill} onError={() => setUri(null)} />
       </Tappable>
-      <Sheet
-        open={enlarged}
-        title="Photo"
-        onClose={() => setEnlarged(false)}
-        footer={
-          <>
-            <FieldError message={opening.problem} />
-            <Button
-              kind="secondary"
-              label="Save or share"
-              busy={opening.busy}
-              onPress={opening.open}
-            />
-          </>
-        }
-      >
-        <Image source={{ uri }} accessibilityLabel={name} style={{ width: "100%", aspectRatio }} />
-      </Sheet>
+      {enlarged && (
+        <PhotoViewer
+          uri={uri}
+          name={name}
+          aspectRatio={aspectRatio}
+          onClose={() => setEnlarged(false)}
+        >
+          <FieldError message={opening.problem} />
+          <Button
+            compact
+            kind="secondary"
+            label="Save or share"
+            busy={opening.busy}
+            onPress={opening.open}
+          />
+        </PhotoViewer>
+      )}
     </>
   )
 }

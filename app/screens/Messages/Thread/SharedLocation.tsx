@@ -35,15 +35,28 @@ export function SharedLocation({
     if (!(await links.open(mapsLink(position)))) showToast("No maps app was found", "info")
   }
 
+  if (stopping)
+    return <IconLine icon={MapPin}>Stopping. Others may still see your last position.</IconLine>
   if (!liveLocation && !known) return <IconLine icon={MapPin}>Live location</IconLine>
-  if (!liveLocation || stopping) return <LocationEnded />
+  if (!liveLocation) return <LocationEnded />
   return (
     <LocationCard
       location={liveLocation}
       zone={zone}
       Map={location.Map}
       onOpenInMaps={(position) => void openInMaps(position)}
-      onStop={own ? () => dispatch(shareStopped({ conversationId, messageId })) : undefined}
+      onStop={
+        own
+          ? () =>
+              dispatch(
+                shareStopped({
+                  conversationId,
+                  messageId,
+                  endsAt: Date.parse(liveLocation.expiresAt),
+                }),
+              )
+          : undefined
+      }
     />
   )
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import Users from "lucide-react-native/icons/users"
+import { shallowEqual } from "react-redux"
 
 import { FailureState } from "@/components/Common/FailureState"
 import { IconButton } from "@/components/Common/IconButton"
@@ -10,18 +11,27 @@ import { useReadConversationQuery } from "@/services/api/chatApi"
 import { asFailure, isRetryable } from "@/services/api/failure"
 import { useMe } from "@/services/hooks/useMe"
 import { useMembership } from "@/services/hooks/useMembership"
-import { useAppDispatch } from "@/store/hooks"
+import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { threadActions } from "@/store/threadsSlice"
 import { membershipIn } from "@/store/workspaceSlice"
+import type { Conversation } from "@core/contract/chat"
+import { isolate } from "@core/rules/text"
 
+import { ShareStatus } from "../ShareStatus"
 import { Composer } from "./Composer"
 import { MessageList } from "./MessageList"
-import { ShareStatus } from "./ShareStatus"
+import { OutgoingMessages } from "./OutgoingMessages"
 import { useThread } from "./useThread"
 
 interface ThreadPageProps {
   conversationId: string
   onOpenMembers: () => void
+}
+
+function audienceOf(conversation: Conversation | undefined, orgName: string): string | undefined {
+  if (conversation?.staffId) return `Everyone who manages ${isolate(orgName)} can read this.`
+  if (!conversation?.shiftId) return undefined
+  return "Everyone who is booked on this shift can read this, now or later, and so can its managers."
 }
 
 function ThreadPage({ conversationId, onOpenMembers }: ThreadPageProps): ReactElement {
@@ -31,6 +41,10 @@ function ThreadPage({ conversationId, onOpenMembers }: ThreadPageProps): ReactEl
     details.error && !isRetryable(asFailure(details.error)) ? details.error : undefined
   const conversation = refusal ? undefined : details.currentData
   const thread = useThread(conversationId, conversation, Boolean(refusal))
+  const outgoing = useAppSelector(
+    ({ outbox }) => outbox.filter((entry) => entry.conversationId === conversationId),
+    shallowEqual,
+  )
   const current = useMembership()
   const { timezone, orgName } = membershipIn(useMe(), conversation?.orgId ?? null) ?? current
 
@@ -42,15 +56,15 @@ function ThreadPage({ conversationId, onOpenMembers }: ThreadPageProps): ReactEl
   const error = refusal ?? thread.error
   const isShut = Boolean(error) && !isRetryable(asFailure(error))
   let content = error ? <FailureState error={error} onRetry={retry} /> : <Loading />
-  if (thread.messages && !isShut) {
+  const showsMessages = thread.messages !== null && !isShut
+  if (showsMessages) {
     content = (
       <MessageList
         conversationId={conversationId}
         thread={thread}
+        outgoing={outgoing}
         zone={timezone}
-        audience={
-          conversation?.staffId ? `Everyone who manages ${orgName} can read this.` : undefined
-        }
+        audience={audienceOf(conversation, orgName)}
         onRetry={retry}
       />
     )
@@ -58,17 +72,20 @@ function ThreadPage({ conversationId, onOpenMembers }: ThreadPageProps): ReactEl
 
   return (
     <Page
-      scroll={false}
+      scroll={isShut}
       title={conversation?.title}
       action={
         conversation && (
           <IconButton icon={Users} colour="onBar" label="Members" onPress={onOpenMembers} />
         )
       }
-      footer={!isShut && <Composer conversationId={conversationId} />}
+      footer={
+        !isShut && <Composer conversationId={conversationId} absence={conversation?.absence} />
+      }
     >
       <ShareStatus />
       {content}
+      {!showsMessages && <OutgoingMessages entries={outgoing} />}
     </Page>
   )
 }

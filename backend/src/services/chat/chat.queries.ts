@@ -1,11 +1,13 @@
-import type { Conversation, Participant } from "@core/contract/chat"
-import type { previewOf } from "@core/rules/chat"
+import type { Conversation, Participant, UnmanagedConversation } from "@core/contract/chat"
+import type { Previewable } from "@core/rules/chat"
 
 import { Prisma, type Tx } from "../../database/client"
 import { managerIds } from "../members/managers.queries"
 import type { Actor } from "../shared/actor"
-import { NAME_UNLESS_DELETED } from "../shared/names"
 import { BY_NAME, nextRows, type PageRequest } from "../shared/paging"
+
+/** A value that is given, or a column of the enclosing query. */
+type Id = string | Prisma.Sql
 
 /** The members `cm` of conversations `c` who may use them now, with their memberships `m`. */
 export const CURRENT_MEMBERS = Prisma.sql`
@@ -13,12 +15,28 @@ export const CURRENT_MEMBERS = Prisma.sql`
   JOIN "Conversation" c ON c.id = cm."conversationId"
   JOIN "Membership" m ON m."orgId" = c."orgId" AND m."userId" = cm."userId" AND m.active`
 
-const CONVERSATION_COLUMNS = Prisma.sql`
-  c.id, c."orgId", c.title, c."staffId", c."lastSeq", c.revision,
-  c."lastSeq" - cm."readSeq" AS unread,
-  (SELECT ${NAME_UNLESS_DELETED} FROM "User" u WHERE u.id = c."staffId") AS "staffName"`
+/** What the organisation calls the person, or null for a deleted account. */
+export function memberName(orgId: Id, userId: Id): Prisma.Sql {
+  return Prisma.sql`(
+    SELECT named."displayName" FROM "Membership" named JOIN "User" u ON u.id = named."userId"
+    WHERE named."orgId" = ${orgId}::uuid AND named."userId" = ${userId}::uuid
+      AND u."deletedAt" IS NULL)`
+}
 
-export type ConversationRow = Omit<Conversation, "memberIds"> & { staffName: string | null }
+export function hasHidden(readerId: Id, orgId: Id, senderId: Id): Prisma.Sql {
+  return Prisma.sql`EXISTS (
+    SELECT FROM "HiddenSender" h WHERE h."userId" = ${readerId}::uuid
+      AND h."orgId" = ${orgId}::uuid AND h."senderId" = ${senderId}::uuid)`
+}
+
+const CONVERSATION_COLUMNS = Prisma.sql`
+  c.id, c."orgId", c.title, c."staffId", c."shiftId", c."lastSeq", c.revision, cm.muted,
+  c."lastSeq" - cm."readSeq" AS unread,
+  ${memberName(Prisma.sql`c."orgId"`, Prisma.sql`c."staffId"`)} AS "staffName"`
+
+export interface ConversationRow extends Omit<Conversation, "memberIds" | "absence"> {
+  staffName: string | null
+}
 
 export async function currentMemberIds(db: Tx, conversationId: string): Promise<string[]> {
   const [found] = await db.$queryRaw<{ ids: string[] }[]>`
@@ -40,9 +58,7 @@ export async function findConversation(
 
 interface ListedConversation extends ConversationRow {
   activeAt: Date
-  last:
-    | (Parameters<typeof previewOf>[0] & { senderId: string; name: string | null; sentAt: string })
-    | null
+  last: (Previewable & { senderId: string; name: string | null; sentAt: string }) | null
 }
 
 /** Managers see a person's conversation with them only from its first message. */
@@ -51,16 +67,21 @@ export function findConversationPage(
   { orgId, userId }: Actor,
   page: PageRequest,
 ): Promise<ListedConversation[]> {
+  const senderId = Prisma.sql`g."senderId"`
   return db.$queryRaw`
     SELECT page.*, (
       SELECT json_build_object(
-        'senderId', g."senderId", 'name', ${NAME_UNLESS_DELETED}, 'sentAt', g."sentAt",
-        'kind', g.kind, 'text', left(g.text, 400),
-        'attachment', CASE WHEN f.path IS NOT NULL THEN json_build_object(
-          'name', f.name, 'kind', CASE WHEN f."imageType" IS NULL THEN 'file' ELSE 'image' END) END)
-      FROM "Message" g JOIN "User" u ON u.id = g."senderId"
-      LEFT JOIN "Upload" f ON f.path = g."uploadPath"
-      WHERE g."conversationId" = page.id AND g.seq = page."lastSeq") AS last
+        'senderId', g."senderId", 'name', ${memberName(orgId, senderId)}, 'sentAt', g."sentAt",
+        'kind', CASE WHEN g.kind::text <> 'takeover' AND ${hasHidden(userId, orgId, senderId)}
+          THEN 'hidden' ELSE g.kind::text END,
+        'text', left(g.text, 400),
+        'attachment', (
+          SELECT json_build_object(
+            'name', name, 'kind', CASE WHEN "imageType" IS NULL THEN 'file' ELSE 'image' END)
+          FROM "Upload" WHERE path = g."uploadPath"))
+      FROM "Message" g
+      WHERE g."conversationId" = page.id AND ${userId}::uuid <> ALL (g."withheldFrom")
+      ORDER BY g.seq DESC LIMIT 1) AS last
     FROM (
       SELECT ${CONVERSATION_COLUMNS}, c."activeAt" FROM ${CURRENT_MEMBERS}
       WHERE c."orgId" = ${orgId}::uuid AND cm."userId" = ${userId}::uuid
@@ -75,8 +96,8 @@ export function findParticipantPage(
   page: PageRequest,
 ): Promise<(Participant & { nameKey: string })[]> {
   return db.$queryRaw`
-    SELECT m."userId", u.name, m.role::text, m."nameKey"
-    FROM ${CURRENT_MEMBERS} JOIN "User" u ON u.id = m."userId"
+    SELECT m."userId", m."displayName" AS name, m.role::text, m."nameKey"
+    FROM ${CURRENT_MEMBERS}
     WHERE c.id = ${id}::uuid ${nextRows(page, BY_NAME)}`
 }
 
@@ -104,4 +125,55 @@ export async function matchManagers(tx: Tx, orgId: string, onlyId?: string): Pro
     INSERT INTO "ConversationMember" ("conversationId", "userId", "readSeq")
     SELECT locked.id, manager."userId", locked."lastSeq" FROM locked, manager
     ON CONFLICT DO NOTHING`
+}
+
+/** A manager who is not booked on a shift is in its crew conversation only while they manage. */
+export async function removeFormerManagersFromCrews(tx: Tx, orgId: string): Promise<void> {
+  await tx.$executeRaw`
+    WITH gone AS (
+      DELETE FROM "ConversationMember" cm USING "Conversation" c
+      WHERE c.id = cm."conversationId" AND c."orgId" = ${orgId}::uuid AND c."shiftId" IS NOT NULL
+        AND cm."userId" NOT IN (${managerIds(orgId)}) AND NOT EXISTS (
+          SELECT FROM "Booking" b
+          WHERE b."shiftId" = c."shiftId" AND b."userId" = cm."userId" AND b."cancelledAt" IS NULL)
+      RETURNING cm."conversationId", cm."userId")
+    DELETE FROM "Notification" n USING gone
+    WHERE n.type = 'message' AND n."refId" = gone."conversationId" AND n."userId" = gone."userId"`
+}
+
+export function findUnmanagedPage(
+  db: Tx,
+  orgId: string,
+  page: PageRequest,
+): Promise<UnmanagedConversation[]> {
+  const members = Prisma.sql`${CURRENT_MEMBERS} WHERE c.id = team.id`
+  return db.$queryRaw`
+    SELECT team.id, team.title, (SELECT count(*)::int FROM ${members}) AS members
+    FROM "Conversation" team
+    WHERE team."orgId" = ${orgId}::uuid AND team."staffId" IS NULL AND team."shiftId" IS NULL
+      AND NOT EXISTS (
+        SELECT FROM "ConversationMember"
+        WHERE "conversationId" = team.id AND "userId" = ANY (ARRAY(${managerIds(orgId)})))
+      AND EXISTS (SELECT FROM ${members})
+      ${nextRows(page, { "team.id": "id" })}`
+}
+
+interface InactiveMember {
+  name: string | null
+  left: boolean
+}
+
+/** The conversation's own person if they are not active or, without one, any such member. */
+export async function findInactiveMember(
+  db: Tx,
+  { id, orgId, staffId }: Pick<ConversationRow, "id" | "orgId" | "staffId">,
+): Promise<InactiveMember | undefined> {
+  const candidates = staffId
+    ? Prisma.sql`${staffId}::uuid`
+    : Prisma.sql`SELECT "userId" FROM "ConversationMember" WHERE "conversationId" = ${id}::uuid`
+  const [found] = await db.$queryRaw<InactiveMember[]>`
+    SELECT ${memberName(orgId, Prisma.sql`m."userId"`)} AS name, m."leftAt" IS NOT NULL AS left
+    FROM "Membership" m
+    WHERE m."orgId" = ${orgId}::uuid AND m."userId" IN (${candidates}) AND NOT m.active LIMIT 1`
+  return found
 }

@@ -1,7 +1,9 @@
+import type { Role } from "@core/rules/permissions"
+
 import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
 import type { Actor } from "../shared/actor"
-import { matchManagers } from "./chat.queries"
+import { matchManagers, removeFormerManagersFromCrews } from "./chat.queries"
 
 /** Tells everyone who shares a conversation with the person, in the organisation or in any. */
 async function announceToFellowMembers(tx: Tx, userId: string, orgId?: string): Promise<void> {
@@ -15,19 +17,33 @@ async function announceToFellowMembers(tx: Tx, userId: string, orgId?: string): 
 /** Call it after any change to who manages the organisation. */
 export async function syncManagersLines(tx: Tx, orgId: string): Promise<void> {
   await matchManagers(tx, orgId)
+  await removeFormerManagersFromCrews(tx, orgId)
 }
 
 /**
- * For a membership that has just stopped being active. Someone deactivated finds their
- * conversations again if they are reactivated; someone who left comes back as a newcomer.
+ * Anyone who has left can rejoin with the join code, so they keep only the conversations that are
+ * addressed to them: their own with the managers and, for staff, any that has no other staff in it.
+ */
+async function dropGroupConversations(tx: Tx, { orgId, userId }: Actor, role: Role): Promise<void> {
+  const otherStaff = {
+    userId: { not: userId },
+    user: { memberships: { some: { orgId, role: "staff" as const } } },
+  }
+  const team = { staffId: null, ...(role === "staff" && { members: { some: otherStaff } }) }
+  const groups = [team, { shiftId: { not: null } }, { staffId: { not: userId } }]
+  await tx.conversationMember.deleteMany({ where: { userId, conversation: { orgId, OR: groups } } })
+}
+
+/**
+ * For a membership that has just stopped being active. Someone deactivated finds all their
+ * conversations again if they are reactivated.
  */
 export async function closeChats(tx: Tx, { orgId, userId }: Actor): Promise<void> {
   await announceToFellowMembers(tx, userId, orgId)
   await tx.liveShare.deleteMany({ where: { userId, member: { conversation: { orgId } } } })
   await tx.notification.deleteMany({ where: { userId, orgId, type: "message" } })
-  const hasLeft = await tx.membership.count({ where: { orgId, userId, leftAt: { not: null } } })
-  if (hasLeft)
-    await tx.conversationMember.deleteMany({ where: { userId, conversation: { orgId } } })
+  const leaver = await tx.membership.findFirst({ where: { orgId, userId, leftAt: { not: null } } })
+  if (leaver) await dropGroupConversations(tx, { orgId, userId }, leaver.role)
 }
 
 /**
@@ -59,4 +75,7 @@ export async function eraseChats(tx: Tx, now: Date, userId: string): Promise<voi
   })
   await tx.upload.updateMany({ where: { userId }, data: { name: "", discardAt: now } })
   await tx.conversationMember.deleteMany({ where: { userId } })
+  await tx.pendingUpload.deleteMany({ where: { userId } })
+  await tx.messageReport.deleteMany({ where: { reporterId: userId } })
+  await tx.hiddenSender.deleteMany({ where: { userId } })
 }

@@ -1,20 +1,24 @@
+import { randomUUID } from "node:crypto"
+
 import type { z } from "zod"
 
 import type { chatRoutes, Conversation } from "@core/contract/chat"
-import { MAX_CONVERSATION_SIZE } from "@core/rules/chat"
-import { type Action, type MemberStatus, can } from "@core/rules/permissions"
+import { can, type MemberStatus } from "@core/rules/permissions"
+import { isolate } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
-import { conflict, forbidden, invalid, notFound } from "../../refusal"
+import { conflict, forbidden, invalid, notFound, type Refusal } from "../../refusal"
+import { raiseAlerts } from "../alerts/alerts.service"
 import type { Actor } from "../shared/actor"
 import { type Limit, spend } from "../shared/limits"
-import { authoriseAgain } from "../shared/roleCheck"
 import { transact } from "../shared/transaction"
-import { currentMemberIds, matchManagers } from "./chat.queries"
-import { MANAGERS_TITLE, readConversation } from "./chat.service"
-import { lockConversation, shareLockOrganisation } from "./locks.queries"
+import { currentMemberIds, findConversation, matchManagers } from "./chat.queries"
+import { MANAGERS_TITLE, nameInSentence, readConversation } from "./chat.service"
+import { addMembers, lockAndAuthorise, removeMembers } from "./conversationMembers.service"
+import { lockConversation, type LockedConversation } from "./locks.queries"
+import { appendMessage } from "./sending.service"
 
 const NEW_CONVERSATIONS: Limit = {
   name: "conversations",
@@ -22,12 +26,6 @@ const NEW_CONVERSATIONS: Limit = {
   seconds: 3600,
   scaled: true,
   message: "You have started a lot of conversations.",
-}
-
-/** Holds off changes to the team, and checks the actor's role as it is by then. */
-async function lockAndAuthorise(tx: Tx, actor: Actor, action: Action): Promise<MemberStatus> {
-  await shareLockOrganisation(tx, actor.orgId)
-  return authoriseAgain(tx, actor, action)
 }
 
 function findPeople(tx: Tx, orgId: string, ids: string[]): Promise<(MemberStatus & Actor)[]> {
@@ -56,18 +54,6 @@ async function assertMayJoin(
   }
 }
 
-/** Newcomers can read what came before, and start with none of it unread. */
-async function addMembers(tx: Tx, id: string, userIds: string[]): Promise<string[]> {
-  const { lastSeq } = await lockConversation(tx, id)
-  await tx.conversationMember.createMany({
-    data: userIds.map((userId) => ({ conversationId: id, userId, readSeq: lastSeq })),
-    skipDuplicates: true,
-  })
-  const members = await currentMemberIds(tx, id)
-  if (members.length <= MAX_CONVERSATION_SIZE) return members
-  throw invalid("too_many", `A conversation can have at most ${MAX_CONVERSATION_SIZE} members`)
-}
-
 export async function createConversation(
   ctx: Context,
   actor: Actor,
@@ -85,17 +71,24 @@ export async function createConversation(
     })
     if (count === 1) {
       await assertMayJoin(tx, orgId, status, others)
-      const userIds = await addMembers(tx, id, [userId, ...others])
+      const userIds = await addMembers(tx, await lockConversation(tx, id), [userId, ...others])
       await announce(tx, { topics: ["conversations"], userIds })
     }
     return readConversation(tx, userId, id)
   })
 }
 
-export function openManagersLine(ctx: Context, actor: Actor): Promise<Conversation> {
-  const { orgId, userId: staffId } = actor
+/** The conversation of `staffId` with whoever manages the organisation, as the actor sees it. */
+export function openManagersConversation(
+  ctx: Context,
+  actor: Actor,
+  staffId: string,
+): Promise<Conversation> {
+  const { orgId, userId } = actor
   return transact(ctx, async (tx, now) => {
-    await lockAndAuthorise(tx, actor, "chat.list")
+    await lockAndAuthorise(tx, actor, staffId === userId ? "chat.list" : "chat.create")
+    const person = { orgId, userId: staffId, user: { deletedAt: null } }
+    if ((await tx.membership.count({ where: person })) === 0) throw notFound()
     await tx.conversation.createMany({
       data: { orgId, staffId, title: MANAGERS_TITLE, createdAt: now, activeAt: now },
       skipDuplicates: true,
@@ -103,11 +96,20 @@ export function openManagersLine(ctx: Context, actor: Actor): Promise<Conversati
     const { id } = await tx.conversation.findUniqueOrThrow({
       where: { orgId_staffId: { orgId, staffId } },
     })
-    await addMembers(tx, id, [staffId])
+    await addMembers(tx, await lockConversation(tx, id), [staffId])
     await matchManagers(tx, orgId, id)
     await announce(tx, { topics: ["conversations"], userIds: [staffId] })
-    return readConversation(tx, staffId, id)
+    return readConversation(tx, userId, id)
   })
+}
+
+function fixedMembers({ staffId }: LockedConversation): Refusal {
+  return conflict(
+    "fixed_members",
+    staffId
+      ? "This conversation is always one person and the managers"
+      : "This conversation always holds the people who are booked on its shift",
+  )
 }
 
 export function editConversation(
@@ -118,32 +120,98 @@ export function editConversation(
 ): Promise<Conversation> {
   const { orgId, userId } = actor
   if (remove.includes(userId)) {
-    throw invalid("remove_self", "Ask another manager in the conversation to remove you", "remove")
+    throw invalid("remove_self", "To take yourself out, leave the conversation", "remove")
   }
-  return transact(ctx, async (tx) => {
+  return transact(ctx, async (tx, now) => {
     const status = await lockAndAuthorise(tx, actor, "chat.manage")
-    await lockConversation(tx, id)
-    const before = await readConversation(tx, userId, id)
-    if (before.staffId) {
-      throw conflict("fixed_members", "This conversation is always one person and the managers")
-    }
+    const conversation = await lockConversation(tx, id)
+    if (!(await findConversation(tx, userId, id))) throw notFound()
+    if (conversation.staffId || conversation.shiftId) throw fixedMembers(conversation)
     await assertMayJoin(tx, orgId, status, [...new Set(add)])
     if ((await findPeople(tx, orgId, remove)).length < new Set(remove).size) throw notFound()
 
     if (title) await tx.conversation.update({ where: { id }, data: { title } })
-    await tx.conversationMember.deleteMany({
-      where: { conversationId: id, userId: { in: remove } },
-    })
-    await tx.notification.deleteMany({
-      where: { type: "message", refId: id, userId: { in: remove } },
-    })
+    const removed = await removeMembers(tx, conversation, remove)
     const members = await addMembers(
       tx,
-      id,
+      conversation,
       add.filter((added) => !remove.includes(added)),
     )
     await announce(tx, { topics: ["conversations"], userIds: members })
-    await announce(tx, { topics: ["conversations", "alerts"], userIds: remove })
+    if (removed.length > 0) {
+      await raiseAlerts(tx, now, {
+        orgId,
+        to: removed,
+        type: "removedFromConversation",
+        refId: orgId,
+        actorId: userId,
+        text: `${await nameInSentence(tx, actor)} removed you from the conversation ${isolate(conversation.title)}`,
+      })
+    }
+    return readConversation(tx, userId, id)
+  })
+}
+
+export function leaveConversation(
+  ctx: Context,
+  { orgId, userId }: Actor,
+  id: string,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const conversation = await lockConversation(tx, id)
+    const { staffId, shiftId } = conversation
+    const isBooked =
+      shiftId && (await tx.booking.count({ where: { shiftId, userId, cancelledAt: null } }))
+    if (staffId || isBooked) throw fixedMembers(conversation)
+    await removeMembers(tx, conversation, [userId])
+    // The managers are told too, since the conversation may now have none of them.
+    const userIds = await currentMemberIds(tx, id)
+    await announce(tx, { topics: ["conversations"], userIds, managersOf: orgId })
+  })
+}
+
+/** A conversation that still has a manager stays as private from the other managers as it was. */
+export function takeOverConversation(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+): Promise<Conversation> {
+  const { orgId, userId } = actor
+  return transact(ctx, async (tx, now) => {
+    await lockAndAuthorise(tx, actor, "chat.moderate")
+    const conversation = await lockConversation(tx, id)
+    const members = await currentMemberIds(tx, id)
+    if (members.includes(userId)) return readConversation(tx, userId, id)
+    if (conversation.staffId || conversation.shiftId || members.length === 0) throw notFound()
+    if (await tx.membership.count({ where: { orgId, role: "manager", userId: { in: members } } })) {
+      throw conflict("has_manager", "This conversation already has a manager")
+    }
+    const userIds = await addMembers(tx, conversation, [userId])
+    await appendMessage(tx, now, conversation, {
+      senderId: userId,
+      clientId: randomUUID(),
+      kind: "takeover",
+      text: null,
+      attachment: null,
+    })
+    await announce(tx, { topics: ["conversations"], userIds, managersOf: orgId })
+    return readConversation(tx, userId, id)
+  })
+}
+
+export function muteConversation(
+  ctx: Context,
+  userId: string,
+  id: string,
+  muted: boolean,
+): Promise<Conversation> {
+  return transact(ctx, async (tx) => {
+    await tx.conversationMember.updateMany({
+      where: { conversationId: id, userId },
+      data: { muted },
+    })
+    if (muted) await tx.notification.deleteMany({ where: { type: "message", refId: id, userId } })
+    await announce(tx, { topics: ["conversations", "alerts"], userIds: [userId] })
     return readConversation(tx, userId, id)
   })
 }

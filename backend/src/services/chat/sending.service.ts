@@ -1,8 +1,8 @@
 import type { z } from "zod"
 
-import type { sendFrame } from "@core/contract/chat"
-import { previewOf } from "@core/rules/chat"
-import { shownName } from "@core/rules/text"
+import type { Attachment, sendFrame } from "@core/contract/chat"
+import { type Previewable, previewOf } from "@core/rules/chat"
+import { isolate } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
@@ -13,12 +13,13 @@ import type { Caller } from "../shared/caller.service"
 import { type Limit, spend } from "../shared/limits"
 import { wrongRole } from "../shared/roleCheck"
 import { transact } from "../shared/transaction"
+import { nameInSentence } from "./chat.service"
 import {
   lockConversation,
   type LockedConversation,
   shareLockActiveMembership,
 } from "./locks.queries"
-import { clearAlertsOfAbsentMembers } from "./messages.queries"
+import { countNewMessage, findMembersToAlert } from "./sending.queries"
 import { startShare } from "./shares.service"
 import { claimUpload } from "./uploads.service"
 
@@ -32,22 +33,60 @@ const MESSAGES: Limit = {
 
 type Sent = z.output<typeof sendFrame>
 
-/** Each person keeps one alert for a conversation: that of its latest message. */
+interface NewMessage extends Pick<Previewable, "text"> {
+  senderId: string
+  clientId: string
+  kind: "text" | "attachment" | "location" | "takeover"
+  attachment: Attachment | null
+}
+
 async function alertMembers(
   tx: Tx,
   now: Date,
   { id, orgId, title, staffId }: LockedConversation,
-  { userId, user }: Caller,
-  preview: string,
+  message: NewMessage,
+  except: string[],
 ): Promise<void> {
+  const to = await findMembersToAlert(tx, now, id, except)
+  if (to.length === 0) return
+  await tx.notification.deleteMany({ where: { type: "message", refId: id, userId: { in: to } } })
+  const sender = await nameInSentence(tx, { orgId, userId: message.senderId })
   await raiseAlerts(tx, now, {
     orgId,
-    to: await clearAlertsOfAbsentMembers(tx, now, id, userId),
+    to,
     type: "message",
     refId: id,
-    actorId: userId,
-    text: `${shownName(user.name)}${staffId ? "" : ` in ${title}`}: ${preview}`,
+    actorId: message.senderId,
+    text: `${sender}${staffId ? "" : ` in ${isolate(title)}`}: ${previewOf(message)}`,
   })
+}
+
+/** Stores the conversation's next message, has it delivered, and returns its id. */
+export async function appendMessage(
+  tx: Tx,
+  now: Date,
+  conversation: LockedConversation,
+  message: NewMessage,
+): Promise<string> {
+  const { attachment, ...fields } = message
+  const skipped = await countNewMessage(tx, now, conversation, message.senderId)
+  const skippedIds = skipped.map(({ userId }) => userId)
+  // The sender may have been removed while this waited for the conversation's lock.
+  if (!skippedIds.includes(message.senderId)) throw notFound()
+  const { id } = await tx.message.create({
+    data: {
+      ...fields,
+      conversationId: conversation.id,
+      seq: conversation.lastSeq + 1,
+      uploadPath: attachment?.path,
+      withheldFrom: skipped.filter(({ left }) => left).map(({ userId }) => userId),
+      sentAt: now,
+    },
+    select: { id: true },
+  })
+  await publish(tx, { kind: "message", messageId: id })
+  await alertMembers(tx, now, conversation, message, skippedIds)
+  return id
 }
 
 function kindOf({ text, attachment, liveLocation }: Sent): "text" | "attachment" | "location" {
@@ -60,7 +99,10 @@ function kindOf({ text, attachment, liveLocation }: Sent): "text" | "attachment"
   throw invalid("empty_message", "A message needs text, an attachment or a live location", "text")
 }
 
-/** `repeated` means that this `clientId` was posted before, and nothing was done this time. */
+/**
+ * `repeated` means that this `clientId` was posted before, and nothing was done this time. That is
+ * checked before the content, so a frame with no content asks whether a message arrived.
+ */
 export async function sendMessage(
   ctx: Context,
   caller: Caller,
@@ -69,8 +111,6 @@ export async function sendMessage(
 ): Promise<{ id: string; repeated: boolean }> {
   const { userId } = caller
   const { conversationId, clientId } = sent
-  const kind = kindOf(sent)
-  const text = sent.text || null
   await spend(ctx, MESSAGES, userId)
 
   return transact(ctx, async (tx, now) => {
@@ -84,29 +124,20 @@ export async function sendMessage(
     })
     if (earlier) return { id: earlier.id, repeated: true }
 
-    const seq = conversation.lastSeq + 1
-    await tx.conversation.updateMany({
-      where: { id: conversationId },
-      data: { lastSeq: seq, activeAt: now },
-    })
-    const sender = await tx.conversationMember.updateMany({
-      where: { conversationId, userId },
-      data: { readSeq: { increment: 1 } },
-    })
-    if (sender.count === 0) throw notFound()
-
+    const kind = kindOf(sent)
     const attachment = sent.attachment
       ? await claimUpload(tx, now, userId, sent.attachment.path)
       : null
-    const { id } = await tx.message.create({
-      data: { ...key, seq, kind, text, uploadPath: attachment?.path, sentAt: now },
-      select: { id: true },
+    const id = await appendMessage(tx, now, conversation, {
+      senderId: userId,
+      clientId,
+      kind,
+      text: sent.text || null,
+      attachment,
     })
     if (sent.liveLocation) {
       await startShare(tx, now, caller, { conversationId, messageId: id }, sent.liveLocation)
     }
-    await publish(tx, { kind: "message", messageId: id })
-    await alertMembers(tx, now, conversation, caller, previewOf({ kind, text, attachment }))
     return { id, repeated: false }
   })
 }

@@ -2,7 +2,7 @@ import { createHmac } from "node:crypto"
 import { rm, stat } from "node:fs/promises"
 
 import type { Attachment } from "@core/contract/chat"
-import { FILE_EMPTY, safeFileName } from "@core/rules/chat"
+import { FILE_EMPTY, FILE_TOO_LARGE, MAX_FILE_BYTES, safeFileName } from "@core/rules/chat"
 import { isStorable } from "@core/rules/text"
 import { DAY_MS } from "@core/rules/time"
 
@@ -10,36 +10,12 @@ import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
 import type { ReceivedFile } from "../../gateways/files.gateway"
 import { cleanImage } from "../../gateways/images.gateway"
-import { invalid, notFound, tooMany } from "../../refusal"
-import { type Limit, spend } from "../shared/limits"
+import { invalid, notFound, tooLarge } from "../../refusal"
 import { transact } from "../shared/transaction"
+import { lockUpload } from "./locks.queries"
 import { asAttachment, deleteDueUploads, type StoredFile } from "./uploads.queries"
 
-const GB_PER_DAY = 1
 const SWEEP_BATCH = 500
-
-const UPLOADS: Limit = {
-  name: "uploads",
-  points: 300,
-  seconds: 3600,
-  scaled: true,
-  message: "You have sent a lot of files.",
-}
-
-/** Refuses, before any of the file is read, someone who has sent too many or too much. */
-export async function admitUpload(ctx: Context, userId: string): Promise<void> {
-  await spend(ctx, UPLOADS, userId)
-  const since = new Date(ctx.clock.now().getTime() - DAY_MS)
-  const { _sum, _min } = await ctx.db.upload.aggregate({
-    where: { userId, createdAt: { gt: since } },
-    _sum: { sizeBytes: true },
-    _min: { createdAt: true },
-  })
-  const allowedGb = GB_PER_DAY * ctx.config.rateLimitScale
-  if (!_min.createdAt || (_sum.sizeBytes ?? 0) < allowedGb * 1024 ** 3) return
-  const waitSeconds = (_min.createdAt.getTime() - since.getTime()) / 1000
-  throw tooMany("upload_quota", `You can send ${allowedGb} GB of files a day`, waitSeconds)
-}
 
 export async function storeUpload(
   { db, files, clock, config }: Context,
@@ -51,7 +27,9 @@ export async function storeUpload(
     const imageFields = await cleanImage(file)
     const { size: sizeBytes } = await stat(file)
     if (sizeBytes === 0) throw invalid("empty_file", FILE_EMPTY, "file")
-    // Unguessable, and yet the same for a repeat of the same upload under one Idempotency-Key.
+    // An image can grow when it is rewritten without its metadata.
+    if (sizeBytes > MAX_FILE_BYTES) throw tooLarge(FILE_TOO_LARGE)
+    // The path is unguessable, and yet the same for a repeat of the same upload under one Idempotency-Key.
     const path = createHmac("sha256", config.secret)
       .update(JSON.stringify(["upload", newId, name, sizeBytes]))
       .digest("hex")
@@ -84,23 +62,42 @@ export async function claimUpload(
   return asAttachment(claimed)
 }
 
-/** For its uploader until it is attached, and from then on for the conversation's members. */
+/** Gives an erased message's file to the sweep, unless another message has it too. */
+export async function releaseUpload(tx: Tx, now: Date, path: string): Promise<void> {
+  await lockUpload(tx, path)
+  if (await tx.message.count({ where: { uploadPath: path } })) return
+  await tx.upload.update({ where: { path }, data: { name: "", discardAt: now } })
+}
+
+/**
+ * A file is for its uploader until it is attached. From then on it is for those who can see its
+ * message: the conversation's members and, while the message is reported, the managers.
+ */
 export async function findDownload(
   { db, clock }: Context,
   userId: string,
   path: string,
 ): Promise<StoredFile> {
   if (!isStorable(path)) throw notFound()
-  const conversation = {
-    members: { some: { userId } },
-    org: { memberships: { some: { userId, active: true } } },
+  const asMember = {
+    NOT: { withheldFrom: { has: userId } },
+    conversation: {
+      members: { some: { userId } },
+      org: { memberships: { some: { userId, active: true } } },
+    },
+  }
+  const asManager = {
+    reports: { some: { resolvedAt: null } },
+    conversation: {
+      org: { memberships: { some: { userId, active: true, role: "manager" as const } } },
+    },
   }
   const found = await db.upload.findFirst({
     where: {
       path,
       OR: [
         { userId, discardAt: { gt: clock.now() } },
-        { messages: { some: { uploadPath: path, conversation } } },
+        { messages: { some: { uploadPath: path, OR: [asMember, asManager] } } },
       ],
     },
   })

@@ -88,7 +88,7 @@ test("someone added reads the history with none of it unread, and someone remove
   expect((await manager.patch(`/conversations/${id}`, { remove: [manager.id] })).status).toBe(422)
 })
 
-test("reactivation reopens conversations, but leaving and rejoining does not", async () => {
+test("reactivation reopens a group conversation, but leaving and rejoining does not", async () => {
   const { org, ada, bo, id, change } = await team(world)
   await change(ada, { active: false })
   expect((await ada.get(`/conversations/${id}/messages`)).status).toBe(403)
@@ -100,7 +100,7 @@ test("reactivation reopens conversations, but leaving and rejoining does not", a
   expect(await conversationsOf(bo, org.id)).toEqual([])
 })
 
-describe("the line to the managers", () => {
+describe("a person's conversation with the managers", () => {
   async function line() {
     const made = await team(world)
     const newcomer = await made.org.hire({ name: "Nia", jobRoles: [] })

@@ -49,8 +49,23 @@ export async function conversationsOf(who: Person, orgId: string) {
   return (await ok(who.get(`/orgs/${orgId}/conversations`))).items
 }
 
-export async function messageAlerts(who: Person) {
-  return (await ok(who.get("/notifications"))).items.filter((one: any) => one.type === "message")
+export async function alertsOf(who: Person, type: string) {
+  return (await ok(who.get("/notifications"))).items.filter((one: any) => one.type === type)
+}
+
+export function messageAlerts(who: Person) {
+  return alertsOf(who, "message")
+}
+
+export async function textsOf(who: Person, id: string) {
+  return (await messagesOf(who, id)).map((message: any) => message.text)
+}
+
+export async function markRead(who: Person, conversationId: string, seq: number) {
+  const socket = await who.socket()
+  socket.send({ type: "conversation.read", conversationId, seq })
+  await settled(socket)
+  await socket.close()
 }
 
 export function formWith(content: Buffer | string, name: string, type = "") {

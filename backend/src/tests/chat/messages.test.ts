@@ -20,6 +20,7 @@ test("a message reaches each member's sockets, and the sender's copy acknowledge
   expect(message).toEqual({
     id: expect.any(String),
     conversationId: id,
+    orgId: expect.any(String),
     seq: 1,
     clientId: "c1",
     senderId: ada.id,

@@ -61,6 +61,7 @@ const RECEIVED: Record<string, "anyone" | "members"> = {
   "data.changed": "anyone",
   "notification.new": "members",
   "message.new": "members",
+  "message.erased": "members",
   "location.update": "members",
 }
 
@@ -93,6 +94,7 @@ test("only a member's socket hears what happens in a conversation", async () => 
 
   const share = await say(owner, id, { liveLocation: { lat: 1, lng: 2 } })
   await ok(owner.put(`/conversations/${id}/messages/${share.id}/location`, { lat: 3, lng: 4 }))
+  await ok(owner.delete(`/conversations/${id}/messages/${share.id}`))
 
   const guarded = Object.keys(RECEIVED).filter((type) => RECEIVED[type] === "members")
   for (const type of guarded) await inside.next(type)

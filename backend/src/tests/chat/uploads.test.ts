@@ -26,8 +26,10 @@ const leftovers = () => readdirSync(join(world.ctx.files.folder, "incoming"))
 const picture = () =>
   sharp(randomBytes(60 * 40 * 3), { raw: { width: 60, height: 40, channels: 3 } })
 
+const member = async () => (await world.org({ staff: 0 })).manager
+
 async function roundTrip(content: Buffer | string, name: string, type?: string) {
-  const person = await world.person()
+  const person = await member()
   const upload = await ok(person.post("/uploads", formWith(content, name, type)))
   return { upload, ...(await download(world, person, upload.path)) }
 }
@@ -53,7 +55,7 @@ test("a file keeps its name and bytes, and the server's word on its size and kin
 test("a name field outranks the part's own name", async () => {
   const form = formWith("a", "%E5%8B%A4.txt")
   form.append("name", "勤.txt")
-  expect((await ok((await world.person()).post("/uploads", form))).name).toBe("勤.txt")
+  expect((await ok((await member()).post("/uploads", form))).name).toBe("勤.txt")
 })
 
 test("only the uploader attaches it, and only current members fetch it", async () => {
@@ -137,7 +139,7 @@ describe("images", () => {
 
 describe("refusals", () => {
   test("20 MB is taken, and anything more is refused and leaves nothing", async () => {
-    const ada = await world.person()
+    const ada = await member()
     const send = (size: number) => ada.post("/uploads", formWith(Buffer.alloc(size), "big.bin"))
     expect((await send(MAX_FILE_BYTES)).body.sizeBytes).toBe(MAX_FILE_BYTES)
     for (const size of [MAX_FILE_BYTES + 1, MAX_FILE_BYTES * 1.5]) {
@@ -151,7 +153,7 @@ describe("refusals", () => {
   })
 
   test("a stream of undeclared length is refused too", async () => {
-    const ada = await world.person()
+    const ada = await member()
     const form = new Response(formWith(Buffer.alloc(MAX_FILE_BYTES * 1.5), "big.bin"))
     const reply = await fetch(`${world.url}/api/uploads`, {
       method: "POST",
@@ -164,7 +166,7 @@ describe("refusals", () => {
   })
 
   test("a form that is not one file is a 422", async () => {
-    const ada = await world.person()
+    const ada = await member()
     const two = formWith("a", "a.txt")
     two.append("file", new Blob(["b"]), "b.txt")
     const cutOff = Buffer.from(
@@ -187,27 +189,8 @@ describe("refusals", () => {
   })
 })
 
-describe("the daily allowance", () => {
-  const limited = sharedWorld({ env: { RATE_LIMIT_SCALE: "1" } })
-
-  test("is 1 GB, and comes back", async () => {
-    const ada = await limited.person()
-    const createdAt = limited.clock.now()
-    await limited.db.upload.create({
-      data: { path: "large", userId: ada.id, name: "a", sizeBytes: 1024 ** 3, createdAt },
-    })
-    const send = () => ada.post("/uploads", formWith("a", "a.txt"))
-    expect((await send()).body.error).toMatchObject({
-      code: "upload_quota",
-      retryAfterSeconds: 86_400,
-    })
-    limited.clock.advance(DAY)
-    expect((await send()).status).toBe(200)
-  })
-})
-
 test("a repeat under one Idempotency-Key stores one file", async () => {
-  const ada = await world.person()
+  const ada = await member()
   const send = (headers = {}) => ok(ada.post("/uploads", formWith("a", "a.txt"), headers))
   const first = await send({ "Idempotency-Key": "k" })
   expect(await send({ "Idempotency-Key": "k" })).toEqual(first)

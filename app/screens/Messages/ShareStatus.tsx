@@ -6,41 +6,50 @@ import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
 import { Icon } from "@/components/Common/Icon"
 import { Notice } from "@/components/Common/Notice"
+import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { breakOffDismissed, shareStopped } from "@/store/shareSlice"
 import { timeIn } from "@core/rules/time"
 
-/** Says that this device is sharing its position, wherever the share's message has scrolled to. */
+/** Says, on every tab and in every thread, what others can see of this device's position. */
 export function ShareStatus(): ReactElement | null {
   const dispatch = useAppDispatch()
   const { timezone } = useMembership()
-  const { running, brokeOff } = useAppSelector((state) => state.share)
-  if (brokeOff) {
+  const offline = useIsOffline()
+  const { running, stalled, stopping, brokeOff } = useAppSelector((state) => state.share)
+  if (!running && (brokeOff || stopping.length > 0)) {
+    const cause = brokeOff
+      ? "Your live location stopped, because the app could not go on reading your position."
+      : "Your position is no longer being read."
+    const unconfirmed = " Others may see your last one until the server has been told."
     return (
-      <YStack padding="$sm">
+      <YStack padding="$sm" backgroundColor="$page">
         <Notice
           tone="warning"
-          message="Your live location stopped, because the app could not go on reading your position."
-          onDismiss={() => dispatch(breakOffDismissed())}
+          message={stopping.length > 0 ? cause + unconfirmed : cause}
+          onDismiss={stopping.length > 0 ? undefined : () => dispatch(breakOffDismissed())}
         />
       </YStack>
     )
   }
   if (!running) return null
+  const until = timeIn(running.endsAt, timezone)
+  const frozen = offline || stalled
   return (
     <XStack
       alignItems="center"
       gap="$sm"
       margin="$sm"
-      marginBottom={0}
       paddingLeft="$md"
       borderRadius="$md"
-      backgroundColor="$openRow"
+      backgroundColor={frozen ? "$waitingRow" : "$openRow"}
     >
-      <Icon of={MapPin} colour="greenInk" />
+      <Icon of={MapPin} colour={frozen ? "yellowInk" : "greenInk"} />
       <AppText role="status" flex={1} paddingVertical="$xs">
-        Sharing your location until {timeIn(running.endsAt, timezone)}
+        {frozen
+          ? `Your location is not updating. Others see an earlier one, until ${until}.`
+          : `Sharing your location until ${until}`}
       </AppText>
       <Button
         compact

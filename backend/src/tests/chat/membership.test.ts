@@ -1,0 +1,107 @@
+import { ok } from "../support/http"
+import { sharedWorld } from "../support/suite"
+import {
+  alertsOf,
+  conversationsOf,
+  markRead,
+  messageAlerts,
+  messagesOf,
+  say,
+  team,
+} from "./helpers"
+
+const world = sharedWorld()
+
+test("anyone can leave a team conversation, but not their own with the managers", async () => {
+  const { org, manager, ada, bo, id } = await team(world)
+  await say(bo, id, "Hello")
+  await ok(ada.post(`/conversations/${id}/leave`))
+  expect([await conversationsOf(ada, org.id), await messageAlerts(ada)]).toEqual([[], []])
+  await ok(manager.post(`/conversations/${id}/leave`))
+  expect(await ok(bo.get(`/conversations/${id}`))).toMatchObject({
+    memberIds: [bo.id],
+    absence: { reason: "alone" },
+  })
+
+  const own = await ok(ada.post(`/orgs/${org.id}/conversations/managers`))
+  expect((await ada.post(`/conversations/${own.id}/leave`)).body.error.code).toBe("fixed_members")
+})
+
+test("someone who is removed is told once, and by whom", async () => {
+  const { manager, ada, cy, id } = await team(world)
+  for (const _ of ["first", "repeat"])
+    await ok(manager.patch(`/conversations/${id}`, { remove: [ada.id, cy.id] }))
+  expect(await alertsOf(ada, "removedFromConversation")).toMatchObject([
+    { text: "Morgan Manager removed you from the conversation Bar team" },
+  ])
+  expect(await alertsOf(cy, "removedFromConversation")).toEqual([])
+})
+
+test("a conversation whose only manager is demoted can be taken over, in its members' sight", async () => {
+  const { org, manager, ada, id } = await team(world)
+  const [nia, omar] = [
+    await org.hire({ name: "Nia", role: "manager" }),
+    await org.hire({ role: "manager" }),
+  ]
+  const unmanaged = async () => (await ok(nia.get(`/orgs/${org.id}/conversations/unmanaged`))).items
+  const takeOver = (who) => who.post(`/conversations/${id}/take-over`)
+  expect([await unmanaged(), (await takeOver(nia)).status]).toEqual([[], 409])
+
+  await ok(nia.patch(`/orgs/${org.id}/members/${manager.id}`, { role: "staff" }))
+  expect(await unmanaged()).toEqual([{ id, title: "Bar team", members: 3 }])
+  await ok(ada.put(`/orgs/${org.id}/hidden-senders/${nia.id}`, { hidden: true }))
+  await ok(takeOver(nia))
+  await ok(takeOver(nia))
+  const messages = await messagesOf(ada, id)
+  expect(messages).toMatchObject([{ kind: "takeover", senderName: "Nia" }])
+  expect((await nia.delete(`/conversations/${id}/messages/${messages[0].id}`)).status).toBe(409)
+  expect([await unmanaged(), (await takeOver(omar)).status]).toEqual([[], 409])
+  await ok(nia.patch(`/conversations/${id}`, { title: "Bar" }))
+})
+
+test("a muted conversation raises no alert for that member alone, and still counts", async () => {
+  const { org, manager, ada, bo, id } = await team(world)
+  await say(manager, id, "One")
+  expect(await ok(ada.put(`/conversations/${id}/mute`, { muted: true }))).toMatchObject({
+    muted: true,
+  })
+  await say(manager, id, "Two")
+  expect([(await messageAlerts(ada)).length, (await messageAlerts(bo)).length]).toEqual([0, 1])
+  expect(await conversationsOf(ada, org.id)).toMatchObject([{ muted: true, unread: 2 }])
+  await ok(ada.put(`/conversations/${id}/mute`, { muted: false }))
+  await say(manager, id, "Three")
+  expect(await messageAlerts(ada)).toHaveLength(1)
+})
+
+test("the newest page names the first unread message, as reading moves down", async () => {
+  const { ada, bo, id } = await team(world)
+  for (const who of [bo, ada, bo, bo]) await say(who, id, "Hello")
+  const state = async () => [
+    (await ok(ada.get(`/conversations/${id}/messages?before=2147483647&limit=1`))).firstUnreadSeq,
+    (await ok(ada.get(`/conversations/${id}`))).unread,
+  ]
+  expect(await state()).toEqual([1, 3])
+  for (const [seq, expected] of [
+    [0, [1, 3]],
+    [1, [3, 2]],
+    [3, [4, 1]],
+    [1, [4, 1]],
+    [4, [null, 0]],
+  ] as const) {
+    await markRead(ada, id, seq)
+    expect([seq, await state()]).toEqual([seq, expected])
+  }
+})
+
+test("a right-to-left name is isolated from the text of its alert", async () => {
+  const { org, manager } = await team(world)
+  const layla = await org.hire({ name: "ليلى" })
+  await say(
+    layla,
+    (await ok(layla.post(`/orgs/${org.id}/conversations/managers`))).id,
+    "10 minutes late",
+  )
+  expect(await messageAlerts(manager)).toMatchObject([
+    { text: "\u2068ليلى\u2069: 10 minutes late" },
+  ])
+})
