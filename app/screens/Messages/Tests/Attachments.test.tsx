@@ -50,14 +50,47 @@ test.each(["Photo", "File", "Camera"])(
 test.each([
   [localFile("film.mp4", "video/mp4", MAX_FILE_BYTES + 1), "A file can be at most 20 MB"],
   [localFile("empty.txt", "text/plain", 0), "That file is empty"],
-  [PHOTO, "That photo could not be read. Save it as a JPEG and try again."],
 ])("%j is refused before anything is sent", async (file, message) => {
   const { phone } = await (await barTeam(world)).openThread()
   phone.media.pickFile.mockResolvedValue(file)
-  phone.media.compress.mockRejectedValue(new Error("Cannot decode"))
   await attach("File")
   await see(message)
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled()
+})
+
+test("an image that cannot be decoded goes as a file, after a word about its metadata", async () => {
+  const { phone } = await (await barTeam(world)).openThread()
+  phone.media.pickFile.mockResolvedValue({ ...PHOTO, sizeBytes: 2048 })
+  phone.media.compress.mockRejectedValue(new Error("Cannot decode"))
+  await attach("File")
+  await see(/with its metadata, which may say where and when it was taken/)
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled()
+  await press("Attach as a file")
+  await screen.findByRole("button", { name: "Remove IMG_1.heic" })
+  expect(phone.media.discard).not.toHaveBeenCalled()
+})
+
+test("a photo and a file are both kept through a restart, and go in order with the text last", async () => {
+  const { openThread } = await barTeam(world)
+  const { phone, kill } = await openThread()
+  phone.media.pickPhoto.mockResolvedValue(PHOTO)
+  phone.media.pickFile.mockResolvedValue(localFile("Rota.pdf", "application/pdf", 2048))
+  await attach("Photo")
+  await see("293 KB")
+  await attach("File")
+  await see("Rota.pdf")
+  kill()
+
+  const { store } = await openThread({ phone })
+  await see("small-IMG_1.heic")
+  await type("Message", "Both")
+  phone.wire.fail(STORED, UPLOAD)
+  await press("Send")
+  await see("Waiting for the file above")
+  expect(store.getState().outbox).toMatchObject([
+    { file: { name: "small-IMG_1.heic" }, status: "sending" },
+    { file: { name: "Rota.pdf" }, text: "Both", status: "waiting" },
+  ])
 })
 
 test("a failed upload leaves a retry, under the same key", async () => {

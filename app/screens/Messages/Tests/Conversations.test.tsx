@@ -1,7 +1,9 @@
 import { gone, openTab, press, see, type } from "@test/app/actions"
 import { renderApp } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
-import { screen } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
+
+import { selectHasUnsentText } from "@/store/draftsSlice"
 
 import { barTeam } from "./chatWorld"
 
@@ -14,8 +16,15 @@ test("the list shows the last message and the unread count, and follows new ones
   await openTab("Messages")
   await screen.findByLabelText("Bar team, 2 unread, Bo: Two, 08:00")
 
-  phone.socket.emit(...(await store(bo, "Three")))
-  await press(/^Bar team, 3 unread, Bo: Three/)
+  const listReads = () =>
+    phone.wire.requests.filter(({ line }) => /conversations/.test(line)).length
+  const frames = await store(bo, "Three")
+  const before = listReads()
+  phone.socket.emit(...frames, ...frames)
+  await screen.findByLabelText(/^Bar team, 3 unread, Bo: Three/)
+  await screen.findByRole("tab", { name: /^Messages, 3 unread/ })
+  expect(listReads()).toBe(before)
+  await press(/^Bar team, 3 unread/)
   expect(await see("One")).toBeOnTheScreen()
 })
 
@@ -103,4 +112,30 @@ test("a deleted account's name leaves an open thread", async () => {
   phone.socket.emit({ type: "data.changed", topics: ["conversations"] })
   await see("Deleted user")
   expect(screen.queryByText("Bo")).toBeNull()
+})
+
+test("a member mutes a conversation, and then leaves it with its draft", async () => {
+  const { ada, conversationId, openThread } = await barTeam(world)
+  const { store } = await openThread()
+  await type("Message", "Half a thought")
+  expect(selectHasUnsentText(store.getState())).toBe(true)
+  await press("Members")
+  await press("Mute", "switch")
+  await screen.findByRole("switch", { name: "Mute", checked: true })
+  await press("Leave conversation")
+  await press("Leave")
+  await waitFor(() => expect(selectHasUnsentText(store.getState())).toBe(false))
+  expect((await ada.get(`/conversations/${conversationId}`)).status).toBe(404)
+})
+
+test("the composer says when the person cannot read it, and stops when they can", async () => {
+  const { org, ada } = await barTeam(world)
+  const setActive = (active: boolean) =>
+    org.manager.patch(`/orgs/${org.id}/members/${ada.id}`, { active })
+  const { body } = await org.manager.post(`/orgs/${org.id}/members/${ada.id}/conversation`)
+  await setActive(false)
+  renderApp({ as: org.manager, at: `/messages/${body.id}`, live: true })
+  await see("Ada is deactivated, and cannot read this unless they are reactivated.")
+  await setActive(true)
+  await gone(/cannot read this/)
 })

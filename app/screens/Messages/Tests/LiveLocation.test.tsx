@@ -1,7 +1,7 @@
 import { gone, press, see } from "@test/app/actions"
 import { startRuntime } from "@test/app/renderApp"
 import { standInWorld } from "@test/app/world"
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { AppText } from "@/components/Common/AppText"
 import { signOut } from "@/store/sessionThunks"
@@ -70,11 +70,22 @@ test("points get through in the background, and the first fix past the end stops
 test("a stop made offline ends the reading at once, and reaches the server later", async () => {
   const { phone, location, seenByBo } = await sharing()
   phone.network.set(false)
+  await see("Your location is not updating. Others see an earlier one, until 08:30.")
   await press("Stop sharing")
-  await see("Live location ended")
+  await see(/Others may see your last one until the server has been told/)
+  expect(screen.queryByText("Live location ended")).toBeNull()
   expect(location.following).toBe(false)
   expect(await seenByBo()).not.toBeNull()
   phone.network.set(true)
+  await waitFor(async () => expect(await seenByBo()).toBeNull())
+  await see("Live location ended")
+  await gone(/Others may see/)
+})
+
+test("withdrawing permission ends the share for everyone, and says why", async () => {
+  const { location, seenByBo } = await sharing()
+  act(() => location.trouble("denied"))
+  await see(/^Your live location stopped/)
   await waitFor(async () => expect(await seenByBo()).toBeNull())
 })
 

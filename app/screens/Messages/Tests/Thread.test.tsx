@@ -2,7 +2,7 @@ import { gone, press, see, type } from "@test/app/actions"
 import { standInWorld } from "@test/app/world"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
-import { barTeam, framesOf, shown } from "./chatWorld"
+import { barTeam, bringOnScreen, framesOf, shown } from "./chatWorld"
 
 const world = standInWorld()
 const numbered = (from: number, to: number) =>
@@ -91,8 +91,9 @@ test("a message that arrives while the first page is on its way is not lost", as
 })
 
 test("10,000 messages open on the newest page, page back, and draw only a screenful", async () => {
-  const { bo, conversationId, store, openThread } = await barTeam(world)
+  const { bo, conversationId, store, markAllRead, openThread } = await barTeam(world)
   await store(bo, ...numbered(1, 10_000))
+  await markAllRead()
   const app = await openThread()
   const held = () => app.store.getState().threads[conversationId]!.messages!.map(({ text }) => text)
   expect(held()).toEqual(numbered(9951, 10_000))
@@ -107,8 +108,14 @@ test("the server hears what has been read, and when the thread is left", async (
   await store(bo, "One")
   const { phone } = await openThread()
   const lastReport = () => framesOf(phone, "conversation.read").at(-1)
+  await see("New messages")
+  expect(lastReport()).toMatchObject({ seq: 0, open: true })
+  bringOnScreen(1)
   await waitFor(() => expect(lastReport()).toMatchObject({ seq: 1, open: true }))
   phone.socket.emit(...(await store(bo, "Two")))
+  await see("Two")
+  expect(lastReport()).toMatchObject({ seq: 1 })
+  bringOnScreen(1, 2)
   await waitFor(() => expect(lastReport()).toMatchObject({ seq: 2, open: true }))
   phone.lifecycle.set(false)
   expect(lastReport().open).toBeFalsy()
@@ -131,12 +138,15 @@ test("offline after a restart, the thread, the draft and an unsent message are a
   await see("Doors at six")
   await see("Sending needs a connection. Your draft is kept.")
   expect(screen.getByText("Unanswered")).toBeOnTheScreen()
+  expect(screen.getByText(/^Not confirmed. It may have arrived/)).toBeOnTheScreen()
+  expect(screen.queryByRole("button", { name: "Discard" })).toBeNull()
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half a thought")
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled()
   expect(screen.getByRole("button", { name: "Retry" })).toBeDisabled()
 
   phone.network.set(true)
   await waitFor(() => expect(screen.getByRole("button", { name: "Send" })).toBeEnabled())
+  await waitFor(() => expect(framesOf(phone, "message.send")).toHaveLength(2))
 })
 
 test("text past the limit is kept, and cannot be sent", async () => {
@@ -146,4 +156,12 @@ test("text past the limit is kept, and cannot be sent", async () => {
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled()
   await type("Message", "😀".repeat(4000))
   expect(screen.getByRole("button", { name: "Send" })).toBeEnabled()
+})
+
+test("a link or a phone number in a message opens in another app", async () => {
+  const { bo, store, openThread } = await barTeam(world)
+  await store(bo, "Ring 07700 900123 or see https://example.com/plan.")
+  const { phone } = await openThread()
+  for (const name of ["07700 900123", "https://example.com/plan"]) await press(name, "link")
+  expect(phone.links.open.mock.calls).toEqual([["tel:07700900123"], ["https://example.com/plan"]])
 })

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 
 import { renderApp } from "@test/app/renderApp"
-import { screen, waitFor, within } from "@testing-library/react-native"
+import { act, screen, waitFor, within } from "@testing-library/react-native"
 
 /** An organisation whose manager, Ada and Bo share a conversation that Cy is not in. */
 export async function barTeam(world: any) {
@@ -31,6 +31,13 @@ export async function barTeam(world: any) {
     return page.body.items.map((message: object) => ({ type: "message.new", message }))
   }
 
+  async function markAllRead() {
+    await world.db.conversationMember.updateMany({
+      where: { conversationId },
+      data: { readSeq: lastSeq },
+    })
+  }
+
   /** The app, signed in as Ada unless a phone is given, with the thread loaded. */
   async function openThread(options: Parameters<typeof renderApp>[0] = {}) {
     const as = options.phone ? undefined : ada
@@ -39,7 +46,7 @@ export async function barTeam(world: any) {
     return app
   }
 
-  return { org, ada, bo, cy, conversationId, store, openThread }
+  return { org, ada, bo, cy, conversationId, store, markAllRead, openThread }
 }
 
 /** The texts that match, oldest first, as a person reads down the thread. */
@@ -52,4 +59,10 @@ export function shown(pattern: RegExp) {
 
 export function framesOf(phone: { socket: { sent: any[] } }, type: string) {
   return phone.socket.sent.filter((frame) => frame.type === type)
+}
+
+/** Jest lays nothing out, so a test says which messages the list has on screen. */
+export function bringOnScreen(...seqs: number[]) {
+  const viewableItems = seqs.map((seq) => ({ item: { seq } }))
+  act(() => screen.getByTestId("thread").props.onViewableItemsChanged({ viewableItems }))
 }

@@ -18,11 +18,17 @@ jest.mock("expo-location", () => {
   return {
     Accuracy: { Balanced: 3, High: 4 },
     requestForegroundPermissionsAsync: jest.fn(),
+    getForegroundPermissionsAsync: jest.fn(),
     hasServicesEnabledAsync: jest.fn(),
     hasStartedLocationUpdatesAsync: async () => started,
     startLocationUpdatesAsync: jest.fn(async () => void (started = true)),
     stopLocationUpdatesAsync: jest.fn(async () => void (started = false)),
   }
+})
+
+beforeEach(() => {
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ granted: true } as never)
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true)
 })
 
 test.each([
@@ -56,6 +62,18 @@ test("the task hands over its newest fix, and lasts until that has been sent", a
   await task({ data: null, error: { message: "No fix" } } as never)
   await task({ data: { locations } } as never)
   expect(sent).toEqual([{ lat: 2, lng: 9 }])
+})
+
+test("withdrawn permission is told apart from a missing fix, and stops a share from resuming", async () => {
+  const location = createLocation()
+  const troubles: string[] = []
+  location.onTrouble((trouble) => troubles.push(trouble))
+  const [, task] = jest.mocked(defineTask).mock.lastCall!
+  await task({ data: null, error: { message: "No fix" } } as never)
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ granted: false } as never)
+  await task({ data: null, error: { message: "Denied" } } as never)
+  expect(troubles).toEqual(["noFix", "denied"])
+  await expect(location.follow()).rejects.toThrow("Location access is off")
 })
 
 test("there is a map only with a Maps key", () => {

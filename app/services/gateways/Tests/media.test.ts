@@ -1,14 +1,20 @@
+import { Platform } from "react-native"
 import { getDocumentAsync } from "expo-document-picker"
 import { File } from "expo-file-system"
 import { launchImageLibraryAsync } from "expo-image-picker"
+import { startActivityAsync } from "expo-intent-launcher"
+import { shareAsync } from "expo-sharing"
+import fc from "fast-check"
 
 import { createMedia } from "../media"
+import { photoSize } from "../mediaTypes"
 
 /** Sizes by address. */
 const mockDisk = new Map<string, number>()
 
 jest.mock("expo-camera", () => ({}))
-jest.mock("expo-sharing", () => ({}))
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }))
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }))
 jest.mock("expo-file-system", () => {
@@ -24,6 +30,10 @@ jest.mock("expo-file-system", () => {
     get size() {
       return mockDisk.get(this.uri)
     }
+    get contentUri() {
+      return `content://${this.uri}`
+    }
+    type = "application/pdf"
     create() {}
     async move(to: Entry) {
       mockDisk.set(to.uri, this.size!)
@@ -70,7 +80,7 @@ beforeEach(() => {
 test.each([
   ["IMG.HEIC", "image/heic", "IMG.jpg", "jpeg"],
   ["Plan.v2.png", "image/png", "Plan.v2.png", "png"],
-])("%s is redrawn within 2,048 pixels", async (name, mimeType, newName, format) => {
+])("%s is redrawn at about three megapixels", async (name, mimeType, newName, format) => {
   expect(await media.compress({ uri: "picked", name, mimeType, sizeBytes: 5e6 })).toEqual({
     uri: `cache/ImageManipulator/1536x2048.${format}`,
     name: newName,
@@ -132,4 +142,36 @@ test("the wipe takes the app's copies, and nothing takes the user's own files", 
   media.discard({ uri: "photos/original.jpg" } as never)
   media.wipe()
   expect([...mockDisk.keys()]).toEqual(["photos/original.jpg"])
+})
+
+test("a long screenshot keeps its width, and no image outgrows a canvas or its own size", () => {
+  expect(photoSize({ width: 1080, height: 12_000 })).toEqual({ width: 1080, height: 12_000 })
+  const side = fc.integer({ min: 1, max: 40_000 })
+  fc.assert(
+    fc.property(side, side, (width, height) => {
+      const fitted = photoSize({ width, height })
+      expect((fitted.width - 1) * (fitted.height - 1)).toBeLessThan(16_000_000)
+      expect(fitted.width).toBeLessThanOrEqual(Math.min(width, 16_384))
+      expect(fitted.height).toBeLessThanOrEqual(Math.min(height, 16_384))
+    }),
+    { seed: 16 },
+  )
+})
+
+test("Android shows a PDF in a viewer, and shares it only when it has none", async () => {
+  const view = [
+    "android.intent.action.VIEW",
+    { data: "content://cache/a.pdf", type: "application/pdf", flags: 1 },
+  ]
+  const calls = () => [
+    jest.mocked(startActivityAsync).mock.calls,
+    jest.mocked(shareAsync).mock.calls.length,
+  ]
+  await media.open("cache/a.pdf", "a.pdf")
+  expect(calls()).toEqual(Platform.OS === "android" ? [[view], 0] : [[], 1])
+
+  jest.mocked(shareAsync).mockClear()
+  jest.mocked(startActivityAsync).mockRejectedValue(new Error("No Activity found"))
+  await media.open("cache/a.pdf", "a.pdf")
+  expect(shareAsync).toHaveBeenCalledTimes(1)
 })
