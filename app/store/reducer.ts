@@ -4,6 +4,7 @@ import { api } from "@/services/api/api"
 
 import { awaitedCodeSlice } from "./awaitedCodeSlice"
 import { checkInsSlice } from "./checkInsSlice"
+import { closedOffersSlice } from "./closedOffersSlice"
 import { connectionSlice } from "./connectionSlice"
 import { draftsSlice } from "./draftsSlice"
 import { outboxSlice } from "./outboxSlice"
@@ -16,6 +17,7 @@ export const reducer = combineSlices(
   api,
   checkInsSlice,
   awaitedCodeSlice,
+  closedOffersSlice,
   connectionSlice,
   sessionSlice,
   draftsSlice,
