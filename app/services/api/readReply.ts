@@ -1,6 +1,6 @@
 import type { ApiResponse } from "apisauce"
 
-import { errorReply } from "@core/contract/errors"
+import type { ErrorDetail } from "@core/contract/errors"
 
 import { type Failure, failureOf } from "./failure"
 
@@ -10,6 +10,14 @@ export type Outcome<Data> = { data: Data; error?: undefined } | { error: Failure
 function timedOut({ problem, config, duration = 0 }: ApiResponse<unknown>): boolean {
   const waitedItOut = duration >= (config?.timeout || Infinity)
   return problem === "TIMEOUT_ERROR" || (problem === "NETWORK_ERROR" && waitedItOut)
+}
+
+/** Checked by hand, so that the schema library is not needed for the first frame. */
+function refusalIn(data: unknown): ErrorDetail | undefined {
+  const error = (data as { error?: Partial<ErrorDetail> } | null | undefined)?.error
+  return typeof error?.code === "string" && typeof error.message === "string"
+    ? (error as ErrorDetail)
+    : undefined
 }
 
 /** Tells our server's answers apart from silence, and from whatever else answered in its place. */
@@ -24,7 +32,7 @@ export function readReply<Data>(reply: ApiResponse<unknown>): Outcome<Data> {
     return isOurs ? { data: data as Data } : { error: failureOf("portal") }
   }
 
-  const refusal = errorReply.safeParse(data).data?.error
+  const refusal = refusalIn(data)
   const isServerFault = status >= 500 && status !== 511
   if (!refusal) return { error: { ...failureOf(isServerFault ? "server" : "portal"), status } }
   return {
