@@ -1,7 +1,10 @@
+import { ChangeEmailCodeScreen } from "@/screens/Account/ChangeEmail/ChangeEmailCodeScreen"
 import { ChangeEmailScreen } from "@/screens/Account/ChangeEmail/ChangeEmailScreen"
 import { DeleteAccountScreen } from "@/screens/Account/DeleteAccount/DeleteAccountScreen"
 import { DeleteByCodeScreen } from "@/screens/Account/DeleteAccount/DeleteByCodeScreen"
+import { DeletionCodeScreen } from "@/screens/Account/DeleteAccount/DeletionCodeScreen"
 import { DevicesScreen } from "@/screens/Account/Devices/DevicesScreen"
+import { InvitationScreen } from "@/screens/Invitations/InvitationScreen"
 import { CodeScreen } from "@/screens/SignIn/Code/CodeScreen"
 import { EmailScreen } from "@/screens/SignIn/Email/EmailScreen"
 import { selectAwaitedCode } from "@/store/awaitedCodeSlice"
@@ -15,7 +18,10 @@ export type SignInParams = {
   Devices: undefined
   ChangeEmail: undefined
   DeleteAccount: undefined
+  ChangeEmailCode: undefined
   DeleteAccountPublic: undefined
+  DeleteAccountCode: undefined
+  Invitation: { email?: string } | undefined
 }
 
 export const SIGN_IN_SCREENS: ScreenList<SignInParams> = {
@@ -38,6 +44,12 @@ export const SIGN_IN_SCREENS: ScreenList<SignInParams> = {
     audiences: SIGNED_IN,
     component: ChangeEmailScreen,
   },
+  ChangeEmailCode: {
+    path: "profile/email/code",
+    title: "Change email",
+    audiences: SIGNED_IN,
+    component: ChangeEmailCodeScreen,
+  },
   DeleteAccount: {
     path: "profile/delete",
     title: "Delete account",
@@ -50,9 +62,21 @@ export const SIGN_IN_SCREENS: ScreenList<SignInParams> = {
     audiences: ["signedOut", ...SIGNED_IN],
     component: DeleteByCodeScreen,
   },
+  DeleteAccountCode: {
+    path: "delete-account/code",
+    title: "Delete account",
+    audiences: ["signedOut", ...SIGNED_IN],
+    component: DeletionCodeScreen,
+  },
+  Invitation: {
+    path: "invitation",
+    title: "Invitation",
+    audiences: ["signedOut", ...SIGNED_IN],
+    component: InvitationScreen,
+  },
 }
 
 /** The stack that a signed-out start opens on, bottom first. */
 export function signedOutStack(state: RootState): (keyof SignInParams)[] {
-  return selectAwaitedCode(state) ? ["Email", "Code"] : ["Email"]
+  return selectAwaitedCode(state, "signIn") ? ["Email", "Code"] : ["Email"]
 }

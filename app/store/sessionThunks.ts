@@ -1,6 +1,7 @@
 import type { Gateways } from "@/services/gateways/gateways"
-import { USER_KEY_PREFIX } from "@/services/gateways/storage"
+import { type StorageGateway, USER_KEY_PREFIX } from "@/services/gateways/storage"
 import { oweSignOut } from "@/services/session/owedSignOuts"
+import { ACCOUNT_DELETED } from "@core/rules/account"
 
 import { signedIn, signedOut } from "./sessionSlice"
 import type { AppThunk } from "./types"
@@ -31,12 +32,18 @@ export function beginSession(session: { token: string; userId: string }): AppThu
   }
 }
 
+/** For a deleted account: drops even what a sign-out keeps, such as an unsynced check-in. */
+export function forgetUser(storage: StorageGateway, userId: string): void {
+  for (const key of storage.keys()) if (key.includes(userId)) storage.remove(key)
+}
+
 /** Forgets the session on this device. `reason` is shown on the sign-in screen. */
 export function endSession(reason: string | null): AppThunk {
   return (dispatch, getState, gateways) => {
     const { storage, token } = gateways
-    const ended = getState().session.token
+    const { token: ended, userId } = getState().session
     dispatch(signedOut(reason))
+    if (userId && reason === ACCOUNT_DELETED) forgetUser(storage, userId)
     const stored = storedToken(gateways)
     // Another browser tab has signed in since, and what is stored is that tab's.
     if (ended && stored && stored !== ended && storage.read(SESSION_KEY)) {

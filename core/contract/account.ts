@@ -1,10 +1,11 @@
 import { z } from "zod"
 
 import { instant, nothing, pageOf, pageQuery, typedLine } from "./common"
+import { ownInvitation } from "./invitations"
 import { membership } from "./members"
 import { personName, phoneNumber } from "./personFields"
 import { defineRoute } from "./route"
-import { addressForm, codeSent, emailedCode } from "./signInFields"
+import { addressForm, codeRequest, codeSent, emailedCode } from "./signInFields"
 
 export const user = z.object({
   id: z.string(),
@@ -17,7 +18,11 @@ export const user = z.object({
 })
 export type User = z.output<typeof user>
 
-export const me = z.object({ user, memberships: z.array(membership) })
+export const me = z.object({
+  user,
+  memberships: z.array(membership),
+  invitations: z.array(ownInvitation),
+})
 export type Me = z.output<typeof me>
 
 export const device = z.object({
@@ -162,7 +167,7 @@ export const accountRoutes = {
     path: "/account-deletion/code",
     summary: "Deletion without signing in, step 1: email a code",
     access: "public",
-    body: addressForm,
+    body: codeRequest,
     reply: codeSent,
   }),
   proveDeletion: defineRoute({
@@ -171,7 +176,7 @@ export const accountRoutes = {
     summary: "Deletion without signing in, step 2: trade the code for a preview and a proof",
     access: "public",
     creates: true,
-    body: addressForm.extend({ code: emailedCode }),
+    body: codeRequest.extend({ code: emailedCode }),
     reply: z.object({ account: deletionPreview.extend({ proof }).nullable() }),
   }),
   deleteByProof: defineRoute({

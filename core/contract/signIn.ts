@@ -3,7 +3,7 @@ import { z } from "zod"
 import { user } from "./account"
 import { nothing, typedLine } from "./common"
 import { defineRoute } from "./route"
-import { addressForm, codeSent, emailedCode } from "./signInFields"
+import { codeRequest, codeSent, emailedCode } from "./signInFields"
 
 export const signInRoutes = {
   sendSignInCode: defineRoute({
@@ -11,7 +11,7 @@ export const signInRoutes = {
     path: "/auth/code",
     summary: "Email a six-digit sign-in code to any address",
     access: "public",
-    body: addressForm,
+    body: codeRequest,
     reply: codeSent,
   }),
   verifySignInCode: defineRoute({
@@ -20,11 +20,25 @@ export const signInRoutes = {
     summary: "Trade a code for a token; the first right code makes the account",
     access: "public",
     creates: true,
-    body: addressForm.extend({
+    body: codeRequest.extend({
       code: emailedCode,
       deviceName: typedLine("The device's name", 100).optional(),
     }),
-    reply: z.object({ token: z.string(), user }),
+    reply: z.object({ token: z.string(), user, deviceKey: z.string() }),
+  }),
+  readSignInPause: defineRoute({
+    method: "GET",
+    path: "/me/sign-in-pause",
+    summary: "How long codes for the caller's address are held back, or 0",
+    access: "signedIn",
+    reply: z.object({ pausedSeconds: z.number() }),
+  }),
+  liftSignInPause: defineRoute({
+    method: "DELETE",
+    path: "/me/sign-in-pause",
+    summary: "Let the caller's address ask for a code again now",
+    access: "signedIn",
+    reply: nothing,
   }),
   signOut: defineRoute({
     method: "POST",

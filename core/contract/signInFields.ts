@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import { MAX_DEVICE_KEYS } from "../rules/account"
 import { addressFault, tidyAddress } from "../rules/emailAddress"
 import { bareCode } from "../rules/text"
 
@@ -22,6 +23,17 @@ export const emailedCode = z
   .regex(/^\d{6}$/, SIX_DIGITS)
 
 export const addressForm = z.object({ email: emailAddress })
+
+/**
+ * The key from an earlier sign-in on this device. A shared device sends all of its keys, joined by
+ * commas, so that it need not store which address each is for. An unknown key is ignored.
+ */
+export const codeRequest = addressForm.extend({
+  deviceKey: z
+    .string()
+    .max(MAX_DEVICE_KEYS * 50)
+    .nullish(),
+})
 
 export const codeSent = z.object({ resendInSeconds: z.number(), expiresInSeconds: z.number() })
 export type CodeSent = z.output<typeof codeSent>

@@ -10,6 +10,7 @@ const CODES_PER_HOUR = 10
 export const MISSES_PER_DAY = 20
 const REPEAT_SECONDS = 120
 
+const MAX_CLOCK_SKEW = 5000
 const HOUR = 3_600_000
 const DAY = 24 * HOUR
 
@@ -26,6 +27,8 @@ interface Secret {
 interface Code extends Secret {
   /** The request that last missed, so that repeating it after a lost reply costs nothing. */
   missedBy?: string
+  /** The mail server did not answer in time, so the code may or may not have been delivered. */
+  unconfirmed?: true
 }
 
 /** A used code, which the request that used it may present again. */
@@ -88,6 +91,27 @@ function withoutExpired(attempts: CodeAttempts, now: number): CodeAttempts {
   }
 }
 
+/**
+ * Moves times that were written while the clock was ahead back to now, so that no wait outlasts its
+ * rule. Undefined if there are none. Small differences between nodes' clocks are left alone.
+ */
+export function withoutFutureTimes(attempts: CodeAttempts, now: number): CodeAttempts | undefined {
+  let moved = false
+  const bounded = (at: number): number => {
+    if (at <= now + MAX_CLOCK_SKEW) return at
+    moved = true
+    return now
+  }
+  const corrected = {
+    codes: attempts.codes.map((code) => ({ ...code, at: bounded(code.at) })),
+    receipts: attempts.receipts.map((receipt) => ({ ...receipt, at: bounded(receipt.at) })),
+    sent: attempts.sent.map(bounded),
+    missed: attempts.missed.map(bounded),
+    warned: attempts.warned.map(bounded),
+  }
+  return moved ? corrected : undefined
+}
+
 /** The time after which everything in these attempts has expired, so they can be deleted. */
 export function emptyAfter({ codes, receipts, sent, missed, warned }: CodeAttempts): number {
   const hourly = [...sent, ...[...codes, ...receipts].map(({ at }) => at)].map((at) => at + HOUR)
@@ -107,12 +131,29 @@ function codesFor({ codes }: CodeAttempts, purpose: Purpose): Code[] {
   return codes.filter((code) => code.purpose === purpose)
 }
 
+/** The codes that a guess is judged against. One that surely went is not pushed out by doubtful ones. */
+function currentCodes(attempts: CodeAttempts, purpose: Purpose): Code[] {
+  const codes = codesFor(attempts, purpose)
+  const newest = codes.slice(-LIVE_CODES)
+  const delivered = lastDelivered(codes)
+  return !delivered || newest.includes(delivered) ? newest : [delivered, ...newest.slice(1)]
+}
+
+function lastDelivered(codes: Code[]): Code | undefined {
+  return codes.filter(({ unconfirmed }) => !unconfirmed).pop()
+}
+
 /** The longest of the waits before another code may be sent. */
 function waitToSend(attempts: CodeAttempts, purpose: Purpose, now: number): Wait | null {
   const waits = [
     ...pauseOf(attempts, now),
     ...waitFor("tooManyCodes", attempts.sent[attempts.sent.length - CODES_PER_HOUR], HOUR, now),
-    ...waitFor("tooSoon", codesFor(attempts, purpose).pop()?.at, RESEND_SECONDS * 1000, now),
+    ...waitFor(
+      "tooSoon",
+      lastDelivered(codesFor(attempts, purpose))?.at,
+      RESEND_SECONDS * 1000,
+      now,
+    ),
   ]
   return waits.sort((a, b) => b.seconds - a.seconds)[0] ?? null
 }
@@ -121,13 +162,13 @@ export function addCode(
   stored: CodeAttempts,
   { purpose, hash }: Pick<Secret, "purpose" | "hash">,
   now: number,
-): Step<Wait | null> {
+): Step<(Wait & { codeLiveSeconds: number }) | null> {
   const attempts = withoutExpired(stored, now)
   const wait = waitToSend(attempts, purpose, now)
-  if (wait) return { outcome: wait }
+  if (wait) return { outcome: { ...wait, codeLiveSeconds: liveSeconds(attempts, purpose, now) } }
   // The code that this one displaces is kept, so that it can return if the mail fails.
-  const dropped = codesFor(attempts, purpose).slice(0, -LIVE_CODES)
-  const codes = attempts.codes.filter((code) => !dropped.includes(code))
+  const kept = currentCodes(attempts, purpose)
+  const codes = attempts.codes.filter((code) => code.purpose !== purpose || kept.includes(code))
   codes.push({ purpose, hash, at: now, misses: 0 })
   return { outcome: null, next: { ...attempts, codes, sent: [...attempts.sent, now] } }
 }
@@ -140,12 +181,27 @@ export function withdrawCode(attempts: CodeAttempts, hash: string, at: number): 
   return { outcome: undefined, next: { ...attempts, codes, sent } }
 }
 
+/** Keeps a code whose mail may have gone, and lets another be asked for at once. */
+export function markUnconfirmed(attempts: CodeAttempts, hash: string, at: number): Step<void> {
+  const codes = attempts.codes.map((code) =>
+    code.hash === hash && code.at === at ? { ...code, unconfirmed: true as const } : code,
+  )
+  return { outcome: undefined, next: { ...attempts, codes } }
+}
+
 function hasTries({ misses }: Secret): boolean {
   return misses < TRIES_PER_CODE
 }
 
 function liveCodes(attempts: CodeAttempts, purpose: Purpose): Code[] {
-  return codesFor(attempts, purpose).slice(-LIVE_CODES).filter(hasTries)
+  return currentCodes(attempts, purpose).filter(hasTries)
+}
+
+/** How long the newest code that would be accepted has left, or 0 if none would be. */
+function liveSeconds(attempts: CodeAttempts, purpose: Purpose, now: number): number {
+  const newest = liveCodes(attempts, purpose).pop()
+  if (!newest || pauseOf(attempts, now).length > 0) return 0
+  return Math.ceil((newest.at - now) / 1000) + CODE_LIFE_SECONDS
 }
 
 /** What someone who has not given a right code is told. It never depends on what they gave. */
@@ -204,6 +260,12 @@ export function claimWarning(stored: CodeAttempts, now: number): Step<boolean> {
 
 export function releaseWarning(attempts: CodeAttempts): Step<void> {
   return { outcome: undefined, next: { ...attempts, warned: [] } }
+}
+
+/** How long the daily or the hourly limit still holds back a new code, or 0. */
+export function pausedSeconds(stored: CodeAttempts, now: number): number {
+  const wait = waitToSend(withoutExpired(stored, now), "signIn", now)
+  return wait && wait.kind !== "tooSoon" ? wait.seconds : 0
 }
 
 /** Forgets the counts and the codes that were guessed at. True if there was a wait to clear. */

@@ -5,11 +5,11 @@ import { YStack } from "tamagui"
 
 import { Button } from "@/components/Common/Button"
 import { Notice } from "@/components/Common/Notice"
-import { TextField } from "@/components/Common/TextField"
 import type { Failure } from "@/services/api/failure"
 import type { Attempt } from "@/services/session/awaitCode"
 import { addressForm } from "@core/contract/signInFields"
 
+import { EmailField } from "./EmailField"
 import { failureTitle } from "./failureTitle"
 
 interface AddressEntryProps {
@@ -43,17 +43,12 @@ export function AddressEntry({
 
   return (
     <YStack gap="$xl">
-      <TextField
+      <EmailField
         control={control}
-        name="email"
         label={label}
         error={fieldFault}
-        placeholder="name@example.com"
-        inputMode="email"
         autoComplete="email"
         textContentType="emailAddress"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="send"
         onChangeText={() => setFailure(undefined)}
         onSubmitEditing={submit}

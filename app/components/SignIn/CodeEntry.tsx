@@ -5,7 +5,10 @@ import { YStack } from "tamagui"
 import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
 import { Heading } from "@/components/Common/Heading"
+import { Notice } from "@/components/Common/Notice"
 import type { AwaitedCode } from "@/store/awaitedCodeSlice"
+import { suggestAddress } from "@core/rules/addressTypos"
+import { RESEND_SECONDS } from "@core/rules/codeAttempts"
 import { waitInWords } from "@core/rules/text"
 
 import { CodeCells } from "./CodeCells"
@@ -29,12 +32,19 @@ export function CodeEntry({
   const input = useRef<TextInput>(null)
   const statusId = useId()
   const entry = useCodeEntry(actions)
-  const { result, needsNewCode } = entry
-  const wait = useSecondsUntil(Math.max(awaited.resendAt, entry.waitEndsAt))
+  const { result } = entry
+  const wait = useSecondsUntil(awaited.resendAt)
+  const needsNewCode = useSecondsUntil(awaited.expiresAt) === 0
+  const meant = onChangeAddress && suggestAddress(awaited.email)
+
+  function resend(): void {
+    input.current?.focus()
+    entry.resend()
+  }
 
   const isWrong = result?.kind === "failed" && result.failure.code === "wrong_code"
   const resendLabel = needsNewCode ? "Send a new code" : "Resend code"
-  const waitLabel = wait <= 60 ? `${wait} s` : waitInWords(wait)
+  const waitLabel = wait <= RESEND_SECONDS ? `${wait} s` : waitInWords(wait)
 
   return (
     <YStack gap="$xl">
@@ -43,11 +53,16 @@ export function CodeEntry({
           {title}
         </Heading>
         <AppText size="large" tone="quiet" textAlign="center">
-          Enter the code that we sent to
+          {awaited.note || needsNewCode ? "Codes go to" : "Enter the code that we sent to"}
         </AppText>
         <AppText size="large" bold textAlign="center">
           {awaited.email}
         </AppText>
+        {meant && (
+          <AppText tone="danger" textAlign="center">
+            Did you mean {meant}?
+          </AppText>
+        )}
       </YStack>
       <YStack gap="$md">
         <CodeCells
@@ -63,7 +78,8 @@ export function CodeEntry({
           <CodeStatus
             checking={entry.busy === "verify"}
             result={result}
-            heldBack={awaited.heldBack}
+            note={awaited.note}
+            isLive={!needsNewCode}
             onRetry={() => {
               input.current?.focus()
               entry.submit()
@@ -75,11 +91,14 @@ export function CodeEntry({
           label={wait > 0 ? `${resendLabel} in ${waitLabel}` : resendLabel}
           disabled={wait > 0 || entry.busy === "verify"}
           busy={entry.busy === "resend"}
-          onPress={() => {
-            input.current?.focus()
-            entry.resend()
-          }}
+          onPress={resend}
         />
+        {wait > RESEND_SECONDS && (
+          <Notice
+            message="A device that is already signed in can end this wait: open Profile, then Devices, and lift the pause."
+            action={{ label: "I have lifted it", onPress: resend }}
+          />
+        )}
         {onChangeAddress && (
           <Button kind="link" label="Use a different email" onPress={onChangeAddress} />
         )}

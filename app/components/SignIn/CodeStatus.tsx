@@ -13,23 +13,59 @@ import { CODE_LIFE_SECONDS } from "@core/rules/codeAttempts"
 import { failureTitle } from "./failureTitle"
 import type { CodeResult } from "./useCodeEntry"
 
-const HELD_BACK = {
-  tooSoon: "We sent a code a moment ago. Enter that one, or wait to resend.",
-  tooMany: "This address has had too many codes in the last hour. Enter the newest one.",
+type Note = NonNullable<AwaitedCode["note"]>
+
+const WHILE_LIVE: Partial<Record<Note, string>> = {
+  tooSoon: "We sent a code a moment ago, and it still works. Enter that one, or wait to resend.",
+  tooMany: "This address has had too many codes in the last hour. The newest one still works.",
+  slowMail:
+    "The mail server is slow, so the email may not arrive. If it does, its code works. If not, resend it.",
 }
+
+const EXPIRED = { title: "Code expired", message: "That code no longer works. Ask for a new one." }
+
+const ONCE_ENDED: Record<Note, { title: string; message: string }> = {
+  slowMail: EXPIRED,
+  tooSoon: {
+    title: "No code works now",
+    message: "The last one was locked or has expired, and no new one was sent.",
+  },
+  tooMany: {
+    title: "No code works now",
+    message: "This address has had too many codes in the last hour, so no new one was sent.",
+  },
+  locked: {
+    title: "Code locked",
+    message: "That code is locked after too many wrong tries. Ask for a new one.",
+  },
+  paused: {
+    title: "Sign-in paused",
+    message: "Too many wrong codes were entered for this address.",
+  },
+}
+
 const RESENT = "A new code is on its way."
 
 interface CodeStatusProps {
   checking: boolean
   result: CodeResult | null
-  heldBack: AwaitedCode["heldBack"]
+  note: AwaitedCode["note"]
+  /** Whether any code that was sent still works. */
+  isLive: boolean
   onRetry: () => void
 }
 
 /** The one line or notice under the cells. */
-export function CodeStatus({ checking, result, heldBack, onRetry }: CodeStatusProps): ReactElement {
-  const info = heldBack ? HELD_BACK[heldBack] : result?.kind === "resent" ? RESENT : undefined
-  useAnnouncement(result?.kind === "resent" ? info : undefined)
+export function CodeStatus({
+  checking,
+  result,
+  note,
+  isLive,
+  onRetry,
+}: CodeStatusProps): ReactElement {
+  const wasResent = result?.kind === "resent"
+  const info = note ? WHILE_LIVE[note] : wasResent ? RESENT : undefined
+  useAnnouncement(wasResent && isLive ? info : undefined)
 
   if (checking) {
     return (
@@ -57,7 +93,8 @@ export function CodeStatus({ checking, result, heldBack, onRetry }: CodeStatusPr
       />
     )
   }
-  if (info) return <Notice message={info} />
+  if (!isLive) return <Notice tone="error" {...(note ? ONCE_ENDED[note] : EXPIRED)} />
+  if (info) return <Notice tone={note === "slowMail" ? "warning" : "info"} message={info} />
   return (
     <AppText tone="quiet">
       It works for {CODE_LIFE_SECONDS / 60} minutes. If it has not come, look in your spam folder.

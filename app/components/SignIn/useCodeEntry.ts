@@ -1,7 +1,7 @@
 import { useRef, useState } from "react"
 
 import type { Failure } from "@/services/api/failure"
-import type { Attempt } from "@/services/session/awaitCode"
+import { type Attempt, endsTheCode } from "@/services/session/awaitCode"
 import { CODE_DIGITS } from "@core/rules/codeAttempts"
 
 import { digitsAfterEdit } from "./typedCode"
@@ -21,23 +21,15 @@ interface CodeEntryState {
   digits: string
   busy: Task | null
   result: CodeResult | null
-  /** The server has said that no code is live, so the way on is a new one. */
-  needsNewCode: boolean
-  /** When a wait that the server named ends. */
-  waitEndsAt: number
   edit: (typed: string) => void
   submit: () => void
   resend: () => void
 }
 
-const ENDS_THE_CODE = ["code_locked", "code_expired", "sign_in_paused"]
-
 export function useCodeEntry(actions: CodeActions): CodeEntryState {
   const [digits, setDigits] = useState("")
   const [busy, setBusy] = useState<Task | null>(null)
   const [result, setResult] = useState<CodeResult | null>(null)
-  const [needsNewCode, setNeedsNewCode] = useState(false)
-  const [waitEndsAt, setWaitEndsAt] = useState(0)
   // Autofill can change the field twice before a render, so state would not stop a second send.
   const underWay = useRef(new Set<Task>())
 
@@ -52,12 +44,8 @@ export function useCodeEntry(actions: CodeActions): CodeEntryState {
 
     if (failure) setResult({ kind: "failed", task, failure })
     else if (task === "resend") setResult({ kind: "resent" })
-    if (failure?.retryAfterSeconds) setWaitEndsAt(Date.now() + failure.retryAfterSeconds * 1000)
-    const isEnded = ENDS_THE_CODE.includes(failure?.code ?? "")
-    const isWrong = failure?.code === "wrong_code"
-    if (isEnded || isWrong || !failure) setNeedsNewCode(isEnded)
     // A code that was never judged stays, for one tap to send it again.
-    if (task === "verify" && (isEnded || isWrong)) setDigits("")
+    if (task === "verify" && (endsTheCode(failure) || failure?.code === "wrong_code")) setDigits("")
   }
 
   function submit(code: string): void {
@@ -78,6 +66,5 @@ export function useCodeEntry(actions: CodeActions): CodeEntryState {
     void run("resend", actions.resend)
   }
 
-  const state = { digits, busy, result, needsNewCode, waitEndsAt }
-  return { ...state, edit, submit: () => submit(digits), resend }
+  return { digits, busy, result, edit, submit: () => submit(digits), resend }
 }

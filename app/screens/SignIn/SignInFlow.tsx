@@ -11,11 +11,11 @@ type SignInFlowProps = Pick<EmailPanelProps, "title" | "intro">
 /** Both steps of signing in as one page, for the web app, which has no stack. */
 export function SignInFlow(props: SignInFlowProps): ReactElement {
   const dispatch = useAppDispatch()
-  const awaited = useAppSelector(selectAwaitedCode)
+  const awaited = useAppSelector((state) => selectAwaitedCode(state, "signIn"))
   const [lastEmail, setLastEmail] = useState<string>()
   const back = (): void => {
     setLastEmail(awaited?.email)
-    dispatch(codeAbandoned())
+    dispatch(codeAbandoned("signIn"))
   }
   return (
     <PageChromeContext

@@ -1,26 +1,42 @@
 import { saveOrForget } from "@/services/offline/saving"
-import { type AwaitedCode, codeAwaited, selectAwaitedCode } from "@/store/awaitedCodeSlice"
+import { type AwaitedCodes, type CodeFlow, codesRestored } from "@/store/awaitedCodeSlice"
 import { selectIsOffline } from "@/store/connectionSlice"
 import { selectUserId } from "@/store/sessionSlice"
 import { followOtherTab } from "@/store/sessionThunks"
 import type { Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
+import { CODE_LIFE_SECONDS } from "@core/rules/codeAttempts"
 
 import { settleOwedSignOuts } from "./owedSignOuts"
 
 const AWAITED_CODE_KEY = "awaitedCode"
 const RETRY_SIGN_OUTS_MS = 60_000
 
-/** Lets an app that was killed while its user read their mail reopen on the code screen. */
-export const resumeSignIn: Service = (store, { storage }) => {
-  const saved = storage.read<AwaitedCode>(AWAITED_CODE_KEY)
-  const isCurrent = saved && Date.now() < saved.expiresAt && !selectUserId(store.getState())
-  if (isCurrent) store.dispatch(codeAwaited(saved))
-  else storage.remove(AWAITED_CODE_KEY)
+/** What was saved, less whatever has run out or belongs to a session that has ended. */
+function stillAwaited(saved: Partial<AwaitedCodes>, isSignedIn: boolean): AwaitedCodes {
+  const flows: CodeFlow[] = ["deleteAccount", isSignedIn ? "changeEmail" : "signIn"]
+  const codes: AwaitedCodes["codes"] = {}
+  for (const flow of flows) {
+    const awaited = saved.codes?.[flow]
+    if (awaited && Date.now() < awaited.askedAt + CODE_LIFE_SECONDS * 1000) codes[flow] = awaited
+  }
+  return {
+    codes,
+    ...(codes.changeEmail && { addressChange: saved.addressChange }),
+    ...(!isSignedIn && saved.invitedEmail && { invitedEmail: saved.invitedEmail }),
+  }
+}
 
-  return watch(store, selectAwaitedCode, (awaited) =>
-    saveOrForget(storage, AWAITED_CODE_KEY, awaited),
-  )
+/** Lets an app that was reloaded or killed while its user read their mail reopen at the code. */
+export const resumeSignIn: Service = (store, { storage }) => {
+  function save(state: AwaitedCodes): void {
+    const isEmpty = Object.keys(state.codes).length === 0 && !state.invitedEmail
+    saveOrForget(storage, AWAITED_CODE_KEY, !isEmpty && state)
+  }
+  const saved = storage.read<AwaitedCodes>(AWAITED_CODE_KEY)
+  const stop = watch(store, (state) => state.awaitedCode, save)
+  if (saved) store.dispatch(codesRestored(stillAwaited(saved, !!selectUserId(store.getState()))))
+  return stop
 }
 
 export const sessionUpkeep: Service = (store, gateways) => {

@@ -29,10 +29,18 @@ model Session {
   tokenHash  String   @unique
   deviceName String
   pushToken  String?
+  /// Null for a session that began before device keys did.
+  deviceKeyId String? @db.Uuid
   createdAt  DateTime @db.Timestamptz(3)
   lastUsedAt DateTime @db.Timestamptz(3)
 
   user User @relation(fields: [userId], references: [id])
 
   @@index([userId])
+}
+
+/// A token of a deleted account, kept so that its device can be told why it was signed out.
+model DeletedSession {
+  tokenHash String   @id
+  deletedAt DateTime @db.Timestamptz(3)
 }

@@ -3,6 +3,7 @@ import type { Context } from "../context"
 import { toDatabase } from "../database/database"
 import { withExistingData } from "../database/existing"
 import { migrationNames } from "../database/migrationNames"
+import { addReviewerSignIn, removeReviewerSignIn } from "../demo/reviewer"
 import { openContext } from "../openContext"
 import { OperatorError } from "../operatorError"
 import { appointManager } from "../services/members/successor.service"
@@ -33,4 +34,19 @@ export async function appoint(
 ): Promise<string> {
   const name = await withContext(env, (ctx) => appointManager(ctx, organisation, email))
   return `${email} is now a manager of ${name}.`
+}
+
+export async function addReviewer(env: Environment): Promise<string> {
+  const { email, code } = await withContext(env, addReviewerSignIn)
+  return [
+    "This sign-in opens a sample organisation, and works until remove-reviewer is run.",
+    `  Email  ${email}`,
+    `  Code   ${code}`,
+    "The reviewer enters the email, taps Send code, and types this code. No email is sent.",
+  ].join("\n")
+}
+
+export async function removeReviewer(env: Environment): Promise<string> {
+  const existed = await withContext(env, removeReviewerSignIn)
+  return existed ? "The reviewer's sign-in has been removed." : "There is no reviewer's sign-in."
 }

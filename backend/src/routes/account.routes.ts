@@ -1,6 +1,6 @@
 import { accountRoutes as routes } from "@core/contract/account"
 
-import { spendCodeRequest } from "../middleware/codeLimit"
+import { addressOf } from "../middleware/clientAddress"
 import { describeCaller, editProfile, savePushToken } from "../services/account/account.service"
 import {
   deleteAccount,
@@ -16,7 +16,7 @@ import {
 } from "../services/account/addressChange.service"
 import { listDevices, signOutDevice, signOutOthers } from "../services/account/devices.service"
 import { identify } from "../services/shared/caller.service"
-import { sendCode } from "../services/signIn/codes.service"
+import { sendPublicCode } from "../services/signIn/signIn.service"
 import { type Endpoint, handle } from "./handle"
 
 export const accountEndpoints: Endpoint[] = [
@@ -33,10 +33,9 @@ export const accountEndpoints: Endpoint[] = [
   handle(routes.proveOldAddress, ({ ctx, caller, body, idempotencyKey }) =>
     proveOldAddress(ctx, caller, { ...body, idempotencyKey }),
   ),
-  handle(routes.sendNewAddressCode, async ({ ctx, req, caller, body }) => {
-    await spendCodeRequest(ctx, req)
-    return sendNewAddressCode(ctx, caller, body)
-  }),
+  handle(routes.sendNewAddressCode, ({ ctx, req, caller, body }) =>
+    sendNewAddressCode(ctx, caller, body, addressOf(req)),
+  ),
   handle(routes.changeAddress, async ({ ctx, caller, body, idempotencyKey }) => {
     await changeAddress(ctx, caller, { ...body, idempotencyKey })
     return describeCaller(await identify(ctx, caller.tokenHash))
@@ -44,10 +43,9 @@ export const accountEndpoints: Endpoint[] = [
 
   handle(routes.previewDeletion, ({ ctx, caller }) => previewDeletion(ctx, caller.userId)),
   handle(routes.deleteMe, ({ ctx, caller }) => deleteAccount(ctx, caller.userId)),
-  handle(routes.sendDeletionCode, async ({ ctx, req, body }) => {
-    await spendCodeRequest(ctx, req)
-    return sendCode(ctx, { purpose: "deleteAccount", email: body.email })
-  }),
+  handle(routes.sendDeletionCode, ({ ctx, req, body }) =>
+    sendPublicCode(ctx, "deleteAccount", body, addressOf(req)),
+  ),
   handle(routes.proveDeletion, async ({ ctx, body, idempotencyKey }) => ({
     account: await proveDeletion(ctx, { ...body, idempotencyKey }),
   })),

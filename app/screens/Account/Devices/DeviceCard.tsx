@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict"
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict"
 import Clock from "lucide-react-native/icons/clock"
 import LogIn from "lucide-react-native/icons/log-in"
 import { XStack } from "tamagui"
@@ -9,12 +9,13 @@ import { Button } from "@/components/Common/Button"
 import { Card } from "@/components/Common/Card"
 import { IconLine } from "@/components/Common/IconLine"
 import { Pill } from "@/components/Common/Pill"
+import { serverNow } from "@/services/serverClock"
 import type { Device } from "@core/contract/account"
 import { MINUTE_MS } from "@core/rules/time"
 
 function ago(instant: string): string {
-  if (Date.now() - Date.parse(instant) < 2 * MINUTE_MS) return "just now"
-  return formatDistanceToNowStrict(instant, { addSuffix: true })
+  if (serverNow() - Date.parse(instant) < 2 * MINUTE_MS) return "just now"
+  return formatDistanceStrict(instant, serverNow(), { addSuffix: true })
 }
 
 interface DeviceCardProps {

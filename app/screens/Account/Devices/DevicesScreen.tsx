@@ -15,6 +15,7 @@ import { asFailure } from "@/services/api/failure"
 import type { Device } from "@core/contract/account"
 
 import { DeviceCard } from "./DeviceCard"
+import { PauseNotice } from "./PauseNotice"
 
 interface SignOutSheetProps {
   target: Device | "others"
@@ -71,9 +72,12 @@ export function DevicesScreen(): ReactElement {
         keyOf={({ id }) => id}
         renderItem={(device) => <DeviceCard device={device} onSignOut={() => setTarget(device)} />}
         header={
-          <AppText tone="quiet">
-            These are signed in to your account. Sign out any that you have lost or do not know.
-          </AppText>
+          <>
+            <PauseNotice />
+            <AppText tone="quiet">
+              These are signed in to your account. Sign out any that you have lost or do not know.
+            </AppText>
+          </>
         }
         empty={{ title: "No devices are signed in" }}
       />

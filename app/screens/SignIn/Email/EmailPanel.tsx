@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 
+import { Heading } from "@/components/Common/Heading"
 import { Notice } from "@/components/Common/Notice"
+import { PrivacyLink } from "@/components/Common/PrivacyLink"
 import { AddressEntry } from "@/components/SignIn/AddressEntry"
 import { NarrowPage } from "@/components/SignIn/NarrowPage"
 import { Welcome } from "@/components/SignIn/Welcome"
@@ -12,7 +14,6 @@ export interface EmailPanelProps {
   intro?: string
   initialEmail?: string
   onSent?: () => void
-  children?: ReactNode
 }
 
 export function EmailPanel({
@@ -20,14 +21,22 @@ export function EmailPanel({
   intro = "Sign in with a code that we email to you. There is no password.",
   initialEmail,
   onSent,
-  children,
 }: EmailPanelProps): ReactElement {
   const dispatch = useAppDispatch()
   const endedBecause = useAppSelector((state) => state.session.endedBecause)
   return (
     <NarrowPage>
-      {endedBecause && <Notice message={endedBecause} />}
-      <Welcome title={title} intro={intro} />
+      {/* The notice takes the place of the logo and introduction, so that a small phone fits it. */}
+      {endedBecause ? (
+        <>
+          <Heading size="large" textAlign="center">
+            {title}
+          </Heading>
+          <Notice message={endedBecause} />
+        </>
+      ) : (
+        <Welcome title={title} intro={intro} />
+      )}
       <AddressEntry
         initialEmail={initialEmail}
         onSend={async (email) => {
@@ -36,7 +45,7 @@ export function EmailPanel({
           return failure
         }}
       />
-      {children}
+      <PrivacyLink />
     </NarrowPage>
   )
 }

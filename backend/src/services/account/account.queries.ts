@@ -7,20 +7,23 @@ import { nextRows, type PageRequest } from "../shared/paging"
 import { sessionIsLive } from "../signIn/session.queries"
 import { mayHaveHours } from "../timesheets/hoursDue.queries"
 
+export interface LockedUser {
+  name: string
+  email: string
+}
+
 /** Keeps the account from being deleted until the transaction ends. Undefined if it already is. */
-export async function lockUser(tx: Tx, userId: string): Promise<{ name: string } | undefined> {
-  const [user] = await tx.$queryRaw<{ name: string }[]>`
-    SELECT name FROM "User" WHERE id = ${userId}::uuid AND "deletedAt" IS NULL FOR NO KEY UPDATE`
+export async function lockUser(tx: Tx, userId: string): Promise<LockedUser | undefined> {
+  const [user] = await tx.$queryRaw<LockedUser[]>`
+    SELECT name, email FROM "User" WHERE id = ${userId}::uuid
+      AND "deletedAt" IS NULL FOR NO KEY UPDATE`
   return user
 }
 
 /** Unlike `lockUser`, this also holds back every new row that refers to the account. */
-export async function lockUserForDeletion(
-  tx: Tx,
-  userId: string,
-): Promise<{ name: string } | undefined> {
-  const [user] = await tx.$queryRaw<{ name: string }[]>`
-    SELECT name FROM "User" WHERE id = ${userId}::uuid AND "deletedAt" IS NULL FOR UPDATE`
+export async function lockUserForDeletion(tx: Tx, userId: string): Promise<LockedUser | undefined> {
+  const [user] = await tx.$queryRaw<LockedUser[]>`
+    SELECT name, email FROM "User" WHERE id = ${userId}::uuid AND "deletedAt" IS NULL FOR UPDATE`
   return user
 }
 

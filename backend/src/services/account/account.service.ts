@@ -9,13 +9,14 @@ import { signedOut } from "../../refusal"
 import { fillMissingNames } from "../members/memberNames.service"
 import { type Caller, identify } from "../shared/caller.service"
 import { transact } from "../shared/transaction"
-import { lockUser } from "./account.queries"
+import { type LockedUser, lockUser } from "./account.queries"
 
 type ProfileChange = z.output<typeof accountRoutes.editMe.body>
 
-export function describeCaller({ user, memberships }: Caller): z.input<typeof me> {
+export function describeCaller({ user, memberships, invitations }: Caller): z.input<typeof me> {
   return {
     user,
+    invitations,
     memberships: memberships.filter(
       ({ left, hidden, unsettled }) => !(left || hidden) || unsettled,
     ),
@@ -23,7 +24,7 @@ export function describeCaller({ user, memberships }: Caller): z.input<typeof me
 }
 
 /** Holds the account until the transaction ends, so that it cannot be deleted meanwhile. */
-export async function lockAccount(tx: Tx, userId: string): Promise<{ name: string }> {
+export async function lockAccount(tx: Tx, userId: string): Promise<LockedUser> {
   const account = await lockUser(tx, userId)
   if (!account) throw signedOut()
   return account

@@ -1,26 +1,29 @@
+import type { z } from "zod"
+
 import type { DeletionPreview } from "@core/contract/account"
 import { recordId } from "@core/contract/common"
+import type { codeRequest } from "@core/contract/signInFields"
 import { TOPICS } from "@core/contract/socket"
-import { ALERT_KINDS, ALERT_TYPES } from "@core/rules/alertKinds"
 import { DELETED_USER } from "@core/rules/chat"
 
 import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
+import { eraseAlerts } from "../alerts/alertSweep.service"
+import { eraseAbsenceReasons } from "../bookings/attendance.service"
 import { eraseChats } from "../chat/chatRelease.service"
+import { eraseHistory } from "../history/history.service"
+import { eraseInvitations } from "../invitations/invitations.service"
 import { leaveEverywhere } from "../members/departure.service"
 import { soleManagerOf } from "../members/managers.queries"
 import { ERASED_NAMES } from "../members/memberNames.service"
 import { transact } from "../shared/transaction"
-import { type CodeSubmission, redeemCode } from "../signIn/codes.service"
+import { findDeviceKey } from "../signIn/deviceKeys.service"
 import { checkProof, claimedHolder, issueProof, proofExpired } from "../signIn/proofs"
-import { endSessions } from "../signIn/session.service"
+import { type CodeSubmission, redeemCode } from "../signIn/redeemCode.service"
+import { eraseSessions } from "../signIn/session.service"
 import { countWorkByOrganisation, lockUserForDeletion } from "./account.queries"
-
-/** Alerts that name the person whose action caused them. */
-const NAMING_ALERTS = ALERT_TYPES.filter(
-  (type) => ALERT_KINDS[type].side === "manager" || type === "message",
-)
+import { ACCOUNT_DELETED_NOTICE, tellFormerAddress } from "./accountMail"
 
 export async function previewDeletion(ctx: Context, userId: string): Promise<DeletionPreview> {
   const counts = await countWorkByOrganisation(ctx.db, ctx.clock.now(), userId)
@@ -57,22 +60,24 @@ async function confineNameToHours(tx: Tx, now: Date, userId: string): Promise<vo
   })
 }
 
-async function erase(tx: Tx, now: Date, userId: string): Promise<void> {
+/** Gives the address that the account had, or null if it was already deleted. */
+async function erase(tx: Tx, now: Date, userId: string): Promise<string | null> {
   // The lock comes first, so that a sign-in, a join or new hours wait until the account is gone.
   const account = await lockUserForDeletion(tx, userId)
-  if (!account) return
+  if (!account) return null
+  await eraseAlerts(tx, now, userId)
+  await eraseInvitations(tx, userId, account.email)
   await tx.user.update({
     where: { id: userId },
     data: { email: null, name: DELETED_USER, phone: null, notificationsOn: false, deletedAt: now },
   })
-  await endSessions(tx, { userId })
-  await tx.notification.deleteMany({
-    where: { OR: [{ userId }, { actorId: userId, type: { in: NAMING_ALERTS } }] },
-  })
+  await eraseSessions(tx, now, userId)
   await tx.availability.deleteMany({ where: { userId } })
   await tx.availabilityException.deleteMany({ where: { userId } })
   await leaveEverywhere(tx, now, userId)
   await eraseChats(tx, now, userId)
+  await eraseAbsenceReasons(tx, userId)
+  await eraseHistory(tx, now, userId)
   await tx.timesheet.deleteMany({ where: { userId, status: { in: ["draft", "returned"] } } })
 
   for (const { orgId } of await tx.membership.findMany({ where: { userId } })) {
@@ -82,18 +87,21 @@ async function erase(tx: Tx, now: Date, userId: string): Promise<void> {
     await confineNameToHours(tx, now, userId)
     await tx.user.update({ where: { id: userId }, data: { name: account.name } })
   }
+  return account.email
 }
 
-export function deleteAccount(ctx: Context, userId: string): Promise<void> {
-  return transact(ctx, (tx, now) => erase(tx, now, userId))
+export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
+  const email = await transact(ctx, (tx, now) => erase(tx, now, userId))
+  if (email) await tellFormerAddress(ctx, email, ACCOUNT_DELETED_NOTICE)
 }
 
 /** For the public page. Only a right code learns whether there is an account, and none is made. */
 export async function proveDeletion(
   ctx: Context,
-  { email, ...submission }: { email: string } & CodeSubmission,
+  { email, deviceKey, ...submission }: z.output<typeof codeRequest> & CodeSubmission,
 ): Promise<(DeletionPreview & { proof: string }) | null> {
-  await redeemCode(ctx, { purpose: "deleteAccount", email }, submission)
+  const known = await findDeviceKey(ctx.db, { email, deviceKey })
+  await redeemCode(ctx, { purpose: "deleteAccount", email, deviceKeyId: known?.id }, submission)
   const account = await ctx.db.user.findUnique({ where: { email } })
   if (!account) return null
   const proof = issueProof(ctx, "deleteAccount", { id: account.id, email })

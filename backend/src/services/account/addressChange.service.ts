@@ -6,9 +6,11 @@ import { announce } from "../../realtime/signals"
 import { conflict, invalid } from "../../refusal"
 import type { Caller } from "../shared/caller.service"
 import { transact } from "../shared/transaction"
-import { type Challenge, type CodeSubmission, redeemCode, sendCode } from "../signIn/codes.service"
+import type { Challenge } from "../signIn/challenge"
 import { checkProof, issueProof, proofExpired } from "../signIn/proofs"
-import { addressChangedMail } from "../signIn/signInMail"
+import { type CodeSubmission, redeemCode } from "../signIn/redeemCode.service"
+import { sendCode } from "../signIn/sendCode.service"
+import { ADDRESS_CHANGED_NOTICE, tellFormerAddress } from "./accountMail"
 
 interface NewAddress {
   email: string
@@ -38,10 +40,11 @@ export async function sendNewAddressCode(
   ctx: Context,
   { userId, user }: Caller,
   { email, proof }: NewAddress,
+  network: string,
 ): Promise<CodeSent> {
   checkProof(ctx, "oldAddress", user, proof)
   if (email === user.email) throw invalid("same_email", "That is already your address", "email")
-  return sendCode(ctx, { purpose: "newAddress", email, userId })
+  return sendCode(ctx, { purpose: "newAddress", email, userId }, network)
 }
 
 export async function changeAddress(
@@ -56,6 +59,7 @@ export async function changeAddress(
   await transact(ctx, async (tx) => {
     const where = { id: userId, email: { in: [user.email, email] } }
     if ((await tx.user.updateMany({ where, data: { email } })).count === 0) throw proofExpired()
+    await tx.deviceKey.deleteMany({ where: { userId } })
     await announce(tx, { topics: ["me"], userIds: [userId] })
     for (const { orgId } of memberships) {
       await announce(tx, { topics: ["members"], managersOf: orgId })
@@ -67,7 +71,5 @@ export async function changeAddress(
       "That address already has its own account. Use another address, or delete that account first.",
     )
   })
-  await ctx.mail.send(addressChangedMail(user.email)).catch((error: unknown) => {
-    ctx.log.warn({ err: error }, "an old address could not be told of its change")
-  })
+  await tellFormerAddress(ctx, user.email, ADDRESS_CHANGED_NOTICE)
 }

@@ -21,10 +21,27 @@ export async function listDevices(
   ])
 }
 
-export async function signOutDevice(ctx: Context, { userId }: Caller, id: string): Promise<void> {
-  if ((await transact(ctx, (tx) => endSessions(tx, { userId, id }))) === 0) throw notFound()
+/** A device that is signed out from another one may be lost or stolen, so its key ends too. */
+export function signOutDevice(
+  ctx: Context,
+  { userId, sessionId }: Caller,
+  id: string,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const session = await tx.session.findFirst({ where: { userId, id } })
+    if (!session) throw notFound()
+    await endSessions(tx, { userId, id })
+    if (session.deviceKeyId && id !== sessionId) {
+      await tx.deviceKey.deleteMany({ where: { id: session.deviceKeyId } })
+    }
+  })
 }
 
-export async function signOutOthers(ctx: Context, { userId, sessionId }: Caller): Promise<void> {
-  await transact(ctx, (tx) => endSessions(tx, { userId, id: { not: sessionId } }))
+/** This also ends the keys of devices that had already signed out. */
+export function signOutOthers(ctx: Context, { userId, sessionId }: Caller): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const own = await tx.session.findUnique({ where: { id: sessionId } })
+    await endSessions(tx, { userId, id: { not: sessionId } })
+    await tx.deviceKey.deleteMany({ where: { userId, id: { not: own?.deviceKeyId ?? undefined } } })
+  })
 }

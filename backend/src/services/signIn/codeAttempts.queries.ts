@@ -6,7 +6,7 @@ import { Prisma, type Tx } from "../../database/client"
  */
 export type Effect = Prisma.Sql
 
-const NO_EFFECT = Prisma.sql`effect AS (SELECT NULL::text AS result)`
+export const NO_EFFECT = Prisma.sql`effect AS (SELECT NULL::text AS result)`
 
 interface AttemptsUpdate {
   addressKey: string

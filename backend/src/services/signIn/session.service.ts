@@ -47,12 +47,34 @@ export async function endToken(ctx: Context, tokenHash: string): Promise<void> {
   if (session) await transact(ctx, (tx) => endSessions(tx, { userId: session.userId, tokenHash }))
 }
 
-/** Gives a session a new token and ends its old one. False if the session itself has ended. */
-export function replaceToken(ctx: Context, id: string, tokenHash: string): Promise<boolean> {
+/** For a deleted account: ends its sessions and keys, and remembers why for each device. */
+export async function eraseSessions(tx: Tx, now: Date, userId: string): Promise<void> {
+  const sessions = await tx.session.findMany({ where: { userId }, select: { tokenHash: true } })
+  await tx.deletedSession.createMany({
+    data: sessions.map(({ tokenHash }) => ({ tokenHash, deletedAt: now })),
+  })
+  await endSessions(tx, { userId })
+  await tx.deviceKey.deleteMany({ where: { userId } })
+}
+
+/**
+ * Gives a session a new token, and perhaps a new device key, in place of its old ones. False if the
+ * session itself has ended.
+ */
+export function replaceToken(
+  ctx: Context,
+  id: string,
+  tokenHash: string,
+  keyHash?: string,
+): Promise<boolean> {
   return transact(ctx, async (tx) => {
     const [session] = await tx.session.updateManyAndReturn({ where: { id }, data: { tokenHash } })
-    if (session) await announceEndedSessions(tx, session.userId)
-    return session !== undefined
+    if (!session) return false
+    if (keyHash && session.deviceKeyId) {
+      await tx.deviceKey.updateMany({ where: { id: session.deviceKeyId }, data: { keyHash } })
+    }
+    await announceEndedSessions(tx, session.userId)
+    return true
   })
 }
 
@@ -61,4 +83,5 @@ export async function sweepSessions({ db, clock }: Context): Promise<void> {
   await db.session.deleteMany({
     where: { OR: [{ createdAt: { lte: createdAfter } }, { lastUsedAt: { lte: usedAfter } }] },
   })
+  await db.deletedSession.deleteMany({ where: { deletedAt: { lte: usedAfter } } })
 }

@@ -44,19 +44,8 @@ export function pausedMail(to: string): Mail {
     subject: "Shift Timesheet has paused sign-in for your address",
     paragraphs: [
       `A wrong code was entered for this address ${MISSES_PER_DAY} times in a day, so codes are paused for up to 24 hours.`,
-      "Devices that are already signed in carry on as usual. If this was not you, there is nothing you need to do.",
-      "To sign in sooner, ask your manager to have the wait cleared by whoever runs your server.",
-    ],
-  })
-}
-
-export function addressChangedMail(oldAddress: string): Mail {
-  return renderMail({
-    to: oldAddress,
-    subject: "Your Shift Timesheet address was changed",
-    paragraphs: [
-      "Your account now uses another email address, and this one no longer signs in to it.",
-      "If you did not do this, tell your manager straight away.",
+      "Devices that are signed in carry on as usual, and a stranger cannot pause one that has signed in before. If this was not you, there is nothing you need to do.",
+      "To sign in sooner, open Profile, then Devices, on a device that is signed in, and lift the pause. If you have none, whoever runs your server can clear it.",
     ],
   })
 }

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto"
 
-import { newCode } from "../../services/signIn/codes.service"
+import { newCode } from "../../services/signIn/challenge"
 import { MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
@@ -15,7 +15,11 @@ describe("a code", () => {
     expect(await world.db.user.count({ where: { email } })).toBe(0)
     const { token, user } = await ok(verify(world.mail.codeFor(email)))
     expect(user).toMatchObject({ email, name: "", createdAt: world.clock.now().toISOString() })
-    expect(await ok(world.withToken(token).get("/me"))).toEqual({ user, memberships: [] })
+    expect(await ok(world.withToken(token).get("/me"))).toEqual({
+      user,
+      memberships: [],
+      invitations: [],
+    })
   })
 
   it("signs a known address in to its own account", async () => {

@@ -176,10 +176,28 @@ describe("one venue's Wi-Fi", () => {
 })
 
 describe("one network that mails strangers", () => {
-  const small = sharedWorld({ env: { RATE_LIMIT_SCALE: "0.01" } })
+  // At this scale it may leave 10 addresses and 20 codes unused, and ask 30 times.
+  const small = sharedWorld({ env: { RATE_LIMIT_SCALE: "0.05" } })
 
-  it("is stopped", async () => {
-    for (let sent = 0; sent < 6; sent++) await signInSteps(small).code()
-    expect((await signInSteps(small).ask()).body.error.message).toContain("from this network")
+  it("is stopped by the codes that it leaves unused, which holds back no known device", async () => {
+    const owner = signInSteps(small)
+    const { deviceKey } = await owner.signIn()
+    const strangers = Array.from({ length: 10 }, () => signInSteps(small))
+    for (const { code } of strangers) await code()
+    const late = signInSteps(small)
+    const { body, headers } = await late.ask()
+    expect(body.error.message).toContain("from this network and never used")
+    expect([headers.get("retry-after"), small.mail.to(late.email)]).toEqual(["3600", []])
+    await signInSteps(small, owner.email, small.api, deviceKey).signIn()
+
+    small.clock.advance(MINUTE)
+    for (const { code } of strangers) await code()
+    small.clock.advance(MINUTE)
+    expect((await strangers[0].ask()).body.error.code).toBe("rate_limited")
+    await ok(strangers[0].verify(small.mail.codeFor(strangers[0].email)))
+    await late.code()
+    expect((await signInSteps(small).ask()).status).toBe(429)
+    small.clock.advance(HOUR)
+    await signInSteps(small).code()
   })
 })

@@ -19,7 +19,7 @@ let world: World
 let smtp: SMTPServer
 let port = 0
 let received: Awaited<ReturnType<typeof simpleParser>>[]
-let fault: { recipient?: Error; quoteSubject?: boolean; stall?: boolean }
+let fault: { recipient?: Error; quoteSubject?: boolean; stall?: boolean; neverAnswer?: boolean }
 let stalled: number
 
 async function listen() {
@@ -33,6 +33,7 @@ async function listen() {
     async onData(stream, _session, done) {
       const mail = await simpleParser(stream)
       received.push(mail)
+      if (fault.neverAnswer) return
       done(fault.quoteSubject ? refusal(554, `Spam: ${mail.subject}`) : undefined)
     },
   }).on("error", () => {})
@@ -134,6 +135,21 @@ it("gives up on a silent server, holding no database connection meanwhile", asyn
   )
   fault = {}
   expect((await signInSteps(world).ask()).status).toBe(200)
+})
+
+it("accepts the code of a mail that was taken but not answered in time", async () => {
+  const { ask, verify } = signInSteps(world)
+  fault.neverAnswer = true
+  const first = ask()
+  await until(() => received.length > 0)
+  // The second request shares the first one's fate, and is not told that a code was sent.
+  for (const { status, body } of await Promise.all([first, ask()])) {
+    expect([status, body.error.code, body.error.codeLiveSeconds]).toEqual([503, "mail_down", 600])
+  }
+  const late = lastCode()
+  fault = {}
+  await ok(ask())
+  expect((await verify(late)).status).toBe(200)
 })
 
 it("keeps a refused mail's code out of the log and the reply, and out of use", async () => {

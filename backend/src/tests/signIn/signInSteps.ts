@@ -10,10 +10,15 @@ export const otherThan = (...codes: string[]) =>
   ["111111", "222222", "333333", "444444"].find((guess) => !codes.includes(guess))!
 
 /** The sign-in routes, for one address. */
-export function signInSteps(world: World, email = newAddress(), api: HttpClient = world.api) {
-  const ask = () => api.post("/auth/code", { email })
+export function signInSteps(
+  world: World,
+  email = newAddress(),
+  api: HttpClient = world.api,
+  deviceKey?: string,
+) {
+  const ask = () => api.post("/auth/code", { email, deviceKey })
   const verify = (code: unknown, key?: string) =>
-    api.post("/auth/verify", { email, code }, key ? { "Idempotency-Key": key } : {})
+    api.post("/auth/verify", { email, code, deviceKey }, key ? { "Idempotency-Key": key } : {})
   async function code() {
     await ok(ask())
     return world.mail.codeFor(email)
