@@ -29,17 +29,28 @@ function phoneLength(text: string): number {
   return fits && !DATE.test(start) && !HOURS.test(start) ? written.length : 0
 }
 
+/**
+ * Where the number whose first digit or plus is at `first` begins: there, or at its area code's
+ * bracket. A bracket cannot be given to the library as a prefix, or "(https://…)" would be missed.
+ */
+function phoneStart(text: string, first: number): number {
+  return /^\(\d{2,5}\)/.test(text.slice(Math.max(0, first - 1), first + 6)) && first > 0
+    ? first - 1
+    : first
+}
+
 function createFinder(): LinkifyIt {
   const finder = new LinkifyIt({ fuzzyLink: true, fuzzyEmail: true })
   finder.add("tel:", {
     validate: (text, at) => /^\+?[\d-]{3,20}/.exec(text.slice(at))?.[0].length ?? 0,
   })
-  for (const first of "+(0123456789") {
+  for (const first of "+0123456789") {
     finder.add(first, {
-      validate: (text, at) =>
-        /\d[-./:]$/.test(text.slice(Math.max(0, at - 3), at - 1))
-          ? 0
-          : Math.max(0, phoneLength(text.slice(at - 1)) - 1),
+      validate: (text, at) => {
+        const start = phoneStart(text, at - 1)
+        const continuesFigure = /\d[-./:,]$/.test(text.slice(Math.max(0, start - 2), start))
+        return continuesFigure ? 0 : Math.max(0, start + phoneLength(text.slice(start)) - at)
+      },
       normalize: (match) => void (match.url = `tel:${dialled(match.raw)}`),
     })
   }
@@ -53,5 +64,9 @@ export function findLinks(text: string): FoundLink[] {
   finder ??= createFinder()
   return (finder.match(text) ?? [])
     .filter(({ url }) => /^(https?:\/\/|tel:)/i.test(url))
-    .map(({ index, lastIndex, url }) => ({ start: index, end: lastIndex, url }))
+    .map(({ index, lastIndex, url }) => ({
+      start: url.startsWith("tel:") ? phoneStart(text, index) : index,
+      end: lastIndex,
+      url,
+    }))
 }

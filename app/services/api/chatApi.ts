@@ -30,15 +30,6 @@ export const chatApi = api.injectEndpoints({
   }),
 })
 
-// The list has a tag of its own too, so that it can be read again without everything else.
-chatApi.enhanceEndpoints({
-  endpoints: {
-    conversationPages: {
-      providesTags: (_, __, { params }) => [{ type: "conversations", id: params.id }],
-    },
-  },
-})
-
 export const {
   useConversationPagesInfiniteQuery,
   useReadConversationQuery,

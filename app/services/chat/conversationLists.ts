@@ -1,14 +1,12 @@
 import { chatApi } from "@/services/api/chatApi"
-import { homeApi } from "@/services/api/homeApi"
+import { patchCounts } from "@/services/live/homeCounts"
 import type { AppThunk, RootState } from "@/store/types"
 import { rowsOf } from "@/utils/pages"
-import type { ConversationSummary, Message } from "@core/contract/chat"
+import { chatRoutes, type ConversationSummary, type Message } from "@core/contract/chat"
 import { previewOf } from "@core/rules/chat"
 
 // A message in a large conversation reaches every member's app at once. Each app changes its own
 // list and badge from the frame, so that the message causes no requests.
-
-const HOMES = ["staffHome", "managerHome"] as const
 
 interface ListedConversation {
   args: Parameters<typeof chatApi.endpoints.conversationPages.select>[0] & object
@@ -31,10 +29,10 @@ function lastMessageFrom(message: Message): ConversationSummary["lastMessage"] {
   return { senderId, senderName, sentAt, preview: previewOf(message) }
 }
 
-/** An app that has not shown the list has none to read again. */
-function readListAgain(orgId: string): AppThunk {
-  return (dispatch) =>
-    void dispatch(chatApi.util.invalidateTags([{ type: "conversations", id: orgId }]))
+/** An app that is not showing the list reads nothing. */
+function readListAgain(): AppThunk {
+  const tag = { type: "conversations", id: chatRoutes.listConversations.path } as const
+  return (dispatch) => void dispatch(chatApi.util.invalidateTags([tag]))
 }
 
 /** Puts a new message on its conversation's row, and counts it there and on the tab. */
@@ -45,7 +43,7 @@ export function showInLists(message: Message): AppThunk {
     const listed = findListed(getState(), conversationId)
     if (listed && seq <= listed.row.lastSeq) return
     if (!listed || listed.isFetching || seq > listed.row.lastSeq + 1) {
-      dispatch(readListAgain(orgId))
+      dispatch(readListAgain())
     } else {
       const { args, row } = listed
       const changed = {
@@ -63,15 +61,11 @@ export function showInLists(message: Message): AppThunk {
       )
     }
     if (!isNews) return
-    for (const home of HOMES) {
-      dispatch(
-        homeApi.util.updateQueryData(
-          home,
-          { params: { id: orgId } },
-          (counts) => void counts.unreadMessages++,
-        ),
-      )
-    }
+    dispatch(
+      patchCounts(["conversations"], (counts, homeOrgId) => {
+        if (homeOrgId === orgId) counts.unreadMessages++
+      }),
+    )
   }
 }
 
@@ -80,7 +74,7 @@ export function eraseInLists(message: Message): AppThunk {
   return (dispatch, getState) => {
     const listed = findListed(getState(), message.conversationId)
     if (!listed) return
-    if (listed.isFetching) dispatch(readListAgain(message.orgId))
+    if (listed.isFetching) dispatch(readListAgain())
     dispatch(
       chatApi.util.updateQueryData("conversationPages", listed.args, (data) => {
         const row = rowsOf(data).find(({ id }) => id === message.conversationId)

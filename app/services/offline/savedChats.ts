@@ -74,10 +74,10 @@ function lostAnyFile(threads: Threads, before: Threads): boolean {
 /** A draft's text is saved apart from its files, since it changes with every key. */
 function readDrafts(storage: StorageGateway, state: RootState): Drafts {
   const drafts: Drafts = {}
-  const prefix = keyFor(state, "draft.")
+  const prefix = keyFor(state, "draft")
   for (const key of storage.keys().filter((one) => one.startsWith(prefix))) {
-    const id = key.slice(prefix.length)
-    const text = storage.read<string>(key) ?? ""
+    const id = key.slice(key.lastIndexOf(".") + 1)
+    const text = storage.read<string>(keyFor(state, `draft.${id}`)) ?? ""
     // A browser forgets the address of a chosen file when its page closes.
     const files =
       storage
@@ -127,7 +127,8 @@ export const savedChats: Service = (store, { storage, lifecycle, media }) => {
         for (const id of Object.keys({ ...before, ...drafts })) {
           const [draft, was] = [drafts[id] ?? EMPTY_DRAFT, before[id] ?? EMPTY_DRAFT]
           if (draft !== was) save(`draft.${id}`, draft.text)
-          if (draft.files !== was.files) save(`draftFiles.${id}`, draft.files)
+          if (draft.files !== was.files)
+            save(`draftFiles.${id}`, draft.files.length > 0 && draft.files)
         }
       },
     ),

@@ -5,7 +5,6 @@ import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { AppText } from "@/components/Common/AppText"
 import { signOut } from "@/store/sessionThunks"
-import { MINUTE_MS } from "@core/rules/time"
 
 import { barTeam, framesOf } from "./chatWorld"
 
@@ -61,7 +60,7 @@ test("points get through in the background, and the first fix past the end stops
   await location.move(THERE)
   expect(await seenByBo()).toMatchObject(THERE)
 
-  await world.travel(30 * MINUTE_MS)
+  await world.travel((await seenByBo()).expiresAt)
   await location.move({ lat: 0, lng: 0 })
   expect(location.following).toBe(false)
   expect(phone.wire.requests.filter(({ line }) => /^PUT .*location/.test(line))).toHaveLength(1)

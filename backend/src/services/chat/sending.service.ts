@@ -49,7 +49,6 @@ async function alertMembers(
 ): Promise<void> {
   const to = await findMembersToAlert(tx, now, id, except)
   if (to.length === 0) return
-  await tx.notification.deleteMany({ where: { type: "message", refId: id, userId: { in: to } } })
   const sender = await nameInSentence(tx, { orgId, userId: message.senderId })
   await raiseAlerts(tx, now, {
     orgId,
