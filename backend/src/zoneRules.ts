@@ -1,7 +1,6 @@
 /**
- * Replaces Node's time zone rules with the ones that the phone app carries. Node's are frozen at
- * its release, and governments keep changing them: a server on older rules than the phones would
- * put a shift an hour from where they show it.
+ * Replaces Node's time zone rules with those of a package that is kept current. Node's are frozen at
+ * its release, and governments keep changing them. The apps get these same rules from the server.
  */
 export async function loadZoneRules(): Promise<void> {
   await import("@formatjs/intl-datetimeformat/polyfill-force.js")

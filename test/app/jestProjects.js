@@ -9,7 +9,6 @@ const ESM_PACKAGES = [
   "@reduxjs",
   "react-redux",
   "immer",
-  "@formatjs",
 ]
 
 /** The key under which the preset names Babel, so that our transform takes its place. */

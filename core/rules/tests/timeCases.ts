@@ -35,7 +35,7 @@ function londonShift(date: string, start: string, end: string) {
   return { date, start, timezone: LONDON, ...spanOn(date, { start, end }, LONDON).span }
 }
 
-/** Run under each Intl and each process zone that the rules must not depend on. */
+/** The cases that the time rules must meet. */
 export function timeCases() {
   test.each([
     ["2027-03-02", "09:00", "17:00", 30, 450],

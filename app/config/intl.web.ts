@@ -1,2 +1,0 @@
-// Browsers have a complete Intl.
-export {}
