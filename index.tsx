@@ -1,9 +1,7 @@
-import "@/config/intl"
-
-import { registerRootComponent } from "expo"
 import { preventAutoHideAsync } from "expo-splash-screen"
 
 import { App } from "@/app"
+import { mountApp } from "@/config/mountApp"
 import { createGateways } from "@/services/gateways/createGateways"
 import { createRuntime } from "@/store/createRuntime"
 
@@ -11,4 +9,4 @@ void preventAutoHideAsync()
 
 const runtime = createRuntime(createGateways())
 
-registerRootComponent(() => <App runtime={runtime} />)
+mountApp(() => <App runtime={runtime} />)

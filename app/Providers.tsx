@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect } from "react"
-import { Platform } from "react-native"
-import { useFonts } from "expo-font"
+import { Dimensions } from "react-native"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 import { Provider } from "react-redux"
 import { TamaguiProvider } from "tamagui"
@@ -9,7 +8,7 @@ import { ErrorBoundary } from "@/components/Common/ErrorBoundary"
 import { KeyboardRoot } from "@/components/Common/keyboard"
 import { OfflineContext, RefreshAllContext } from "@/components/Common/PageChrome"
 import { ToastDock } from "@/components/Common/Toasts"
-import { FONT_FILES } from "@/config/fonts"
+import { useFontsSettled } from "@/config/fonts"
 import { useReadMeQuery } from "@/services/api/accountApi"
 import { api } from "@/services/api/api"
 import { GatewaysContext } from "@/services/hooks/useGateways"
@@ -19,6 +18,12 @@ import { selectUserId } from "@/store/sessionSlice"
 import type { Runtime } from "@/store/types"
 import { tamaguiConfig } from "@/tamagui.config"
 import { TOPICS } from "@core/contract/socket"
+
+/** A browser reports none until it has drawn, and without any the first frame would be empty. */
+const FIRST_METRICS = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get("window") },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+}
 
 /** Holds the one subscription that keeps the profile and memberships current. */
 function KeepMeCurrent(): null {
@@ -54,9 +59,7 @@ interface ProvidersProps {
 
 /** The providers that the phone app and the web app share. */
 export function Providers({ runtime, onReady, children }: ProvidersProps): ReactElement | null {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES)
-  // A browser swaps fonts in as they arrive; a phone measures text once.
-  const ready = fontsLoaded || fontError !== null || Platform.OS === "web"
+  const ready = useFontsSettled()
   useEffect(() => {
     if (ready) onReady?.()
   }, [ready, onReady])
@@ -65,7 +68,7 @@ export function Providers({ runtime, onReady, children }: ProvidersProps): React
   return (
     <Provider store={runtime.store}>
       <GatewaysContext value={runtime.gateways}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaProvider initialMetrics={FIRST_METRICS}>
           <TamaguiProvider config={tamaguiConfig} defaultTheme="light">
             <KeyboardRoot>
               <ErrorBoundary onReset={() => runtime.store.dispatch(api.util.resetApiState())}>

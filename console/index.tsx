@@ -1,6 +1,6 @@
-import { registerRootComponent } from "expo"
 import { RouterProvider } from "react-router"
 
+import { mountApp } from "@/config/mountApp"
 import { Providers } from "@/Providers"
 import { createGateways } from "@/services/gateways/createGateways"
 import { createRuntime } from "@/store/createRuntime"
@@ -10,7 +10,7 @@ import { STYLESHEET } from "./stylesheet"
 
 const runtime = createRuntime(createGateways())
 
-registerRootComponent(() => (
+mountApp(() => (
   <Providers runtime={runtime}>
     <style>{STYLESHEET}</style>
     <RouterProvider router={router} useTransitions={false} />

@@ -21,12 +21,17 @@
       }
       #root {
         display: flex;
+        flex-direction: column;
       }
       /* Shows until the script has arrived, which takes a while on a weak signal. */
       #opening {
         margin: auto;
         color: #26567b;
         font: 16px sans-serif;
+      }
+      .lucide {
+        flex: none;
+        position: relative;
       }
       /* A control is a real button, which starts as plain as any other box. */
       :where(button.is_View) {

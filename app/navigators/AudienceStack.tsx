@@ -18,46 +18,43 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 
 import type { RootParams } from "@/screens/ScreenProps"
+import { useGateways } from "@/services/hooks/useGateways"
 import { useAppDispatch, useAppSelector, useAppStore } from "@/store/hooks"
 import { destinationReached } from "@/store/workspaceSlice"
 import { COLOURS } from "@/tamagui.config"
 
+import { loadScreensAfterPaint } from "./deferredScreens"
 import { HomeTabs } from "./HomeTabs"
 import { hasTabs, homeState, launchLink, LINK_PREFIX, linkConfig, stateAt } from "./links"
 import { ScreenChrome } from "./ScreenChrome"
 import type { Audience } from "./screenList"
 import { screensFor } from "./screens"
+import { forgetWantedPath, readWantedPath, rememberWantedPath } from "./wantedPath"
 
 const Stack = createNativeStackNavigator<RootParams>()
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLOURS.page } }
 
-/** What one stack leaves for the next. */
-export interface StackHandover {
-  /** Whether an earlier stack has already used the address that the app was opened at. */
-  started: boolean
-  /** An address that needed signing in first. */
-  wanted?: string
-}
-
 interface AudienceStackProps {
   audience: Audience
-  handoverRef: RefObject<StackHandover>
+  /** Whether an earlier stack has already used the address that the app was opened at. */
+  startedRef: RefObject<boolean>
 }
 
 /** One audience's screens, with a history of its own. */
-export function AudienceStack({ audience, handoverRef }: AudienceStackProps): ReactElement {
+export function AudienceStack({ audience, startedRef }: AudienceStackProps): ReactElement {
   const store = useAppStore()
+  const { storage } = useGateways()
   const dispatch = useAppDispatch()
   const navigation = useNavigationContainerRef<RootParams>()
   const [ready, setReady] = useState(false)
   const screens = useMemo(() => screensFor(audience), [audience])
 
   const [initialState] = useState(() => {
-    const handover = handoverRef.current
-    if (!handover.started) return undefined
-    const wanted = handover.wanted && stateAt(handover.wanted, audience, store.getState())
-    return wanted || homeState(audience, store.getState())
+    if (!startedRef.current) return undefined
+    const wanted = readWantedPath(storage)
+    const linked = wanted && stateAt(wanted, audience, store.getState())
+    return linked || homeState(audience, store.getState())
   })
 
   const linking = useMemo<LinkingOptions<RootParams>>(
@@ -71,11 +68,11 @@ export function AudienceStack({ audience, handoverRef }: AudienceStackProps): Re
         // This stack knows its own history entries, so any other was made before it began.
         if (initialState && Platform.OS === "web") return home
         const linked = stateAt(path, audience, store.getState())
-        if (!linked && audience === "signedOut") handoverRef.current.wanted = path
+        if (!linked && audience === "signedOut") rememberWantedPath(storage, path)
         return linked ?? home
       },
     }),
-    [audience, initialState, handoverRef, store],
+    [audience, initialState, storage, store],
   )
 
   const destination = useAppSelector((state) => state.workspace.destination)
@@ -101,9 +98,11 @@ export function AudienceStack({ audience, handoverRef }: AudienceStackProps): Re
         formatter: (options) => [options?.title, "Shift Timesheet"].filter(Boolean).join(" · "),
       }}
       onReady={() => {
-        handoverRef.current.started = true
-        if (audience !== "signedOut") handoverRef.current.wanted = undefined
+        startedRef.current = true
         setReady(true)
+        if (audience === "signedOut") return
+        forgetWantedPath(storage)
+        loadScreensAfterPaint()
       }}
     >
       <Stack.Navigator

@@ -1,11 +1,15 @@
 import type { ReactElement } from "react"
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { useNavigationState, useRoute } from "@react-navigation/native"
+import { YStack } from "tamagui"
 
 import { TabStrip } from "@/components/Home/TabStrip"
+import { ShareStatus } from "@/screens/Messages/ShareStatus"
 import type { TabName } from "@/screens/ScreenProps"
 import { useHomeCounts } from "@/services/hooks/useHomeCounts"
 import { useWorkForOffline } from "@/services/offline/useWorkForOffline"
+import { useAppSelector } from "@/store/hooks"
+import { selectHasStuckMessage } from "@/store/outboxSlice"
 import type { EffectiveRole } from "@core/rules/permissions"
 
 import { ScreenChrome, StackedTabsContext } from "./ScreenChrome"
@@ -15,6 +19,7 @@ const Tab = createBottomTabNavigator<Record<TabName, undefined>>()
 
 function LiveTabStrip({ state, navigation }: BottomTabBarProps): ReactElement {
   const counts = useHomeCounts()
+  const hasStuckMessage = useAppSelector(selectHasStuckMessage)
   const tabs = state.routes.map((route, index) => {
     const { title, icon, badge } = TABS[route.name as TabName]
     const selected = index === state.index
@@ -24,13 +29,19 @@ function LiveTabStrip({ state, navigation }: BottomTabBarProps): ReactElement {
       selected,
       count: badge ? counts[badge[0]] : 0,
       countMeaning: badge?.[1],
+      warning: route.name === "Messages" && hasStuckMessage ? "a message has not gone" : undefined,
       onPress: (): void => {
         navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true })
         if (!selected) navigation.navigate(route.name)
       },
     }
   })
-  return <TabStrip tabs={tabs} />
+  return (
+    <YStack backgroundColor="$page">
+      <ShareStatus />
+      <TabStrip tabs={tabs} />
+    </YStack>
+  )
 }
 
 interface HomeTabsProps {

@@ -5,7 +5,7 @@ import { useAppSelector } from "@/store/hooks"
 import { selectUserId } from "@/store/sessionSlice"
 import { selectMe, selectMembership, selectSide } from "@/store/workspaceSlice"
 
-import { AudienceStack, type StackHandover } from "./AudienceStack"
+import { AudienceStack } from "./AudienceStack"
 
 /**
  * Another person, organisation or role gets a new stack. So back never crosses a sign-in or a
@@ -17,14 +17,14 @@ export function RootNavigator(): ReactElement {
   const orgId = useAppSelector((state) => selectMembership(state)?.orgId)
   const role = useAppSelector((state) => selectMembership(state)?.role)
   const side = useAppSelector(selectSide)
-  const handoverRef = useRef<StackHandover>({ started: false })
+  const startedRef = useRef(false)
 
   if (userId !== null && !knowsMe) return <OpeningScreen />
   return (
     <AudienceStack
       key={[userId, orgId, role, side].join()}
       audience={userId === null ? "signedOut" : (side ?? "newcomer")}
-      handoverRef={handoverRef}
+      startedRef={startedRef}
     />
   )
 }

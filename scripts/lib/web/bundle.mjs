@@ -1,9 +1,17 @@
-import { join } from "node:path"
+import { basename, join } from "node:path"
 
 import { build } from "esbuild"
 
 import { ROOT } from "../run.mjs"
+import { joinFirstModules } from "./classicScript.mjs"
+import { deferredScreens } from "./deferredScreens.mjs"
+import { plainContract } from "./plainContract.mjs"
 
+const OUTPUT = {
+  target: ["chrome100", "firefox110", "safari16.4"],
+  minify: true,
+  logLevel: "error",
+}
 const EXTENSIONS = [".tsx", ".ts", ".mjs", ".js", ".jsx"]
 
 /** zod re-exports its messages in every language. It loads the English ones by another path. */
@@ -16,17 +24,20 @@ const withoutZodLocales = {
   },
 }
 
-/** expo-font imports a part of Node for rendering on a server, which this build never does. */
-const withoutServerFonts = {
-  name: "without-server-fonts",
+/** The same icons as plain SVG elements, which draw faster than through react-native-svg. */
+const browserIcons = {
+  name: "browser-icons",
   setup(bundler) {
-    bundler.onLoad({ filter: /expo-font[\\/]build[\\/]serverContext\.web\.js$/ }, () => ({
-      contents: "module.exports = {}",
-    }))
+    bundler.onResolve({ filter: /^lucide-react-native\/icons\// }, ({ path, kind }) =>
+      bundler.resolve(`lucide-react/dist/esm/icons/${basename(path)}.mjs`, {
+        kind,
+        resolveDir: ROOT,
+      }),
+    )
   },
 }
 
-/** Bundles one site into `folder`/static, and returns esbuild's account of what it wrote. */
+/** Bundles one site into `folder`/static, and returns the address of its first script. */
 export async function bundle({ entry, basePath }, folder, version) {
   const { metafile } = await build({
     absWorkingDir: ROOT,
@@ -37,15 +48,15 @@ export async function bundle({ entry, basePath }, folder, version) {
     bundle: true,
     splitting: true,
     format: "esm",
-    target: ["chrome100", "firefox110", "safari16.4"],
-    minify: true,
+    ...OUTPUT,
     metafile: true,
-    logLevel: "error",
     jsx: "automatic",
+    // By default one `require` of a package makes esbuild take its CommonJS build, all of it.
+    mainFields: ["browser", "module", "main"],
     alias: { "react-native": "react-native-web" },
     resolveExtensions: [...EXTENSIONS.map((end) => `.web${end}`), ...EXTENSIONS, ".json"],
     // React Native's libraries publish JSX in .js files.
-    loader: { ".js": "jsx", ".png": "file", ".ttf": "file" },
+    loader: { ".js": "jsx", ".png": "file" },
     define: {
       __DEV__: "false",
       global: "globalThis",
@@ -55,7 +66,8 @@ export async function bundle({ entry, basePath }, folder, version) {
       "process.env.TAMAGUI_TARGET": '"web"',
       "process.env.APP_MANIFEST": JSON.stringify(JSON.stringify({ version })),
     },
-    plugins: [withoutZodLocales, withoutServerFonts],
+    plugins: [withoutZodLocales, browserIcons, deferredScreens, plainContract],
   })
-  return metafile
+  const script = await joinFirstModules(join(folder, "static"), metafile, entry, OUTPUT)
+  return `${basePath}/static/${script}`
 }

@@ -3,7 +3,7 @@ import { join } from "node:path"
 import { promisify } from "node:util"
 import { brotliCompress, gzip } from "node:zlib"
 
-const COMPRESSIBLE = /\.(js|css|html|ttf)$/
+const COMPRESSIBLE = /\.(js|css|html)$/
 
 // Browsers accept Brotli only over HTTPS or from their own machine, so gzip is written too.
 const ENCODERS = {
