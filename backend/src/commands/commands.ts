@@ -48,6 +48,16 @@ const COMMANDS: Record<string, Command> = {
     run: async (env, [organisation = "", email = ""]) =>
       (await import("./people")).appoint(env, organisation, email),
   },
+  "add-reviewer": {
+    usage: [],
+    summary: "Make a store reviewer's sign-in, with a lasting code and a sample organisation",
+    run: async (env) => (await import("./people")).addReviewer(env),
+  },
+  "remove-reviewer": {
+    usage: [],
+    summary: "Remove that sign-in and the sample accounts",
+    run: async (env) => (await import("./people")).removeReviewer(env),
+  },
 }
 
 function help(): string {

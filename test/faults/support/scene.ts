@@ -7,7 +7,8 @@ import { ok } from "../../../backend/src/tests/support/http"
 import type { World } from "../../../backend/src/tests/support/world"
 
 /** Routes that the staff member calls. The manager calls the rest. */
-const STAFF_PATHS = /^\/(offers|bookings|me|join)|recall|mine|leave|availability/
+const STAFF_PATHS =
+  /^\/(offers|bookings|me|join|invitations)|report$|recall|mine|leave|availability/
 
 /** A new organisation, with just the records that `route` needs in order to succeed. */
 export async function sceneFor(world: World, { method, path }: Pick<Route, "method" | "path">) {
@@ -23,6 +24,7 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
     ...{ date: "2027-03-05", start: "09:00", end: "17:00", from: "2027-03-01", to: "2027-03-31" },
     ...{ timezone: "Europe/London", currency: "GBP", phone: "+44 7700 900123" },
     ...{ email: `${randomUUID()}@example.com`, code: "123456", confirm: "DELETE" },
+    people: [{ email: `${randomUUID()}@example.com` }],
     tokenDigest: "0".repeat(64),
   }
 
@@ -46,16 +48,29 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
       ? bookingId
       : (await ok(ada.post(`/bookings/${bookingId}/timesheet`, hours))).id
   }
-  if (path.startsWith("/conversations")) {
+  const isReport = path.includes(":reportId")
+  if (path.startsWith("/conversations") || isReport) {
     const talk = { title: "Kitchen", memberIds: [ada.id] }
     params.id = (await ok(manager.post(`/orgs/${org.id}/conversations`, talk))).id
   }
-  if (path.includes(":messageId")) {
+  if (path.includes(":messageId") || isReport) {
     const socket = await manager.socket()
     const liveLocation = { lat: 51, lng: -2, minutes: 15 }
     socket.send({ type: "message.send", clientId: "a", conversationId: params.id, liveLocation })
     params.messageId = (await socket.next("message.new")).message.id
     await socket.close()
+  }
+  if (isReport) {
+    await ok(ada.post(`/conversations/${params.id}/messages/${params.messageId}/report`))
+    params.reportId = (await ok(manager.get(`/orgs/${org.id}/message-reports`))).items[0].id
+    params.id = org.id
+  }
+  if (path.includes("invitations/:")) {
+    const person = await world.person()
+    const people = [{ email: person.email }]
+    const [{ id }] = (await ok(manager.post(`/orgs/${org.id}/invitations`, { people }))).items
+    if (!path.startsWith("/orgs")) return { caller: person, params: { id }, known }
+    params.invitationId = id
   }
   if (method === "POST" && /^\/(auth\/verify|account-deletion\/proof)/.test(path)) {
     const email = known.email as string

@@ -2,6 +2,8 @@ import type { ReactElement } from "react"
 
 import { RowOutcome } from "@/components/Common/RowOutcome"
 import { useReadOwnShiftQuery } from "@/services/api/bookingsApi"
+import { selectClosedOffer } from "@/store/closedOffersSlice"
+import { useAppSelector } from "@/store/hooks"
 import type { Offer, OwnOffer } from "@core/contract/offers"
 import type { Shift } from "@core/contract/shifts"
 import { isBooked, offerObstacle } from "@core/rules/offers"
@@ -27,7 +29,13 @@ interface ClosedOfferOutcomeProps {
 
 /** Says why an offer has left the list without a tap on this device. */
 export function ClosedOfferOutcome({ offer, now }: ClosedOfferOutcomeProps): ReactElement {
-  const { currentData: own, isFetching } = useReadOwnShiftQuery({ params: { id: offer.shiftId } })
-  if (!own || isFetching) return <RowOutcome text="This offer has closed" />
+  const pushed = useAppSelector((state) => selectClosedOffer(state, offer.id))
+  // A live update brings the reason with it. Only a card that left during a read needs another.
+  const read = useReadOwnShiftQuery(
+    { params: { id: offer.shiftId } },
+    { skip: pushed !== undefined },
+  )
+  const own = pushed ? { offer: pushed, shift: pushed.shift } : !read.isFetching && read.currentData
+  if (!own) return <RowOutcome text="This offer has closed" />
   return <RowOutcome text={whyClosed(own.offer, own.shift, now)} done={isBooked(own.offer)} />
 }

@@ -34,7 +34,7 @@ export function ShiftFacts({ shift, payRate, onOpenMaps }: ShiftFactsProps): Rea
         />
       </Fact>
       <Fact icon={Briefcase} label="Role" value={`${shift.jobRoleName} at ${shift.orgName}`} />
-      {shift.notes ? <Fact icon={StickyNote} label="Notes" value={shift.notes} /> : null}
+      {shift.notes ? <Fact icon={StickyNote} linked label="Notes" value={shift.notes} /> : null}
       <YStack paddingVertical="$lg">
         <PayPanel
           label="Your pay rate"

@@ -68,10 +68,18 @@ export async function buildScene(world: World) {
     where: { userId: owner.id, deviceName: "Tablet" },
   })
 
+  const sent = { sentAt: world.clock.now(), timesSent: 1, expiresAt: new Date("2027-03-18") }
+  const invite = (from, email) =>
+    world.db.invitation.create({
+      data: { ...sent, orgId: from.id, invitedBy: from.manager.id, email },
+    })
+  const invitation = await invite(org, "invited@example.com")
+  const ownInvitation = await invite(rival, owner.email)
+
   return {
     ...{ org, rival, orgId, owner, colleague, deactivated, manager, host, deactivate },
     ...{ clashing, due, running, booked, open, toConfirm, unrated, sheet, draft },
-    ...{ chat, attachment, share, tablet },
+    ...{ chat, attachment, share, tablet, invitation, ownInvitation },
     outsider: await world.person(),
   }
 }
