@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { runCommand } from "./commands/commands"
+import { isDiskFull } from "./disk"
 import { OperatorError } from "./operatorError"
 
 // What the server stores is people's pay and messages, so it is for its own user alone.
@@ -9,7 +10,8 @@ process.umask(0o077)
 runCommand(process.argv.slice(2), process.env).then(
   () => process.exit(0),
   (error: unknown) => {
-    console.error(error instanceof OperatorError ? error.message : error)
+    if (isDiskFull(error)) console.error("Stopped: disk full. Free some room, and try again.")
+    else console.error(error instanceof OperatorError ? error.message : error)
     process.exit(1)
   },
 )

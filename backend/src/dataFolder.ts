@@ -20,6 +20,7 @@ import { z } from "zod"
 
 import { dependencies } from "../../package.json"
 import { migrationNames, refuseUnknownMigrations } from "./database/migrationNames"
+import { diskFullError, isDiskFull } from "./disk"
 import { codeOf, OperatorError, reasonOf } from "./operatorError"
 
 const FOLDER_FORMAT = 1
@@ -97,6 +98,7 @@ export function prepareDataFolder({ dataDir, uploadsDir, databaseUrl }: Folders)
       accessSync(path, constants.W_OK)
       if (path === dataDir) chmodSync(path, 0o700)
     } catch (error) {
+      if (isDiskFull(error)) throw diskFullError(path)
       throw new OperatorError(`${setting} must be a folder of this user's: ${reasonOf(error)}.`)
     }
   }

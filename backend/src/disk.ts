@@ -1,7 +1,7 @@
 import { statfs } from "node:fs/promises"
 
 import { isDatabaseFull } from "./database/errors"
-import { codeOf } from "./operatorError"
+import { codeOf, OperatorError } from "./operatorError"
 import { type Refusal, unavailable } from "./refusal"
 
 /** The embedded database adds to its log 16 MB at a time, and stops if it cannot. */
@@ -10,6 +10,10 @@ export const DATABASE_NEEDS_BYTES = 32 * 1024 * 1024
 export async function freeBytes(folder: string): Promise<number> {
   const { bavail, bsize } = await statfs(folder)
   return bavail * bsize
+}
+
+export async function hasRoom(folder: string): Promise<boolean> {
+  return (await freeBytes(folder)) >= DATABASE_NEEDS_BYTES
 }
 
 /** Whether a write failed for want of room, in a file of ours or in the database. */
@@ -22,4 +26,8 @@ export function diskFull(): Refusal {
     "disk_full",
     "Nothing can be saved for now: disk full on the server. Tell whoever runs it.",
   )
+}
+
+export function diskFullError(folder: string): OperatorError {
+  return new OperatorError(`Cannot write in ${folder}: disk full. Free some room, and try again.`)
 }

@@ -11,6 +11,7 @@ export function codeOf(error: unknown): string | undefined {
 
 /** What went wrong, in one line. A refused connection to several addresses has only a code. */
 export function reasonOf(error: unknown): string {
+  if (["ENOSPC", "EDQUOT", "53100"].includes(codeOf(error) ?? "")) return "disk full"
   const message = (error as { message?: string } | null | undefined)?.message
   return (message || codeOf(error) || String(error)).trim().replace(/\s+/g, " ")
 }

@@ -7,6 +7,7 @@ import { type Config, listeningUrl } from "./config"
 import type { Context } from "./context"
 import { type Database, openDatabase } from "./database/database"
 import { allJobs } from "./jobs/allJobs"
+import { dailyBackupJob } from "./jobs/backup.jobs"
 import { type Job, schedule } from "./jobs/schedule"
 import { type Gateways, openContext } from "./openContext"
 import { codeOf, OperatorError, reasonOf } from "./operatorError"
@@ -73,7 +74,10 @@ export async function startServer(
   }
   try {
     const ctx = await openContext({ ...config }, database, overrides)
-    const toRun = overrides.jobs ?? allJobs
+    const toRun = overrides.jobs ?? [
+      ...allJobs,
+      ...(config.databaseUrl ? [] : [dailyBackupJob(database)]),
+    ]
     if (toRun.some(({ irreversible }) => irreversible)) await watchClock(ctx)
     const limits = { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_MS }
     const http = createServer(limits, createApp(ctx)).setTimeout(SILENCE_MS)

@@ -4,7 +4,7 @@ import { join } from "node:path"
 import { create, extract } from "tar"
 
 import { runSql } from "../../backend/src/tests/support/databases"
-import { everyRow, FILE_TEXT, firmWithHistory } from "../../backend/src/tests/support/history"
+import { everyRow, FILE_TEXT, orgWithHistory } from "../../backend/src/tests/support/history"
 import { ok } from "../../backend/src/tests/support/http"
 import { contentsOf, scratchFolder } from "../../backend/src/tests/support/scratch"
 import { command, type Env, serve } from "./support/program"
@@ -46,7 +46,7 @@ test.each(STORES.flatMap((from) => STORES.map((to) => [from, to] as const)))(
   async (fromKind, toKind) => {
     const [from, to] = [await newStore(fromKind), await newStore(toKind)]
     const org = await seed(from, async (world) => {
-      const made = await firmWithHistory(world)
+      const made = await orgWithHistory(world)
       // More than one batch, and no work left for the jobs to do during the comparison.
       const users = Array.from({ length: 4500 }, (_, n) => ({ email: `${n}@example.com` }))
       await world.db.user.createMany({ data: users.map((u) => ({ ...u, createdAt: new Date() })) })
@@ -80,7 +80,7 @@ test.each(STORES)(
   "a restore on %s overwrites only when asked, and all or nothing",
   async (kind) => {
     const env = await newStore(kind)
-    await seed(env, firmWithHistory)
+    await seed(env, orgWithHistory)
     const [earlier, file] = [await lookInto(env, everyRow), await backUp(env)]
     await seed(env, (world) => world.org({ name: "Added since" }))
 
@@ -119,7 +119,7 @@ test.each(STORES)(
 
 test("an organisation moves to PostgreSQL in place, keeping its folder and its uploads", async () => {
   const embedded = await newStore("embedded")
-  const org = await seed(embedded, firmWithHistory)
+  const org = await seed(embedded, orgWithHistory)
   const grown = { ...(await newStore("PostgreSQL")), ...embedded }
   await (await serve(grown)).stop()
   await restore(grown, await backUp(embedded))

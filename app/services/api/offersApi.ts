@@ -8,7 +8,6 @@ const WORK = ["shifts", "offers", "bookings"] as const
 /** A person's own offers. */
 export const offersApi = api.injectEndpoints({
   endpoints: (build) => ({
-    ownOfferPages: pagedEndpoint(build, offerRoutes.listOwnOffers, ["offers"]),
     offerPages: pagedEndpoint(build, offerRoutes.listAllOwnOffers, ["offers"]),
     // In a rush, reads after each accept would slow the next. `offerUpdates` makes the fewest.
     acceptOffer: mutationEndpoint(build, offerRoutes.acceptOffer, []),
@@ -17,4 +16,4 @@ export const offersApi = api.injectEndpoints({
   }),
 })
 
-export const { useOfferPagesInfiniteQuery, useOwnOfferPagesInfiniteQuery } = offersApi
+export const { useOfferPagesInfiniteQuery } = offersApi

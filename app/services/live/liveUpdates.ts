@@ -67,7 +67,6 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
     }
     if (frame.type === "notification.new")
       store.dispatch(addAlert(frame.notification, frame.replacesUnread))
-    if (frame.type === "message.new") refresh(["conversations"])
   }
 
   function onBackOnline(): void {

@@ -21,6 +21,7 @@ import { appliedMigrations, applyMigrations } from "../database/migrate"
 import { refuseUnknownMigrations } from "../database/migrationNames"
 import { runningNodes } from "../database/nodes"
 import { flush, prepareDataFolder, secretPath, stampFolder, writeWhole } from "../dataFolder"
+import { diskFullError, isDiskFull } from "../disk"
 import { OperatorError, reasonOf } from "../operatorError"
 import { BACKUP_FORMAT, describeContents, filesIn, type Manifest, manifestSchema } from "./archive"
 import { holdsData, loadRows } from "./rows"
@@ -45,7 +46,7 @@ async function unpack(file: string, into: string): Promise<Manifest & { secret: 
     stated = JSON.parse(read("manifest.json"))
     secret = read("secret")
   } catch (error) {
-    throw damaged(reasonOf(error))
+    throw isDiskFull(error) ? diskFullError(dirname(into)) : damaged(reasonOf(error))
   }
   if (Number(stated.format) > BACKUP_FORMAT) {
     throw new OperatorError(`${file} was written by a newer release. Upgrade to open it.`)

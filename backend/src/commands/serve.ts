@@ -14,14 +14,15 @@ export async function serveUntilStopped(
   notes: string[] = [],
 ): Promise<string> {
   const stopped = stopSignal()
-  const { publicUrl, databaseUrl, dataDir, smtpUrl } = server.ctx.config
+  const { publicUrl, databaseUrl, dataDir, backupDir, smtpUrl } = server.ctx.config
   const lines = [
     "",
     `Shift Timesheet is ready on ${server.url}`,
     `  Phone app, in a browser   ${publicUrl}/`,
-    `  Managers' console         ${publicUrl}/console`,
+    `  Managers' web app         ${publicUrl}/console`,
     `  API reference             ${publicUrl}/api/docs`,
     `  Database                  ${databaseUrl ? "PostgreSQL" : `embedded, in ${dataDir}`}`,
+    ...(databaseUrl ? [] : [`  Daily backups             ${backupDir}`]),
     `  Mail and sign-in codes    ${smtpUrl ? "sent by SMTP" : "printed here, as SMTP_URL is not set"}`,
     "",
     ...notes,

@@ -1,3 +1,4 @@
+import { backUpBeforeUpgrade } from "../backup/automatic"
 import type { Config } from "../config"
 import { stampFolder } from "../dataFolder"
 import { createClient, type Db } from "./client"
@@ -37,8 +38,19 @@ export async function toDatabase(engine: Engine): Promise<Database> {
   return { ...engine, db, close: () => db.$disconnect().finally(() => engine.close()) }
 }
 
-export async function openDatabase(config: Location & { secret?: string }): Promise<Database> {
-  const engine = await openEngine(config, "refuse", config.secret && nodeName(config.secret))
-  if (!config.databaseUrl) stampFolder(config.dataDir)
+export async function openDatabase(
+  config: Location & Partial<Pick<Config, "secret" | "backupDir">>,
+): Promise<Database> {
+  const { dataDir, databaseUrl, secret, backupDir } = config
+  const engine = await openEngine(config, "refuse", secret && nodeName(secret))
+  try {
+    // The stamp comes after, so that the old release can still open a folder whose backup failed.
+    if (!databaseUrl && secret && backupDir)
+      await backUpBeforeUpgrade(engine, { secret, backupDir })
+    if (!databaseUrl) stampFolder(dataDir)
+  } catch (error) {
+    await engine.close()
+    throw error
+  }
   return toDatabase(engine)
 }

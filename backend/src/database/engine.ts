@@ -1,5 +1,12 @@
 import type { ClientBase, Pool } from "pg"
 
+/** A dump is an outline, and then the rows of each table in batches. */
+export type DumpPart =
+  | { kind: "outline"; migrations: string[]; tables: string[]; sequences: Record<string, string> }
+  | { kind: "rows"; table: string; count: number; json: string }
+
+export type DumpReader = (part: DumpPart) => Promise<void>
+
 /** A database that can be reached: the embedded one or a PostgreSQL server. */
 export interface Engine {
   pool: Pool
@@ -14,11 +21,13 @@ export interface Engine {
     onPayload: (payload: string) => void,
     onRecovered?: () => void,
   ): Promise<void>
+  /** Reads every table as it stood at one instant, while other work carries on. */
+  dump(read: DumpReader): Promise<void>
   close(): Promise<void>
 }
 
 export function inTransaction<T>(
-  engine: Engine,
+  engine: Pick<Engine, "session">,
   work: (client: ClientBase) => Promise<T>,
 ): Promise<T> {
   return engine.session(async (client) => {

@@ -58,7 +58,10 @@ async function initialise(folder: string): Promise<void> {
 function exitOnPanic(line: string): boolean {
   const reason = /\bPANIC: +(.*)/.exec(line)?.[1]
   if (reason === undefined) return false
-  console.error(`The embedded database had to stop: ${reason}. Check the disk, and start again.`)
+  const advice = /No space left|quota exceeded/i.test(reason)
+    ? "disk full. Free some room"
+    : `${reason}. Check the disk`
+  console.error(`The embedded database had to stop: ${advice}, and start again.`)
   process.exit(1)
 }
 

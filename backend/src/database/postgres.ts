@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises"
 import { Client, escapeIdentifier } from "pg"
 
 import { OperatorError, reasonOf } from "../operatorError"
+import { dumpInTransaction } from "./dump"
 import type { Engine } from "./engine"
 import { refuseOddNode } from "./nodes"
 import { createPool, socketOf } from "./pool"
@@ -115,8 +116,9 @@ export async function openPostgres(url: string, nodeName?: string): Promise<Engi
     setUp: "SET idle_in_transaction_session_timeout = '30s'",
   })
   const stops: (() => void)[] = []
-  return {
+  const engine: Engine = {
     pool,
+    dump: (read) => dumpInTransaction(engine, read),
     async session(work) {
       const client = await open()
       try {
@@ -134,4 +136,5 @@ export async function openPostgres(url: string, nodeName?: string): Promise<Engi
       await pool.end()
     },
   }
+  return engine
 }

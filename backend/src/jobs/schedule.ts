@@ -1,6 +1,7 @@
 import type { Context } from "../context"
 import { isDiskFull } from "../disk"
 import { clockIsInDoubt } from "../services/shared/clockWatch"
+import { noteFailure } from "../services/shared/troubles"
 
 export interface Job {
   name: string
@@ -26,6 +27,7 @@ export function schedule(ctx: Context, jobs: Job[]): { stop(): Promise<void> } {
       if (job.irreversible && clockIsInDoubt(ctx)) wait = Math.min(wait, RETRY_MS)
       else await job.run(ctx)
     } catch (err) {
+      noteFailure(ctx, err)
       if (isDiskFull(err)) ctx.log.error({ job: job.name }, "A job could not run: disk full")
       else ctx.log.error({ err, job: job.name }, "A job failed and will run again")
       wait = Math.min(wait, RETRY_MS)

@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from "express"
 import type { Logger } from "pino"
 
 import { isDatabaseDown } from "../database/errors"
+import { diskFull, isDiskFull } from "../disk"
 import { reasonOf } from "../operatorError"
 import { invalid, notFound, Refusal, tooLarge, unavailable } from "../refusal"
 
@@ -26,6 +27,10 @@ export function asRefusal(error: unknown, log: Logger): Refusal {
   if (error instanceof Refusal) return error
   const fault = clientFault(error)
   if (fault) return fault
+  if (isDiskFull(error)) {
+    log.error("A request could not be saved: disk full")
+    return diskFull()
+  }
   if (isDatabaseDown(error)) {
     log.warn({ reason: reasonOf(error) }, "the database cannot be reached")
     return unavailable("database_down", "The server is briefly unavailable. Try again in a moment.")

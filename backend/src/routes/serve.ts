@@ -13,6 +13,8 @@ import { validate } from "../middleware/validate"
 import { invalid, Refusal } from "../refusal"
 import { type Caller, identify } from "../services/shared/caller.service"
 import { PER_ADDRESS, PER_TOKEN, spend } from "../services/shared/limits"
+import { noteFailure } from "../services/shared/troubles"
+import { confineReviewer } from "../services/signIn/reviewerLimits"
 import { hashToken } from "../services/signIn/session.service"
 import type { Endpoint } from "./handle"
 
@@ -64,6 +66,7 @@ export function serve(ctx: Context, { route, run }: Endpoint): RequestHandler {
     if (route.body) await readJson(req, res)
     const body = route.body && validate(route.body, req.body ?? {})
     const query = route.query && validate(route.query, req.query)
+    if (caller) confineReviewer(caller, route, { params, body })
     const idempotencyKey = readIdempotencyKey(req)
     const newId = idempotencyKey
       ? idFrom([caller?.userId, route.path, params, body, idempotencyKey])
@@ -82,8 +85,12 @@ export function serve(ctx: Context, { route, run }: Endpoint): RequestHandler {
     res.setHeader("Cache-Control", "no-store")
     res.setHeader("Server-Release", version)
     res.setHeader("Server-Time", ctx.clock.now().getTime())
-    return yieldsToWrites(route)
+    const responding = yieldsToWrites(route)
       ? readQueueOf(ctx).run(() => (res.destroyed ? undefined : respond(req, res)))
       : respond(req, res)
+    return responding.catch((error: unknown) => {
+      noteFailure(ctx, error)
+      throw error
+    })
   }
 }

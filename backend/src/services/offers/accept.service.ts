@@ -10,6 +10,7 @@ import { transact } from "../shared/transaction"
 import { book } from "../shifts/booking.queries"
 import { settleShift } from "../shifts/settleShift"
 import { alertAbout, announceAnswers } from "../shifts/shiftAlerts"
+import { recordOnShift } from "../shifts/shiftHistory"
 import { lockShift } from "../shifts/shifts.queries"
 import { shiftLabel } from "../shifts/shiftWording"
 import { shiftIdsOf } from "./accept.queries"
@@ -33,6 +34,7 @@ async function acceptInOrder(
   const offers = await offersOn(tx, shiftId, userIds)
   const shift = { ...before }
   const accepted: string[] = []
+  const booked: string[] = []
   const tooLate: string[] = []
 
   async function accept({ userId, shiftVersion }: OfferAnswer): Promise<Outcome> {
@@ -58,6 +60,7 @@ async function acceptInOrder(
       bookingId: booking.id,
     })
     accepted.push(offer.id)
+    booked.push(userId)
     shift.filled += 1
     await alertAbout(tx, now, shift, {
       to: "managers",
@@ -73,6 +76,8 @@ async function acceptInOrder(
   for (const tap of taps) outcomes.push(await accept(tap))
   await recordAnswers(tx, now, accepted, "accepted")
   await recordAnswers(tx, now, tooLate, "notSelected")
+  const entries = booked.map((id) => ({ actorId: id, aboutUserId: id, text: "Accepted the offer" }))
+  if (entries.length > 0) await recordOnShift(tx, now, shift, ...entries)
   const after = accepted.length > 0 ? await settleShift(tx, now, shiftId) : before
   if (accepted.length === 0 && tooLate.length > 0) await announceAnswers(tx, shift, userIds)
   return outcomes.map((outcome) =>

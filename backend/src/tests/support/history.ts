@@ -1,5 +1,6 @@
 import type { Pool } from "pg"
 
+import { TRANSIENT_TABLES } from "../../database/tables"
 import { DAY } from "./fakes"
 import { ok } from "./http"
 import type { World } from "./world"
@@ -8,7 +9,7 @@ export const AWKWARD_TEXT = `Zoë said "5 o'clock" \\ 明日 👩🏽‍🍳\n\u
 export const FILE_TEXT = "Menu: soup, then fish"
 
 /** An organisation with something in every area: approved hours, an open offer, a message with a file. */
-export async function firmWithHistory(world: World) {
+export async function orgWithHistory(world: World) {
   const org = await world.org({ staff: ["Zoë Sample", "Bo Sample"] })
   const { manager, staff } = org
   const [zoe] = staff
@@ -41,11 +42,12 @@ export async function firmWithHistory(world: World) {
   return { ...org, conversationId, uploadPath: upload.path as string }
 }
 
-/** Every row of every table, in a form that compares equal across databases. */
+/** Every row of every lasting table, in a form that compares equal across databases. */
 export async function everyRow(pool: Pick<Pool, "query">) {
   const tables = await pool.query(
     `SELECT tablename FROM pg_tables
-     WHERE schemaname = 'public' AND tablename <> 'applied_migrations'`,
+     WHERE schemaname = 'public' AND tablename <> ALL ($1)`,
+    [["applied_migrations", ...TRANSIENT_TABLES]],
   )
   const all: Record<string, string[]> = {}
   for (const { tablename } of tables.rows) {
