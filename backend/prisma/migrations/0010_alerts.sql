@@ -2,6 +2,7 @@ CREATE TYPE "MailState" AS ENUM ('waiting', 'sent', 'refused');
 
 ALTER TABLE "Notification" DROP COLUMN "emailTries",
   ADD COLUMN "actorName" TEXT,
+  ADD COLUMN "replacesUnread" BOOLEAN NOT NULL DEFAULT false,
   ADD COLUMN "emailedAt" TIMESTAMPTZ(3),
   ADD COLUMN "pushDueAt" TIMESTAMPTZ(3);
 

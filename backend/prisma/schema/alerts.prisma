@@ -15,6 +15,8 @@ model Notification {
   bookingId   String?   @db.Uuid
   text        String
   read        Boolean   @default(false)
+  /// It took the place of an unread alert, so an open app does not add it to its count.
+  replacesUnread Boolean @default(false)
   createdAt   DateTime  @db.Timestamptz(3)
   /// When to mail it. Cleared once an open app has it, it is read, or the mail has gone.
   emailDueAt  DateTime? @db.Timestamptz(3)

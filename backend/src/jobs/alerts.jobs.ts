@@ -8,8 +8,8 @@ import type { Job } from "./schedule"
 
 export const alertJobs: Job[] = [
   { name: "alert-waits", everyMs: MINUTE_MS, run: endImpossibleWaits },
-  { name: "offer-updates", everyMs: 5000, run: tellOfOutdatedOffers },
+  { name: "offer-updates", everyMs: 5000, irreversible: true, run: tellOfOutdatedOffers },
   { name: "overdue-pushes", everyMs: 5000, run: pushOverdueAlerts },
-  { name: "alert-mail", everyMs: 1000, run: sendDueMail },
-  { name: "sweep-alerts", everyMs: HOUR_MS, run: sweepAlerts },
+  { name: "alert-mail", everyMs: 1000, irreversible: true, run: sendDueMail },
+  { name: "sweep-alerts", everyMs: HOUR_MS, irreversible: true, run: sweepAlerts },
 ]

@@ -58,12 +58,17 @@ export class AlertDelivery {
   }
 
   async deliver(batchId: string): Promise<void> {
-    for (const { wanted, awaited, ...alert } of await alertsToDeliver(this.ctx.db, batchId)) {
-      if (!wanted) {
-        this.hub.send([alert.userId], { type: "data.changed", topics: ["alerts"] })
-        continue
-      }
-      this.hub.send([alert.userId], { type: "notification.new", notification: alert })
+    const { db, clock } = this.ctx
+    const alerts = await alertsToDeliver(db, clock.now(), batchId)
+    const notToDisplay = alerts.filter(({ wanted }) => !wanted).map(({ userId }) => userId)
+    this.hub.sendChange(notToDisplay, ["alerts"])
+    for (const { wanted, awaited, replacesUnread, ...alert } of alerts) {
+      if (!wanted) continue
+      this.hub.send([alert.userId], {
+        type: "notification.new",
+        notification: alert,
+        ...(replacesUnread && { replacesUnread }),
+      })
       if (!awaited) continue
       for (const { socket } of this.hub.of(alert.userId)) {
         whenReceived(socket, () => this.receipts.add(alert.id))

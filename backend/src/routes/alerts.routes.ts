@@ -13,7 +13,7 @@ import { unsubscribe, unsubscribePage } from "../services/alerts/unsubscribe.ser
 import { type Endpoint, handle } from "./handle"
 
 export const alertEndpoints: Endpoint[] = [
-  handle(alertRoutes.listAlerts, ({ ctx, caller, query }) => listAlerts(ctx, caller, query)),
+  handle(alertRoutes.listAlerts, ({ ctx, caller, query }) => listAlerts(ctx, caller.userId, query)),
   handle(alertRoutes.markAlertsRead, ({ ctx, caller, body }) =>
     markAlertsRead(ctx.db, caller.userId, body),
   ),

@@ -1,19 +1,14 @@
 import { REPLY_TYPES } from "@core/rules/alertKinds"
 
 import { Prisma, type Tx } from "../../database/client"
+import { isListed } from "../shared/caller.queries"
 import { nextRows, type PageRequest } from "../shared/paging"
 import { IS_REPLY, stillMatters, typeList, VISIBLE_ALERTS } from "./alertConditions.queries"
 import { ALERT_COLUMNS, type AlertRow } from "./alerts.queries"
 
-export interface Reader {
-  userId: string
-  /** The organisations that their app lists. An alert from any other could not be opened. */
-  orgIds: string[]
-}
-
-function alertsOf({ userId, orgIds }: Reader): Prisma.Sql {
-  return Prisma.sql`${VISIBLE_ALERTS}
-    WHERE n."userId" = ${userId}::uuid AND n."orgId" = ANY (${orgIds}::uuid[])`
+/** An alert from an organisation that the person's app no longer lists could not be opened. */
+function alertsOf(userId: string, now: Date): Prisma.Sql {
+  return Prisma.sql`${VISIBLE_ALERTS} WHERE n."userId" = ${userId}::uuid AND ${isListed(now)}`
 }
 
 const SAME_SHIFTS_REPLIES = Prisma.sql`
@@ -26,22 +21,29 @@ const HEADS_A_ROW = Prisma.sql`NOT (${IS_REPLY} AND EXISTS (${SAME_SHIFTS_REPLIE
 export function selectAlertPage(
   db: Tx,
   now: Date,
-  reader: Reader,
+  userId: string,
   page: PageRequest,
   grouped: boolean,
 ): Promise<(AlertRow & { seq: bigint; standsForSeveral: boolean })[]> {
   return db.$queryRaw`
     SELECT ${ALERT_COLUMNS}, n.seq, n.read OR NOT ${stillMatters(now)} AS read,
       ${grouped} AND ${IS_REPLY} AND EXISTS (${SAME_SHIFTS_REPLIES} AND seq < n.seq) AS "standsForSeveral"
-    FROM ${alertsOf(reader)} AND ${grouped ? HEADS_A_ROW : Prisma.sql`true`}
+    FROM ${alertsOf(userId, now)} AND ${grouped ? HEADS_A_ROW : Prisma.sql`true`}
     ${nextRows(page, { "n.seq": "bigint" }, "DESC")}`
 }
 
 /** The number of unread rows under the bell, as a value to select. */
-export function unreadAlertCount(now: Date, reader: Reader): Prisma.Sql {
+export function unreadAlertCount(now: Date, userId: string): Prisma.Sql {
   return Prisma.sql`(
-    SELECT count(*)::int FROM ${alertsOf(reader)}
+    SELECT count(*)::int FROM ${alertsOf(userId, now)}
       AND NOT n.read AND ${HEADS_A_ROW} AND ${stillMatters(now)})`
+}
+
+/** How many alerts stop counting as unread when this person's pending offer of this shift closes. */
+export function unreadOfferAlerts(userId: Prisma.Sql, shiftId: Prisma.Sql): Prisma.Sql {
+  return Prisma.sql`(
+    SELECT count(*)::int FROM "Notification" WHERE "userId" = ${userId} AND NOT read
+      AND "shiftId" = ${shiftId} AND type IN ('offer', 'offerChanged'))`
 }
 
 export interface ReplyTally {

@@ -1,27 +1,18 @@
 import type { Page } from "@core/contract/common"
 
 import type { Context } from "../../context"
-import { describeCaller } from "../account/account.service"
-import type { Caller } from "../shared/caller.service"
 import { type PageRequest, toPage } from "../shared/paging"
-import { type Reader, selectAlertPage } from "./alertList.queries"
+import { selectAlertPage } from "./alertList.queries"
 import type { AlertRow } from "./alerts.queries"
 import { summariseReplies } from "./replySummary.service"
 
-export function alertReader(caller: Caller): Reader {
-  return {
-    userId: caller.userId,
-    orgIds: describeCaller(caller).memberships.map(({ orgId }) => orgId),
-  }
-}
-
 export async function listAlerts(
   { db, clock }: Context,
-  caller: Caller,
+  userId: string,
   { group, ...request }: PageRequest & { group?: "shift" | undefined },
 ): Promise<Page<AlertRow>> {
   const now = clock.now()
-  const rows = await selectAlertPage(db, now, alertReader(caller), request, group !== undefined)
+  const rows = await selectAlertPage(db, now, userId, request, group !== undefined)
   const { items, nextCursor } = toPage(rows, request.limit, ({ seq }) => [String(seq)])
   const groups = items.filter(({ standsForSeveral }) => standsForSeveral)
   const summaries = await summariseReplies(

@@ -78,6 +78,8 @@ export async function waitingAlerts(db: Tx, now: Date, userId: string): Promise<
       WHERE n."userId" = ${userId}::uuid AND n."emailDueAt" IS NOT NULL AND NOT n.read
         AND n."createdAt" > ${new Date(now.getTime() - GIVE_UP_AFTER_MS)}
         AND ${IS_WANTED} AND prefs.email IS NOT FALSE AND ${stillMatters(now)}
+        AND NOT (n.type = 'message' AND EXISTS (
+          SELECT FROM "ConversationMember" WHERE "conversationId" = n."refId" AND "userId" = u.id AND muted))
     ), dropped AS (
       UPDATE "Notification" SET "emailDueAt" = NULL
       WHERE "userId" = ${userId}::uuid AND "emailDueAt" IS NOT NULL AND id NOT IN (SELECT id FROM wanted))

@@ -2,6 +2,7 @@ import { REPLY_TYPES } from "@core/rules/alertKinds"
 
 import type { Context } from "../../context"
 import { renderMail } from "../../gateways/mailLayout"
+import { unreadPreviews } from "../chat/unreadPreviews.service"
 import { transact } from "../shared/transaction"
 import { readShifts } from "../shifts/shifts.queries"
 import { holdMailbox, type WaitingAlert, waitingAlerts } from "./alertMail.queries"
@@ -10,6 +11,8 @@ import { attemptMail, isFinal, type MailOutcome, retryAt } from "./mailAttempt"
 import { recordAnnouncedOffers } from "./offerUpdates.queries"
 import { summariseReplies } from "./replySummary.service"
 import { unsubscribeUrl } from "./unsubscribe.service"
+
+const MAX_MESSAGES_QUOTED = 5
 
 async function readCurrentState(
   { db, clock }: Context,
@@ -21,8 +24,8 @@ async function readCurrentState(
   const shifts = await readShifts(db, clock.now(), shiftIdsOf(alerts))
   const replies = alerts.filter(({ type }) => REPLY_TYPES.includes(type))
   const conversations: CurrentState["conversations"] = new Map()
-  for (const { refId, orgName, text } of alerts.filter(({ type }) => type === "message")) {
-    conversations.set(refId, { title: orgName, unread: 1, lines: [text] })
+  for (const { userId, refId } of alerts.filter(({ type }) => type === "message")) {
+    conversations.set(refId, await unreadPreviews(db, userId, refId, MAX_MESSAGES_QUOTED))
   }
   return {
     shifts: new Map(shifts.map((shift) => [shift.id, shift])),

@@ -36,6 +36,6 @@ export function saveAlertSettings(
       create: { userId, ...change },
       update: change,
     })
-    await announce(tx, { topics: ["alerts"], userIds: [userId] })
+    await announce(tx, { topics: ["alertSettings"], userIds: [userId] })
   })
 }

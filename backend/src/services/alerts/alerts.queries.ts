@@ -45,7 +45,8 @@ function recipientsOf(
     to === "managers" ? managerIds(orgId, actorId) : Prisma.sql`SELECT unnest(${to}::uuid[])`
   if (type !== "message") {
     return Prisma.sql`recipient AS (
-      SELECT DISTINCT id, ${dueAt}::timestamptz AS "dueAt", NULL::timestamptz AS "emailedAt"
+      SELECT DISTINCT id, ${dueAt}::timestamptz AS "dueAt", NULL::timestamptz AS "emailedAt",
+        false AS "replacesUnread"
       FROM (${ids}) given (id))`
   }
   // A message replaces its conversation's earlier alert and keeps that one's time, or a lively
@@ -55,11 +56,12 @@ function recipientsOf(
       RETURNING "userId", "emailDueAt", "emailedAt", read
     ), recipient AS (
       SELECT cm."userId" AS id, max(replaced."emailedAt") AS "emailedAt",
+        count(replaced."userId") > 0 AS "replacesUnread",
         coalesce(min(replaced."emailDueAt"), greatest(${dueAt}::timestamptz,
           max(replaced."emailedAt") + interval '1 millisecond' * ${SAME_CONVERSATION_GAP_MS}::int)) AS "dueAt"
       FROM "ConversationMember" cm
       LEFT JOIN replaced ON replaced."userId" = cm."userId" AND NOT replaced.read
-      WHERE cm."conversationId" = ${refId}::uuid AND cm."userId" IN (${ids})
+      WHERE cm."conversationId" = ${refId}::uuid AND cm."userId" IN (${ids}) AND NOT cm.muted
       GROUP BY cm."userId")`
 }
 
@@ -77,11 +79,11 @@ export function insertAlerts(
   return tx.$executeRaw`
     WITH ${recipientsOf(draft, emailDueAt)}
     INSERT INTO "Notification" (id, "batchId", "userId", "orgId", "actorId", "actorName", type, "refId",
-      "shiftId", "bookingId", text, "createdAt", "emailedAt", "emailDueAt", "pushDueAt")
+      "shiftId", "bookingId", text, "createdAt", "replacesUnread", "emailedAt", "emailDueAt", "pushDueAt")
     SELECT gen_random_uuid(), ${batchId}::uuid, u.id, ${orgId}::uuid, ${actorId}::uuid,
       (SELECT "displayName" FROM "Membership" WHERE "orgId" = ${orgId}::uuid AND "userId" = ${actorId}::uuid),
       ${type}, ${refId}::uuid, ${shiftId}::uuid, ${bookingId}::uuid, ${text}, ${now}::timestamptz,
-      recipient."emailedAt",
+      recipient."replacesUnread", recipient."emailedAt",
       CASE WHEN ${isWanted} AND prefs.email IS NOT FALSE THEN recipient."dueAt" END,
       CASE WHEN ${isWanted} AND (SELECT true FROM "PushSubscription" WHERE "userId" = u.id LIMIT 1)
         THEN ${new Date(now.getTime() + PUSH_AFTER_MS)}::timestamptz END
@@ -92,10 +94,12 @@ export function insertAlerts(
 /** `awaited` is true of an alert that will be pushed or mailed unless an open app receives it. */
 export function alertsToDeliver(
   db: Tx,
+  now: Date,
   batchId: string,
-): Promise<(AlertRow & { wanted: boolean; awaited: boolean })[]> {
+): Promise<(AlertRow & { replacesUnread: boolean; wanted: boolean; awaited: boolean })[]> {
   return db.$queryRaw`
-    SELECT ${ALERT_COLUMNS}, n.read, ${IS_WANTED} AS wanted,
+    SELECT ${ALERT_COLUMNS}, n.read OR NOT ${stillMatters(now)} AS read, n."replacesUnread",
+      ${IS_WANTED} AS wanted,
       n."emailDueAt" IS NOT NULL OR n."pushDueAt" IS NOT NULL AS awaited
     FROM ${VISIBLE_ALERTS} ${WITH_RECIPIENT}
     WHERE n."batchId" = ${batchId}::uuid`

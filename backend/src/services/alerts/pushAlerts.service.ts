@@ -77,7 +77,7 @@ async function recordResults({ db, clock, log }: Context, results: Pushed[]): Pr
     await db.pushSubscription.deleteMany({
       where: { endpoint: { in: gone.map(({ endpoint }) => endpoint) } },
     })
-    await announce(db, { topics: ["alerts"], userIds: gone.map(({ userId }) => userId) })
+    await announce(db, { topics: ["alertSettings"], userIds: gone.map(({ userId }) => userId) })
   }
 
   const toRetry = having("busy").filter(({ createdAt }) => now - createdAt.getTime() < RETRY.forMs)

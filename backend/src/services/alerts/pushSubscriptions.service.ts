@@ -75,7 +75,7 @@ export async function subscribe(
       p256dh.toString("base64url"),
       auth.toString("base64url"),
     )
-    await announce(tx, { topics: ["alerts"], userIds: [userId] })
+    await announce(tx, { topics: ["alertSettings"], userIds: [userId] })
   })
 }
 
@@ -84,7 +84,7 @@ export async function endSubscription(
   { userId, sessionId }: Caller,
 ): Promise<void> {
   await db.pushSubscription.deleteMany({ where: { sessionId } })
-  await announce(db, { topics: ["alerts"], userIds: [userId] })
+  await announce(db, { topics: ["alertSettings"], userIds: [userId] })
 }
 
 const TEST: PushPayload = {

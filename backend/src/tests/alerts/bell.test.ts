@@ -13,7 +13,7 @@ const rows = async (who, query = "") =>
 async function unread(who, org) {
   const types = (await rows(who)).filter(({ read }) => !read).map(({ type }) => type)
   const home = await ok(
-    who.get(`/orgs/${org.id}/${who === org.manager ? "manager" : "staff"}-home`),
+    who.get(`/orgs/${org.id}/home/${who === org.manager ? "manager" : "staff"}`),
   )
   expect(home.unreadAlerts).toBe(types.length)
   return types
@@ -99,7 +99,7 @@ test("no row leads to an organisation, person or record that has gone", async ()
     expect(listed).not.toEqual([])
     for (const { type, refId, text } of listed) {
       const { ref } = ALERT_KINDS[type]
-      const path = { user: `/orgs/${org.id}/members/${refId}`, org: `/orgs/${refId}/staff-home` }[
+      const path = { user: `/orgs/${org.id}/members/${refId}`, org: `/orgs/${refId}/home/staff` }[
         ref
       ]
       expect([text, (await who.get(path ?? `/${ref}s/${refId}`)).status]).toEqual([text, 200])
