@@ -1,5 +1,4 @@
-import Toast from "react-native-toast-message"
-
+import { showToast } from "@/components/Common/Toasts"
 import type { Alert } from "@core/contract/alerts"
 
 import { createListeners } from "./listeners"
@@ -13,9 +12,9 @@ export function createPush(localToken: () => string): PushGateway {
     onReceive: received.add,
     onOpen: () => () => undefined,
     show: async (alert) => {
-      Toast.show({ type: "card", text1: alert.text, props: { kind: "info" } })
+      showToast(alert.text, "info")
       received.emit(alert)
     },
-    clear: async () => Toast.hide(),
+    clear: async () => undefined,
   }
 }

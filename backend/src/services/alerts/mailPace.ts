@@ -15,7 +15,7 @@ export interface Pace {
 const FIRST_PAUSE_MS = { throttled: 20_000, down: 2000 }
 const MAX_PAUSE_DOUBLINGS = 4
 const MAX_SLOWDOWN = 8
-/** The bucket holds three seconds of mail, so the flow is even and urgent mail never waits long. */
+/** The bucket holds three seconds of mail, or two mails, so the flow is even and urgent mail never waits long. */
 const BURST_SHARE = 1 / 20
 
 export function restingPace(now: Date): Pace {
@@ -41,9 +41,9 @@ export function afterOneMail(pace: Pace, now: Date, perMinute: number): Pace | u
   if (elapsed < -FIRST_PAUSE_MS.throttled) return afterOneMail(restingPace(now), now, perMinute)
   if (now < pace.pausedUntil) return undefined
   const limit = perMinute / slowdownAt(pace, now)
-  const burst = Math.max(1, Math.floor(limit * BURST_SHARE))
+  const burst = Math.max(1, Math.min(limit, 2), limit * BURST_SHARE)
   // A full bucket and a minute's refill together stay within the limit.
-  const refill = (Math.max(elapsed, 0) / MINUTE_MS) * Math.max(limit - burst, Math.min(limit, 1))
+  const refill = (Math.max(elapsed, 0) / MINUTE_MS) * (limit - burst + 1)
   const allowance = Math.min(burst, pace.allowance + refill)
   if (allowance < 1) return undefined
   return { ...pace, allowance: allowance - 1, countedAt: elapsed > 0 ? now : pace.countedAt }
@@ -54,6 +54,9 @@ export function afterFault(pace: Pace, now: Date, fault: "throttled" | "down"): 
   // Mails that were on their way together count as one failure.
   if (now < pace.pausedUntil) return pace
   const pauseMs = FIRST_PAUSE_MS[fault] * 2 ** Math.min(pace.failures, MAX_PAUSE_DOUBLINGS)
+  // Pushback that outlasts a pause is still the one that the pace was halved for.
+  const current = slowdownAt(pace, now)
+  const slowdown = pace.failures > 0 && current > 1 ? current : Math.min(current * 2, MAX_SLOWDOWN)
   return {
     ...pace,
     allowance: 0,
@@ -61,7 +64,7 @@ export function afterFault(pace: Pace, now: Date, fault: "throttled" | "down"): 
     pausedUntil: new Date(now.getTime() + pauseMs),
     failures: pace.failures + 1,
     ...(fault === "throttled" && {
-      slowdown: Math.min(slowdownAt(pace, now) * 2, MAX_SLOWDOWN),
+      slowdown,
       slowedUntil: new Date(now.getTime() + HOUR_MS),
     }),
   }
