@@ -46,6 +46,35 @@ export function formatRate(minor: number, currency: string): string {
   return `${formatMoney(minor, currency)}/h`
 }
 
+/** A slipped decimal point is out by ten, and a real premium is seldom more than double. */
+const SURPRISING_RATIO = 3
+
+interface TypedRate {
+  rate: number
+  /** The job role's rate of the same kind. */
+  defaultRate: number | null | undefined
+  /** With it, `rate` is a pay rate, which should not be the higher of the two. */
+  chargeRate?: number | null | undefined
+  currency: string
+}
+
+/** The question to ask before saving a rate that looks like a slip, or null. */
+export function rateQuestion({
+  rate,
+  defaultRate,
+  chargeRate,
+  currency,
+}: TypedRate): string | null {
+  const typed = formatRate(rate, currency)
+  if (defaultRate) {
+    const usual = `this role's usual ${formatRate(defaultRate, currency)}. Is it right?`
+    if (rate >= defaultRate * SURPRISING_RATIO) return `${typed} is far above ${usual}`
+    if (rate * SURPRISING_RATIO <= defaultRate) return `${typed} is far below ${usual}`
+  }
+  if (chargeRate == null || rate <= chargeRate) return null
+  return `The pay of ${typed} is more than the charge of ${formatRate(chargeRate, currency)}. Is that right?`
+}
+
 /** Thousands, or lakhs, split by one kind of mark. */
 const GROUPED = /^[1-9]\d{0,2}([., ])(?:\d{2,3}\1)*\d{3}$/
 

@@ -1,5 +1,13 @@
 import { plainText, type Reading } from "./reading"
-import { FIRST_DATE, isDate, LAST_DATE, MONTH_NAMES, WEEKDAY_NAMES, weekdayOf } from "./time"
+import {
+  addDays,
+  FIRST_DATE,
+  isDate,
+  LAST_DATE,
+  MONTH_NAMES,
+  WEEKDAY_NAMES,
+  weekdayOf,
+} from "./time"
 
 const TIME = /^(\d{1,2}?)(?: ?[:.,h ]? ?([0-5]\d)(?::00)?)? ?(?:h|hrs|([ap])\.? ?(?:m\.?)?)?$/
 const NOT_A_TIME = { problem: "Enter a time such as 09:00 or 5:30pm" }
@@ -23,6 +31,27 @@ export function readTime(typed: string): Reading<string> {
   if (hour > 23 || (half === "a" && hour > 12) || (half === "p" && hour === 0)) return NOT_A_TIME
   const onTheClock = half ? (hour % 12) + (half === "p" ? 12 : 0) : hour
   return { value: `${twoDigits(onTheClock)}:${minute}` }
+}
+
+/** As `readTime`, but "24:00" and "midnight" give "24:00": the end of the day, not its beginning. */
+export function readStartTime(typed: string): Reading<string> {
+  const time = readTime(typed)
+  const endsTheDay = time.value === "00:00" && /^(24|midnight)/.test(plainText(typed))
+  return endsTheDay ? { value: "24:00" } : time
+}
+
+/** A start of 24:00 on Friday is stored as 00:00 on Saturday. */
+export function calendarStart(date: string, start: string): { date: string; start: string } {
+  return start === "24:00" ? { date: addDays(date, 1), start: "00:00" } : { date, start }
+}
+
+/** The two times that text such as "5:30" can mean, the 24-hour clock's first. Null if it is clear. */
+export function twelveHourReadings(typed: string): [string, string] | null {
+  const text = plainText(typed)
+  const [, hourText = "0", minute = "00"] = TIME.exec(text) ?? []
+  const hour = Number(hourText)
+  if (hourText.startsWith("0") || hour > 12 || /[aph]/.test(text)) return null
+  return [`${twoDigits(hour)}:${minute}`, `${twoDigits((hour + 12) % 24)}:${minute}`]
 }
 
 const NOT_A_DATE = { problem: "Enter a date with its year, such as 27 Mar 2027" }

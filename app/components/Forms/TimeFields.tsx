@@ -1,9 +1,17 @@
 import type { ReactElement } from "react"
-import type { UseFormReturn } from "react-hook-form"
+import { type UseFormReturn, useWatch } from "react-hook-form"
 
+import { ChoiceChips } from "@/components/Common/ChoiceChips"
 import { ChoiceField } from "@/components/Common/ChoiceField"
 import { TextField } from "@/components/Common/TextField"
 import type { SpanResult } from "@core/rules/localTimes"
+import { formatMinutes } from "@core/rules/time"
+import {
+  clearTimeText,
+  clockMinutes,
+  type ClockTimes,
+  possibleTimes,
+} from "@core/rules/timeQuestions"
 
 import { Columns } from "./Columns"
 import type { TimeTexts } from "./timeTexts"
@@ -21,14 +29,28 @@ const WHICH = [
 interface TimeFieldsProps<Values extends TimeTexts, Output> {
   form: UseFormReturn<Values, unknown, Output>
   repeated: SpanResult["repeated"] | undefined
+  /** For a timesheet, its shift's times, by which a typed "5:30" is judged. */
+  scheduled?: ClockTimes
 }
 
 export function TimeFields<Values extends TimeTexts, Output>({
   form,
   repeated,
+  scheduled,
 }: TimeFieldsProps<Values, Output>): ReactElement {
   // react-hook-form cannot name the fields of a form that is still generic.
-  const { control, setValue } = form as unknown as UseFormReturn<TimeTexts>
+  const { control, setValue, clearErrors } = form as unknown as UseFormReturn<TimeTexts>
+  const [start, end] = useWatch({ control, name: ["start", "end"] })
+  const choices = possibleTimes({ start, end }, scheduled).map((times) => ({
+    value: times,
+    label: `${times.start}–${times.end} (${formatMinutes(clockMinutes(times))})`,
+  }))
+
+  function choose(times: ClockTimes): void {
+    for (const { name } of TIMES) setValue(name, clearTimeText(times[name]), { shouldDirty: true })
+    clearErrors(["start", "end"])
+  }
+
   return (
     <>
       <Columns>
@@ -48,6 +70,14 @@ export function TimeFields<Values extends TimeTexts, Output>({
           />
         ))}
       </Columns>
+      {choices.length > 0 && (
+        <ChoiceChips
+          label="Morning or evening?"
+          options={choices}
+          value={undefined}
+          onChange={choose}
+        />
+      )}
       {TIMES.filter(({ name }) => repeated?.[name]).map(({ name }) => (
         <ChoiceField
           key={name}

@@ -1,8 +1,9 @@
 import { z } from "zod"
 
-import { typedTime } from "@core/contract/workFields"
+import { readWith, typedTime } from "@core/contract/workFields"
 import { OCCURRENCES, type TimeProblem, type LocalTimes } from "@core/rules/localTimes"
-import { readTime } from "@core/rules/typedTime"
+import { type ClockTimes, possibleTimes } from "@core/rules/timeQuestions"
+import { readStartTime, readTime } from "@core/rules/typedTime"
 
 // The start and end that the shift form and the timesheet form share.
 
@@ -11,7 +12,7 @@ export type TimeTexts = Record<keyof LocalTimes, string>
 const occurrence = z.string().transform((text) => OCCURRENCES.find((known) => known === text))
 
 export const timeShape = {
-  start: typedTime,
+  start: readWith(readStartTime),
   end: typedTime,
   startOccurrence: occurrence,
   endOccurrence: occurrence,
@@ -22,9 +23,24 @@ export function timeTextsOf(times: LocalTimes): TimeTexts {
   return { start, end, startOccurrence, endOccurrence }
 }
 
-/** The times so far, once both can be read. */
-export function readTimeTexts(texts: TimeTexts): LocalTimes | undefined {
-  const start = readTime(texts.start).value
+/** Holds a form back until "morning or evening" is answered. A timesheet passes its shift. */
+export function withClearTimes<Output, Texts extends TimeTexts>(
+  schema: z.ZodType<Output, Texts>,
+  scheduled?: ClockTimes,
+): z.ZodType<Output, Texts> {
+  return z
+    .custom<Texts>()
+    .refine((texts) => possibleTimes(texts, scheduled).length === 0, {
+      path: ["end"],
+      error: "Morning or evening? Choose below",
+    })
+    .pipe(schema)
+}
+
+/** The times so far, once both can be read in only one way. */
+export function readTimeTexts(texts: TimeTexts, scheduled?: ClockTimes): LocalTimes | undefined {
+  if (possibleTimes(texts, scheduled).length > 0) return undefined
+  const start = readStartTime(texts.start).value
   const end = readTime(texts.end).value
   if (!start || !end) return undefined
   return {

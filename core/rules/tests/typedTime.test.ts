@@ -2,7 +2,7 @@ import fc from "fast-check"
 
 import { readMinutes, readWholeNumber } from "../reading"
 import { addDays, formatDate, isDate } from "../time"
-import { readDate, readTime } from "../typedTime"
+import { calendarStart, readDate, readStartTime, readTime } from "../typedTime"
 
 const SEEDED = { seed: 900, numRuns: 300 }
 
@@ -120,20 +120,41 @@ test("any text gives a real date or time, or a problem", () => {
   )
 })
 
-test("minutes and counts are whole numbers, in any script", () => {
-  const minutes = ["30", " 30 Min", "٣٠", "0:30", "1h", "1 h 15 min", "0.5", "-5", "1e2", ""]
-  expect(minutes.map((typed) => readMinutes(typed).value ?? null)).toEqual([
+test.each([
+  [
     30,
-    30,
-    30,
-    30,
-    60,
-    75,
-    null,
-    null,
-    null,
-    null,
+    ["30", " 30 Min", "٣٠", "0:30", ":30", "0.5", "0,5", ".5", "0.50", "0.5 hours", "30.0", "٠٫٥"],
+  ],
+  [90, ["90", "1.5h", "1,5", "1:30", "1h30", "1.5 hrs"]],
+  [75, ["1 h 15 min", "1.25"]],
+  [60, ["1h", "1.0"]],
+  [6, ["0.1"]],
+])("%i minutes however they are typed", (value, typed) => {
+  expect(typed.map(readMinutes)).toEqual(typed.map(() => ({ value })))
+})
+
+test.each([
+  ["1.30", "1.30 is unclear. Enter minutes, such as 90"],
+  ["0,45", "0.45 is unclear. Enter minutes, such as 45"],
+  ...["-5", "1e2", "", ":", "7.5 min", "30.5", "0.66"].map((typed) => [
+    typed,
+    "Enter whole minutes, such as 30",
+  ]),
+])("%j is not taken as minutes", (typed, problem) => {
+  expect(readMinutes(typed)).toEqual({ problem })
+})
+
+test("a start of 24:00 on Friday is the night of Friday into Saturday", () => {
+  const starts = ["24:00", "2400", "Midnight", "00:00", "12am"].map((typed) =>
+    calendarStart("2027-03-05", readStartTime(typed).value),
+  )
+  expect(starts.map(({ date, start }) => `${date} ${start}`)).toEqual([
+    ...Array(3).fill("2027-03-06 00:00"),
+    ...Array(2).fill("2027-03-05 00:00"),
   ])
+})
+
+test("counts are whole numbers, in any script", () => {
   expect(["１２", "1.5", ""].map((typed) => readWholeNumber(typed).value ?? null)).toEqual([
     12,
     null,
