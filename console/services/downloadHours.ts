@@ -5,7 +5,7 @@ import type { AppThunk } from "@/store/types"
 import {
   type CsvDialect,
   type DateRange,
-  hoursFilename,
+  rangeFilename,
   payrollRoutes,
 } from "@core/contract/payroll"
 import { fillPath } from "@core/contract/route"
@@ -56,7 +56,7 @@ export function downloadHours(
     )
     clearTimeout(timer)
     if (error) return silence.signal.aborted ? failureOf("timeout") : error
-    save(data, hoursFilename(query))
+    save(data, rangeFilename("hours", query))
     return undefined
   }
 }

@@ -1,7 +1,7 @@
 import { z } from "zod"
 
 import { SHIFT_STATUSES } from "../rules/shifts"
-import { nothing, pageOf, pageQuery, recordId, typedLine } from "./common"
+import { instant, nothing, pageOf, pageQuery, recordId, typedLine } from "./common"
 import { jobRole } from "./orgs"
 import { defineRoute } from "./route"
 import { hourlyRate } from "./workFields"
@@ -25,7 +25,7 @@ export const dateRange = z
   .refine(({ from, to }) => from <= to, { path: ["to"], error: "The range ends before it starts" })
 export type DateRange = z.output<typeof dateRange>
 
-const pagedRange = dateRange.safeExtend(pageQuery.shape)
+export const pagedRange = dateRange.safeExtend(pageQuery.shape)
 
 const reportedShift = z.object({
   id: z.string(),
@@ -69,6 +69,8 @@ const shiftProfit = reportedShift.extend({
   chargeRate: z.number().nullable(),
   charge: z.number().nullable(),
   margin: z.number().nullable(),
+  /** Approved timesheets whose rate is not the one that the shift shows. */
+  atOtherRate: z.number(),
   outstanding,
 })
 export type ShiftProfit = z.output<typeof shiftProfit>
@@ -94,11 +96,64 @@ export type RangeTotals = z.output<typeof rangeTotals>
 export const csvDialect = z.enum(["comma", "semicolon"])
 export type CsvDialect = z.output<typeof csvDialect>
 
-export function hoursFilename({ from, to }: DateRange): string {
-  return `hours-${from}-to-${to}.csv`
+const fileQuery = z.object({ dialect: csvDialect.default("comma") })
+
+/** `hours` has a row per timesheet, and `people` a row per person. */
+export type PayrollFile = "hours" | "people"
+
+export function rangeFilename(file: PayrollFile, { from, to }: DateRange): string {
+  return `${file}-${from}-to-${to}.csv`
 }
 
+export function payRunFilename(file: PayrollFile, run: { number: number; to: string }): string {
+  return `pay-run-${run.number}-${file}-to-${run.to}.csv`
+}
+
+const payRunTotals = z.object({
+  /** Whole timesheets, of which `late` are dated before the run's period. */
+  timesheets: z.number(),
+  late: z.number(),
+  corrections: z.number(),
+  paidMinutes: z.number(),
+  pay: z.number(),
+})
+export type PayRunTotals = z.output<typeof payRunTotals>
+
+export const payRun = payRunTotals.extend({
+  id: z.string(),
+  number: z.number(),
+  /** Null when it covers no new dates, and so holds only late hours and corrections. */
+  from: z.string().nullable(),
+  to: z.string(),
+  closedAt: instant,
+  closedByName: z.string(),
+})
+export type PayRun = z.output<typeof payRun>
+
+const nextPayRun = z.object({
+  isFirst: z.boolean(),
+  from: z.string().nullable(),
+  to: z.string(),
+  /** Null until the first run has its start date. */
+  totals: payRunTotals.nullable(),
+})
+export type NextPayRun = z.output<typeof nextPayRun>
+
+const payRunDates = z.object({ from: day.optional(), to: day })
+export type PayRunDates = z.output<typeof payRunDates>
+
+const shiftRates = z.object({
+  id: z.string(),
+  chargeRate: z.number().nullable(),
+  /** The job role's own, which a typed rate is compared with. */
+  defaultChargeRate: z.number().nullable(),
+  payRate: z.number(),
+})
+export type ShiftRates = z.output<typeof shiftRates>
+
 const onOrg = { action: "payroll.manage", on: "org" } as const
+const onShift = { action: "payroll.manage", on: "shift" } as const
+const onPayRun = { action: "payroll.manage", on: "payRun" } as const
 
 export const payrollRoutes = {
   listRates: defineRoute({
@@ -126,13 +181,20 @@ export const payrollRoutes = {
     body: jobRoleFields.extend({ archived: z.boolean() }).partial(),
     reply: ratedRole,
   }),
-  fillChargeRate: defineRoute({
+  readChargeRate: defineRoute({
+    method: "GET",
+    path: "/shifts/:id/charge-rate",
+    summary: "A shift's charge rate",
+    access: onShift,
+    reply: shiftRates,
+  }),
+  setChargeRate: defineRoute({
     method: "PUT",
     path: "/shifts/:id/charge-rate",
-    summary: "Fill in a shift's missing charge rate",
-    access: { action: "payroll.manage", on: "shift" },
+    summary: "Set or change a shift's charge rate, at any time",
+    access: onShift,
     body: z.object({ chargeRate: hourlyRate }),
-    reply: z.object({ id: z.string(), chargeRate: z.number() }),
+    reply: shiftRates,
   }),
   listSchedule: defineRoute({
     method: "GET",
@@ -169,9 +231,71 @@ export const payrollRoutes = {
   exportHours: defineRoute({
     method: "GET",
     path: "/orgs/:id/hours.csv",
-    summary: "Approved hours, a row per timesheet; the semicolon dialect has decimal commas",
+    summary:
+      "Approved hours as corrected, a row per timesheet; the semicolon dialect has decimal commas",
     access: onOrg,
-    query: dateRange.safeExtend({ dialect: csvDialect.default("comma") }),
+    query: dateRange.safeExtend(fileQuery.shape),
+    reply: nothing,
+    download: "text/csv",
+  }),
+  exportPeople: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/people.csv",
+    summary: "Approved hours as corrected, a row per person",
+    access: onOrg,
+    query: dateRange.safeExtend(fileQuery.shape),
+    reply: nothing,
+    download: "text/csv",
+  }),
+  listPayRuns: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/pay-runs",
+    summary: "Closed pay runs, latest first",
+    access: onOrg,
+    query: pageQuery,
+    reply: pageOf(payRun),
+  }),
+  previewPayRun: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/pay-runs/next",
+    summary: "What closing a pay run would take now; without `to`, the period after the last",
+    access: onOrg,
+    query: payRunDates.partial(),
+    reply: nextPayRun,
+  }),
+  closePayRun: defineRoute({
+    method: "POST",
+    path: "/orgs/:id/pay-runs",
+    summary:
+      "Take every approved timesheet up to `to` that no earlier run took, and each correction " +
+      "to hours already paid. The first run needs `from`: earlier approved hours count as paid",
+    access: onOrg,
+    creates: true,
+    body: payRunDates,
+    reply: payRun,
+  }),
+  reopenPayRun: defineRoute({
+    method: "POST",
+    path: "/pay-runs/:id/reopen",
+    summary: "Undo the latest pay run, so that the next one takes its rows",
+    access: onPayRun,
+    reply: nothing,
+  }),
+  exportPayRunHours: defineRoute({
+    method: "GET",
+    path: "/pay-runs/:id/hours.csv",
+    summary: "A pay run's frozen file; a correction's row holds the difference",
+    access: onPayRun,
+    query: fileQuery,
+    reply: nothing,
+    download: "text/csv",
+  }),
+  exportPayRunPeople: defineRoute({
+    method: "GET",
+    path: "/pay-runs/:id/people.csv",
+    summary: "A pay run, a row per person",
+    access: onPayRun,
+    query: fileQuery,
     reply: nothing,
     download: "text/csv",
   }),

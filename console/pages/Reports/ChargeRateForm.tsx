@@ -13,7 +13,7 @@ import { readRate } from "@core/rules/money"
 import { formatDate } from "@core/rules/time"
 
 import { FormDrawer } from "../../components/FormDrawer"
-import { useFillChargeRateMutation } from "../../services/payrollApi"
+import { useSetChargeRateMutation } from "../../services/payrollApi"
 import { showRefusal } from "../../services/showRefusal"
 
 interface ChargeRateFormProps {
@@ -23,7 +23,7 @@ interface ChargeRateFormProps {
 
 export function ChargeRateForm({ shift, onClose }: ChargeRateFormProps): ReactElement {
   const { currency } = useMembership()
-  const [fillChargeRate] = useFillChargeRateMutation()
+  const [setChargeRate] = useSetChargeRateMutation()
   const form = useForm({
     resolver: zodResolver(z.object({ chargeRate: readWith((text) => readRate(text, currency)) })),
     defaultValues: { chargeRate: "" },
@@ -31,7 +31,7 @@ export function ChargeRateForm({ shift, onClose }: ChargeRateFormProps): ReactEl
   const { errors, isDirty, isSubmitting } = form.formState
 
   const save = form.handleSubmit(async (body) => {
-    const { error } = await fillChargeRate({ params: { id: shift.id }, body })
+    const { error } = await setChargeRate({ params: { id: shift.id }, body })
     if (error) return showRefusal(form, error)
     onClose()
     showToast("Charge rate saved")

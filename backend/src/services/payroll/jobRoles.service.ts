@@ -7,7 +7,7 @@ import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
 import { conflict } from "../../refusal"
-import { lockTeam } from "../members/departure.service"
+import { lockTeam } from "../members/memberLocks.queries"
 import { transact } from "../shared/transaction"
 
 /** Accents still tell names apart: in many languages they make a different word. */
@@ -63,6 +63,8 @@ export function editJobRole(
     if (change.name !== undefined && change.name !== before.name) {
       assertNameFree(await otherRoles(tx, orgId, id), change.name)
       await announce(tx, { topics: ["me", "shifts", "offers", "bookings"], membersOf: orgId })
+    } else if (change.archived !== undefined && change.archived !== before.archived) {
+      await announce(tx, { topics: ["me"], membersOf: orgId })
     }
     await announce(tx, { topics: ["jobRoles"], managersOf: orgId })
     return tx.jobRole.update({ where: { id }, data: change })

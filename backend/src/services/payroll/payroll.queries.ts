@@ -43,8 +43,8 @@ export const BOOKINGS_OF_SHIFT = Prisma.sql`
   WHERE b."shiftId" = s.id`
 
 /** `payFor` of core/rules/money for timesheet `t`, so that sums need not fetch every timesheet. */
-export function priceSql(rate: Prisma.Sql): Prisma.Sql {
-  return Prisma.sql`(t."paidMinutes"::bigint * ${rate} + 30) / 60`
+export function priceSql(rate: Prisma.Sql, table = "t"): Prisma.Sql {
+  return Prisma.sql`(${Prisma.raw(table)}."paidMinutes"::bigint * ${rate} + 30) / 60`
 }
 
 export const PAY_OF_TIMESHEET = priceSql(Prisma.sql`t."payRate"`)

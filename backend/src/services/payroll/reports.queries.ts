@@ -39,6 +39,7 @@ function shiftsWithFigures(now: Date): Prisma.Sql {
     "Shift" s CROSS JOIN LATERAL (
       SELECT ${APPROVED_HOURS},
         ${total(priceSql(Prisma.sql`s."chargeRate"`), APPROVED)} AS charge,
+        count(*) FILTER (WHERE ${APPROVED} AND t."payRate" <> s."payRate")::int AS "atOtherRate",
         count(*) FILTER (WHERE ${notSent} AND b."endsAt" > ${now})::int AS upcoming,
         count(*) FILTER (WHERE ${notSent} AND b."endsAt" <= ${now})::int AS missing,
         count(*) FILTER (WHERE t.status = 'submitted')::int AS submitted,
@@ -93,7 +94,6 @@ export function selectPeoplePay(
   orgId: string,
   { cursor, limit, ...range }: DateRange & PageRequest,
 ): Promise<(PersonPay & { sortName: string })[]> {
-  // Leaving empties a membership's name key, and leavers are still listed here.
   return db.$queryRaw`
     SELECT sums.*, person.*
     FROM (
@@ -102,7 +102,8 @@ export function selectPeoplePay(
         SELECT t.* FROM ${BOOKINGS_OF_SHIFT} AND ${APPROVED} OFFSET 0) t
       WHERE ${shiftsIn(orgId, range)} GROUP BY t."userId") sums
     CROSS JOIN LATERAL (
-      SELECT u.name, coalesce(nullif(m."nameKey", ''), lower(u.name)) AS "sortName",
+      SELECT coalesce(nullif(m."displayName", ''), u.name) AS name,
+        coalesce(nullif(m."nameKey", ''), lower(u.name)) AS "sortName",
         CASE WHEN u."deletedAt" IS NOT NULL THEN 'deleted'
           WHEN m.active THEN 'active' ELSE 'former' END AS standing
       FROM "User" u LEFT JOIN "Membership" m ON m."userId" = u.id AND m."orgId" = ${orgId}::uuid

@@ -12,10 +12,11 @@ export function sendReminders(ctx: Context): Promise<void> {
   return inBatches(ctx, async (tx, now) => {
     const due = await lockDueReminders(tx, now)
     if (due.length === 0) return 0
-    for (const { id, userId, shift } of await withShifts(tx, now, due)) {
-      const remindersSent = remindersDue(shift, now)
+    for (const { id, userId, shift, endsAt, expectsHours } of await withShifts(tx, now, due)) {
+      const remindersSent = remindersDue({ ...shift, endsAt }, now)
       // An edit that is moving the shift waits for this row, so it is read as it was when claimed.
       await tx.booking.update({ where: { id }, data: { remindersSent } })
+      if (!expectsHours) continue
       await raiseAlerts(tx, now, {
         orgId: shift.orgId,
         to: [userId],

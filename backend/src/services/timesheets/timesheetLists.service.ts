@@ -1,12 +1,15 @@
 import type { Page } from "@core/contract/common"
+import type { MonthPay } from "@core/contract/timesheets"
 import type { TimesheetStatus } from "@core/rules/timesheets"
 
 import type { Context } from "../../context"
 import { notFound } from "../../refusal"
 import type { Viewer } from "../shared/actor"
 import { type PageRequest, toPage } from "../shared/paging"
+import { selectMonthsOfPay } from "./ownPay.queries"
 import {
   isReviewer,
+  selectShiftTimesheets,
   selectTimesheetPage,
   timesheetFor,
   type TimesheetRow,
@@ -44,4 +47,24 @@ export async function readTimesheet(
   const timesheet = await timesheetFor(db, clock.now(), viewer, id)
   if (timesheet.status === "draft" && timesheet.userId !== viewer.userId) throw notFound()
   return timesheet
+}
+
+export async function listShiftTimesheets(
+  { db, clock }: Context,
+  viewer: Viewer,
+  shiftId: string,
+  page: PageRequest,
+): Promise<Page<TimesheetRow>> {
+  const rows = await selectShiftTimesheets(db, shiftId, page)
+  return toPage(await timesheetsFor(db, clock.now(), viewer, rows), page.limit, ({ bookingId }) => [
+    bookingId,
+  ])
+}
+
+export async function readOwnPay(
+  { db }: Context,
+  viewer: Viewer,
+  year: number,
+): Promise<{ months: MonthPay[] }> {
+  return { months: await selectMonthsOfPay(db, viewer, year) }
 }
