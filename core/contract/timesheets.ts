@@ -70,7 +70,7 @@ export const bareTimesheet = z.object({
   ...pricedHours.shape,
   note: z.string(),
   status: z.enum(TIMESHEET_STATUSES),
-  /** Rises each time that the hours are submitted or repriced. */
+  /** Rises each time that the hours are submitted, or are repriced while they wait. */
   version: z.number(),
   returnReason: z.string().nullable(),
   submittedAt: instant.nullable(),
@@ -259,6 +259,13 @@ export const timesheetRoutes = {
     access: reviewAll,
     query: pageQuery,
     reply: pageOf(bookedHours),
+  }),
+  readBookedHours: defineRoute({
+    method: "GET",
+    path: "/bookings/:id/hours",
+    summary: "Where one booking's hours stand",
+    access: settle,
+    reply: bookedHours,
   }),
   remindOfHours: defineRoute({
     method: "POST",

@@ -5,6 +5,7 @@ import {
   listBookedHours,
   listDidNotWork,
   listMissingHours,
+  readBookedHours,
 } from "../services/timesheets/bookedHours.service"
 import { correctTimesheet } from "../services/timesheets/corrections.service"
 import {
@@ -77,6 +78,9 @@ export const timesheetEndpoints: Endpoint[] = [
   ),
   handle(timesheetRoutes.listDidNotWork, (call) =>
     listDidNotWork(call.ctx, actorOf(call), call.query),
+  ),
+  handle(timesheetRoutes.readBookedHours, (call) =>
+    readBookedHours(call.ctx, actorOf(call), call.params.id),
   ),
   handle(timesheetRoutes.remindOfHours, (call) =>
     remindOfHours(call.ctx, actorOf(call), call.params.id),

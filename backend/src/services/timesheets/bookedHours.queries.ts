@@ -88,3 +88,7 @@ export function selectDidNotWork(
     WHERE b."orgId" = ${orgId}::uuid AND b."didNotWorkAt" IS NOT NULL
     ${nextRows(page, { 'b."didNotWorkAt"': "instant", "b.id": "id" }, "DESC")}`
 }
+
+export function selectBooked(db: Tx, now: Date, id: string): Promise<BookedRow[]> {
+  return db.$queryRaw`SELECT ${columns(now)} FROM ${WITH_TIMESHEET} WHERE b.id = ${id}::uuid`
+}

@@ -7,10 +7,12 @@ import { shownName } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import type { Viewer } from "../shared/actor"
+import { only } from "../shared/only"
 import { type PageRequest, toPage } from "../shared/paging"
 import { withShifts } from "../shifts/shifts.queries"
 import {
   type BookedRow,
+  selectBooked,
   selectBookedInRange,
   selectDidNotWork,
   selectMissing,
@@ -87,4 +89,13 @@ export async function listDidNotWork(
     viewer,
     toPage(rows, query.limit, (row) => [row.didNotWorkAt, row.id]),
   )
+}
+
+export async function readBookedHours(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<z.input<typeof bookedHours>> {
+  const items = await selectBooked(ctx.db, ctx.clock.now(), id)
+  return only((await withDetails(ctx, viewer, { items, nextCursor: null })).items)
 }

@@ -34,10 +34,11 @@ export async function repriceShift(
     data: { unseenSince: now },
   })
   await tx.booking.updateMany({ where: { id: { in: ids } }, data: { payRate } })
+  await tx.timesheet.updateMany({ where: { bookingId: { in: ids } }, data: { payRate } })
   // The new version stops a manager from approving at a rate that they have not seen.
   await tx.timesheet.updateMany({
-    where: { bookingId: { in: ids } },
-    data: { payRate, version: { increment: 1 } },
+    where: { bookingId: { in: ids }, status: "submitted" },
+    data: { version: { increment: 1 } },
   })
 
   const shift = await readShift(tx, now, shiftId)
