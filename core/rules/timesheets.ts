@@ -31,6 +31,14 @@ export function remindersDue({ endsAt }: Span, now: Instant): number {
   return REMINDERS_AFTER_MS.filter((wait) => epochMs(endsAt) + wait <= epochMs(now)).length
 }
 
+/** A manager's reminder is sent at most once an hour. */
+export function wasJustReminded(
+  { remindedAt }: { remindedAt: Instant | null },
+  now: Instant,
+): boolean {
+  return remindedAt !== null && Math.abs(epochMs(now) - epochMs(remindedAt)) < HOUR_MS
+}
+
 /** Where a booking's hours stand, as a manager sees it. A recalled timesheet counts as missing. */
 export const HOURS_STATES = [
   "upcoming",

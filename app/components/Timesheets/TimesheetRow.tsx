@@ -5,7 +5,7 @@ import { XStack, YStack } from "tamagui"
 import { AppText } from "@/components/Common/AppText"
 import { Card } from "@/components/Common/Card"
 import { Icon } from "@/components/Common/Icon"
-import { HOURS_DUE_PILL, TIMESHEET_PILLS } from "@/components/Shifts/statuses"
+import { HOURS_DUE_PILL } from "@/components/Shifts/statuses"
 import { TitleLine } from "@/components/Shifts/TitleLine"
 import { clockTimes, shiftDay } from "@/utils/dates"
 import type { Shift } from "@core/contract/shifts"
@@ -13,7 +13,7 @@ import type { BareTimesheet } from "@core/contract/timesheets"
 import { formatMoney } from "@core/rules/money"
 import { formatMinutes } from "@core/rules/time"
 
-import { claimedTimes } from "./timesheetWords"
+import { claimedTimes, timesheetPill } from "./timesheetWords"
 
 interface TimesheetRowProps {
   shift: Shift
@@ -32,7 +32,7 @@ export function TimesheetRow({
   namesPerson = false,
   onPress,
 }: TimesheetRowProps): ReactElement {
-  const pill = timesheet ? TIMESHEET_PILLS[timesheet.status] : HOURS_DUE_PILL
+  const pill = timesheet ? timesheetPill(timesheet) : HOURS_DUE_PILL
   const times = timesheet ? claimedTimes(timesheet, shift) : clockTimes(shift, shift.timezone)
   const person = namesPerson ? timesheet?.userName : undefined
   return (
@@ -52,13 +52,13 @@ export function TimesheetRow({
           <AppText>
             {shiftDay(shift, now)}, {times}
           </AppText>
-          {timesheet && (
+          {timesheet && !timesheet.didNotWorkAt && (
             <AppText tone="quiet">
               {formatMinutes(timesheet.paidMinutes)} paid ·{" "}
               {formatMoney(timesheet.pay, shift.currency)}
             </AppText>
           )}
-          {timesheet?.status === "returned" && (
+          {timesheet?.status === "returned" && !timesheet.didNotWorkAt && (
             <AppText tone="danger">{timesheet.returnReason}</AppText>
           )}
         </YStack>

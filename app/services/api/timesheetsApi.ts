@@ -4,8 +4,9 @@ import { api } from "./api"
 import { mutationEndpoint, pagedEndpoint, queryEndpoint } from "./endpoints"
 
 const HOURS = ["timesheets", "bookings"] as const
-/** Who may review a sheet depends on who else is a manager. */
-const SHOWN = ["timesheets", "members"] as const
+/** Who may review a timesheet depends on who else is a manager, and its flags on its booking. */
+const SHOWN = ["timesheets", "members", "bookings"] as const
+const BOOKED = [...SHOWN, "shifts"] as const
 
 export const timesheetsApi = api.injectEndpoints({
   endpoints: (build) => ({

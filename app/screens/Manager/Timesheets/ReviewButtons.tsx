@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
 import { Columns } from "@/components/Forms/Columns"
+import { whoseHours } from "@/components/Timesheets/timesheetWords"
 import type { Timesheet } from "@core/contract/timesheets"
 
 interface ReviewButtonsProps {
@@ -22,7 +23,7 @@ export function ReviewButtons({
 }: ReviewButtonsProps): ReactElement {
   if (!timesheet.canReview)
     return <AppText tone="quiet">Another manager reviews your own hours.</AppText>
-  const about = `${timesheet.userName}, ${timesheet.shift.title}`
+  const about = whoseHours(timesheet)
   return (
     <Columns>
       {timesheet.status === "submitted" && (

@@ -1,65 +1,17 @@
 import type { ReactElement } from "react"
-import Undo from "lucide-react-native/icons/undo-2"
 
-import { Notice } from "@/components/Common/Notice"
-import { Page } from "@/components/Common/Page"
-import { QueryView } from "@/components/Common/QueryView"
-import { StateMessage } from "@/components/Common/StateMessage"
-import { OfflineNote } from "@/components/Forms/OfflineNote"
-import { approvalOf } from "@/components/Timesheets/timesheetWords"
 import type { ScreenProps } from "@/screens/ScreenProps"
-import { asFailure } from "@/services/api/failure"
-import { useMinute } from "@/services/hooks/useMinute"
-import { useTimesheet } from "@/services/offline/savedWork"
 
-import { ReviewCard } from "./ReviewCard"
-import { useTimesheetReview } from "./useTimesheetReview"
+import { TimesheetPanel } from "./TimesheetPanel"
 
-export function TimesheetReviewScreen({ route }: ScreenProps<"TimesheetReview">): ReactElement {
-  const now = useMinute()
-  const query = useTimesheet(route.params.timesheetId)
-  const { buttonsFor, refusal, returnSheet } = useTimesheetReview()
-
-  // A recalled timesheet is a draft, which the server hides from managers.
-  const isRecalled = asFailure(query.error).status === 404
+export function TimesheetReviewScreen({
+  route,
+  navigation,
+}: ScreenProps<"TimesheetReview">): ReactElement {
   return (
-    <Page onRefresh={query.refetch} footer={refusal}>
-      {isRecalled ? (
-        <StateMessage
-          icon={Undo}
-          title="These hours are not waiting for you"
-          hint="They may have been recalled. You will be told if they are submitted again."
-        />
-      ) : (
-        <QueryView query={query}>
-          {(timesheet) => {
-            // A timesheet returned to a deleted account can never come back, so it stays approvable.
-            const isWaiting = timesheet.status === "submitted" || timesheet.canReview
-            return (
-              <>
-                {timesheet.status === "approved" && <Notice message={approvalOf(timesheet)} />}
-                {timesheet.status === "returned" && (
-                  <Notice
-                    tone="warning"
-                    title={`Returned by ${timesheet.reviewerName ?? "a manager"}`}
-                    message={timesheet.returnReason ?? ""}
-                  />
-                )}
-                {timesheet.status === "returned" && isWaiting && (
-                  <Notice message="Their account has been deleted, so no correction will come. You can approve the hours as they are." />
-                )}
-                <ReviewCard
-                  timesheet={timesheet}
-                  now={now}
-                  footer={isWaiting && buttonsFor(timesheet)}
-                />
-                {isWaiting && <OfflineNote to="approve or return hours" />}
-              </>
-            )
-          }}
-        </QueryView>
-      )}
-      {returnSheet}
-    </Page>
+    <TimesheetPanel
+      timesheetId={route.params.timesheetId}
+      onCorrect={() => navigation.navigate("CorrectHours", route.params)}
+    />
   )
 }

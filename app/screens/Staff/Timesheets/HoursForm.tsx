@@ -6,21 +6,21 @@ import { Notice } from "@/components/Common/Notice"
 import { Page } from "@/components/Common/Page"
 import { TextField } from "@/components/Common/TextField"
 import { showToast } from "@/components/Common/Toasts"
-import { Columns } from "@/components/Forms/Columns"
 import { KeptNotice } from "@/components/Forms/KeptNotice"
 import { OfflineNote } from "@/components/Forms/OfflineNote"
-import { TimeFields } from "@/components/Forms/TimeFields"
-import { readTimeTexts } from "@/components/Forms/timeTexts"
-import { PayPanel } from "@/components/Shifts/PayPanel"
-import { claimedTimes, paySum } from "@/components/Timesheets/timesheetWords"
+import { useQuestion } from "@/components/Forms/useQuestion"
+import { HoursFields } from "@/components/Timesheets/HoursFields"
+import {
+  type Claim,
+  claimQuestion,
+  hoursSchema,
+  hoursTextsOf,
+} from "@/components/Timesheets/hoursSchema"
 import { useSubmitTimesheetMutation } from "@/services/api/timesheetsApi"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import type { Worked } from "@/services/offline/savedWork"
 import { useKeptForm } from "@/services/offline/useKeptForm"
-import { paidMinutesOf, workedSpan } from "@core/rules/hours"
-import { formatMinutes } from "@core/rules/time"
-
-import { hoursSchema, hoursTextsOf } from "./hoursSchema"
+import { isolate } from "@core/rules/text"
 
 interface HoursFormProps {
   worked: Worked
@@ -32,24 +32,23 @@ export function HoursForm({ worked, now, heading }: HoursFormProps): ReactElemen
   const { id, shift, timesheet, payRate } = worked
   const offline = useIsOffline()
   const [submit, submission] = useSubmitTimesheetMutation()
-  const schema = hoursSchema(shift, now)
-  const { form, wasKept, forget, discard } = useKeptForm(
-    `hours.${id}`,
+  const { askThen, questionSheet } = useQuestion()
+  // With the version in its name, a submission after a recall is never taken for a repeat.
+  const { form, wasKept, mayHaveBeenSent, send, discard } = useKeptForm(
+    timesheet ? `hours.${id}.${timesheet.version}` : `hours.${id}`,
     hoursTextsOf(worked),
-    schema,
+    hoursSchema(shift, now),
   )
-
-  const texts = form.watch()
-  const times = readTimeTexts(texts)
-  const { data: claim, error: fault } = schema.safeParse(texts)
   const isReturned = timesheet?.status === "returned"
 
-  const send = form.handleSubmit(async (body) => {
-    const { data } = await submit({ params: { id }, body })
-    if (!data) return
-    forget()
-    showToast("Hours submitted")
-  })
+  async function save(body: Claim): Promise<void> {
+    // A failure is shown from `submission`.
+    const saved = await send((idempotencyKey) =>
+      submit({ params: { id }, body, idempotencyKey }).unwrap(),
+    ).catch(() => undefined)
+    if (saved?.status === "submitted") showToast(`Hours submitted for ${shift.title}`)
+  }
+  const check = form.handleSubmit((claim) => askThen([claimQuestion(claim)], () => save(claim)))
 
   return (
     <Page
@@ -60,7 +59,7 @@ export function HoursForm({ worked, now, heading }: HoursFormProps): ReactElemen
             label={isReturned ? "Resubmit" : "Submit"}
             busy={submission.isLoading}
             disabled={offline}
-            onPress={() => void send()}
+            onPress={() => void check()}
           />
           <OfflineNote to="submit. What you type is kept" />
         </>
@@ -70,46 +69,17 @@ export function HoursForm({ worked, now, heading }: HoursFormProps): ReactElemen
       {isReturned && (
         <Notice
           tone="warning"
-          title={`Returned by ${timesheet.reviewerName ?? "your manager"}`}
+          title={`Returned by ${isolate(timesheet.reviewerName ?? "your manager")}`}
           message={timesheet.returnReason ?? ""}
         />
       )}
-      {wasKept && <KeptNotice onDiscard={discard} />}
-      <TimeFields form={form} repeated={times && workedSpan(shift, times).repeated} />
-      <Columns>
-        <TextField
-          control={form.control}
-          name="breakMin"
-          label="Unpaid break"
-          hint="Minutes"
-          placeholder="0"
-          inputMode="numeric"
-        />
-        <TextField
-          control={form.control}
-          name="drivingMin"
-          label="Driving"
-          hint="Minutes, if any"
-          placeholder="0"
-          inputMode="numeric"
-        />
-      </Columns>
-      {claim ? (
-        <PayPanel
-          label={`Paid time for ${claimedTimes(claim, shift)}`}
-          figure={formatMinutes(paidMinutesOf(claim))}
-          note={paySum(paidMinutesOf(claim), payRate, shift.currency)}
-        />
-      ) : (
-        <PayPanel
-          label="Paid time"
-          figure="–"
-          note={
-            form.formState.isSubmitted ? "Check the marked field" : (fault.issues[0]?.message ?? "")
-          }
-        />
+      {worked.cancelledAt && !timesheet && (
+        <Notice message="This booking was cancelled once the shift had begun. Submit the part that you worked." />
       )}
+      {wasKept && <KeptNotice mayHaveBeenSent={mayHaveBeenSent} onDiscard={discard} />}
+      <HoursFields form={form} shift={shift} payRate={payRate} now={now} />
       <TextField control={form.control} name="note" label="Note" hint="Optional" multiline />
+      {questionSheet}
     </Page>
   )
 }

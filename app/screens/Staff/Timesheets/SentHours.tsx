@@ -6,7 +6,9 @@ import { FailureNotice } from "@/components/Common/FailureNotice"
 import { Notice } from "@/components/Common/Notice"
 import { showToast } from "@/components/Common/Toasts"
 import { OfflineNote } from "@/components/Forms/OfflineNote"
+import { CorrectionList } from "@/components/Timesheets/CorrectionList"
 import { approvalOf } from "@/components/Timesheets/timesheetWords"
+import { HistoryList } from "@/screens/History/HistoryList"
 import { useRecallTimesheetMutation } from "@/services/api/timesheetsApi"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import type { Shift } from "@core/contract/shifts"
@@ -49,6 +51,8 @@ export function SentHours({ timesheet, shift }: SentHoursProps): ReactElement {
         </>
       )}
       <TimesheetFacts timesheet={timesheet} shift={shift} />
+      <CorrectionList timesheet={timesheet} shift={shift} />
+      <HistoryList subject="timesheet" id={timesheet.id} />
     </>
   )
 }

@@ -5,18 +5,27 @@ import { Page } from "@/components/Common/Page"
 import { StateMessage } from "@/components/Common/StateMessage"
 import { QueryGate } from "@/components/Forms/QueryGate"
 import { ShiftHeading } from "@/components/Shifts/ShiftHeading"
-import { TIMESHEET_PILLS } from "@/components/Shifts/statuses"
+import { timesheetPill } from "@/components/Timesheets/timesheetWords"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { useMinute } from "@/services/hooks/useMinute"
-import { useWorked } from "@/services/offline/savedWork"
+import { useWorked, type Worked } from "@/services/offline/savedWork"
 import { bookingActions } from "@core/rules/bookings"
 import { hoursAreIn, mayHaveWorked } from "@core/rules/timesheets"
 
 import { HoursForm } from "./HoursForm"
 import { SentHours } from "./SentHours"
 
-const NOT_YET = { title: "This shift has not ended", hint: "Submit your hours once it has." }
-const NOT_WORKED = { title: "No hours to submit", hint: "You are no longer booked on this shift." }
+function whyNoForm(worked: Worked): { title: string; hint: string } {
+  if (worked.didNotWorkAt) {
+    return {
+      title: "Marked as not worked",
+      hint: "A manager recorded that you did not work this shift. If you did, ask them to undo that.",
+    }
+  }
+  return mayHaveWorked(worked)
+    ? { title: "This shift has not ended", hint: "Submit your hours once it has." }
+    : { title: "No hours to submit", hint: "You are no longer booked on this shift." }
+}
 
 export function TimesheetFormScreen({ route }: ScreenProps<"TimesheetForm">): ReactElement {
   const now = useMinute()
@@ -31,7 +40,7 @@ export function TimesheetFormScreen({ route }: ScreenProps<"TimesheetForm">): Re
             <ShiftHeading
               shift={shift}
               now={now}
-              pill={timesheet ? TIMESHEET_PILLS[timesheet.status] : undefined}
+              pill={timesheet ? timesheetPill(timesheet) : undefined}
             />
           </>
         )
@@ -46,7 +55,7 @@ export function TimesheetFormScreen({ route }: ScreenProps<"TimesheetForm">): Re
             {timesheet && hoursAreIn(timesheet) ? (
               <SentHours timesheet={timesheet} shift={shift} />
             ) : (
-              <StateMessage icon={FileClock} {...(mayHaveWorked(worked) ? NOT_YET : NOT_WORKED)} />
+              <StateMessage icon={FileClock} {...whyNoForm(worked)} />
             )}
           </Page>
         )

@@ -128,8 +128,8 @@ export async function* csvFile<Line>(
       // Spreadsheets may split at either separator, which would start a cell in a name's middle.
       quoted_match: /[,;\t]/,
       cast: {
-        object: ({ digits }: Partial<Decimal>) => ({
-          value: digits?.replace(".", decimalMark),
+        object: ({ digits }) => ({
+          value: String(digits).replace(".", decimalMark),
           escape_formulas: false,
         }),
       },

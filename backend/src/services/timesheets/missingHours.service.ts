@@ -1,6 +1,6 @@
 import type { TimesheetFields } from "@core/contract/timesheets"
 import { paidMinutesOf } from "@core/rules/hours"
-import { epochMs, HOUR_MS } from "@core/rules/time"
+import { wasJustReminded } from "@core/rules/timesheets"
 
 import type { Context } from "../../context"
 import { conflict } from "../../refusal"
@@ -21,8 +21,6 @@ import { type HoursEvent, refuseOwnHours, reopenHours, reportHours } from "./tim
 import { timesheetFor, type TimesheetRow } from "./timesheets.queries"
 
 // What a manager can do about hours that are missing, recalled or returned.
-
-const REMIND_AGAIN_AFTER_MS = HOUR_MS
 
 function subjectOf({
   booking,
@@ -47,8 +45,7 @@ export function remindOfHours(ctx: Context, actor: Viewer, id: string): Promise<
         "Their account has been deleted, so they cannot be reminded",
       )
     }
-    if (booking.remindedAt && epochMs(now) - epochMs(booking.remindedAt) < REMIND_AGAIN_AFTER_MS)
-      return
+    if (wasJustReminded(booking, now)) return
     await tx.booking.update({ where: { id }, data: { remindedAt: now } })
     await reportHours(tx, now, actor, [
       {
