@@ -1,9 +1,11 @@
 import { z } from "zod"
 
 import { SHIFT_STATUSES } from "../rules/shifts"
+import { HOURS_STATES } from "../rules/timesheets"
 import { instant, nothing, pageOf, pageQuery, recordId, typedLine } from "./common"
 import { jobRole } from "./orgs"
 import { defineRoute } from "./route"
+import { bookedHours } from "./timesheets"
 import { hourlyRate } from "./workFields"
 
 export const jobRoleFields = z.object({
@@ -25,7 +27,17 @@ export const dateRange = z
   .refine(({ from, to }) => from <= to, { path: ["to"], error: "The range ends before it starts" })
 export type DateRange = z.output<typeof dateRange>
 
-export const pagedRange = dateRange.safeExtend(pageQuery.shape)
+const pagedRange = dateRange.safeExtend(pageQuery.shape)
+
+const bookedHoursQuery = pagedRange.safeExtend({
+  state: z.enum(HOURS_STATES).optional(),
+  shiftId: recordId.optional(),
+  userId: recordId.optional(),
+  /** Part of a shift's title, and part of a person's name. */
+  title: typedLine("The title", 120).optional(),
+  name: typedLine("The name", 120).optional(),
+})
+export type BookedHoursQuery = z.output<typeof bookedHoursQuery>
 
 const reportedShift = z.object({
   id: z.string(),
@@ -203,6 +215,14 @@ export const payrollRoutes = {
     access: onOrg,
     query: pagedRange.safeExtend({ jobRoleId: recordId.optional() }),
     reply: pageOf(scheduledShift),
+  }),
+  listBookedHours: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/booked-hours",
+    summary: "Every booking in a date range, with where its hours stand, in date order",
+    access: onOrg,
+    query: bookedHoursQuery,
+    reply: pageOf(bookedHours),
   }),
   listProfit: defineRoute({
     method: "GET",

@@ -1,17 +1,7 @@
 import { z } from "zod"
 
 import { HOURS_STATES, TIMESHEET_FLAGS, TIMESHEET_STATUSES } from "../rules/timesheets"
-import {
-  instant,
-  MAX_PAGE_SIZE,
-  nothing,
-  pageOf,
-  pageQuery,
-  recordId,
-  typedLine,
-  typedText,
-} from "./common"
-import { pagedRange } from "./payroll"
+import { instant, MAX_PAGE_SIZE, nothing, pageOf, pageQuery, recordId, typedText } from "./common"
 import { defineRoute } from "./route"
 import { shift } from "./shifts"
 import { hourlyRate, sentInstant, version } from "./workFields"
@@ -123,16 +113,6 @@ export const bookedHours = z.object({
 })
 export type BookedHours = z.output<typeof bookedHours>
 
-const bookedHoursQuery = pagedRange.safeExtend({
-  state: z.enum(HOURS_STATES).optional(),
-  shiftId: recordId.optional(),
-  userId: recordId.optional(),
-  /** Part of a shift's title, and part of a person's name. */
-  title: typedLine("The title", 120).optional(),
-  name: typedLine("The name", 120).optional(),
-})
-export type BookedHoursQuery = z.output<typeof bookedHoursQuery>
-
 export const MAX_APPROVALS = MAX_PAGE_SIZE
 
 export const SKIP_CAUSES = ["flagged", "changed", "ownHours", "notFound"] as const
@@ -235,14 +215,6 @@ export const timesheetRoutes = {
     access: { action: "hours.review", on: "shift" },
     query: pageQuery,
     reply: pageOf(timesheet),
-  }),
-  listBookedHours: defineRoute({
-    method: "GET",
-    path: "/orgs/:id/booked-hours",
-    summary: "Every booking in a date range, with where its hours stand, in date order",
-    access: reviewAll,
-    query: bookedHoursQuery,
-    reply: pageOf(bookedHours),
   }),
   listMissingHours: defineRoute({
     method: "GET",

@@ -53,26 +53,16 @@ interface TypedRate {
   rate: number
   /** The job role's rate of the same kind. */
   defaultRate: number | null | undefined
-  /** With it, `rate` is a pay rate, which should not be the higher of the two. */
-  chargeRate?: number | null | undefined
   currency: string
 }
 
 /** The question to ask before saving a rate that looks like a slip, or null. */
-export function rateQuestion({
-  rate,
-  defaultRate,
-  chargeRate,
-  currency,
-}: TypedRate): string | null {
-  const typed = formatRate(rate, currency)
-  if (defaultRate) {
-    const usual = `this role's usual ${formatRate(defaultRate, currency)}. Is it right?`
-    if (rate >= defaultRate * SURPRISING_RATIO) return `${typed} is far above ${usual}`
-    if (rate * SURPRISING_RATIO <= defaultRate) return `${typed} is far below ${usual}`
-  }
-  if (chargeRate == null || rate <= chargeRate) return null
-  return `The pay of ${typed} is more than the charge of ${formatRate(chargeRate, currency)}. Is that right?`
+export function rateQuestion({ rate, defaultRate, currency }: TypedRate): string | null {
+  if (!defaultRate) return null
+  const isHigh = rate >= defaultRate * SURPRISING_RATIO
+  if (!isHigh && rate * SURPRISING_RATIO > defaultRate) return null
+  const [typed, usual] = [formatRate(rate, currency), formatRate(defaultRate, currency)]
+  return `${typed} is far ${isHigh ? "above" : "below"} this role's usual ${usual}. Is it right?`
 }
 
 /** Thousands, or lakhs, split by one kind of mark. */

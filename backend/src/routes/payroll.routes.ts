@@ -21,6 +21,7 @@ import {
 import { listSchedule } from "../services/payroll/schedule.service"
 import { actorOf } from "../services/shared/actor"
 import { type Limit, spend } from "../services/shared/limits"
+import { listBookedHours } from "../services/timesheets/bookedHours.service"
 import { type Call, type Endpoint, handle } from "./handle"
 import { sendDownload } from "./sendDownload"
 
@@ -66,6 +67,9 @@ export const payrollEndpoints: Endpoint[] = [
     setChargeRate(call.ctx, actorOf(call), call.params.id, call.body.chargeRate),
   ),
   handle(payrollRoutes.listSchedule, ({ ctx, orgId, query }) => listSchedule(ctx, orgId, query)),
+  handle(payrollRoutes.listBookedHours, (call) =>
+    listBookedHours(call.ctx, actorOf(call), call.query),
+  ),
   handle(payrollRoutes.listProfit, ({ ctx, orgId, query }) => listProfit(ctx, orgId, query)),
   handle(payrollRoutes.listPayroll, ({ ctx, orgId, query }) => listPayroll(ctx.db, orgId, query)),
   handle(payrollRoutes.readRangeTotals, ({ ctx, orgId, query }) =>

@@ -2,7 +2,6 @@ import { timesheetRoutes } from "@core/contract/timesheets"
 
 import { actorOf } from "../services/shared/actor"
 import {
-  listBookedHours,
   listDidNotWork,
   listMissingHours,
   readBookedHours,
@@ -69,9 +68,6 @@ export const timesheetEndpoints: Endpoint[] = [
   ),
   handle(timesheetRoutes.listShiftTimesheets, (call) =>
     listShiftTimesheets(call.ctx, actorOf(call), call.params.id, call.query),
-  ),
-  handle(timesheetRoutes.listBookedHours, (call) =>
-    listBookedHours(call.ctx, actorOf(call), call.query),
   ),
   handle(timesheetRoutes.listMissingHours, (call) =>
     listMissingHours(call.ctx, actorOf(call), call.query),

@@ -1,29 +1,26 @@
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import Download from "lucide-react-native/icons/download"
 import { XStack } from "tamagui"
 
-import { Button } from "@/components/Common/Button"
-import { Notice } from "@/components/Common/Notice"
-import type { Failure } from "@/services/api/failure"
+import { AppText } from "@/components/Common/AppText"
 import { useMembership } from "@/services/hooks/useMembership"
-import { useAppDispatch } from "@/store/hooks"
-import { type CsvDialect, csvDialect, type DateRange, type PersonPay } from "@core/contract/payroll"
+import {
+  type DateRange,
+  payrollRoutes,
+  type PersonPay,
+  rangeFilename,
+} from "@core/contract/payroll"
+import { fillPath } from "@core/contract/route"
 import { formatMoney } from "@core/rules/money"
 import { formatMinutes } from "@core/rules/time"
 
 import type { Column } from "../../components/DataTable"
-import { Dropdown } from "../../components/Dropdown"
 import { PagedTable } from "../../components/PagedTable"
-import { useAddress } from "../../navigation/address"
-import { downloadHours } from "../../services/downloadHours"
 import { usePayrollPagesInfiniteQuery } from "../../services/payrollApi"
 import { RangeReport } from "./RangeReport"
+import { TimesheetsLink } from "./TimesheetsLink"
 import { TotalsPanel } from "./TotalsPanel"
-
-const DIALECTS: { value: CsvDialect; label: string }[] = [
-  { value: "comma", label: "Commas, with decimal points (12.50)" },
-  { value: "semicolon", label: "Semicolons, with decimal commas (12,50)" },
-]
+import { useDownloads } from "./useDownloads"
 
 const MEMBER_NOTES: Record<PersonPay["standing"], string> = {
   active: "",
@@ -36,34 +33,34 @@ interface RangeProps {
 }
 
 function DownloadBar({ range }: RangeProps): ReactElement {
-  const dispatch = useAppDispatch()
-  const { orgId } = useMembership()
-  const { params, amend } = useAddress()
-  const dialect = csvDialect.catch("comma").parse(params.dialect)
-  const [busy, setBusy] = useState(false)
-  const [failure, setFailure] = useState<Failure>()
-
-  async function download(): Promise<void> {
-    setBusy(true)
-    setFailure(undefined)
-    setFailure(await dispatch(downloadHours(orgId, { ...range, dialect })))
-    setBusy(false)
-  }
-
+  const params = { id: useMembership().orgId }
+  const { formatPicker, buttonFor, failureNotice } = useDownloads()
   return (
     <>
       <XStack flexWrap="wrap" alignItems="flex-end" gap="$md">
-        <Dropdown
-          label="File format"
-          options={DIALECTS}
-          value={dialect}
-          onChange={(value) => amend({ params: { dialect: value } })}
-        />
-        <XStack>
-          <Button compact icon={Download} label="Download CSV" busy={busy} onPress={download} />
+        {formatPicker}
+        <XStack flexWrap="wrap" flexShrink={1} gap="$md">
+          {buttonFor({
+            kind: "primary",
+            label: "Download CSV",
+            path: fillPath(payrollRoutes.exportHours.path, params),
+            range,
+            filename: rangeFilename("hours", range),
+          })}
+          {buttonFor({
+            kind: "secondary",
+            label: "One row per person",
+            path: fillPath(payrollRoutes.exportPeople.path, params),
+            range,
+            filename: rangeFilename("people", range),
+          })}
         </XStack>
       </XStack>
-      {failure && <Notice tone="error" title="Nothing was saved" message={failure.message} />}
+      <AppText tone="quiet">
+        These files show the dates as they stand now. Pay from Pay runs, which also picks up late
+        approvals and corrections.
+      </AppText>
+      {failureNotice}
     </>
   )
 }
@@ -81,7 +78,13 @@ function PayrollReport({ range }: RangeProps): ReactElement {
         </>
       ),
     },
-    { title: "Timesheets", kind: "figure", cell: (person) => person.sheets },
+    {
+      title: "Timesheets",
+      kind: "figure",
+      cell: ({ userId, sheets }) => (
+        <TimesheetsLink filter={{ ...range, userId, state: "approved" }}>{sheets}</TimesheetsLink>
+      ),
+    },
     { title: "Paid hours", kind: "figure", cell: (person) => formatMinutes(person.paidMinutes) },
     { title: "Driving", kind: "figure", cell: (person) => formatMinutes(person.drivingMin) },
     { title: "Pay", kind: "figure", cell: (person) => formatMoney(person.pay, currency) },
@@ -91,7 +94,11 @@ function PayrollReport({ range }: RangeProps): ReactElement {
       <TotalsPanel
         range={range}
         figures={(totals) => ({
-          "Approved timesheets": String(totals.sheets),
+          "Approved timesheets": (
+            <TimesheetsLink filter={{ ...range, state: "approved" }}>
+              {totals.sheets}
+            </TimesheetsLink>
+          ),
           "Paid hours": formatMinutes(totals.paidMinutes),
           Driving: formatMinutes(totals.drivingMin),
           Pay: formatMoney(totals.pay, currency),
@@ -106,7 +113,7 @@ function PayrollReport({ range }: RangeProps): ReactElement {
         empty={{
           icon: Download,
           title: "No approved hours in this range",
-          hint: "Approve timesheets in the app, or try other dates.",
+          hint: "Approve some under Timesheets, or try other dates.",
         }}
       />
     </>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import TrendingUp from "lucide-react-native/icons/trending-up"
 import { XStack } from "tamagui"
 
@@ -15,21 +15,18 @@ import { PagedTable } from "../../components/PagedTable"
 import { useProfitPagesInfiniteQuery } from "../../services/payrollApi"
 import { chargeCaveats, outstandingParts } from "./caveats"
 import { ChargeRateForm } from "./ChargeRateForm"
+import { OutstandingLinks } from "./OutstandingLinks"
 import { RangeReport } from "./RangeReport"
+import { TimesheetsLink } from "./TimesheetsLink"
 import { TotalsPanel } from "./TotalsPanel"
 
 const NONE_YET = "–"
 
-function statusPills(shift: ShiftProfit): ReactElement {
-  const open = outstandingParts(shift.outstanding)
-  if (shift.chargeRate === null) open.push("No charge rate")
+function withAside(text: string, aside: string): ReactElement {
   return (
-    <XStack flexWrap="wrap" gap="$xs">
-      {open.map((label) => (
-        <Pill key={label} tone="yellow" label={label} />
-      ))}
-      {open.length === 0 && <Pill tone="green" label="Final" />}
-    </XStack>
+    <>
+      {text} <span className="aside">{aside}</span>
+    </>
   )
 }
 
@@ -40,49 +37,79 @@ interface ProfitReportProps {
 function ProfitReport({ range }: ProfitReportProps): ReactElement {
   const { orgId, currency } = useMembership()
   const shifts = useProfitPagesInfiniteQuery({ params: { id: orgId }, query: range })
-  const [unrated, setUnrated] = useState<ShiftProfit>()
+  const [rerating, setRerating] = useState<ShiftProfit>()
 
   /** With no approved timesheet there is no figure yet, which is not the same as nothing. */
   function money({ sheets }: { sheets: number }, amount: number | null): string {
     if (amount === null) return "Unknown"
     return sheets === 0 ? NONE_YET : formatMoney(amount, currency)
   }
-  function hours({ sheets, paidMinutes }: { sheets: number; paidMinutes: number }): string {
-    return sheets === 0 ? NONE_YET : formatMinutes(paidMinutes)
-  }
-  function withAside(text: string, aside: string): ReactElement {
+
+  function hours(
+    { sheets, paidMinutes }: { sheets: number; paidMinutes: number },
+    shiftId?: string,
+  ): ReactNode {
+    if (sheets === 0) return NONE_YET
     return (
-      <>
-        {text} <span className="aside">{aside}</span>
-      </>
+      <TimesheetsLink filter={{ ...range, shiftId, state: "approved" }}>
+        {formatMinutes(paidMinutes)}
+      </TimesheetsLink>
+    )
+  }
+
+  function chargeRate(shift: ShiftProfit): ReactElement {
+    const rate = shift.chargeRate === null ? null : formatRate(shift.chargeRate, currency)
+    return (
+      <XStack justifyContent="flex-end" marginRight={-14}>
+        <Button
+          compact
+          kind="link"
+          label={rate ?? "Set rate"}
+          accessibilityLabel={
+            rate
+              ? `${rate}: change the charge rate for ${shift.title}`
+              : `Set rate for ${shift.title}`
+          }
+          onPress={() => setRerating(shift)}
+        />
+      </XStack>
+    )
+  }
+
+  function status({ id, outstanding, atOtherRate, ...shift }: ShiftProfit): ReactElement {
+    const filter = { ...range, shiftId: id }
+    const isSettled = outstandingParts(outstanding).length === 0
+    return (
+      <XStack flexWrap="wrap" alignItems="center" columnGap="$md">
+        {shift.chargeRate === null && (
+          <XStack>
+            <Pill tone="yellow" label="No charge rate" />
+          </XStack>
+        )}
+        {shift.chargeRate !== null && isSettled && (
+          <XStack>
+            <Pill tone="green" label="Final" />
+          </XStack>
+        )}
+        <OutstandingLinks outstanding={outstanding} filter={filter} />
+        {atOtherRate > 0 && (
+          <TimesheetsLink filter={{ ...filter, state: "approved" }}>
+            {atOtherRate} at another pay rate
+          </TimesheetsLink>
+        )}
+      </XStack>
     )
   }
 
   const columns: Column<ShiftProfit>[] = [
     { title: "Date", cell: (shift) => withAside(formatDate(shift.date), localTimes(shift)) },
     { title: "Shift", kind: "name", cell: (shift) => withAside(shift.title, shift.roleName) },
-    { title: "Approved hours", kind: "figure", cell: hours },
-    {
-      title: "Charge",
-      kind: "figure",
-      cell: (shift) =>
-        shift.chargeRate === null ? (
-          <XStack justifyContent="flex-end" marginRight={-14}>
-            <Button
-              compact
-              kind="link"
-              label="Set rate"
-              accessibilityLabel={`Set rate for ${shift.title}`}
-              onPress={() => setUnrated(shift)}
-            />
-          </XStack>
-        ) : (
-          withAside(money(shift, shift.charge), formatRate(shift.chargeRate, currency))
-        ),
-    },
+    { title: "Approved hours", kind: "figure", cell: (shift) => hours(shift, shift.id) },
+    { title: "Charge rate", kind: "figure", cell: chargeRate },
+    { title: "Charge", kind: "figure", cell: (shift) => money(shift, shift.charge) },
     { title: "Pay", kind: "figure", cell: (shift) => money(shift, shift.pay) },
     { title: "Margin", kind: "figure", cell: (shift) => money(shift, shift.margin) },
-    { title: "Status", cell: statusPills },
+    { title: "Status", cell: status },
   ]
 
   return (
@@ -111,7 +138,7 @@ function ProfitReport({ range }: ProfitReportProps): ReactElement {
           hint: "A shift appears here once someone is booked on it. Try other dates.",
         }}
       />
-      {unrated && <ChargeRateForm shift={unrated} onClose={() => setUnrated(undefined)} />}
+      {rerating && <ChargeRateForm shift={rerating} onClose={() => setRerating(undefined)} />}
     </>
   )
 }

@@ -10,10 +10,12 @@ const WAITING_FOR: Record<keyof Outstanding, string> = {
 }
 
 /** Such as "2 to approve" and "1 missing". Empty when every timesheet is approved. */
-export function outstandingParts(outstanding: Outstanding): string[] {
+export function outstandingParts(
+  outstanding: Outstanding,
+): { state: keyof Outstanding; label: string }[] {
   return (Object.keys(WAITING_FOR) as (keyof Outstanding)[])
     .filter((kind) => outstanding[kind] > 0)
-    .map((kind) => `${outstanding[kind]} ${WAITING_FOR[kind]}`)
+    .map((kind) => ({ state: kind, label: `${outstanding[kind]} ${WAITING_FOR[kind]}` }))
 }
 
 /** Why a range's approved hours may still grow. */
@@ -21,7 +23,7 @@ export function hoursCaveats({ outstanding }: RangeTotals, rangeIsOver: boolean)
   const count = Object.values(outstanding).reduce((sum, each) => sum + each, 0)
   if (count === 0) return rangeIsOver ? [] : ["This range has not ended."]
   const timesheets = counted(count, "timesheet is", "timesheets are")
-  return [`${timesheets} not counted: ${outstandingParts(outstanding).join(", ")}.`]
+  return [`${timesheets} not counted.`]
 }
 
 export function chargeCaveats(

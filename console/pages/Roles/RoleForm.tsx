@@ -1,16 +1,19 @@
 import type { ReactElement } from "react"
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
+import type { z } from "zod"
 
 import { TextField } from "@/components/Common/TextField"
 import { showToast } from "@/components/Common/Toasts"
+import { useQuestion } from "@/components/Forms/useQuestion"
 import { useMembership } from "@/services/hooks/useMembership"
 import { changedOnly } from "@/utils/changedOnly"
 import { jobRoleFields, type RatedRole } from "@core/contract/payroll"
 import { readWith } from "@core/contract/workFields"
-import { formatAmount, readRate } from "@core/rules/money"
+import { formatAmount, rateQuestion, readRate } from "@core/rules/money"
 
 import { FormDrawer } from "../../components/FormDrawer"
+import { marginQuestion } from "../../services/marginQuestion"
 import { useCreateJobRoleMutation, useEditJobRoleMutation } from "../../services/payrollApi"
 import { showRefusal } from "../../services/showRefusal"
 
@@ -22,8 +25,9 @@ interface RoleFormProps {
 
 export function RoleForm({ role, onClose }: RoleFormProps): ReactElement {
   const { orgId, currency } = useMembership()
-  const [createJobRole] = useCreateJobRoleMutation()
-  const [editJobRole] = useEditJobRoleMutation()
+  const [createJobRole, creating] = useCreateJobRoleMutation()
+  const [editJobRole, editing] = useEditJobRoleMutation()
+  const { askThen, questionSheet } = useQuestion()
   const typed = (rate?: number | null): string => (rate == null ? "" : formatAmount(rate, currency))
   const form = useForm({
     resolver: zodResolver(
@@ -40,16 +44,29 @@ export function RoleForm({ role, onClose }: RoleFormProps): ReactElement {
       chargeRate: typed(role?.chargeRate),
     },
   })
-  const { errors, isDirty, isSubmitting, dirtyFields } = form.formState
+  const { errors, isDirty, dirtyFields } = form.formState
 
-  const submit = form.handleSubmit(async (values) => {
+  async function store(values: z.output<typeof jobRoleFields>): Promise<void> {
     const { error } = await (role
       ? editJobRole({ params: { id: role.id }, body: changedOnly(values, dirtyFields) })
       : createJobRole({ params: { id: orgId }, body: values }))
     if (error) return showRefusal(form, error)
     onClose()
     showToast(`${values.name} saved`)
+  }
+
+  const submit = form.handleSubmit((values) => {
+    const { defaultPayRate, chargeRate } = values
+    const questions = [
+      rateQuestion({ rate: defaultPayRate, defaultRate: role?.defaultPayRate, currency }),
+      chargeRate !== null &&
+        rateQuestion({ rate: chargeRate, defaultRate: role?.chargeRate, currency }),
+      (dirtyFields.defaultPayRate || dirtyFields.chargeRate) &&
+        marginQuestion(defaultPayRate, chargeRate, currency),
+    ]
+    askThen(questions, () => store(values))
   })
+  const isSubmitting = creating.isLoading || editing.isLoading
   const save = (): void => void (isSubmitting || submit())
   const field = { control: form.control, onSubmitEditing: save }
 
@@ -76,6 +93,7 @@ export function RoleForm({ role, onClose }: RoleFormProps): ReactElement {
         hint="Optional. What the client pays, for working out profit. Staff never see it."
         inputMode="decimal"
       />
+      {questionSheet}
     </FormDrawer>
   )
 }

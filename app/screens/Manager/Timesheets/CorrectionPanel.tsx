@@ -26,8 +26,8 @@ import { SaveFooter } from "./SaveFooter"
 
 interface CorrectionPanelProps {
   timesheetId: string
-  /** What the client pays for an hour. Only the web app knows it. */
-  payCeiling?: number | null | undefined
+  /** One more question about a changed rate, which only the web app can ask. */
+  askAboutRate?: (payRate: number) => string | null
   onDone: () => void
 }
 
@@ -38,7 +38,7 @@ interface CorrectionFormProps extends Omit<CorrectionPanelProps, "timesheetId"> 
 
 function CorrectionForm({
   timesheet,
-  payCeiling,
+  askAboutRate,
   staleNotice,
   onDone,
 }: CorrectionFormProps): ReactElement {
@@ -60,8 +60,8 @@ function CorrectionForm({
     const defaultRate = role?.defaultPayRate ?? shift.payRate
     const questions = [
       body.start && claimQuestion(corrected),
-      body.payRate !== undefined &&
-        rateQuestion({ rate: body.payRate, defaultRate, chargeRate: payCeiling, currency }),
+      body.payRate !== undefined && rateQuestion({ rate: body.payRate, defaultRate, currency }),
+      body.payRate !== undefined && askAboutRate?.(body.payRate),
     ]
     askThen(questions, async () => {
       // A failure is shown from `correcting`.

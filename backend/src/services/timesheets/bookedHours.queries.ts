@@ -1,4 +1,4 @@
-import type { BookedHoursQuery } from "@core/contract/timesheets"
+import type { BookedHoursQuery } from "@core/contract/payroll"
 import { searchKey } from "@core/rules/text"
 import type { HoursState } from "@core/rules/timesheets"
 

@@ -1,7 +1,8 @@
 import type { z } from "zod"
 
 import type { Page } from "@core/contract/common"
-import type { bookedHours, BookedHoursQuery } from "@core/contract/timesheets"
+import type { BookedHoursQuery } from "@core/contract/payroll"
+import type { bookedHours } from "@core/contract/timesheets"
 import { checkInCaveat } from "@core/rules/checkIn"
 import { shownName } from "@core/rules/text"
 

@@ -5,7 +5,7 @@ import { MARCH, reports, work } from "./steps"
 const world = sharedWorld()
 
 const HEADINGS =
-  "Name,Role,Job,Date,Start,End,Break minutes,Paid minutes,Hours,Driving minutes,Rate,Pay,Currency,Approver,Person ID,Timesheet ID"
+  "Name,Role,Job,Date,Start,End,Break minutes,Paid minutes,Hours,Driving minutes,Rate,Pay,Currency,Approver,Person ID,Timesheet ID,Email,Payroll ID"
 
 describe("the payroll file", () => {
   test("has a byte-order mark, a row per timesheet and no totals row", async () => {

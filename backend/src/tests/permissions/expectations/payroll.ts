@@ -8,6 +8,7 @@ export const EXPECTATIONS: Expectations = {
   "PATCH /job-roles/:id": [MANAGER, on((s) => s.org.jobRoleId)({ defaultPayRate: 9900 })],
   "PUT /shifts/:id/charge-rate": [MANAGER, on((s) => s.unrated.id)({ chargeRate: 2500 })],
   "GET /orgs/:id/schedule": [MANAGER, march],
+  "GET /orgs/:id/booked-hours": [MANAGER, march],
   "GET /orgs/:id/profit": [MANAGER, march],
   "GET /orgs/:id/payroll": [MANAGER, march],
   "GET /orgs/:id/payroll/totals": [MANAGER, march],

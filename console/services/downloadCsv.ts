@@ -2,15 +2,15 @@ import { REQUEST_TIMEOUT_MS } from "@/config/server"
 import { sendRequest } from "@/services/api/client"
 import { type Failure, failureOf } from "@/services/api/failure"
 import type { AppThunk } from "@/store/types"
-import {
-  type CsvDialect,
-  type DateRange,
-  rangeFilename,
-  payrollRoutes,
-} from "@core/contract/payroll"
-import { fillPath } from "@core/contract/route"
+import type { CsvDialect, DateRange } from "@core/contract/payroll"
 
-const { path, download: CSV } = payrollRoutes.exportHours
+const CSV = "text/csv"
+
+export interface CsvRequest {
+  path: string
+  query: Partial<DateRange> & { dialect: CsvDialect }
+  filename: string
+}
 
 /** Long enough for the browser to have started saving. */
 const KEEP_BLOB_MS = 60_000
@@ -29,10 +29,11 @@ function save(file: Blob, name: string): void {
 }
 
 /** Saves the file only once all of it has arrived. Resolves to why not, if it was not saved. */
-export function downloadHours(
-  orgId: string,
-  query: DateRange & { dialect: CsvDialect },
-): AppThunk<Promise<Failure | undefined>> {
+export function downloadCsv({
+  path,
+  query,
+  filename,
+}: CsvRequest): AppThunk<Promise<Failure | undefined>> {
   return async (dispatch) => {
     // A long file may take any time, so the limit is on silence.
     const silence = new AbortController()
@@ -45,7 +46,7 @@ export function downloadHours(
     const { data, error } = await dispatch(
       sendRequest<Blob>({
         method: "GET",
-        url: fillPath(path, { id: orgId }),
+        url: path,
         params: query,
         responseType: "arraybuffer",
         transformResponse: readBody,
@@ -56,7 +57,7 @@ export function downloadHours(
     )
     clearTimeout(timer)
     if (error) return silence.signal.aborted ? failureOf("timeout") : error
-    save(data, rangeFilename("hours", query))
+    save(data, filename)
     return undefined
   }
 }
