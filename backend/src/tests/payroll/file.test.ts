@@ -16,7 +16,7 @@ describe("the payroll file", () => {
     expect(body).toBe(
       `\uFEFF${HEADINGS}\r\n` +
         "Ada Byrne,Waiter,Gala dinner,2027-03-02,2027-03-02 09:00,2027-03-02 17:00,30,450,7.5000,20," +
-        `12.50,93.75,GBP,Morgan Manager,${ada.id},${sheet.id}\r\n`,
+        `12.50,93.75,GBP,Morgan Manager,${ada.id},${sheet.id},${ada.email},\r\n`,
     )
     expect(headers.get("content-type")).toBe("text/csv; charset=utf-8")
     expect(headers.get("content-disposition")).toContain("hours-2027-03-01-to-2027-03-31.csv")

@@ -91,14 +91,14 @@ describe("job roles", () => {
     expect(await reports(org).jobs()).toMatchObject([{ pay: 10000, charge: 16000, margin: 6000 }])
   })
 
-  test("a missing charge rate can be filled in, and one that is there is kept", async () => {
+  test("a missing charge rate can be filled in, and then changed", async () => {
     const org = await world.org()
     await ok(org.manager.patch(`/job-roles/${org.jobRoleId}`, { chargeRate: null }))
     const { shift } = await work(world, org, org.staff[0])
     const fill = async (chargeRate: number) =>
       (await org.manager.put(`/shifts/${shift.id}/charge-rate`, { chargeRate })).status
-    expect([await fill(1000), await fill(1000), await fill(3000)]).toEqual([200, 200, 409])
-    expect(await reports(org).jobs()).toMatchObject([{ charge: 8000, margin: -2000 }])
+    expect([await fill(1000), await fill(1000), await fill(3000)]).toEqual([200, 200, 200])
+    expect(await reports(org).jobs()).toMatchObject([{ charge: 24000, margin: 14000 }])
   })
 })
 
