@@ -10,7 +10,7 @@ export type TeamParams = {
   Join: undefined
   Details: undefined
   Availability: undefined
-  Team: { show?: string } | undefined
+  Team: { show?: string; open?: "invite" } | undefined
   Member: { userId: string }
 }
 

@@ -60,6 +60,9 @@ export const managerHome = z.object({
   /** The first few, soonest first. */
   teamsToConfirm: z.array(shiftBrief.extend({ available: z.number() })),
   teamsToConfirmCount: z.number(),
+  /** The first few shifts after today with an open place that nobody holds an offer for. */
+  unoffered: z.array(shiftBrief.extend({ jobRoleName: z.string() })),
+  unofferedCount: z.number(),
   /** The caller's own offers to answer in every organisation, and hours to send in this one. */
   ownOffers: z.number(),
   ownHoursDue: z.number(),
@@ -83,6 +86,8 @@ export const todayShift = shiftBrief.extend({
   filled: z.number(),
   /** Zero once the shift has ended. */
   openPlaces: z.number(),
+  /** A place is open, and nobody holds an offer for it. */
+  unoffered: z.boolean(),
   booked: z.array(
     z.object({
       userId: z.string(),

@@ -45,7 +45,7 @@ export const jobRole = z.object({
 })
 export type JobRole = z.output<typeof jobRole>
 
-export const joinCode = typedLine("The join code", 64)
+export const joinCode = typedLine("The join code", 500)
   .overwrite(readJoinCode)
   .min(1, "Enter the join code from your manager")
 

@@ -4,6 +4,12 @@ import { bareCode } from "./text"
 export const JOIN_CODE_ALPHABET = "ACDEFGHJKMNPQRTUWXY34679"
 export const JOIN_CODE_LENGTH = 8
 
+/** Reads a typed code, or takes it from a pasted join link or the message that held one. */
 export function readJoinCode(typed: string): string {
-  return bareCode(typed).toUpperCase()
+  const inLink = /\/join\/(\w+)/i.exec(typed)?.[1]
+  return bareCode(inLink ?? typed).toUpperCase()
+}
+
+export function joinLink(serverUrl: string, joinCode: string): string {
+  return `${serverUrl}/join/${joinCode}`
 }

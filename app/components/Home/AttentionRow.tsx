@@ -6,10 +6,14 @@ import { AppText } from "@/components/Common/AppText"
 import { Icon, type IconShape } from "@/components/Common/Icon"
 import { Tappable } from "@/components/Common/Tappable"
 
-interface AttentionRowProps {
+export interface AttentionRowProps {
   icon: IconShape
   title: string
   detail?: string
+  /** Cuts a long detail short. */
+  oneLine?: boolean
+  /** A word or two before the chevron. */
+  note?: string
   urgent?: boolean
   onPress: () => void
 }
@@ -19,6 +23,8 @@ export function AttentionRow({
   icon,
   title,
   detail,
+  oneLine,
+  note,
   urgent,
   onPress,
 }: AttentionRowProps): ReactElement {
@@ -36,8 +42,9 @@ export function AttentionRow({
       </YStack>
       <YStack flex={1}>
         <AppText bold>{title}</AppText>
-        {detail ? <AppText>{detail}</AppText> : null}
+        {detail ? <AppText numberOfLines={oneLine ? 1 : undefined}>{detail}</AppText> : null}
       </YStack>
+      {note ? <AppText size="small">{note}</AppText> : null}
       <Icon of={ChevronRight} colour="bar" />
     </Tappable>
   )

@@ -17,6 +17,7 @@ export const homeApi = api.injectEndpoints({
     ]),
     todayPages: pagedEndpoint(build, homeRoutes.listToday, [
       "shifts",
+      "offers",
       "bookings",
       "members",
       "org",

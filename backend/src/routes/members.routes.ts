@@ -1,6 +1,7 @@
 import { memberRoutes } from "@core/contract/members"
 
-import { editMember, giveJobRoles } from "../services/members/memberChanges.service"
+import { giveJobRoles } from "../services/members/giveJobRoles.service"
+import { editMember } from "../services/members/memberChanges.service"
 import { listMembers, readMember } from "../services/members/members.service"
 import { listMemberShifts, readMemberSummary } from "../services/members/memberWork.service"
 import { type Endpoint, handle } from "./handle"

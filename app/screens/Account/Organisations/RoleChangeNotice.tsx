@@ -4,11 +4,13 @@ import { Notice } from "@/components/Common/Notice"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { roleChangeDismissed } from "@/store/workspaceSlice"
+import { noJobRoleText } from "@/utils/noJobRoleText"
 
 /** Explains why the tabs have changed. Someone who has lost access gets a whole screen for that. */
 export function RoleChangeNotice(): ReactElement | null {
   const dispatch = useAppDispatch()
-  const { orgId, orgName } = useMembership()
+  const membership = useMembership()
+  const { orgId, orgName } = membership
   const change = useAppSelector((state) => state.workspace.roleChanges[orgId])
   if (!change || change.to === "former") return null
 
@@ -22,7 +24,10 @@ export function RoleChangeNotice(): ReactElement | null {
       message: `You can send offers, approve hours and look after the team at ${orgName}.`,
     }
   } else if (change.from === "former") {
-    news = { title: "Welcome back", message: `You can be offered shifts at ${orgName} again.` }
+    news = {
+      title: "Welcome back",
+      message: noJobRoleText(membership) ?? `You can be offered shifts at ${orgName} again.`,
+    }
   }
   return <Notice {...news} onDismiss={() => dispatch(roleChangeDismissed(orgId))} />
 }

@@ -44,7 +44,7 @@ export function TeamScreen({ navigation, route }: ScreenProps<"Team">): ReactEle
     show: memberFilter.catch("all").parse(route.params?.show),
   })
   const [selecting, setSelecting] = useState(false)
-  const [sheet, setSheet] = useState<"filter" | "invite" | "give">()
+  const [sheet, setSheet] = useState<"filter" | "invite" | "give" | undefined>(route.params?.open)
   const closeSheet = (): void => setSheet(undefined)
 
   const search = useSettledText(typed.trim()) || undefined

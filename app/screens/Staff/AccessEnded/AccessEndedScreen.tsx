@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { useNavigation } from "@react-navigation/native"
 import DoorOpen from "lucide-react-native/icons/door-open"
 import UserX from "lucide-react-native/icons/user-x"
@@ -6,7 +6,9 @@ import UserX from "lucide-react-native/icons/user-x"
 import { Button } from "@/components/Common/Button"
 import { Page } from "@/components/Common/Page"
 import { StateMessage } from "@/components/Common/StateMessage"
+import { Greeting } from "@/screens/Account/Organisations/Greeting"
 import { GreetingHeader } from "@/screens/Account/Organisations/GreetingHeader"
+import { RemoveOrganisationSheet } from "@/screens/Account/Organisations/RemoveOrganisationSheet"
 import { HoursDue } from "@/screens/Staff/Home/HoursDue"
 import { useStaffHomeQuery } from "@/services/api/homeApi"
 import { useMe } from "@/services/hooks/useMe"
@@ -18,11 +20,12 @@ import { organisationChosen } from "@/store/workspaceSlice"
 export function AccessEndedScreen(): ReactElement {
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
-  const { orgId, orgName, left } = useMembership()
+  const { orgId, orgName, left, unsettled } = useMembership()
+  const [removing, setRemoving] = useState(false)
   const elsewhere = useMe().memberships.find(({ active }) => active)
   const { currentData: home, refetch } = useStaffHomeQuery({ params: { id: orgId } })
   return (
-    <Page header={<GreetingHeader />} onRefresh={refetch}>
+    <Page header={<GreetingHeader />} banner={<Greeting />} onRefresh={refetch}>
       {home && <HoursDue home={home} />}
       <StateMessage
         icon={left ? DoorOpen : UserX}
@@ -42,6 +45,10 @@ export function AccessEndedScreen(): ReactElement {
           onPress={() => navigation.navigate("Join")}
         />
       )}
+      {!unsettled && (
+        <Button kind="link" label="Remove this organisation" onPress={() => setRemoving(true)} />
+      )}
+      {removing && <RemoveOrganisationSheet onClose={() => setRemoving(false)} />}
     </Page>
   )
 }

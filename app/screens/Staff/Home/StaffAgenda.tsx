@@ -4,11 +4,10 @@ import { useNavigation } from "@react-navigation/native"
 import { Heading } from "@/components/Common/Heading"
 import { Notice } from "@/components/Common/Notice"
 import { refreshError } from "@/components/Common/queryState"
-import { Section } from "@/components/Common/Section"
 import { RoleChangeNotice } from "@/screens/Account/Organisations/RoleChangeNotice"
 import { useStaffHomeQuery } from "@/services/api/homeApi"
 import { useMembership } from "@/services/hooks/useMembership"
-import { useOrgClock } from "@/services/hooks/useOrgClock"
+import { useMinute } from "@/services/hooks/useMinute"
 
 import { HoursDue } from "./HoursDue"
 import { NextShiftCard } from "./NextShiftCard"
@@ -16,7 +15,7 @@ import { NextShiftCard } from "./NextShiftCard"
 /** What needs doing and what comes next, above the offers. */
 export function StaffAgenda(): ReactElement {
   const navigation = useNavigation()
-  const { now, today } = useOrgClock()
+  const now = useMinute()
   const query = useStaffHomeQuery({ params: { id: useMembership().orgId } })
   const { currentData: home, refetch } = query
   const next = home?.nextShift
@@ -39,14 +38,11 @@ export function StaffAgenda(): ReactElement {
       )}
       {home && <HoursDue home={home} />}
       {next && !nextHasEnded && (
-        <Section title="Next shift">
-          <NextShiftCard
-            shift={next}
-            now={now}
-            today={today}
-            onPress={() => navigation.navigate("ShiftDetail", { shiftId: next.shiftId })}
-          />
-        </Section>
+        <NextShiftCard
+          shift={next}
+          now={now}
+          onPress={() => navigation.navigate("ShiftDetail", { shiftId: next.shiftId })}
+        />
       )}
       <Heading>Offers</Heading>
     </>

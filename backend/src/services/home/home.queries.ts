@@ -8,6 +8,7 @@ import { VISIBLE_ALERTS } from "../alerts/alerts.queries"
 import { CURRENT_MEMBERS } from "../chat/chat.queries"
 import { noOtherManager } from "../members/managers.queries"
 import { IS_NEWCOMER } from "../members/members.queries"
+import { UNOFFERED } from "../offers/roleOffers.queries"
 import type { Actor } from "../shared/actor"
 import { hoursAreDue } from "../timesheets/hoursDue.queries"
 
@@ -21,6 +22,9 @@ const THINGS_LISTED = 5
 
 export const SHIFT_BRIEF = Prisma.sql`
   s.id AS "shiftId", s.title, s.address, s.date, s.start, s."end", s."startsAt", s."endsAt"`
+
+export const JOB_ROLE_NAME = Prisma.sql`
+  (SELECT name FROM "JobRole" WHERE id = s."jobRoleId") AS "jobRoleName"`
 
 const OPEN_PLACES = Prisma.sql`s.places - (
   SELECT count(*) FROM "Booking" WHERE "shiftId" = s.id AND "cancelledAt" IS NULL)`
@@ -116,6 +120,8 @@ export async function selectManagerHome(
   const onOffer = Prisma.sql`s.${inOrg} AND s.status = 'offered' AND s."endsAt" > ${now}`
   const sent = Prisma.sql`s.${inOrg} AND s.status IN ('offered', 'filled')`
   const soonestFew = Prisma.sql`ORDER BY s."startsAt", s.id LIMIT ${THINGS_LISTED}`
+  const afterToday = Prisma.sql`s."startsAt" >= ${dayBounds(dateIn(now, timezone), timezone).endsAt}`
+  const unoffered = Prisma.sql`"Shift" s WHERE ${onOffer} AND ${afterToday} AND ${UNOFFERED}`
   const toReview = Prisma.sql`
     "Timesheet" WHERE ${inOrg} AND status = 'submitted'
       AND ("userId" <> ${userId}::uuid OR ${noOtherManager(orgId, userId)})`
@@ -137,7 +143,7 @@ export async function selectManagerHome(
     ORDER BY s."startsAt", s.id, b."cannotAttendAt"`
   const nextStart = Prisma.sql`
     SELECT json_build_object('date', s.date, 'start', s.start) FROM "Shift" s
-    WHERE ${sent} AND s."startsAt" >= ${dayBounds(dateIn(now, timezone), timezone).endsAt}
+    WHERE ${sent} AND ${afterToday}
     ORDER BY s."startsAt" LIMIT 1`
 
   const home = await selectOne<ManagerHome>(
@@ -150,6 +156,9 @@ export async function selectManagerHome(
       ${listOf(Prisma.sql`SELECT ${SHIFT_BRIEF}, replies.available FROM ${toConfirm} ${soonestFew}`)}
         AS "teamsToConfirm",
       ${countOf(toConfirm)} AS "teamsToConfirmCount",
+      ${listOf(Prisma.sql`SELECT ${SHIFT_BRIEF}, ${JOB_ROLE_NAME} FROM ${unoffered} ${soonestFew}`)}
+        AS unoffered,
+      ${countOf(unoffered)} AS "unofferedCount",
       ${offersToAnswer(Prisma.sql`${userId}::uuid`, now)} AS "ownOffers",
       ${countOf(owingHours(viewer, now))} AS "ownHoursDue",
       (${nextStart}) AS "nextStart",
@@ -158,6 +167,7 @@ export async function selectManagerHome(
   return {
     ...home,
     cannotAttend: home.cannotAttend.map(withDates),
+    unoffered: home.unoffered.map(withDates),
     teamsToConfirm: home.teamsToConfirm.map(withDates),
   }
 }

@@ -4,9 +4,10 @@ import type { todayShift } from "@core/contract/home"
 import { MAX_SHIFT_MS, type Span } from "@core/rules/time"
 
 import type { Tx } from "../../database/client"
+import { UNOFFERED } from "../offers/roleOffers.queries"
 import { MEMBER_NAME_UNLESS_DELETED } from "../shared/names"
 import { BY_START, nextRows, type PageRequest } from "../shared/paging"
-import { SHIFT_BRIEF } from "./home.queries"
+import { JOB_ROLE_NAME, SHIFT_BRIEF } from "./home.queries"
 
 export type TodayShift = z.input<typeof todayShift>
 
@@ -19,8 +20,8 @@ export function selectShiftsDuring(
   // A shift has a maximum length, which limits how far back the index must be read.
   const earliestStart = new Date(day.startsAt.getTime() - MAX_SHIFT_MS)
   return db.$queryRaw`
-    SELECT ${SHIFT_BRIEF}, s.places, s.timezone, r.name AS "jobRoleName"
-    FROM "Shift" s JOIN "JobRole" r ON r.id = s."jobRoleId"
+    SELECT ${SHIFT_BRIEF}, s.places, s.timezone, ${JOB_ROLE_NAME}, ${UNOFFERED} AS unoffered
+    FROM "Shift" s
     WHERE s."orgId" = ${orgId}::uuid AND s.status NOT IN ('draft', 'cancelled')
       AND s."startsAt" > ${earliestStart} AND s."startsAt" < ${day.endsAt}
       AND s."endsAt" > ${day.startsAt}

@@ -25,7 +25,8 @@ export async function listToday(
       .filter(({ shiftId }) => shiftId === shift.shiftId)
       .map((person) => ({ ...person, name: publicName(person.name) }))
     const openPlaces = hasEnded(shift, now) ? 0 : shift.places - booked.length
-    return { ...shift, booked, filled: booked.length, openPlaces }
+    const unoffered = shift.unoffered && openPlaces > 0
+    return { ...shift, booked, filled: booked.length, openPlaces, unoffered }
   })
   return { items: shifts, nextCursor }
 }

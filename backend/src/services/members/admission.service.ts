@@ -4,11 +4,14 @@ import type { Tx } from "../../database/client"
 import { forbidden, type Refusal } from "../../refusal"
 import { lockAccount, saveProfile } from "../account/account.service"
 import { raiseAlerts } from "../alerts/alerts.service"
+import { recordHistory } from "../history/history.service"
+import { offerOpenShifts } from "../offers/roleOffers.service"
 import type { Actor } from "../shared/actor"
 import { announceMembership } from "./departure.service"
 import { lockTeam } from "./memberLocks.queries"
 import { nameMember } from "./memberNames.service"
 import { payrollIdHolder } from "./members.service"
+import { admissionLine } from "./memberWording"
 
 export function deactivatedRefusal(orgName: string): Refusal {
   return forbidden("deactivated", `Ask a manager at ${orgName} to reactivate you`)
@@ -55,11 +58,18 @@ export async function admitMember(tx: Tx, now: Date, admission: Admission): Prom
     : (admission.payrollId ?? held?.payrollId)
   const payrollId = wantedId && !(await payrollIdHolder(tx, admission, wantedId)) ? wantedId : null
 
-  if (held?.active) {
-    if (jobRoles.length === held.jobRoles.length && payrollId === held.payrollId) return
-    await tx.membership.update({ where, data: { jobRoles, payrollId } })
+  const gained = given.filter(({ id }) => !held?.jobRoles.includes(id)).map(({ name }) => name)
+  const finish = async (verb: string): Promise<void> => {
+    const text = admissionLine(verb, gained, payrollId === held?.payrollId ? null : payrollId)
+    await recordHistory(tx, now, [{ orgId, actorId: userId, aboutUserId: userId, text }])
     await announceMembership(tx, orgId, userId)
-    return
+    if (gained.length > 0) await offerOpenShifts(tx, now, { orgId, userIds: [userId] })
+  }
+
+  if (held?.active) {
+    if (gained.length === 0 && payrollId === held.payrollId) return
+    await tx.membership.update({ where, data: { jobRoles, payrollId } })
+    return finish("Accepted an invitation")
   }
 
   const fresh = {
@@ -74,7 +84,7 @@ export async function admitMember(tx: Tx, now: Date, admission: Admission): Prom
   await tx.membership.upsert({ where, create: { orgId, userId, ...fresh }, update: fresh })
   await nameMember(tx, admission, admission.name || held?.name || account.name)
   const { displayName } = await tx.membership.findUniqueOrThrow({ where })
-  await announceMembership(tx, orgId, userId)
+  await finish(held ? "Joined again" : "Joined")
   await raiseAlerts(tx, now, {
     orgId,
     to: "managers",

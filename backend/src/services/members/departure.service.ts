@@ -8,6 +8,7 @@ import { announce } from "../../realtime/signals"
 import { conflict } from "../../refusal"
 import { raiseAlerts } from "../alerts/alerts.service"
 import { closeChats } from "../chat/chatRelease.service"
+import { recordHistory } from "../history/history.service"
 import type { Caller } from "../shared/caller.service"
 import { transact } from "../shared/transaction"
 import { type Departure, releaseWork } from "../shifts/release.service"
@@ -51,6 +52,8 @@ export function leave(ctx: Context, { userId }: Caller, orgId: string): Promise<
     // Someone deactivated a moment ago must not become a leaver, who may rejoin by code.
     const held = await tx.membership.findFirst({ where: { orgId, userId, active: true } })
     if (!held) return
+    const text = "Left the organisation"
+    await recordHistory(tx, now, [{ orgId, actorId: userId, aboutUserId: userId, text }])
     await depart(tx, now, { orgId, userId, why: "left" })
     if (held.role === "manager") await assertManagerRemains(tx, orgId)
     await raiseAlerts(tx, now, {

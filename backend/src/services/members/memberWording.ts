@@ -37,3 +37,41 @@ export function jobRolesTakenText(names: string[], source: Source): string {
 export function renamedText(name: string, source: Source): string {
   return `Your name at ${source.orgName} was changed to ${isolate(name)}${by(source)}`
 }
+
+// History's lines. `{person}` stands for the member, and the actor's name is shown beside each.
+
+export function roleChangeLine(from: EffectiveRole, to: EffectiveRole): string {
+  if (to === "former") return "Deactivated {person}"
+  if (from === "former") return `Reactivated {person} as ${roleInWords(to)}`
+  return `Changed {person} from ${from} to ${to}`
+}
+
+function jobRolesInWords(names: string[]): string {
+  return `the job role${names.length === 1 ? "" : "s"} ${listed(names)}`
+}
+
+export function jobRolesGivenLine(names: string[]): string {
+  return `Gave {person} ${jobRolesInWords(names)}`
+}
+
+export function jobRolesTakenLine(names: string[]): string {
+  return `Took {person} out of ${jobRolesInWords(names)}`
+}
+
+export function detailChangeLine(
+  detail: "name" | "payroll ID",
+  from: string | null,
+  to: string | null,
+): string {
+  if (!from) return `Set {person}'s ${detail} to ${isolate(to ?? "")}`
+  if (!to) return `Removed {person}'s ${detail}, ${isolate(from)}`
+  return `Changed {person}'s ${detail} from ${isolate(from)} to ${isolate(to)}`
+}
+
+export function admissionLine(verb: string, jobRoles: string[], payrollId: string | null): string {
+  const gained = [
+    jobRoles.length > 0 ? jobRolesInWords(jobRoles) : [],
+    payrollId ? `the payroll ID ${isolate(payrollId)}` : [],
+  ].flat()
+  return gained.length > 0 ? `${verb}, with ${listed(gained)}` : verb
+}

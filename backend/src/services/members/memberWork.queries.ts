@@ -10,7 +10,7 @@ import {
 import { DAY_MS, MAX_SHIFT_MS } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
-import { SHIFT_BRIEF } from "../home/home.queries"
+import { JOB_ROLE_NAME, SHIFT_BRIEF } from "../home/home.queries"
 import type { Actor } from "../shared/actor"
 import { nextRows, type PageRequest } from "../shared/paging"
 import { hoursAreDue } from "../timesheets/hoursDue.queries"
@@ -59,8 +59,7 @@ export function selectMemberShifts(
 ): Promise<MemberShiftRow[]> {
   const order = show === "coming" ? "ASC" : "DESC"
   return db.$queryRaw`
-    SELECT ${SHIFT_BRIEF}, b.id AS "bookingId",
-      (SELECT name FROM "JobRole" WHERE id = s."jobRoleId") AS "jobRoleName",
+    SELECT ${SHIFT_BRIEF}, b.id AS "bookingId", ${JOB_ROLE_NAME},
       b."cannotAttendAt" IS NOT NULL AS "cannotAttend", b."didNotWorkAt" IS NOT NULL AS "didNotWork",
       b."startsAt" AS "bookedFrom",
       (SELECT json_build_object('id', t.id, 'status', t.status, 'paidMinutes', ${PAID_MINUTES})

@@ -47,17 +47,15 @@ export function selectMembers(
     WHERE ${Prisma.join(conditions, " AND ")} ${nextRows({ cursor, limit }, BY_NAME)}`
 }
 
-/** Adds job roles to thousands of members in one statement, and returns those who gained any. */
-export function addJobRolesToMany(
+/** Adds job roles to thousands of members in one statement. */
+export async function addJobRolesToMany(
   tx: Tx,
   orgId: string,
   userIds: string[],
   jobRoles: string[],
-): Promise<{ userId: string; active: boolean }[]> {
-  return tx.$queryRaw`
+): Promise<void> {
+  await tx.$executeRaw`
     UPDATE "Membership"
     SET "jobRoles" = ARRAY(SELECT DISTINCT unnest("jobRoles" || ${jobRoles}::uuid[]))
-    WHERE "orgId" = ${orgId}::uuid AND "userId" = ANY (${userIds}::uuid[])
-      AND NOT "jobRoles" @> ${jobRoles}::uuid[]
-    RETURNING "userId", active`
+    WHERE "orgId" = ${orgId}::uuid AND "userId" = ANY (${userIds}::uuid[])`
 }

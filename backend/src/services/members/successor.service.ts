@@ -7,6 +7,7 @@ import { OperatorError } from "../../operatorError"
 import { lockAccount } from "../account/account.service"
 import { raiseAlerts } from "../alerts/alerts.service"
 import { syncManagersLines } from "../chat/chatRelease.service"
+import { recordHistory } from "../history/history.service"
 import { transact } from "../shared/transaction"
 import { announceMembership } from "./departure.service"
 import { lockTeam } from "./memberLocks.queries"
@@ -43,6 +44,8 @@ export async function appointManager(
       update: manager,
     })
     await nameMember(tx, ids, held.name || name)
+    const text = "The server's operator made {person} a manager"
+    await recordHistory(tx, now, [{ orgId: org.id, actorId: null, aboutUserId: user.id, text }])
     await syncManagersLines(tx, org.id)
     await raiseAlerts(tx, now, {
       orgId: org.id,

@@ -12,6 +12,7 @@ import type { Tx } from "../../database/client"
 import { announce } from "../../realtime/signals"
 import { forbidden } from "../../refusal"
 import { lockAccount } from "../account/account.service"
+import { recordHistory } from "../history/history.service"
 import { nameMember } from "../members/memberNames.service"
 import { type Limit, spend } from "../shared/limits"
 import { cursorKey, type PageRequest, readCursor, toPage } from "../shared/paging"
@@ -69,6 +70,8 @@ export async function createOrg(
         data: { orgId: id, userId, role: "manager", joinedAt: now },
       })
       await nameMember(tx, { orgId: id, userId }, name)
+      const text = "Created the organisation"
+      await recordHistory(tx, now, [{ orgId: id, actorId: userId, aboutUserId: userId, text }])
       await announce(tx, { topics: ["me"], userIds: [userId] })
     } else {
       // A repeat can come long after, and its reply holds the join code, so check the role again.

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from "react"
+import { useWindowDimensions } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { XStack, YStack } from "tamagui"
+
+import { AppText } from "@/components/Common/AppText"
+import { Heading } from "@/components/Common/Heading"
+import { barText, CONTENT_WIDTH, SPACE } from "@/tamagui.config"
+
+/** Narrower or shorter than this, the greeting is drawn smaller. */
+const ROOMY = { width: 360, height: 640 }
+
+interface GreetingPanelProps {
+  greeting: string
+  date: string
+  /** Sits beside the greeting. */
+  aside?: ReactNode
+}
+
+/**
+ * The lower half of a home's header. It is the first thing in the page's scrolling column, so the
+ * header shrinks as the page scrolls, and nothing ever moves under a finger.
+ */
+export function GreetingPanel({ greeting, date, aside }: GreetingPanelProps): ReactElement {
+  const { width, height } = useWindowDimensions()
+  const { left, right } = useSafeAreaInsets()
+  const roomy = width >= ROOMY.width && height >= ROOMY.height
+  const toEdge = SPACE.lg + Math.max(0, (width - left - right - CONTENT_WIDTH) / 2)
+  return (
+    <XStack
+      marginTop={-SPACE.lg}
+      marginHorizontal={-toEdge}
+      paddingHorizontal={toEdge}
+      paddingBottom={roomy ? "$lg" : "$sm"}
+      alignItems="center"
+      gap="$sm"
+      backgroundColor="$bar"
+      borderBottomLeftRadius="$xl"
+      borderBottomRightRadius="$xl"
+    >
+      <YStack flex={1}>
+        <Heading level={1} size={roomy ? "display" : "large"} tone="inverse" numberOfLines={1}>
+          {greeting}
+        </Heading>
+        <AppText tone="inverse" {...barText(14, 20)}>
+          {date}
+        </AppText>
+      </YStack>
+      {aside}
+    </XStack>
+  )
+}
