@@ -1,4 +1,5 @@
 import { DetailsScreen } from "@/screens/Account/Details/DetailsScreen"
+import { JoinConfirmationScreen } from "@/screens/Account/Join/JoinConfirmationScreen"
 import { JoinScreen } from "@/screens/Account/Join/JoinScreen"
 import { MemberScreen } from "@/screens/Manager/Member/MemberScreen"
 import { TeamScreen } from "@/screens/Manager/Team/TeamScreen"
@@ -8,6 +9,7 @@ import { MEMBERS, type ScreenList, SIGNED_IN } from "./screenList"
 
 export type TeamParams = {
   Join: undefined
+  JoinConfirmation: { joinCode: string }
   Details: undefined
   Availability: undefined
   Team: { show?: string; open?: "invite" } | undefined
@@ -16,6 +18,12 @@ export type TeamParams = {
 
 export const TEAM_SCREENS: ScreenList<TeamParams> = {
   Join: { path: "join", title: "Join organisation", audiences: SIGNED_IN, component: JoinScreen },
+  JoinConfirmation: {
+    path: "join/:joinCode",
+    title: "Join organisation",
+    audiences: SIGNED_IN,
+    component: JoinConfirmationScreen,
+  },
   Details: {
     path: "profile/details",
     title: "Your details",

@@ -5,7 +5,7 @@ export function noJobRoleText({ orgName, jobRoles, hasJobRoleInUse }: Membership
   if (jobRoles.length === 0) {
     return `You have no job role yet. Offers start once a manager at ${orgName} gives you one.`
   }
-  if (hasJobRoleInUse !== false) return null
+  if (hasJobRoleInUse) return null
   const roles = jobRoles.length === 1 ? "job role" : "job roles"
   return `${orgName} no longer uses your ${roles}. Offers start again once a manager gives you another.`
 }

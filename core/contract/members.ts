@@ -158,12 +158,12 @@ export const membership = z.object({
   /** They left by choice. It stays listed only while they have hours to settle there. */
   left: z.boolean(),
   /** They were deactivated and have removed it. It is listed only while they have hours to settle. */
-  hidden: z.boolean().optional(),
+  hidden: z.boolean(),
   /** A former member, or a manager with no job role, still has a booking or unapproved hours there. */
   unsettled: z.boolean(),
   /** What the organisation calls them. */
-  knownAs: z.string().optional(),
+  knownAs: z.string(),
   /** They hold a job role that is not archived, so new shifts can be offered to them. */
-  hasJobRoleInUse: z.boolean().optional(),
+  hasJobRoleInUse: z.boolean(),
 })
 export type Membership = z.output<typeof membership>

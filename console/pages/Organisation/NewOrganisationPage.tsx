@@ -1,18 +1,22 @@
 import type { ReactElement } from "react"
 import { zodResolver } from "@hookform/resolvers/zod"
+import Lock from "lucide-react-native/icons/lock"
 import { FormProvider, useForm } from "react-hook-form"
 import { YStack } from "tamagui"
 
 import { Button } from "@/components/Common/Button"
 import { Notice } from "@/components/Common/Notice"
+import { QueryView } from "@/components/Common/QueryView"
+import { StateMessage } from "@/components/Common/StateMessage"
 import { TextField } from "@/components/Common/TextField"
 import { useEditMeMutation } from "@/services/api/accountApi"
 import { callRoute } from "@/services/api/client"
+import { useNewOrgRuleQuery } from "@/services/api/orgsApi"
 import { useMe } from "@/services/hooks/useMe"
 import { useAppDispatch } from "@/store/hooks"
 import { meReceived } from "@/store/workspaceSlice"
 import { accountRoutes } from "@core/contract/account"
-import { orgFields } from "@core/contract/orgs"
+import { NEW_ORGS_CLOSED, orgFields } from "@core/contract/orgs"
 import { personName } from "@core/contract/personFields"
 
 import { FormRefusal } from "../../components/FormRefusal"
@@ -25,7 +29,7 @@ import { zoneOfThisComputer } from "./regions"
 
 const fields = orgFields.extend({ ownName: personName })
 
-export function NewOrganisationPage(): ReactElement {
+function NewOrganisationForm(): ReactElement {
   const dispatch = useAppDispatch()
   const { user, memberships } = useMe()
   const { amend } = useAddress()
@@ -77,5 +81,25 @@ export function NewOrganisationPage(): ReactElement {
       <FormRefusal errors={errors} />
       <Button compact label="Create organisation" busy={isSubmitting} onPress={submitOnce} />
     </YStack>
+  )
+}
+
+export function NewOrganisationPage(): ReactElement {
+  const rule = useNewOrgRuleQuery({})
+  return (
+    <QueryView query={rule}>
+      {({ allowed }) =>
+        allowed ? (
+          <NewOrganisationForm />
+        ) : (
+          <StateMessage
+            icon={Lock}
+            title="Ask a manager to bring you in"
+            hint={NEW_ORGS_CLOSED}
+            action={{ label: "Enter a join code", onPress: () => window.location.assign("/join") }}
+          />
+        )
+      }
+    </QueryView>
   )
 }

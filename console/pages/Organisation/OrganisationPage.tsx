@@ -24,7 +24,7 @@ export function OrganisationPage(): ReactElement {
             <SettingsForm org={org} />
           </YStack>
           <YStack flexGrow={2} flexShrink={1} flexBasis={320} maxWidth={420} gap="$lg">
-            <JoinCodeCard joinCode={org.joinCode} />
+            <JoinCodeCard org={org} />
             {roles?.length === 0 && (
               <Notice
                 title="Next, add your job roles"

@@ -12,19 +12,34 @@ import type { ScreenProps } from "@/screens/ScreenProps"
 import { UnsavedGuard } from "@/screens/UnsavedGuard"
 import { useEditMeMutation } from "@/services/api/accountApi"
 import { useMe } from "@/services/hooks/useMe"
+import { useMembership } from "@/services/hooks/useMembership"
+import { changedOnly } from "@/utils/changedOnly"
+import type { Membership } from "@core/contract/members"
 import { personName, phoneNumber } from "@core/contract/personFields"
+import { can } from "@core/rules/permissions"
+import { isolate } from "@core/rules/text"
 
 const detailsForm = z.object({ name: personName, phone: phoneNumber })
 
+function nameHint(membership: Membership): string {
+  const how = can(membership, "team.manage")
+    ? "You can change that in Team."
+    : "A manager can change that."
+  return `${membership.orgName} lists and pays you as ${isolate(membership.knownAs)}. ${how}`
+}
+
 export function DetailsScreen({ navigation }: ScreenProps<"Details">): ReactElement {
   const { user } = useMe()
+  const membership = useMembership()
   const [save, saving] = useEditMeMutation()
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(detailsForm),
-    defaultValues: { name: user.name, phone: user.phone ?? "" },
+    values: { name: user.name, phone: user.phone ?? "" },
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   })
-  const submit = handleSubmit(async (body) => {
-    if ((await save({ body })).error) return
+  const { isDirty, isSubmitting, dirtyFields } = formState
+  const submit = handleSubmit(async (values) => {
+    if ((await save({ body: changedOnly(values, dirtyFields) })).error) return
     showToast("Details saved")
     navigation.goBack()
   })
@@ -34,6 +49,7 @@ export function DetailsScreen({ navigation }: ScreenProps<"Details">): ReactElem
         control={control}
         name="name"
         label="Name"
+        hint={user.name ? nameHint(membership) : undefined}
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="next"
@@ -50,7 +66,7 @@ export function DetailsScreen({ navigation }: ScreenProps<"Details">): ReactElem
       />
       <FailureNotice error={saving.error} />
       <Button label="Save" busy={saving.isLoading} onPress={() => void submit()} />
-      <UnsavedGuard when={formState.isDirty && !formState.isSubmitting} />
+      <UnsavedGuard when={isDirty && !isSubmitting} />
     </Page>
   )
 }

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { zodResolver } from "@hookform/resolvers/zod"
+import { skipToken } from "@reduxjs/toolkit/query"
 import Building from "lucide-react-native/icons/building"
 import LogOut from "lucide-react-native/icons/log-out"
 import Trash from "lucide-react-native/icons/trash"
@@ -15,7 +16,7 @@ import { TextField } from "@/components/Common/TextField"
 import { Welcome } from "@/components/SignIn/Welcome"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { asFailure } from "@/services/api/failure"
-import { usePreviewJoinMutation } from "@/services/api/orgsApi"
+import { useNewOrgRuleQuery, usePreviewJoinMutation } from "@/services/api/orgsApi"
 import { useHandOff } from "@/services/hooks/useHandOff"
 import { useMe } from "@/services/hooks/useMe"
 import { useAppDispatch } from "@/store/hooks"
@@ -23,30 +24,31 @@ import { signOut } from "@/store/sessionThunks"
 import { FONTS, textLength } from "@/tamagui.config"
 import { orgRoutes } from "@core/contract/orgs"
 
-import { JoinConfirmation } from "./JoinConfirmation"
+import { isAboutTheCode } from "./joinRefusal"
 
 export function JoinScreen({ navigation }: ScreenProps<"Join">): ReactElement {
   const dispatch = useAppDispatch()
   const { user, memberships } = useMe()
   const { openConsole } = useHandOff()
   const [preview, previewing] = usePreviewJoinMutation()
-  const [found, setFound] = useState<{ joinCode: string; orgName: string }>()
+  const newOrgRule = useNewOrgRuleQuery(memberships.length === 0 ? {} : skipToken)
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(orgRoutes.previewJoin.body),
     defaultValues: { joinCode: "" },
   })
   const submit = handleSubmit(async (body) => {
     const { data } = await preview({ body })
-    if (data) setFound({ ...body, ...data })
+    if (data) navigation.navigate("JoinConfirmation", body)
   })
 
-  if (found) return <JoinConfirmation {...found} onWrongOne={() => setFound(undefined)} />
-
   const failure = previewing.error && asFailure(previewing.error)
-  const aboutTheCode = failure?.kind === "refused" && failure.status !== 429
+  const aboutTheCode = failure && isAboutTheCode(failure)
   return (
     <Page>
-      <Welcome title="Join your team" intro="Ask your manager for the 8-character code." />
+      <Welcome
+        title="Join your team"
+        intro="Ask your manager for the 8-character code, or open the link that they sent."
+      />
       <TextField
         control={control}
         name="joinCode"
@@ -73,12 +75,14 @@ export function JoinScreen({ navigation }: ScreenProps<"Join">): ReactElement {
       {memberships.length === 0 && (
         <YStack flexGrow={1} justifyContent="flex-end" paddingTop="$lg">
           <RowGroup>
-            <MenuRow
-              icon={Building}
-              label="Setting up an organisation?"
-              value="Create it in the web app"
-              onPress={openConsole}
-            />
+            {newOrgRule.currentData?.allowed && (
+              <MenuRow
+                icon={Building}
+                label="Setting up an organisation?"
+                value="Create it in the web app"
+                onPress={openConsole}
+              />
+            )}
             <MenuRow
               icon={LogOut}
               label="Sign out"

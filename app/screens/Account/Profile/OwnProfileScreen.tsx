@@ -19,21 +19,26 @@ import { FailureNotice } from "@/components/Common/FailureNotice"
 import { IconButton } from "@/components/Common/IconButton"
 import { MenuRow } from "@/components/Common/MenuRow"
 import { Page } from "@/components/Common/Page"
+import { PrivacyLink } from "@/components/Common/PrivacyLink"
 import { RowGroup } from "@/components/Common/RowGroup"
 import { Section } from "@/components/Common/Section"
 import { SwitchRow } from "@/components/Common/SwitchRow"
 import { ProfileCard } from "@/components/Team/ProfileCard"
+import { LastManagerSheet } from "@/screens/Account/Organisations/LastManagerSheet"
 import { OrganisationSheet } from "@/screens/Account/Organisations/OrganisationSheet"
+import { RemoveOrganisationSheet } from "@/screens/Account/Organisations/RemoveOrganisationSheet"
+import { HistoryList } from "@/screens/History/HistoryList"
 import { useEditMeMutation, useReadMeQuery } from "@/services/api/accountApi"
 import { useCan } from "@/services/hooks/useCan"
 import { useHandOff } from "@/services/hooks/useHandOff"
+import { useIsLastManager } from "@/services/hooks/useIsLastManager"
 import { useMe } from "@/services/hooks/useMe"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { signOut } from "@/store/sessionThunks"
-import { myWorkSwitched, selectSide } from "@/store/workspaceSlice"
+import { moved, myWorkSwitched, selectSide } from "@/store/workspaceSlice"
 import { hasOwnWork } from "@core/rules/permissions"
-import { shownName } from "@core/rules/text"
+import { isolate, shownName } from "@core/rules/text"
 
 import { LeaveSheet } from "./LeaveSheet"
 
@@ -44,8 +49,13 @@ function WorkSection(): ReactElement {
   const can = useCan()
   const { openConsole } = useHandOff()
   const managing = useAppSelector(selectSide) === "manager"
-  const [sheet, setSheet] = useState<"organisations" | "leave">()
+  const isLastManager = useIsLastManager()
+  const [sheet, setSheet] = useState<"organisations" | "leave" | "remove">()
   const close = (): void => setSheet(undefined)
+  const openTeam = (): void =>
+    void dispatch(
+      moved({ orgId: membership.orgId, myWork: false, destination: { screen: "Team" } }),
+    )
   return (
     <Section title="Work">
       <RowGroup>
@@ -90,9 +100,20 @@ function WorkSection(): ReactElement {
         {can("org.leave") && (
           <MenuRow icon={DoorOpen} label="Leave organisation" onPress={() => setSheet("leave")} />
         )}
+        {!membership.active && !membership.unsettled && (
+          <MenuRow
+            icon={DoorOpen}
+            label="Remove this organisation"
+            onPress={() => setSheet("remove")}
+          />
+        )}
       </RowGroup>
       <OrganisationSheet open={sheet === "organisations"} onClose={close} />
-      {sheet === "leave" && <LeaveSheet onClose={close} />}
+      {sheet === "leave" && isLastManager && (
+        <LastManagerSheet onOpenTeam={openTeam} onClose={close} />
+      )}
+      {sheet === "leave" && !isLastManager && <LeaveSheet onClose={close} />}
+      {sheet === "remove" && <RemoveOrganisationSheet onClose={close} />}
     </Section>
   )
 }
@@ -133,6 +154,8 @@ export function OwnProfileScreen(): ReactElement {
   const navigation = useNavigation()
   const { user } = useMe()
   const membership = useMembership()
+  const { knownAs, orgName } = membership
+  const name = shownName(user.name)
   const { refetch } = useReadMeQuery({})
   const edit = (): void => navigation.navigate("Details")
   return (
@@ -140,7 +163,11 @@ export function OwnProfileScreen(): ReactElement {
       onRefresh={refetch}
       action={<IconButton icon={Pencil} colour="onBar" label="Edit your details" onPress={edit} />}
     >
-      <ProfileCard name={shownName(user.name)} membership={membership}>
+      <ProfileCard
+        name={name}
+        note={knownAs === name ? undefined : `${isolate(knownAs)} at ${orgName}`}
+        membership={membership}
+      >
         <MenuRow icon={Phone} label="Phone" value={user.phone ?? "Add a number"} onPress={edit} />
         <MenuRow
           icon={Mail}
@@ -156,6 +183,8 @@ export function OwnProfileScreen(): ReactElement {
       </ProfileCard>
       <WorkSection />
       <AccountSection />
+      <HistoryList subject="member" id={user.id} />
+      <PrivacyLink />
     </Page>
   )
 }

@@ -4,17 +4,22 @@ import ShieldOff from "lucide-react-native/icons/shield-off"
 import UserCheck from "lucide-react-native/icons/user-check"
 import UserX from "lucide-react-native/icons/user-x"
 
+import { AppText } from "@/components/Common/AppText"
+import { ChoiceChips } from "@/components/Common/ChoiceChips"
 import { ConfirmSheet } from "@/components/Common/ConfirmSheet"
 import type { IconShape } from "@/components/Common/Icon"
 import { MenuRow } from "@/components/Common/MenuRow"
 import { RowGroup } from "@/components/Common/RowGroup"
 import { Section } from "@/components/Common/Section"
 import { showToast } from "@/components/Common/Toasts"
-import { useEditMemberMutation } from "@/services/api/membersApi"
+import { LastManagerSheet } from "@/screens/Account/Organisations/LastManagerSheet"
+import { useIsLastManager } from "@/services/hooks/useIsLastManager"
 import { useMe } from "@/services/hooks/useMe"
 import type { Member } from "@core/contract/members"
-import { type EffectiveRole, effectiveRoleOf } from "@core/rules/permissions"
-import { shownName } from "@core/rules/text"
+import { type EffectiveRole, effectiveRoleOf, type Role } from "@core/rules/permissions"
+import { counted, isolate } from "@core/rules/text"
+
+import { useEditMember } from "./useEditMember"
 
 interface Change {
   from: EffectiveRole[]
@@ -27,6 +32,8 @@ interface Change {
   done: string
 }
 
+const MANAGER_RIGHTS = "send offers, approve hours, see everyone's pay and change the team"
+
 const CHANGES: Change[] = [
   {
     from: ["staff"],
@@ -34,8 +41,7 @@ const CHANGES: Change[] = [
     icon: ShieldCheck,
     body: { role: "manager" },
     question: (who) => `Make ${who} a manager?`,
-    effect: (they) =>
-      `${they} will be able to send offers, approve hours, see everyone's pay and change the team.`,
+    effect: (they) => `${they} will be able to ${MANAGER_RIGHTS}.`,
     done: "is now a manager",
   },
   {
@@ -65,30 +71,45 @@ const CHANGES: Change[] = [
     icon: UserCheck,
     body: { active: true },
     question: (who) => `Reactivate ${who}?`,
-    effect: (they) =>
-      `${they} get the same role and job roles back. Bookings that were freed do not return.`,
+    effect: (they) => `${they} get their job roles back. Bookings that were freed do not return.`,
     done: "is active again",
   },
 ]
 
+const RETURN_AS: { value: Role; label: string }[] = [
+  { value: "staff", label: "Staff" },
+  { value: "manager", label: "Manager" },
+]
+
 interface MemberAccessProps {
   member: Member
+  comingShifts: number
+  onOpenTeam: () => void
 }
 
 /** Promotes, demotes, deactivates and reactivates, each after saying what will follow. */
-export function MemberAccess({ member }: MemberAccessProps): ReactElement {
+export function MemberAccess({
+  member,
+  comingShifts,
+  onOpenTeam,
+}: MemberAccessProps): ReactElement {
   const isMe = useMe().user.id === member.userId
-  const [edit, editing] = useEditMemberMutation()
+  const isLastManager = useIsLastManager() && isMe
+  const { save, busy, error, reset } = useEditMember(member)
   const [asked, setAsked] = useState<Change>()
-  const name = shownName(member.name)
+  const [returnAs, setReturnAs] = useState<Role>("staff")
+  const name = isolate(member.displayName)
+  const wasManager = !member.active && member.role === "manager"
 
   function close(): void {
     setAsked(undefined)
-    editing.reset()
+    setReturnAs("staff")
+    reset()
   }
 
   async function confirm({ body, done }: Change): Promise<void> {
-    if ((await edit({ params: { id: member.orgId, userId: member.userId }, body })).error) return
+    // A reactivation names the role, so that a manager's rights never come back unasked.
+    if (!(await save(body.active ? { ...body, role: returnAs } : body))) return
     close()
     if (!isMe) showToast(`${name} ${done}`)
   }
@@ -106,18 +127,38 @@ export function MemberAccess({ member }: MemberAccessProps): ReactElement {
           />
         ))}
       </RowGroup>
-      {asked && (
+      {asked && isLastManager && <LastManagerSheet onOpenTeam={onOpenTeam} onClose={close} />}
+      {asked && !isLastManager && (
         <ConfirmSheet
           open
           danger={asked.danger}
           title={asked.question(isMe ? "yourself" : name)}
           message={asked.effect(isMe ? "You" : "They")}
-          confirmLabel={asked.label}
-          busy={editing.isLoading}
-          error={editing.error}
+          confirmLabel={wasManager ? `${asked.label} as ${returnAs}` : asked.label}
+          busy={busy}
+          error={error}
           onConfirm={() => void confirm(asked)}
           onClose={close}
-        />
+        >
+          {asked.body.active === false && comingShifts > 0 && (
+            <AppText bold>
+              {isMe ? "You" : "They"} are booked on {counted(comingShifts, "shift")}.
+            </AppText>
+          )}
+          {wasManager && (
+            <>
+              <AppText size="large">
+                They were a manager. As one, they could again {MANAGER_RIGHTS}.
+              </AppText>
+              <ChoiceChips
+                label="Bring them back as"
+                options={RETURN_AS}
+                value={returnAs}
+                onChange={setReturnAs}
+              />
+            </>
+          )}
+        </ConfirmSheet>
       )}
     </Section>
   )

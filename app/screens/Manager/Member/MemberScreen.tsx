@@ -1,52 +1,18 @@
 import type { ReactElement } from "react"
-import Mail from "lucide-react-native/icons/mail"
-import Phone from "lucide-react-native/icons/phone"
 
-import { MenuRow } from "@/components/Common/MenuRow"
-import { Page } from "@/components/Common/Page"
-import { QueryView } from "@/components/Common/QueryView"
-import { ProfileCard } from "@/components/Team/ProfileCard"
 import type { ScreenProps } from "@/screens/ScreenProps"
-import { useReadMemberQuery } from "@/services/api/membersApi"
-import { useHandOff } from "@/services/hooks/useHandOff"
-import { useMembership } from "@/services/hooks/useMembership"
-import { shownName } from "@core/rules/text"
+import { UnsavedGuard } from "@/screens/UnsavedGuard"
 
-import { MemberAccess } from "./MemberAccess"
-import { MemberJobRoles } from "./MemberJobRoles"
+import { MemberPanel } from "./MemberPanel"
 
-export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
-  const { call, email } = useHandOff()
-  const query = useReadMemberQuery({
-    params: { id: useMembership().orgId, userId: route.params.userId },
-  })
+export function MemberScreen({ navigation, route }: ScreenProps<"Member">): ReactElement {
   return (
-    <Page onRefresh={query.refetch}>
-      <QueryView query={query}>
-        {(member) => {
-          const { phone } = member
-          return (
-            <>
-              <ProfileCard name={shownName(member.name)} membership={member}>
-                <MenuRow
-                  icon={Phone}
-                  label="Phone"
-                  value={phone ?? "Not given"}
-                  onPress={phone ? () => call(phone) : undefined}
-                />
-                <MenuRow
-                  icon={Mail}
-                  label="Email"
-                  value={member.email}
-                  onPress={() => email(member.email)}
-                />
-              </ProfileCard>
-              <MemberJobRoles member={member} />
-              <MemberAccess member={member} />
-            </>
-          )
-        }}
-      </QueryView>
-    </Page>
+    <MemberPanel
+      userId={route.params.userId}
+      guard={(unsaved) => <UnsavedGuard when={unsaved} />}
+      onOpenShift={(shiftId) => navigation.push("Tracker", { shiftId })}
+      onOpenTimesheet={(timesheetId) => navigation.push("TimesheetReview", { timesheetId })}
+      onOpenTeam={() => navigation.popTo("Team")}
+    />
   )
 }

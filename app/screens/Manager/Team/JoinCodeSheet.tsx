@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from "react"
 import CopyIcon from "lucide-react-native/icons/copy"
+import Link from "lucide-react-native/icons/link"
+import Printer from "lucide-react-native/icons/printer"
 import Share from "lucide-react-native/icons/share"
-import { YStack } from "tamagui"
+import { XStack, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
@@ -9,21 +11,26 @@ import { FailureNotice } from "@/components/Common/FailureNotice"
 import { Notice } from "@/components/Common/Notice"
 import { QueryView } from "@/components/Common/QueryView"
 import { Sheet } from "@/components/Common/Sheet"
+import { Columns } from "@/components/Forms/Columns"
+import { QrCode } from "@/components/Team/QrCode"
 import { SERVER_URL } from "@/config/server"
 import { useReadOrgQuery, useReplaceJoinCodeMutation } from "@/services/api/orgsApi"
 import { useGateways } from "@/services/hooks/useGateways"
 import { useMembership } from "@/services/hooks/useMembership"
+import { SPACE } from "@/tamagui.config"
 import type { Organisation } from "@core/contract/orgs"
+import { joinLink } from "@core/rules/joinCode"
 
 function invitation({ name, joinCode }: Organisation): string {
-  return `Join ${name} on Shift Timesheet. Sign in at ${SERVER_URL} and enter the code ${joinCode}`
+  return `Join ${name} on Shift Timesheet: ${joinLink(SERVER_URL, joinCode)} (join code ${joinCode})`
 }
 
 interface JoinCodeSheetProps {
+  onPrint: () => void
   onClose: () => void
 }
 
-export function JoinCodeSheet({ onClose }: JoinCodeSheetProps): ReactElement {
+export function JoinCodeSheet({ onPrint, onClose }: JoinCodeSheetProps): ReactElement {
   const { links } = useGateways()
   const params = { id: useMembership().orgId }
   const org = useReadOrgQuery({ params })
@@ -60,6 +67,13 @@ export function JoinCodeSheet({ onClose }: JoinCodeSheetProps): ReactElement {
               borderRadius="$lg"
               backgroundColor="$payPanel"
             >
+              {!confirming && (
+                <QrCode
+                  text={joinLink(SERVER_URL, organisation.joinCode)}
+                  label="QR code of the join link"
+                  size={152}
+                />
+              )}
               <AppText>Join code</AppText>
               <AppText
                 fontFamily="$headline"
@@ -76,7 +90,8 @@ export function JoinCodeSheet({ onClose }: JoinCodeSheetProps): ReactElement {
             {confirming ? (
               <>
                 <AppText size="large">
-                  This code stops working at once. Everyone who has already joined stays.
+                  This code, its link and any printed poster stop working at once. Everyone who has
+                  already joined stays.
                 </AppText>
                 <FailureNotice error={replacing.error} />
                 <Button
@@ -90,8 +105,8 @@ export function JoinCodeSheet({ onClose }: JoinCodeSheetProps): ReactElement {
             ) : (
               <>
                 <AppText tone="quiet">
-                  Anyone with this code can join as staff. They see nothing of the team until you
-                  give them a job role.
+                  Anyone who scans this, opens the link or types the code can join as staff. They
+                  see nothing of the team until you give them a job role.
                 </AppText>
                 {news && <Notice message={news} />}
                 <YStack gap="$sm">
@@ -100,13 +115,37 @@ export function JoinCodeSheet({ onClose }: JoinCodeSheetProps): ReactElement {
                     label="Share invitation"
                     onPress={() => void share(invitation(organisation))}
                   />
-                  <Button
-                    kind="secondary"
-                    icon={CopyIcon}
-                    label="Copy code"
-                    onPress={() => void copy(organisation.joinCode, "Code copied.")}
-                  />
-                  <Button kind="link" label="Replace code" onPress={() => setConfirming(true)} />
+                  <Columns gap={SPACE.sm} narrowest={136}>
+                    <Button
+                      kind="secondary"
+                      icon={Link}
+                      label="Copy link"
+                      onPress={() =>
+                        void copy(joinLink(SERVER_URL, organisation.joinCode), "Link copied.")
+                      }
+                    />
+                    <Button
+                      kind="secondary"
+                      icon={CopyIcon}
+                      label="Copy code"
+                      onPress={() => void copy(organisation.joinCode, "Code copied.")}
+                    />
+                  </Columns>
+                  <XStack flexWrap="wrap" justifyContent="space-around">
+                    <Button
+                      compact
+                      kind="link"
+                      icon={Printer}
+                      label="Print a poster"
+                      onPress={onPrint}
+                    />
+                    <Button
+                      compact
+                      kind="link"
+                      label="Replace code"
+                      onPress={() => setConfirming(true)}
+                    />
+                  </XStack>
                 </YStack>
               </>
             )}

@@ -5,13 +5,8 @@ import { CheckRow } from "@/components/Common/CheckRow"
 import { PersonRow } from "@/components/Common/PersonRow"
 import { Pill } from "@/components/Common/Pill"
 import type { Member } from "@core/contract/members"
-import { shownName } from "@core/rules/text"
 
-function MemberPill({ member }: { member: Member }): ReactElement | null {
-  if (!member.active) return <Pill tone="grey" label="Deactivated" />
-  if (member.role === "manager") return <Pill tone="blue" label="Manager" />
-  return member.jobRoles.length === 0 ? <Pill tone="yellow" label="New" /> : null
-}
+import { hasNamesake, memberPill } from "./memberLines"
 
 interface MemberRowProps {
   member: Member
@@ -28,17 +23,20 @@ export const MemberRow = memo(function MemberRow({
   selected,
   onPress,
 }: MemberRowProps): ReactElement {
-  const name = shownName(member.name)
+  const name = member.displayName
   const press = (): void => onPress(member.userId)
-  const pill = <MemberPill member={member} />
+  const status = memberPill(member)
+  const pill = status && <Pill {...status} />
+  // Only managers see this list, so it can tell namesakes apart by their address.
+  const lines = hasNamesake(member) ? `${jobRoles}\n${member.email}` : jobRoles
   return selected === undefined ? (
     <PersonRow name={name} trailing={pill} onPress={press}>
-      <AppText tone="quiet">{jobRoles}</AppText>
+      <AppText tone="quiet">{lines}</AppText>
     </PersonRow>
   ) : (
     <CheckRow
       label={name}
-      hint={jobRoles}
+      hint={lines}
       trailing={pill}
       checked={selected}
       disabled={!member.active}

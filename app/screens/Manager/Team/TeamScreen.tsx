@@ -13,31 +13,27 @@ import { Page } from "@/components/Common/Page"
 import { PagedList } from "@/components/Common/PagedList"
 import { SearchField } from "@/components/Common/SearchField"
 import { Section } from "@/components/Common/Section"
+import { CONSOLE_URL } from "@/config/server"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { useTeamPagesInfiniteQuery } from "@/services/api/membersApi"
+import { useGateways } from "@/services/hooks/useGateways"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useSettledText } from "@/services/hooks/useSettledText"
 import { useTeamJobRoles } from "@/services/hooks/useTeamJobRoles"
-import { type Member, memberFilter } from "@core/contract/members"
-import type { JobRole } from "@core/contract/orgs"
-import { counted } from "@core/rules/text"
+import { memberFilter } from "@core/contract/members"
 
 import { GiveRolesSheet } from "./GiveRolesSheet"
 import { JoinCodeSheet } from "./JoinCodeSheet"
+import { jobRolesOf } from "./memberLines"
 import { MemberRow } from "./MemberRow"
 import { FILTER_LABELS, type TeamFilter, TeamFilterSheet } from "./TeamFilterSheet"
 import { useTeamSelection } from "./useTeamSelection"
 
 const PAGE_SIZE = 100
 
-function jobRolesOf({ jobRoles }: Member, roles: JobRole[]): string {
-  if (jobRoles.length === 0) return "No job role"
-  const names = roles.filter(({ id }) => jobRoles.includes(id)).map(({ name }) => name)
-  return names.join(", ") || counted(jobRoles.length, "job role")
-}
-
 export function TeamScreen({ navigation, route }: ScreenProps<"Team">): ReactElement {
   const { orgId } = useMembership()
+  const { links } = useGateways()
   const roles = useTeamJobRoles().currentData?.items ?? []
   const [typed, setTyped] = useState("")
   const [filter, setFilter] = useState<TeamFilter>({
@@ -161,7 +157,12 @@ export function TeamScreen({ navigation, route }: ScreenProps<"Team">): ReactEle
         onChange={setFilter}
         onClose={closeSheet}
       />
-      {sheet === "invite" && <JoinCodeSheet onClose={closeSheet} />}
+      {sheet === "invite" && (
+        <JoinCodeSheet
+          onPrint={() => void links.open(`${CONSOLE_URL}/organisation?org=${orgId}`)}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === "give" && (
         <GiveRolesSheet userIds={[...selection.ids]} onGiven={stopSelecting} onClose={closeSheet} />
       )}

@@ -56,7 +56,7 @@ export async function join(
     await lockAccount(tx, userId)
     const held = await tx.membership.findUnique({ where: { orgId_userId: { orgId, userId } } })
     if (held && !held.leftAt) return
-    await saveProfile(tx, userId, { ...(name && { name }), ...(phone && { phone }) })
+    await saveProfile(tx, userId, { ...(name && { name }), ...(phone !== undefined && { phone }) })
     await admitMember(tx, now, { orgId, userId })
   })
 

@@ -58,6 +58,7 @@ test("a new organisation is walked towards its first filled shift", async () => 
   await press("Show the join code")
   await see(org.joinCode)
   await press("Close")
+  await press("Back")
 
   const ada = await org.hire()
   await see("3 of 5 steps done")

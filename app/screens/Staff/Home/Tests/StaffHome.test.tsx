@@ -33,7 +33,8 @@ test("hours that are due or returned are listed and counted on their tab", async
   })
   renderApp({ as: ada })
 
-  await see("Today · Breakfast")
+  await see("Yesterday · Gala dinner")
+  await see("1 of 2")
   await screen.findByLabelText("Timesheets, 2 to submit")
   await press(/Correct your returned hours/)
   expect(await see(/Wrong end time/)).toBeOnTheScreen()
