@@ -14,7 +14,30 @@ interface TabItem {
   selected: boolean
   count: number
   countMeaning?: string
+  /** Something in the tab has gone wrong. It is marked, and read out after the count. */
+  warning?: string
   onPress: () => void
+}
+
+function WarningMark(): ReactElement {
+  return (
+    <View
+      aria-hidden
+      position="absolute"
+      top={-3}
+      left={2}
+      width={18}
+      height={18}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="$full"
+      backgroundColor="$redGround"
+    >
+      <AppText bold fontSize={12} lineHeight={14} color="$redInk" maxFontSizeMultiplier={1}>
+        !
+      </AppText>
+    </View>
+  )
 }
 
 interface TabStripProps {
@@ -41,11 +64,13 @@ export function TabStrip({ tabs }: TabStripProps): ReactElement {
         maxWidth={CONTENT_WIDTH}
         alignSelf="center"
       >
-        {tabs.map(({ title, icon, selected, count, countMeaning, onPress }) => (
+        {tabs.map(({ title, icon, selected, count, countMeaning, warning, onPress }) => (
           <Tappable
             key={title}
             role="tab"
-            label={count > 0 ? `${title}, ${count} ${countMeaning}` : title}
+            label={[title, count > 0 && `${count} ${countMeaning}`, warning]
+              .filter(Boolean)
+              .join(", ")}
             aria-selected={selected}
             onPress={onPress}
             // Five labels cannot grow in one row, so iOS shows a large one on a long press.
@@ -66,6 +91,7 @@ export function TabStrip({ tabs }: TabStripProps): ReactElement {
             >
               <Icon of={icon} size={24} colour={selected ? "onBarActive" : "onBar"} />
               <CountBadge count={count} top={-3} left={29} />
+              {warning && <WarningMark />}
             </View>
             <AppText
               bold

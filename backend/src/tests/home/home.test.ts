@@ -44,6 +44,22 @@ describe("the staff home", () => {
     })
   })
 
+  it("takes the offers badge and the next shift from every organisation", async () => {
+    const [org, other] = [await world.org(), await world.org({ name: "Summit Bars", staff: 0 })]
+    const [ada] = org.staff
+    await ok(ada.post("/join", { joinCode: other.joinCode }))
+    await ok(
+      other.manager.patch(`/orgs/${other.id}/members/${ada.id}`, { jobRoles: [other.jobRoleId] }),
+    )
+    await org.book(ada, { date: "2027-03-09" })
+    await other.book(ada)
+    for (const each of [org, other]) await each.offer({ date: "2027-03-05" })
+    expect(await staffHome(org, ada)).toMatchObject({
+      offersToAnswer: 2,
+      nextShift: { orgName: "Summit Bars", timezone: "Europe/London", checkInAt: null },
+    })
+  })
+
   it("counts others' unread messages, and none once deactivated", async () => {
     const org = await world.org()
     const [ada] = org.staff
@@ -88,6 +104,44 @@ describe("the manager home", () => {
     expect((await managerHome(org)).teamsToConfirm).toMatchObject([
       { shiftId: shift.id, available: 1 },
     ])
+  })
+
+  it("lists who cannot make it until they are released, and then the place nobody is offered", async () => {
+    const org = await world.org({ staff: ["Ada"] })
+    const [ada] = org.staff
+    const { shift, bookingId } = await org.book(ada, { start: "07:00" })
+    await ok(ada.put(`/bookings/${bookingId}/cannot-attend`, { reason: "Flu" }))
+    expect(await managerHome(org)).toMatchObject({
+      cannotAttend: [{ shiftId: shift.id, name: "Ada", reason: "Flu", startsAt: shift.startsAt }],
+      unoffered: [],
+      nextStart: { date: "2027-03-02", start: "07:00" },
+    })
+    await ok(org.manager.post(`/shifts/${shift.id}/take-off`, { userId: ada.id }))
+    expect(await managerHome(org)).toMatchObject({
+      cannotAttend: [],
+      unoffered: [{ shiftId: shift.id, jobRoleName: "Waiter" }],
+      unofferedCount: 1,
+    })
+  })
+
+  it("gives real numbers past 99, and counts the manager's own offers and hours", async () => {
+    const org = await world.org({ staff: 0 })
+    const { manager } = org
+    await ok(manager.patch(`/orgs/${org.id}/members/${manager.id}`, { jobRoles: [org.jobRoleId] }))
+    await org.book(manager)
+    await org.offer({ date: "2027-03-09" })
+    const joinedAt = world.clock.now()
+    const users = await world.db.user.createManyAndReturn({
+      data: Array.from({ length: 150 }, (_, at) => ({
+        email: `${org.id}-${at}@example.com`,
+        createdAt: joinedAt,
+      })),
+    })
+    await world.db.membership.createMany({
+      data: users.map(({ id }) => ({ orgId: org.id, userId: id, role: "staff", joinedAt })),
+    })
+    world.clock.set("2027-03-02T18:00:00Z")
+    expect(await managerHome(org)).toMatchObject({ newcomers: 150, ownOffers: 1, ownHoursDue: 1 })
   })
 
   it("counts a manager's own timesheet for them only while they are the sole manager", async () => {

@@ -72,6 +72,28 @@ describe("joining", () => {
     ])
   })
 
+  it("takes the code from a pasted invitation, and saves a phone number", async () => {
+    const org = await world.org({ staff: 0 })
+    const ada = await world.person()
+    const joinCode = `Join us: https://shifts.example.com/join/${org.joinCode.toLowerCase()} (thanks!)`
+    await ok(ada.post("/join", { joinCode, phone: " 07700 900123 " }))
+    expect((await ok(ada.get("/me"))).user.phone).toBe("07700 900123")
+  })
+
+  it("says when the code is one's own organisation's, or its manager has gone", async () => {
+    const { id, name, joinCode, manager, staff } = await world.org()
+    await ok(manager.delete("/me", { confirm: "DELETE" }))
+    expect(await ok(staff[0].post("/join/preview", { joinCode }))).toEqual({
+      orgName: name,
+      joinedOrgId: id,
+    })
+    const stranger = await world.person()
+    for (const route of ["/join/preview", "/join"]) {
+      const { status, body } = await stranger.post(route, { joinCode })
+      expect([status, body.error.code]).toEqual([409, "no_manager"])
+    }
+  })
+
   it("changes nothing the second time, for staff or a manager", async () => {
     const org = await world.org()
     const { joinCode, jobRoleId } = org
