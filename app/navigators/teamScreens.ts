@@ -12,7 +12,7 @@ export type TeamParams = {
   JoinConfirmation: { joinCode: string }
   Details: undefined
   Availability: undefined
-  Team: { show?: string; open?: "invite" } | undefined
+  Team: { show?: string; open?: "code" } | undefined
   Member: { userId: string }
 }
 

@@ -1,11 +1,15 @@
 import { type ReactElement, useState } from "react"
+import ListPlus from "lucide-react-native/icons/list-plus"
 import QrCode from "lucide-react-native/icons/qr-code"
 import SearchX from "lucide-react-native/icons/search-x"
+import UserPlus from "lucide-react-native/icons/user-plus"
 import { XStack, YStack } from "tamagui"
 
 import { Button } from "@/components/Common/Button"
 import { FailureNotice } from "@/components/Common/FailureNotice"
 import { SearchField } from "@/components/Common/SearchField"
+import { InvitationList } from "@/screens/Invitations/InvitationList"
+import { InviteSheet } from "@/screens/Invitations/InviteSheet"
 import { GiveRolesSheet } from "@/screens/Manager/Team/GiveRolesSheet"
 import { JoinCodeSheet } from "@/screens/Manager/Team/JoinCodeSheet"
 import { FILTER_LABELS } from "@/screens/Manager/Team/TeamFilterSheet"
@@ -21,6 +25,7 @@ import { memberFilter } from "@core/contract/members"
 import { Dropdown } from "../../components/Dropdown"
 import { PagedTable } from "../../components/PagedTable"
 import { useAddress } from "../../navigation/address"
+import { ImportPeople } from "../Invitations/ImportPeople"
 import { JoinPoster } from "../Organisation/JoinPoster"
 import { MemberDrawer } from "./MemberDrawer"
 import { teamColumns } from "./teamColumns"
@@ -34,7 +39,8 @@ export function TeamPage(): ReactElement {
   const roles = useTeamJobRoles().currentData?.items ?? []
   const [typed, setTyped] = useState("")
   const [openUserId, setOpenUserId] = useState<string>()
-  const [sheet, setSheet] = useState<"code" | "give">()
+  const [sheet, setSheet] = useState<"code" | "invite" | "give">()
+  const [importing, setImporting] = useState(false)
   const closeSheet = (): void => setSheet(undefined)
 
   const show = memberFilter.catch("all").parse(params.show)
@@ -60,12 +66,28 @@ export function TeamPage(): ReactElement {
       <XStack flexWrap="wrap" gap="$sm">
         <Button
           compact
+          icon={ListPlus}
+          label="Invite from a list"
+          disabled={importing}
+          onPress={() => setImporting(true)}
+        />
+        <Button
+          compact
+          kind="secondary"
+          icon={UserPlus}
+          label="Invite by email"
+          onPress={() => setSheet("invite")}
+        />
+        <Button
+          compact
           kind="secondary"
           icon={QrCode}
           label="Join link and QR code"
           onPress={() => setSheet("code")}
         />
       </XStack>
+      {importing && <ImportPeople />}
+      <InvitationList />
       <XStack flexWrap="wrap" alignItems="flex-end" gap="$lg">
         <YStack flexGrow={2} flexShrink={1} flexBasis={240}>
           <SearchField label="Search the team" value={typed} onChangeText={setTyped} />
@@ -130,6 +152,7 @@ export function TeamPage(): ReactElement {
         <GiveRolesSheet userIds={[...selected]} onGiven={finishGiving} onClose={closeSheet} />
       )}
       {sheet === "code" && <JoinCodeSheet onPrint={() => window.print()} onClose={closeSheet} />}
+      {sheet === "invite" && <InviteSheet onClose={closeSheet} />}
       {sheet === "code" && org && <JoinPoster org={org} />}
     </>
   )

@@ -103,7 +103,7 @@ test("the manager screens are accessible and fit", async ({ world, open }) => {
   await press(page, "Back")
   await press(page, "Team")
   await check(page, "team", "Nia Example")
-  await press(page, "Invite staff")
+  await press(page, "Join link and QR code")
   await check(page, "join-code", "Copy code")
   await expect(page.getByRole("button", { name: "Close" })).toBeFocused()
   await page.mouse.click(200, 20)

@@ -2,33 +2,32 @@ import type { ReactElement } from "react"
 import { zodResolver } from "@hookform/resolvers/zod"
 import { skipToken } from "@reduxjs/toolkit/query"
 import Building from "lucide-react-native/icons/building"
-import LogOut from "lucide-react-native/icons/log-out"
 import Trash from "lucide-react-native/icons/trash"
 import { useForm } from "react-hook-form"
 import { YStack } from "tamagui"
 
 import { Button } from "@/components/Common/Button"
 import { FailureNotice } from "@/components/Common/FailureNotice"
+import { Heading } from "@/components/Common/Heading"
 import { MenuRow } from "@/components/Common/MenuRow"
 import { Page } from "@/components/Common/Page"
 import { RowGroup } from "@/components/Common/RowGroup"
 import { TextField } from "@/components/Common/TextField"
 import { Welcome } from "@/components/SignIn/Welcome"
+import { SignOutRow } from "@/screens/Account/SignOut/SignOutRow"
+import { PendingInvitations } from "@/screens/Invitations/PendingInvitations"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { asFailure } from "@/services/api/failure"
 import { useNewOrgRuleQuery, usePreviewJoinMutation } from "@/services/api/orgsApi"
 import { useHandOff } from "@/services/hooks/useHandOff"
 import { useMe } from "@/services/hooks/useMe"
-import { useAppDispatch } from "@/store/hooks"
-import { signOut } from "@/store/sessionThunks"
 import { FONTS, textLength } from "@/tamagui.config"
 import { orgRoutes } from "@core/contract/orgs"
 
 import { isAboutTheCode } from "./joinRefusal"
 
 export function JoinScreen({ navigation }: ScreenProps<"Join">): ReactElement {
-  const dispatch = useAppDispatch()
-  const { user, memberships } = useMe()
+  const { user, memberships, invitations } = useMe()
   const { openConsole } = useHandOff()
   const [preview, previewing] = usePreviewJoinMutation()
   const newOrgRule = useNewOrgRuleQuery(memberships.length === 0 ? {} : skipToken)
@@ -45,10 +44,15 @@ export function JoinScreen({ navigation }: ScreenProps<"Join">): ReactElement {
   const aboutTheCode = failure && isAboutTheCode(failure)
   return (
     <Page>
-      <Welcome
-        title="Join your team"
-        intro="Ask your manager for the 8-character code, or open the link that they sent."
-      />
+      <PendingInvitations />
+      {invitations.length > 0 ? (
+        <Heading>Or join with a code</Heading>
+      ) : (
+        <Welcome
+          title="Join your team"
+          intro="Ask your manager for the 8-character code, or open the link that they sent."
+        />
+      )}
       <TextField
         control={control}
         name="joinCode"
@@ -83,12 +87,7 @@ export function JoinScreen({ navigation }: ScreenProps<"Join">): ReactElement {
                 onPress={openConsole}
               />
             )}
-            <MenuRow
-              icon={LogOut}
-              label="Sign out"
-              value={user.email}
-              onPress={() => void dispatch(signOut())}
-            />
+            <SignOutRow value={user.email} />
             <MenuRow
               danger
               icon={Trash}

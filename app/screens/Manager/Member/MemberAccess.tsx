@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react"
+import MailPlus from "lucide-react-native/icons/mail-plus"
 import ShieldCheck from "lucide-react-native/icons/shield-check"
 import ShieldOff from "lucide-react-native/icons/shield-off"
 import UserCheck from "lucide-react-native/icons/user-check"
@@ -13,6 +14,7 @@ import { RowGroup } from "@/components/Common/RowGroup"
 import { Section } from "@/components/Common/Section"
 import { showToast } from "@/components/Common/Toasts"
 import { LastManagerSheet } from "@/screens/Account/Organisations/LastManagerSheet"
+import { InviteSheet } from "@/screens/Invitations/InviteSheet"
 import { useIsLastManager } from "@/services/hooks/useIsLastManager"
 import { useMe } from "@/services/hooks/useMe"
 import type { Member } from "@core/contract/members"
@@ -97,6 +99,7 @@ export function MemberAccess({
   const isLastManager = useIsLastManager() && isMe
   const { save, busy, error, reset } = useEditMember(member)
   const [asked, setAsked] = useState<Change>()
+  const [inviting, setInviting] = useState(false)
   const [returnAs, setReturnAs] = useState<Role>("staff")
   const name = isolate(member.displayName)
   const wasManager = !member.active && member.role === "manager"
@@ -126,7 +129,16 @@ export function MemberAccess({
             onPress={() => setAsked(change)}
           />
         ))}
+        {member.active && !isMe && (
+          <MenuRow
+            icon={MailPlus}
+            label="Invite a new address"
+            value="In their place, if they have lost their inbox"
+            onPress={() => setInviting(true)}
+          />
+        )}
       </RowGroup>
+      {inviting && <InviteSheet inPlaceOf={member} onClose={() => setInviting(false)} />}
       {asked && isLastManager && <LastManagerSheet onOpenTeam={onOpenTeam} onClose={close} />}
       {asked && !isLastManager && (
         <ConfirmSheet

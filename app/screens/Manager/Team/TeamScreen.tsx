@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useState } from "react"
 import ListChecks from "lucide-react-native/icons/list-checks"
+import QrCode from "lucide-react-native/icons/qr-code"
 import SearchX from "lucide-react-native/icons/search-x"
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import UserCheck from "lucide-react-native/icons/user-check"
@@ -14,6 +15,8 @@ import { PagedList } from "@/components/Common/PagedList"
 import { SearchField } from "@/components/Common/SearchField"
 import { Section } from "@/components/Common/Section"
 import { CONSOLE_URL } from "@/config/server"
+import { InvitationList } from "@/screens/Invitations/InvitationList"
+import { InviteSheet } from "@/screens/Invitations/InviteSheet"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { useTeamPagesInfiniteQuery } from "@/services/api/membersApi"
 import { useGateways } from "@/services/hooks/useGateways"
@@ -40,7 +43,9 @@ export function TeamScreen({ navigation, route }: ScreenProps<"Team">): ReactEle
     show: memberFilter.catch("all").parse(route.params?.show),
   })
   const [selecting, setSelecting] = useState(false)
-  const [sheet, setSheet] = useState<"filter" | "invite" | "give" | undefined>(route.params?.open)
+  const [sheet, setSheet] = useState<"filter" | "code" | "invite" | "give" | undefined>(
+    route.params?.open,
+  )
   const closeSheet = (): void => setSheet(undefined)
 
   const search = useSettledText(typed.trim()) || undefined
@@ -74,12 +79,20 @@ export function TeamScreen({ navigation, route }: ScreenProps<"Team">): ReactEle
     <Page
       scroll={false}
       action={
-        <IconButton
-          icon={UserPlus}
-          colour="onBar"
-          label="Invite staff"
-          onPress={() => setSheet("invite")}
-        />
+        <XStack>
+          <IconButton
+            icon={QrCode}
+            colour="onBar"
+            label="Join link and QR code"
+            onPress={() => setSheet("code")}
+          />
+          <IconButton
+            icon={UserPlus}
+            colour="onBar"
+            label="Invite by email"
+            onPress={() => setSheet("invite")}
+          />
+        </XStack>
       }
       footer={
         selecting && (
@@ -113,6 +126,7 @@ export function TeamScreen({ navigation, route }: ScreenProps<"Team">): ReactEle
                 onPress={() => setSheet("filter")}
               />
             </XStack>
+            {!search && filtersOn === 0 && <InvitationList />}
             <Section
               title={[FILTER_LABELS[filter.show], roleName].filter(Boolean).join(" · ")}
               action={
@@ -157,7 +171,8 @@ export function TeamScreen({ navigation, route }: ScreenProps<"Team">): ReactEle
         onChange={setFilter}
         onClose={closeSheet}
       />
-      {sheet === "invite" && (
+      {sheet === "invite" && <InviteSheet onClose={closeSheet} />}
+      {sheet === "code" && (
         <JoinCodeSheet
           onPrint={() => void links.open(`${CONSOLE_URL}/organisation?org=${orgId}`)}
           onClose={closeSheet}

@@ -22,7 +22,7 @@ const STEPS: { step: FirstStep; title: string; hint: string; button: string }[] 
   {
     step: "staffJoined",
     title: "Invite your staff",
-    hint: "They sign in with their email and type your join code.",
+    hint: "Share the join link or QR code, or invite them by email from Team.",
     button: "Show the join code",
   },
   {

@@ -47,7 +47,7 @@ export function ManagerAgenda({ home }: ManagerAgendaProps): ReactElement {
   const openMyWork = (): void => void dispatch(myWorkSwitched(true))
   const steps: Record<FirstStep, () => void> = {
     jobRoleAdded: openConsole,
-    staffJoined: () => navigation.navigate("Team", { open: "invite" }),
+    staffJoined: () => navigation.navigate("Team", { open: "code" }),
     jobRoleGiven: openNewcomers,
     offerSent: () => navigation.navigate("ShiftForm"),
     filled: openShifts,

@@ -6,6 +6,7 @@ import type { orgRoutes } from "@core/contract/orgs"
 import type { Context } from "../../context"
 import { conflict, invalid, notFound } from "../../refusal"
 import { lockAccount, saveProfile } from "../account/account.service"
+import { acceptInvitationIfAny } from "../invitations/accept.service"
 import { admitMember, deactivatedRefusal } from "../members/admission.service"
 import { hasManager } from "../members/managers.queries"
 import { type Caller, identify } from "../shared/caller.service"
@@ -57,7 +58,9 @@ export async function join(
     const held = await tx.membership.findUnique({ where: { orgId_userId: { orgId, userId } } })
     if (held && !held.leftAt) return
     await saveProfile(tx, userId, { ...(name && { name }), ...(phone !== undefined && { phone }) })
-    await admitMember(tx, now, { orgId, userId })
+    // Someone who was invited, and types the code instead, still gets what the invitation holds.
+    const wasInvited = await acceptInvitationIfAny(tx, now, { orgId, userId })
+    if (!wasInvited) await admitMember(tx, now, { orgId, userId })
   })
 
   const { memberships } = await identify(ctx, caller.tokenHash)

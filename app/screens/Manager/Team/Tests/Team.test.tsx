@@ -86,7 +86,7 @@ test("the join code is copied, shared, and replaced once despite a lost reply", 
   const org = await world.org()
   const { phone } = renderApp({ as: org.manager, at: "/team" })
   const currentCode = async () => (await org.manager.get(`/orgs/${org.id}`)).body.joinCode
-  await press("Invite staff")
+  await press("Join link and QR code")
   await press("Copy code")
   await press("Share invitation")
   expect(phone.links.copy).toHaveBeenCalledWith(org.joinCode)
