@@ -119,7 +119,13 @@ export const tamaguiConfig = createTamagui({
       lineHeight: steps(22, 26, 32, HEADING_MAX_SCALE),
     }),
   },
-  settings: { defaultFont: "body", defaultPosition: "relative", styleCompat: "react-native" },
+  settings: {
+    // Nothing is drawn on a server, and preparing for that would draw every part twice.
+    disableSSR: true,
+    defaultFont: "body",
+    defaultPosition: "relative",
+    styleCompat: "react-native",
+  },
 })
 
 type ThemeConfig = typeof tamaguiConfig

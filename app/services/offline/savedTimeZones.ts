@@ -21,6 +21,10 @@ interface SavedZone {
 
 type Reply = ApiResponse<unknown>
 
+function bearerOf({ config }: Reply): string {
+  return String(config?.headers?.Authorization)
+}
+
 /** The value of every `timezone` field, however deep. */
 function zonesIn(value: unknown, found = new Set<string>()): Set<string> {
   if (typeof value !== "object" || value === null) return found
@@ -41,18 +45,18 @@ export const savedTimeZones: Service = (store, { http, storage }) => {
   const fetching = new Map<string, Promise<Reply | undefined>>()
 
   /** Resolves to the failed reply, if it fails. */
-  async function fetchZone(name: string, { config, headers }: Reply): Promise<Reply | undefined> {
-    const { userId } = store.getState().session
+  async function fetchZone(name: string, named: Reply): Promise<Reply | undefined> {
     const reply = await http.get<{ changes?: OffsetChange[] }>(
       timeZoneRoutes.readOffsetChanges.path,
       { name },
-      { headers: { Authorization: config?.headers?.Authorization as string } },
+      { headers: { Authorization: bearerOf(named) } },
     )
     const changes = reply.data?.changes
     if (!changes) return reply
     adoptOffsetChanges(name, changes)
-    if (userId === store.getState().session.userId) {
-      zones[name] = { changes, release: headers?.["server-release"], fetchedAt: Date.now() }
+    // A reply can outlive its session, and must then leave nothing on the device.
+    if (bearerOf(named) === `Bearer ${store.getState().session.token}`) {
+      zones[name] = { changes, release: named.headers?.["server-release"], fetchedAt: Date.now() }
       saveOrForget(storage, KEY, zones)
     }
     return undefined
@@ -62,9 +66,10 @@ export const savedTimeZones: Service = (store, { http, storage }) => {
     const saved = zones[name]
     const sameRelease = saved?.release === reply.headers?.["server-release"]
     if (saved && sameRelease && Math.abs(Date.now() - saved.fetchedAt) < DAY_MS) return
-    const request =
-      fetching.get(name) ?? fetchZone(name, reply).finally(() => fetching.delete(name))
-    fetching.set(name, request)
+    // Each session asks for itself, so that one's dead token cannot fail the next one's read.
+    const key = `${name} ${bearerOf(reply)}`
+    const request = fetching.get(key) ?? fetchZone(name, reply).finally(() => fetching.delete(key))
+    fetching.set(key, request)
     if (saved && sameRelease) return
     const failure = await request
     // A read that cannot be shown fails as the rules did. A write has happened, so it must not.

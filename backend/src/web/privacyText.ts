@@ -20,7 +20,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       ],
       [
         "Messages",
-        "What you write and the photos and files that you attach. Kept until you delete the message or a manager removes it.",
+        "What you write and the photos and files that you attach. Kept until you delete the message or a manager removes it. Which messages you have reported, and whose you have hidden, is kept until you delete the account.",
       ],
       [
         "Location",
@@ -32,8 +32,12 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         "The kind of each device that is signed in, when it was last used, and its address for notifications. Kept until it signs out, has gone unused for 90 days, or is a year old.",
       ],
       [
+        "Invitations",
+        "The name, email address, phone number, job roles and payroll ID that a manager gave for you. Kept until you join or it is withdrawn, and for at most 44 days. The address alone may stay for 15 days more.",
+      ],
+      [
         "Protection against abuse",
-        "Sign-in codes, in a scrambled form, and counts of requests by network address. Kept for up to a day.",
+        "Sign-in codes, in a scrambled form, and counts of requests by network address. Kept for up to two days. A scrambled key by which a device is recognised at sign-in is kept for two years after its last use.",
       ],
     ],
   },
@@ -53,14 +57,14 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
   {
     title: "Deleting your account",
     paragraphs: [
-      "Delete your account in Profile, or with the link below. That removes your email address, phone number, devices, availability, alerts and the files that you sent. Timesheets that were approved or await review stay with the organisation under your name, since they are its record of pay. Your messages stay, from “Deleted user”.",
+      "Delete your account in Profile, or with the link below. That removes your email address, phone number, devices, availability, alerts and the files that you sent. Timesheets that were approved or await review stay with the organisation under your name, since they are its record of pay. Your messages stay, from “Deleted user”. Scrambled copies of your ended sign-ins stay for 90 days, so that your other devices can be told why they were signed out.",
       "To see or correct what is held about you, ask your manager or the operator.",
     ],
   },
   {
     title: "Backups",
     paragraphs: [
-      "Deleted data stays in a backup until that backup is deleted. A server with the built-in database keeps its last seven daily backups, and one from before each upgrade. The operator may keep others.",
+      "Deleted data stays in a backup until that backup is deleted. A server with the built-in database makes its own, which last for up to 8 days. The operator may keep others for longer.",
     ],
   },
 ]
