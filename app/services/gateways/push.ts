@@ -1,18 +1,36 @@
 import { Platform } from "react-native"
 import * as Notifications from "expo-notifications"
 
-import type { Alert } from "@core/contract/alerts"
+import type { Alert, PushSubscriptionFields } from "@core/contract/alerts"
+import { type AlertLink, alertSubject } from "@core/rules/alertLinks"
 
 import type { Stop } from "./listeners"
 
+/** A tapped notification. One that was pushed holds only the link. */
+export type OpenedAlert = AlertLink & Partial<Pick<Alert, "id" | "userId">>
+
+export interface WebPushState {
+  permission: "default" | "granted" | "denied" | "unsupported" | "insecure"
+  endpoint?: string
+}
+
+export interface WebPush {
+  state(): Promise<WebPushState>
+  /** Asks for permission, and gives undefined if it is not given. */
+  subscribe(publicKey: string): Promise<PushSubscriptionFields | undefined>
+  unsubscribe(): Promise<void>
+}
+
 export interface PushGateway {
-  /** Asks leave to show alerts, at most once a run, and gives this device's token. */
+  /** Only a browser can be reached while the app is closed. A native build relies on mail. */
+  webPush?: WebPush
+  /** Asks for permission to show alerts, at most once a run, and gives this device's token. */
   register(): Promise<string>
   onReceive(handler: (alert: Alert) => void): Stop
-  onOpen(handler: (alert: Alert) => void): Stop
+  onOpen(handler: (alert: OpenedAlert) => void): Stop
   /** Displays an alert that arrived over the socket. */
   show(alert: Alert): Promise<void>
-  /** Takes every displayed alert away. */
+  /** Takes every displayed alert away, and ends this device's pushes. */
   clear(): Promise<void>
 }
 
@@ -74,7 +92,7 @@ export function createPush(localToken: () => string): PushGateway {
     },
     show: async (alert) => {
       await Notifications.scheduleNotificationAsync({
-        identifier: alert.id,
+        identifier: alertSubject(alert),
         content: { title: alert.orgName, body: alert.text, data: { alert } },
         trigger: Platform.OS === "android" ? { channelId: CHANNEL } : null,
       })

@@ -5,6 +5,7 @@ import { stopAll, watch } from "@/store/watch"
 import { accountRoutes } from "@core/contract/account"
 
 import { openAlert } from "./openAlert"
+import { renewPush } from "./webPush"
 
 /** Permission is asked only of someone who has joined a team, when the reason is plain. */
 function wantsAlerts({ workspace: { me } }: RootState): boolean {
@@ -30,7 +31,10 @@ export const pushAlerts: Service = (store, { push, socket }) => {
   return stopAll(
     watch(store, wantsAlerts, () => void register().catch(ignore)),
     socket.subscribe((frame) => {
-      if (frame.type === "ready") register().catch(ignore)
+      if (frame.type === "ready") {
+        register().catch(ignore)
+        store.dispatch(renewPush()).catch(ignore)
+      }
       if (frame.type === "notification.new" && wantsAlerts(store.getState())) {
         push.show(frame.notification).catch(ignore)
       }

@@ -4,7 +4,7 @@ import { XStack, YStack } from "tamagui"
 import { AppText } from "@/components/Common/AppText"
 import { Pill, type PillTone } from "@/components/Common/Pill"
 import { Tappable } from "@/components/Common/Tappable"
-import { COLOURS, SPACE } from "@/tamagui.config"
+import { SPACE } from "@/tamagui.config"
 import type { Alert } from "@core/contract/alerts"
 import type { AlertType } from "@core/rules/alertKinds"
 
@@ -55,15 +55,13 @@ export function AlertRow({ alert, caption, onPress }: AlertRowProps): ReactEleme
     <Tappable
       label={`${alert.read ? "" : "Unread. "}${alert.text} ${caption}`}
       onPress={onPress}
-      style={{
-        flexDirection: "row",
-        gap: SPACE.md,
-        marginHorizontal: -SPACE.lg,
-        paddingHorizontal: SPACE.lg,
-        paddingVertical: SPACE.md,
-        borderBottomWidth: 1,
-        borderBottomColor: COLOURS.divider,
-      }}
+      flexDirection="row"
+      gap="$md"
+      marginHorizontal={-SPACE.lg}
+      paddingHorizontal="$lg"
+      paddingVertical="$md"
+      borderBottomWidth={1}
+      borderBottomColor="$divider"
     >
       <YStack flex={1} gap="$sm">
         <AppText bold={!alert.read}>{alert.text}</AppText>

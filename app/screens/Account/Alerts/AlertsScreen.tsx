@@ -6,32 +6,33 @@ import { FailureNotice } from "@/components/Common/FailureNotice"
 import { IconButton } from "@/components/Common/IconButton"
 import { Page } from "@/components/Common/Page"
 import { PagedList } from "@/components/Common/PagedList"
+import type { ScreenProps } from "@/screens/ScreenProps"
 import { useAlertPagesInfiniteQuery, useMarkAlertsReadMutation } from "@/services/api/alertsApi"
 import { useHomeCounts } from "@/services/hooks/useHomeCounts"
 import { useMe } from "@/services/hooks/useMe"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
-import { openAlert } from "@/services/live/openAlert"
-import { useAppDispatch } from "@/store/hooks"
 import { dayInWords } from "@/utils/dates"
 import type { Alert } from "@core/contract/alerts"
 import { dateIn, timeIn } from "@core/rules/time"
 
 import { AlertRow } from "./AlertRow"
+import { useAlertOpener } from "./useAlertOpener"
 
-export function AlertsScreen(): ReactElement {
-  const dispatch = useAppDispatch()
+export function AlertsScreen(props: ScreenProps<"Alerts">): ReactElement {
+  const open = useAlertOpener(props)
   const { memberships } = useMe()
   const { orgId, timezone } = useMembership()
   const { today } = useOrgClock()
   const { unreadAlerts } = useHomeCounts()
-  const alerts = useAlertPagesInfiniteQuery({})
+  const alerts = useAlertPagesInfiniteQuery({ query: { group: "shift" } })
   const [markRead, marking] = useMarkAlertsReadMutation()
   const markAll = (): void => void markRead({ body: {} })
 
   function captionOf(alert: Alert): string {
     const day = dayInWords(dateIn(alert.createdAt, timezone), today)
     const when = `${day}, ${timeIn(alert.createdAt, timezone)}`
+    if (alert.type === "newDevice") return when
     return memberships.length > 1 || alert.orgId !== orgId ? `${when} · ${alert.orgName}` : when
   }
 
@@ -52,13 +53,9 @@ export function AlertsScreen(): ReactElement {
         query={alerts}
         gap={0}
         keyOf={(alert) => alert.id}
-        header={marking.error && <FailureNotice error={marking.error} onRetry={markAll} />}
+        header={marking.error ? <FailureNotice error={marking.error} onRetry={markAll} /> : null}
         renderItem={(alert) => (
-          <AlertRow
-            alert={alert}
-            caption={captionOf(alert)}
-            onPress={() => dispatch(openAlert(alert))}
-          />
+          <AlertRow alert={alert} caption={captionOf(alert)} onPress={() => open(alert)} />
         )}
         empty={{
           icon: Bell,
