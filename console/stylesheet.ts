@@ -75,6 +75,9 @@ const TABLES = `
 .rows tbody th { min-width: 9rem; font-family: ${FONTS.strong};
   overflow-wrap: anywhere; }
 .table-frame .figure { font-variant-numeric: tabular-nums; text-align: right; }
+.count-link { display: inline-flex; align-items: center; min-width: ${TOUCH_TARGET}px;
+  min-height: ${TOUCH_TARGET}px; color: ${COLOURS.bar}; }
+.figure .count-link { justify-content: flex-end; }
 .aside { display: block; color: ${COLOURS.quiet}; font: 0.75rem/1rem ${FONTS.body}; }
 .summary { display: grid; gap: ${SPACE.md}px; }
 .totals { display: flex; flex-wrap: wrap; gap: ${SPACE.md}px; margin: 0; }

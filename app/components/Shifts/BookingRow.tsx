@@ -3,14 +3,16 @@ import Briefcase from "lucide-react-native/icons/briefcase"
 import MapPin from "lucide-react-native/icons/map-pin"
 
 import { IconLine } from "@/components/Common/IconLine"
+import { timesheetPill } from "@/components/Timesheets/timesheetWords"
 import type { Booking } from "@core/contract/bookings"
 import { bookingActions } from "@core/rules/bookings"
 
 import { ShiftRow } from "./ShiftRow"
-import { BOOKED_PILL, HOURS_DUE_PILL, type StatusPill, TIMESHEET_PILLS } from "./statuses"
+import { BOOKED_PILL, HOURS_DUE_PILL, type StatusPill } from "./statuses"
 
 export function bookingPill(booking: Booking, now: number): StatusPill {
-  if (booking.timesheet) return TIMESHEET_PILLS[booking.timesheet.status]
+  if (booking.didNotWorkAt) return { label: "Did not work", tone: "grey" }
+  if (booking.timesheet) return timesheetPill(booking.timesheet)
   return bookingActions(booking, booking.shift, now).submit ? HOURS_DUE_PILL : BOOKED_PILL
 }
 

@@ -115,7 +115,7 @@ function asWorked(row: Booking | Timesheet): Worked {
     checkInAt,
     shift,
     cancelledAt: null,
-    didNotWorkAt: null,
+    didNotWorkAt: row.didNotWorkAt,
     timesheet: row,
   }
 }

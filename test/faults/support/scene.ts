@@ -8,7 +8,8 @@ import type { World } from "../../../backend/src/tests/support/world"
 
 /** Routes that the staff member calls. The manager calls the rest. */
 const STAFF_PATHS =
-  /^\/(offers|bookings|me|join|invitations)|report$|recall|mine|leave|availability/
+  /^\/(offers|bookings|me|join|invitations)|report$|recall|mine|leave|availability|my-pay/
+const MANAGERS_BOOKING_PATHS = /^\/bookings\/:id\/(hours|remind|enter-hours|did-not-work)/
 
 /** A new organisation, with just the records that `route` needs in order to succeed. */
 export async function sceneFor(world: World, { method, path }: Pick<Route, "method" | "path">) {
@@ -25,6 +26,7 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
     ...{ timezone: "Europe/London", currency: "GBP", phone: "+44 7700 900123" },
     ...{ email: `${randomUUID()}@example.com`, code: "123456", confirm: "DELETE" },
     people: [{ email: `${randomUUID()}@example.com` }],
+    ...{ year: 2027, sheets: [] },
     tokenDigest: "0".repeat(64),
   }
 
@@ -47,6 +49,14 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
     params.id = path.startsWith("/bookings")
       ? bookingId
       : (await ok(ada.post(`/bookings/${bookingId}/timesheet`, hours))).id
+  }
+  if (/^\/timesheets.*corrections/.test(path)) {
+    await ok(manager.post(`/timesheets/${params.id}/approve`, { version: 1 }))
+    known.payRate = 1300
+  }
+  if (path.startsWith("/pay-runs")) {
+    const february = { from: "2027-02-01", to: "2027-02-28" }
+    params.id = (await ok(manager.post(`/orgs/${org.id}/pay-runs`, february))).id
   }
   const isReport = path.includes(":reportId")
   if (path.startsWith("/conversations") || isReport) {
@@ -77,5 +87,6 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
     await ok(world.api.post(path.replace(/\w+$/, "code"), { email }))
     if (world.mail.to(email).length > 0) known.code = world.mail.codeFor(email)
   }
-  return { caller: STAFF_PATHS.test(path) ? ada : manager, params, known }
+  const isForStaff = STAFF_PATHS.test(path) && !MANAGERS_BOOKING_PATHS.test(path)
+  return { caller: isForStaff ? ada : manager, params, known }
 }

@@ -13,6 +13,7 @@ import { TapGuard } from "@/components/Common/TapGuard"
 import { OfflineNote } from "@/components/Forms/OfflineNote"
 import { MoreButton } from "@/components/Shifts/MoreButton"
 import { OfferButtons } from "@/components/Shifts/OfferButtons"
+import { Greeting } from "@/screens/Account/Organisations/Greeting"
 import { GreetingHeader } from "@/screens/Account/Organisations/GreetingHeader"
 import { StaffAgenda } from "@/screens/Staff/Home/StaffAgenda"
 import { useOfferPagesInfiniteQuery } from "@/services/api/offersApi"
@@ -101,6 +102,7 @@ export function OffersScreen(): ReactElement {
         query={withRows(openQuery, open.rows)}
         keyOf={(offer) => offer.id}
         renderItem={(offer) => card(offer, open.hasLeft(offer.id))}
+        banner={<Greeting />}
         header={
           <>
             <ClockWarning />

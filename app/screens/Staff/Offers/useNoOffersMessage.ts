@@ -2,15 +2,13 @@ import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"
 
 import type { StateMessageProps } from "@/components/Common/StateMessage"
 import { useMembership } from "@/services/hooks/useMembership"
+import { noJobRoleText } from "@/utils/noJobRoleText"
 
 export function useNoOffersMessage(): StateMessageProps {
-  const { jobRoles, orgName } = useMembership()
+  const membership = useMembership()
   return {
     icon: BriefcaseBusiness,
     title: "No offers right now",
-    hint:
-      jobRoles.length === 0
-        ? `You have no job role yet. Offers start once a manager at ${orgName} gives you one.`
-        : "New offers appear here as soon as they are sent.",
+    hint: noJobRoleText(membership) ?? "New offers appear here as soon as they are sent.",
   }
 }

@@ -20,6 +20,10 @@ interface OwnShiftState {
 
 /** Where a person stands with a shift that was offered to them. */
 export function ownShiftState({ shift, offer, booking }: OwnShift, now: number): OwnShiftState {
+  if (booking?.didNotWorkAt) {
+    const explanation = "A manager marked this shift as not worked. If that is wrong, tell them."
+    return { pill: bookingPill(booking, now), explanation }
+  }
   if (shift.status === "cancelled") {
     return { pill: SHIFT_PILLS.cancelled, explanation: `Cancelled: ${shift.cancelReason}` }
   }

@@ -47,6 +47,9 @@ export async function buildScene(world: World) {
   const draft = await submit(recalled, "Draft hours")
   await ok(owner.post(`/timesheets/${draft.id}/recall`))
 
+  const february = { from: "2027-02-01", to: "2027-02-28" }
+  const payRun = await ok(manager.post(`/orgs/${orgId}/pay-runs`, february))
+
   const memberIds = [owner.id, deactivated.id]
   const chat = await ok(
     host.post(`/orgs/${orgId}/conversations`, { title: "Private talk", memberIds }),
@@ -78,7 +81,7 @@ export async function buildScene(world: World) {
 
   return {
     ...{ org, rival, orgId, owner, colleague, deactivated, manager, host, deactivate },
-    ...{ clashing, due, running, booked, open, toConfirm, unrated, sheet, draft },
+    ...{ clashing, due, running, booked, open, toConfirm, unrated, sheet, draft, payRun },
     ...{ chat, attachment, share, tablet, invitation, ownInvitation },
     outsider: await world.person(),
   }
