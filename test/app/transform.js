@@ -8,7 +8,7 @@ const { default: babelJest } = require("babel-jest")
 const esbuildTransform = require("../jest/esbuildTransform")
 
 const PLAIN_JAVASCRIPT =
-  /\/node_modules\/(@?tamagui|@reduxjs|react-redux|immer|@formatjs|@react-navigation)\/.*\.[cm]?js$/
+  /\/node_modules\/(@?tamagui|@reduxjs|react-redux|immer|@react-navigation)\/.*\.[cm]?js$/
 
 const recipe = [__filename, "../../babel.config.js", "babel-preset-expo/package.json"]
   .map((file) => readFileSync(require.resolve(file), "utf8"))

@@ -1,5 +1,6 @@
 import { SOCKET_URL } from "@/config/server"
 
+import { createBrowserApp } from "./browserApp"
 import { deviceName } from "./deviceName"
 import type { Gateways } from "./gateways"
 import { createHttp } from "./http"
@@ -25,6 +26,7 @@ function localPushToken(storage: StorageGateway): string {
 export function createGateways(): Gateways {
   const storage = createStorage()
   return {
+    browserApp: createBrowserApp(),
     deviceName,
     http: createHttp(),
     lifecycle: createLifecycle(),

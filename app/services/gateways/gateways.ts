@@ -1,3 +1,4 @@
+import type { BrowserAppGateway } from "./browserApp"
 import type { HttpGateway } from "./http"
 import type { LifecycleGateway } from "./lifecycle"
 import type { LinksGateway } from "./links"
@@ -11,6 +12,8 @@ import type { TokenGateway } from "./token"
 
 /** Everything that the app needs of the device. It is handed in at start-up, real or fake. */
 export interface Gateways {
+  /** Absent in a native build. */
+  browserApp?: BrowserAppGateway
   deviceName: () => string
   http: HttpGateway
   lifecycle: LifecycleGateway
