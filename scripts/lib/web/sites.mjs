@@ -13,6 +13,7 @@ import { ROOT } from "../run.mjs"
 import { bundle } from "./bundle.mjs"
 import { compress } from "./compress.mjs"
 import { addFonts } from "./fonts.mjs"
+import { makeInstallable } from "./installable.mjs"
 
 export const SITES = {
   app: { entry: "index.tsx", basePath: "" },
@@ -40,6 +41,7 @@ export async function buildSite(name, out) {
       join(folder, "index.html"),
       pageFor(script, addFonts(folder, SITES[name].basePath)),
     )
+    if (name === "app") await makeInstallable(folder)
     if (process.env.WEB_COMPRESS !== "off") await compress(folder)
     rmSync(join(out, name), { recursive: true, force: true })
     renameSync(folder, join(out, name))
