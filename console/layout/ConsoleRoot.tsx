@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from "react"
-import { Outlet } from "react-router"
+import { type ReactElement, useEffect, useState } from "react"
+import { Outlet, useNavigate } from "react-router"
 
 import { OpeningScreen } from "@/screens/Account/Opening/OpeningScreen"
 import { SignInFlow } from "@/screens/SignIn/SignInFlow"
@@ -16,8 +16,14 @@ import { ManagersOnlyPage } from "../pages/ManagersOnlyPage"
 import { NewOrganisationPage } from "../pages/Organisation/NewOrganisationPage"
 import { ConsoleLayout } from "./ConsoleLayout"
 
+interface SignedInProps {
+  /** Whether they signed in on this page, whose address may be the last person's. */
+  justSignedIn: boolean
+}
+
 /** The address names the organisation, so a bookmark never opens on another one's figures. */
-function SignedIn(): ReactElement | null {
+function SignedIn({ justSignedIn }: SignedInProps): ReactElement | null {
+  const navigate = useNavigate()
   const dispatch = useAppDispatch()
   const { memberships } = useMe()
   const { page: path, params, amend } = useAddress()
@@ -37,7 +43,12 @@ function SignedIn(): ReactElement | null {
     amend({ page: page.path, params: { org: orgId } })
   }, [amend, dispatch, orgId, page, settled])
 
-  if (!settled) return null
+  const isLeftOver = justSignedIn && params.org !== undefined && !named
+  useEffect(() => {
+    if (isLeftOver) void navigate("/", { replace: true })
+  }, [isLeftOver, navigate])
+
+  if (!settled || isLeftOver) return null
   if (isNew || !orgId) {
     return (
       <ConsoleLayout managed={managed} title={isNew ? "Create an organisation" : "For managers"}>
@@ -55,6 +66,8 @@ function SignedIn(): ReactElement | null {
 export function ConsoleRoot(): ReactElement {
   const userId = useAppSelector(selectUserId)
   const knowsMe = useAppSelector((state) => selectMe(state) !== null)
+  const [sawSignIn, setSawSignIn] = useState(false)
+  if (userId === null && !sawSignIn) setSawSignIn(true)
   useLeaveBlocker()
   if (userId === null) {
     return (
@@ -64,5 +77,5 @@ export function ConsoleRoot(): ReactElement {
       />
     )
   }
-  return knowsMe ? <SignedIn key={userId} /> : <OpeningScreen />
+  return knowsMe ? <SignedIn key={userId} justSignedIn={sawSignIn} /> : <OpeningScreen />
 }

@@ -9,9 +9,8 @@ import { XStack, YStack } from "tamagui"
 import { AppText } from "@/components/Common/AppText"
 import { Icon, type IconShape } from "@/components/Common/Icon"
 import { Logo } from "@/components/Common/Logo"
+import { useSignOut } from "@/screens/Account/SignOut/useSignOut"
 import { useMe } from "@/services/hooks/useMe"
-import { useAppDispatch } from "@/store/hooks"
-import { signOut } from "@/store/sessionThunks"
 import type { Membership } from "@core/contract/members"
 
 import {
@@ -32,11 +31,12 @@ interface SideMenuProps {
 }
 
 export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElement {
-  const dispatch = useAppDispatch()
   const { user } = useMe()
   const here = useAddress()
   const { state } = useLocation()
   const navigate = useNavigate()
+  // Nothing is left in the address for whoever signs in next.
+  const { requestSignOut, signOutSheet } = useSignOut(() => void navigate("/", { replace: true }))
   const [expanded, setExpanded] = useState(false)
   const org = managed.find((membership) => membership.orgId === orgId) ?? managed[0]
 
@@ -64,8 +64,9 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
   }
 
   function switchTo(id: string): void {
-    // A job role belongs to one organisation, so its filter stays behind.
-    here.go({ page: orgId ? here.page : "", params: { ...here.params, org: id, role: undefined } })
+    // A job role, a shift or a person belongs to one organisation, so those filters stay behind.
+    const dropped = { role: undefined, shiftId: undefined, userId: undefined }
+    here.go({ page: orgId ? here.page : "", params: { ...here.params, ...dropped, org: id } })
   }
 
   return (
@@ -120,12 +121,7 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
           <button
             type="button"
             className="menu-item"
-            onClick={() => {
-              if (!mayLeave()) return
-              dispatch(signOut())
-              // Nothing is left in the address for whoever signs in next.
-              void navigate("/", { replace: true })
-            }}
+            onClick={() => mayLeave() && requestSignOut()}
           >
             <Icon of={LogOut} colour="onBar" />
             <YStack flex={1} minWidth={0} paddingVertical="$xs">
@@ -139,6 +135,7 @@ export function SideMenu({ managed, orgId, onOpened }: SideMenuProps): ReactElem
           </button>
         </li>
       </ul>
+      {signOutSheet}
     </nav>
   )
 }

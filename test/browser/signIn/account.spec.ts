@@ -25,6 +25,7 @@ test("acceptance 12: deleting signs out, and the address then starts afresh", as
   const hours = { start: shift.startsAt, end: shift.endsAt, breakMin: 30 }
   await ada.post(`/bookings/${bookingId}/timesheet`, hours)
 
+  const tablet = await open(ada)
   const page = await open(null)
   await signInAs(page, inbox, ada.email)
   await page.getByRole("tab", { name: /^Profile/ }).click()
@@ -36,6 +37,8 @@ test("acceptance 12: deleting signs out, and the address then starts afresh", as
   await confirmDeletion(page)
   await expect(page.getByText("Your account has been deleted.")).toBeVisible()
   await inspect(page, "deleted")
+  await expect(tablet.getByText("This account was deleted.")).toBeVisible()
+  await inbox.next(ada.email, ({ subject }) => subject.includes("was deleted"))
 
   await signInAs(page, inbox, ada.email)
   await expect(page.getByLabel("Join code")).toBeVisible()
@@ -72,7 +75,15 @@ test("the public page deletes with only a code, and makes no account", async ({
   await expect(page.getByText("There is no account to delete")).toBeVisible()
   await inspect(page, "public-none")
   await button(page, "Try another email").click()
-  await signInAs(page, inbox, manager.email)
+  await sendCodeTo(page, manager.email)
+  await expect(codeField(page)).toBeVisible()
+  await page.reload()
+  await expect(codeField(page)).toBeVisible()
+  await page.goBack()
+  await expect(emailField(page)).toHaveValue(manager.email)
+  await button(page, "Send code").click()
+  await codeField(page).fill(await inbox.nextCode(manager.email))
+  expect(inbox.received.filter(({ to }) => to === manager.email)).toHaveLength(1)
   await expect(button(page, "Sign in to hand over")).toBeVisible()
   await inspect(page, "public-confirm")
   await confirmDeletion(page)
@@ -103,10 +114,16 @@ test("signing another device out reaches it at once, and it is told why", async 
   await button(page, "Sign out").click()
   await expect(emailField(lost)).toBeVisible()
   await expect(lost.getByText(/signed out/)).toBeVisible()
+  await lost.setViewportSize({ width: 320, height: 568 })
+  await expect(button(lost, "Send code")).toBeInViewport({ ratio: 1 })
   await inspect(lost, "signed-out")
 })
 
-test("the address changes after a code to each", async ({ world, open, inbox }) => {
+test("the address changes after a code to each, through a reload and Back", async ({
+  world,
+  open,
+  inbox,
+}) => {
   const [ada] = (await world.org()).staff
   const page = await open(ada)
   await page.getByRole("tab", { name: /^Profile/ }).click()
@@ -114,8 +131,16 @@ test("the address changes after a code to each", async ({ world, open, inbox }) 
   await expect(emailField(page)).toBeVisible()
   await inspect(page, "change-email")
   await sendCodeTo(page, "ada.new@example.com")
+  await expect(codeField(page)).toBeVisible()
+  await page.reload()
   await codeField(page).fill(await inbox.nextCode(ada.email))
   await expect(page.getByText("Now check your new email")).toBeVisible()
+  await page.reload()
+  await button(page, "Back").click()
+  await expect(emailField(page)).toHaveValue("ada.new@example.com")
+  await button(page, "Send code").click()
+  await expect(page.getByText("Now check your new email")).toBeVisible()
+  expect(inbox.received).toHaveLength(2)
   await inspect(page, "change-email-code")
   await codeField(page).fill(await inbox.nextCode("ada.new@example.com"))
   await expect(button(page, /^Email.*ada\.new@example\.com/)).toBeVisible()

@@ -119,7 +119,11 @@ test("signing out ends the token, and leaves nothing on the phone", async () => 
 test("an offline sign-out leaves no token, and reaches the server after a restart", async () => {
   const { phone, kill, ada } = await signedIn()
   act(() => phone.network.set(false))
-  await signOutFromProfile()
+  await openTab("Profile")
+  await press("Sign out")
+  await see(/you cannot sign in again until you are back online/)
+  await press("Sign out anyway")
+  await emailScreen()
   kill()
   for (const trace of [ada.token, ada.id, ada.email, "Okafor", "Harbour"]) {
     expect(everythingOn(phone)).not.toContain(trace)
@@ -130,6 +134,20 @@ test("an offline sign-out leaves no token, and reaches the server after a restar
   act(() => phone.network.set(true))
   await endedOnServer(ada)
   await waitFor(() => expect(phone.storage.keys()).toEqual([]))
+})
+
+test("signing out with unsent text asks first, and staying keeps it", async () => {
+  const { phone, ada } = await signedIn()
+  const typed = `user.${ada.id}.typed.hours`
+  phone.storage.write(typed, { note: "Stayed late" })
+  await openTab("Profile")
+  await press("Sign out")
+  await see(/That will be lost/)
+  await press("Stay signed in")
+  expect([phone.token.stored, phone.storage.read(typed)]).toEqual([
+    ada.token,
+    { note: "Stayed late" },
+  ])
 })
 
 test("the next person sees nothing of the last, late replies included", async () => {

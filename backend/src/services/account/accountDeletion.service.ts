@@ -17,6 +17,7 @@ import { eraseInvitations } from "../invitations/invitations.service"
 import { leaveEverywhere } from "../members/departure.service"
 import { soleManagerOf } from "../members/managers.queries"
 import { ERASED_NAMES } from "../members/memberNames.service"
+import { erasePayRunDetails } from "../payroll/payRuns.service"
 import { transact } from "../shared/transaction"
 import { findDeviceKey } from "../signIn/deviceKeys.service"
 import { checkProof, claimedHolder, issueProof, proofExpired } from "../signIn/proofs"
@@ -77,6 +78,7 @@ async function erase(tx: Tx, now: Date, userId: string): Promise<string | null> 
   await leaveEverywhere(tx, now, userId)
   await eraseChats(tx, now, userId)
   await eraseAbsenceReasons(tx, userId)
+  await erasePayRunDetails(tx, userId)
   await eraseHistory(tx, now, userId)
   await tx.timesheet.deleteMany({ where: { userId, status: { in: ["draft", "returned"] } } })
 
