@@ -17,6 +17,7 @@ import type { Alert } from "@core/contract/alerts"
 import { dateIn, timeIn } from "@core/rules/time"
 
 import { AlertRow } from "./AlertRow"
+import { PushPrompt } from "./PushPrompt"
 import { useAlertOpener } from "./useAlertOpener"
 
 export function AlertsScreen(props: ScreenProps<"Alerts">): ReactElement {
@@ -53,7 +54,9 @@ export function AlertsScreen(props: ScreenProps<"Alerts">): ReactElement {
         query={alerts}
         gap={0}
         keyOf={(alert) => alert.id}
-        header={marking.error ? <FailureNotice error={marking.error} onRetry={markAll} /> : null}
+        header={
+          marking.error ? <FailureNotice error={marking.error} onRetry={markAll} /> : <PushPrompt />
+        }
         renderItem={(alert) => (
           <AlertRow alert={alert} caption={captionOf(alert)} onPress={() => open(alert)} />
         )}
