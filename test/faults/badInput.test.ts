@@ -10,7 +10,7 @@ import { exampleOf, nested, partsOf, poisonsFor, spoilt } from "./support/spoil"
 const world = sharedWorld()
 
 /** These need a proof that only a mailed code gives, so their examples stop at that check. */
-const NEEDS_PROOF = /^\/(me\/email|account-deletion)/
+const NEEDS_PROOF = /^\/(me\/email|account-deletion|me\/push-subscription|unsubscribe)/
 
 const BROKEN_BODIES = ["{", "7", '"text"', "[1]", '{"a":"\0"}', nested(100_000), " ".repeat(3e6)]
 const BROKEN_IDS = ["x", "%00", "%ED%A0%80", "%", "..%2F..", "9".repeat(5000)]

@@ -26,7 +26,7 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
     ...{ timezone: "Europe/London", currency: "GBP", phone: "+44 7700 900123" },
     ...{ email: `${randomUUID()}@example.com`, code: "123456", confirm: "DELETE" },
     people: [{ email: `${randomUUID()}@example.com` }],
-    ...{ year: 2027, sheets: [] },
+    ...{ token: "a.b", refId: randomUUID(), year: 2027, sheets: [] },
     tokenDigest: "0".repeat(64),
   }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react"
+import { type ReactElement, type ReactNode, useRef } from "react"
 import Banknote from "lucide-react-native/icons/banknote"
 import Briefcase from "lucide-react-native/icons/briefcase"
 import Hourglass from "lucide-react-native/icons/hourglass"
@@ -35,12 +35,13 @@ export function OfferCard({
   const { shift, status } = offer
   const isWaiting = status === "available"
   const pendingGround = status === "pending" ? "openRow" : "card"
-  // A closed card has fewer lines, and keeps its room so that the next card stays put.
-  const [openHeight, setOpenHeight] = useState<number>()
+  // A closed card has fewer lines, and keeps its room so that the next card stays put. State would
+  // draw the whole list a second time before it first shows.
+  const openHeight = useRef<number>(undefined)
   return (
     <YStack
-      minHeight={hasLeft ? openHeight : undefined}
-      onLayout={({ nativeEvent }) => hasLeft || setOpenHeight(nativeEvent.layout.height)}
+      minHeight={hasLeft ? openHeight.current : undefined}
+      onLayout={({ nativeEvent }) => hasLeft || (openHeight.current = nativeEvent.layout.height)}
     >
       <ShiftRow
         shift={shift}
