@@ -3,7 +3,7 @@ import { z } from "zod"
 import { instant, pageOf, pageQuery } from "./common"
 import { defineRoute } from "./route"
 
-/** Alerts pile up unread, so their count stops here. Every other count is exact. */
+/** Alerts pile up unread, so the bell stops here. Every other count is exact. */
 export const MAX_UNREAD_ALERTS = 1000
 
 export const shiftBrief = z.object({

@@ -5,7 +5,7 @@ import { XStack, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { Heading } from "@/components/Common/Heading"
-import { barText, CONTENT_WIDTH, SPACE } from "@/tamagui.config"
+import { barText, CONTENT_WIDTH, SPACE, textLength } from "@/tamagui.config"
 
 /** Narrower or shorter than this, the greeting is drawn smaller. */
 const ROOMY = { width: 360, height: 640 }
@@ -32,14 +32,15 @@ export function GreetingPanel({ greeting, date, aside }: GreetingPanelProps): Re
       marginHorizontal={-toEdge}
       paddingHorizontal={toEdge}
       paddingBottom={roomy ? "$lg" : "$sm"}
+      flexWrap="wrap"
       alignItems="center"
       gap="$sm"
       backgroundColor="$bar"
       borderBottomLeftRadius="$xl"
       borderBottomRightRadius="$xl"
     >
-      <YStack flex={1}>
-        <Heading level={1} size={roomy ? "display" : "large"} tone="inverse" numberOfLines={1}>
+      <YStack flexGrow={1} flexShrink={1} flexBasis={textLength(140)}>
+        <Heading level={1} size={roomy ? "display" : "large"} tone="inverse" numberOfLines={2}>
           {greeting}
         </Heading>
         <AppText tone="inverse" {...barText(14, 20)}>

@@ -1,4 +1,4 @@
-import { type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { useNavigation } from "@react-navigation/native"
 import Bell from "lucide-react-native/icons/bell"
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"

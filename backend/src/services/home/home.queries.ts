@@ -4,7 +4,7 @@ import { type managerHome, MAX_UNREAD_ALERTS, type staffHome } from "@core/contr
 import { dateIn, DAY_MS, dayBounds, type Span } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
-import { VISIBLE_ALERTS } from "../alerts/alerts.queries"
+import { unreadAlertCount } from "../alerts/alertList.queries"
 import { CURRENT_MEMBERS } from "../chat/chat.queries"
 import { noOtherManager } from "../members/managers.queries"
 import { IS_NEWCOMER } from "../members/members.queries"
@@ -44,14 +44,12 @@ function owingHours({ orgId, userId }: Actor, now: Date): Prisma.Sql {
     WHERE b."userId" = ${userId}::uuid AND b."orgId" = ${orgId}::uuid AND ${hoursAreDue(now)}`
 }
 
-function unreadCounts({ orgId, userId }: Actor): Prisma.Sql {
+function unreadCounts({ orgId, userId }: Actor, now: Date): Prisma.Sql {
   return Prisma.sql`
     (SELECT coalesce(sum(c."lastSeq" - cm."readSeq"), 0)::int
       FROM ${CURRENT_MEMBERS}
       WHERE cm."userId" = ${userId}::uuid AND c."orgId" = ${orgId}::uuid) AS "unreadMessages",
-    ${countOf(Prisma.sql`(SELECT FROM ${VISIBLE_ALERTS} WHERE n."userId" = ${userId}::uuid AND NOT n.read
-      LIMIT ${Prisma.raw(String(MAX_UNREAD_ALERTS))}) unread`)}
-      AS "unreadAlerts"`
+    LEAST(${unreadAlertCount(now, userId)}, ${MAX_UNREAD_ALERTS}::int) AS "unreadAlerts"`
 }
 
 async function selectOne<Row>(db: Tx, columns: Prisma.Sql): Promise<Row> {
@@ -79,7 +77,7 @@ export async function selectStaffHome(db: Tx, now: Date, viewer: Actor): Promise
   const [summary, [nextShift = null]] = await Promise.all([
     selectOne<Omit<StaffHome, "nextShift">>(
       db,
-      Prisma.sql`${unreadCounts(viewer)}, ${offersToAnswer(userId, now)} AS "offersToAnswer",
+      Prisma.sql`${unreadCounts(viewer, now)}, ${offersToAnswer(userId, now)} AS "offersToAnswer",
         ${countOf(owingHours(viewer, now))} AS "hoursToSend", ${listOf(hoursDue)} AS "hoursDue"`,
     ),
     db.$queryRaw<StaffHome["nextShift"][]>`
@@ -148,7 +146,7 @@ export async function selectManagerHome(
 
   const home = await selectOne<ManagerHome>(
     db,
-    Prisma.sql`${unreadCounts(viewer)},
+    Prisma.sql`${unreadCounts(viewer, now)},
       (SELECT coalesce(sum(${OPEN_PLACES}), 0)::int FROM "Shift" s WHERE ${onOffer}) AS "openPlaces",
       ${countOf(toReview)} AS "sheetsToReview",
       ${countOf(Prisma.sql`"Membership" m WHERE ${inOrg} AND ${IS_NEWCOMER}`)} AS newcomers,

@@ -16,8 +16,6 @@ import { hasManager } from "./managers.queries"
 import { lockTeam } from "./memberLocks.queries"
 import { eraseNames } from "./memberNames.service"
 
-export { lockTeam }
-
 /** Call it under `lockTeam`, after a change that may have taken a manager away. */
 export async function assertManagerRemains(tx: Tx, orgId: string): Promise<void> {
   if (await hasManager(tx, orgId)) return

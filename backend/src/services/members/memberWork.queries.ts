@@ -18,9 +18,6 @@ import { hoursAreDue } from "../timesheets/hoursDue.queries"
 /** `bookedFrom` is the booking's own start, which the list is sorted by. */
 export type MemberShiftRow = z.input<typeof memberShift> & { bookedFrom: Date }
 
-/** The paid minutes of the timesheet `t`. */
-const PAID_MINUTES = Prisma.sql`t."paidMinutes"`
-
 /**
  * A manager recorded that they did not work, or took them off after the start with no check-in and
  * no hours. Someone who said that they could not come, or whose shift was cancelled, is no no-show.
@@ -62,7 +59,7 @@ export function selectMemberShifts(
     SELECT ${SHIFT_BRIEF}, b.id AS "bookingId", ${JOB_ROLE_NAME},
       b."cannotAttendAt" IS NOT NULL AS "cannotAttend", b."didNotWorkAt" IS NOT NULL AS "didNotWork",
       b."startsAt" AS "bookedFrom",
-      (SELECT json_build_object('id', t.id, 'status', t.status, 'paidMinutes', ${PAID_MINUTES})
+      (SELECT json_build_object('id', t.id, 'status', t.status, 'paidMinutes', t."paidMinutes")
         FROM "Timesheet" t WHERE t."bookingId" = b.id AND t.status <> 'draft') AS timesheet
     FROM ${bookingsOf(member, show, now)}
       ${nextRows(page, { 'b."startsAt"': "instant", "b.id": "id" }, order)}`
@@ -78,7 +75,7 @@ export async function selectMemberFigures(
     SELECT
       (SELECT count(*)::int FROM ${bookingsOf(member, "coming", now)}) AS "comingShifts",
       (SELECT count(*)::int FROM ${bookingsOf(member, "missed", now)}) AS "noShows",
-      (SELECT coalesce(sum(${PAID_MINUTES}), 0)::int FROM (
+      (SELECT coalesce(sum(t."paidMinutes"), 0)::int FROM (
         SELECT * FROM "Timesheet" WHERE "userId" = ${userId}::uuid AND "orgId" = ${orgId}::uuid
           AND start > ${before(now, RECENT_HOURS_DAYS * DAY_MS)} OFFSET 0) t
         WHERE t.status IN ('submitted', 'approved')) AS "recentMinutes",
