@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { useNavigation } from "@react-navigation/native"
-import Bell from "lucide-react-native/icons/bell"
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"
 import Mail from "lucide-react-native/icons/mail"
 import Pencil from "lucide-react-native/icons/pencil"
@@ -8,18 +7,17 @@ import Phone from "lucide-react-native/icons/phone"
 import Smartphone from "lucide-react-native/icons/smartphone"
 import Trash from "lucide-react-native/icons/trash"
 
-import { FailureNotice } from "@/components/Common/FailureNotice"
 import { IconButton } from "@/components/Common/IconButton"
 import { MenuRow } from "@/components/Common/MenuRow"
 import { Page } from "@/components/Common/Page"
 import { PrivacyLink } from "@/components/Common/PrivacyLink"
 import { RowGroup } from "@/components/Common/RowGroup"
 import { Section } from "@/components/Common/Section"
-import { SwitchRow } from "@/components/Common/SwitchRow"
 import { ProfileCard } from "@/components/Team/ProfileCard"
+import { AlertSettingsRows } from "@/screens/Account/Alerts/AlertSettingsRows"
 import { SignOutRow } from "@/screens/Account/SignOut/SignOutRow"
 import { HistoryList } from "@/screens/History/HistoryList"
-import { useEditMeMutation, useReadMeQuery } from "@/services/api/accountApi"
+import { useReadMeQuery } from "@/services/api/accountApi"
 import { useMe } from "@/services/hooks/useMe"
 import { useMembership } from "@/services/hooks/useMembership"
 import { isolate, shownName } from "@core/rules/text"
@@ -28,22 +26,9 @@ import { WorkSection } from "./WorkSection"
 
 function AccountSection(): ReactElement {
   const navigation = useNavigation()
-  const { user } = useMe()
-  const [save, saving] = useEditMeMutation()
-  const asked = saving.isLoading ? saving.originalArgs?.body.notificationsOn : undefined
   return (
     <Section title="Account">
-      <FailureNotice error={saving.error} onDismiss={saving.reset} />
       <RowGroup>
-        <SwitchRow
-          icon={Bell}
-          label="Notifications"
-          hint="Alerts here, or by email when the app is closed"
-          value={asked ?? user.notificationsOn}
-          onChange={(notificationsOn) =>
-            void (saving.isLoading || save({ body: { notificationsOn } }))
-          }
-        />
         <MenuRow icon={Smartphone} label="Devices" onPress={() => navigation.navigate("Devices")} />
         <SignOutRow />
         <MenuRow
@@ -89,6 +74,7 @@ export function OwnProfileScreen(): ReactElement {
         />
       </ProfileCard>
       <WorkSection />
+      <AlertSettingsRows />
       <AccountSection />
       <HistoryList subject="member" id={user.id} />
       <PrivacyLink />

@@ -12,6 +12,7 @@ import { Page } from "@/components/Common/Page"
 import { PagedList } from "@/components/Common/PagedList"
 import { refreshError } from "@/components/Common/queryState"
 import { StateMessage } from "@/components/Common/StateMessage"
+import { PushPrompt } from "@/screens/Account/Alerts/PushPrompt"
 import { Greeting } from "@/screens/Account/Organisations/Greeting"
 import { GreetingHeader } from "@/screens/Account/Organisations/GreetingHeader"
 import { RoleChangeNotice } from "@/screens/Account/Organisations/RoleChangeNotice"
@@ -128,6 +129,7 @@ export function TodayScreen(): ReactElement {
             />
           </>
         }
+        footer={<PushPrompt />}
         empty={{ title: "No shifts today" }}
       />
     </Page>

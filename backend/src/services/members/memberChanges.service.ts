@@ -35,8 +35,6 @@ import {
   tell,
 } from "./teamEditor"
 
-export { giveJobRoles } from "./giveJobRoles.service"
-
 async function assertPayrollIdFree(tx: Tx, member: MemberRow): Promise<void> {
   const holder = member.payrollId && (await payrollIdHolder(tx, member, member.payrollId))
   if (!holder) return
