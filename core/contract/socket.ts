@@ -61,7 +61,14 @@ export const serverFrame = z.discriminatedUnion("type", [
     withinMs: z.number().optional(),
   }),
   /** A shift that was offered to this person, and their own offer, as both are now. */
-  z.object({ type: z.literal("shift.changed"), shift, offer, offersToAnswer: z.number() }),
+  z.object({
+    type: z.literal("shift.changed"),
+    shift,
+    offer,
+    offersToAnswer: z.number(),
+    /** Their unread alerts about this offer, which count only while it is pending. */
+    offerAlerts: z.number(),
+  }),
   /** Someone else took or gave up a place, and nothing more changed. */
   z.object({
     type: z.literal("shift.places"),

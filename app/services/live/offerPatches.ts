@@ -8,15 +8,24 @@ import type { Offer } from "@core/contract/offers"
 import type { Shift } from "@core/contract/shifts"
 import type { FrameOf } from "@core/contract/socket"
 
+import { countAlerts } from "./alertPatches"
 import { listOf, placeOffer } from "./offerLists"
 import { rereadRequested, someTimeWithin } from "./rereads"
 
-const REREAD_WITHIN_MS = 10_000
+const REREAD_WITHIN_MS = 20_000
 
 /** A frame, or the reply to the person's own answer, which carries no count. */
 export type OfferNews =
   | FrameOf<"shift.places">
-  | { type: "shift.changed"; shift: Shift; offer: Offer; offersToAnswer?: number }
+  | {
+      type: "shift.changed"
+      shift: Shift
+      offer: Offer
+      offersToAnswer?: number
+      offerAlerts?: number
+    }
+
+type ShiftNews = Exclude<OfferNews, { type: "shift.places" }>
 
 /** Says which cached replies to patch, by their endpoint and arguments. */
 export type CacheFilter = (endpointName: string, args: unknown) => boolean
@@ -55,10 +64,7 @@ function patchPlaces(
   }
 }
 
-function patchOffer(
-  { shift, offer, offersToAnswer }: Exclude<OfferNews, { type: "shift.places" }>,
-  only: CacheFilter,
-): AppThunk {
+function patchOffer({ shift, offer, offersToAnswer }: ShiftNews, only: CacheFilter): AppThunk {
   return (dispatch, getState) => {
     const own = { ...offer, shift }
     const list = listOf(own, membershipIn(getState().workspace.me, shift.orgId)?.jobRoles ?? [])
@@ -100,6 +106,23 @@ function patchOffer(
           home.ownOffers = offersToAnswer
         }),
       )
+    }
+  }
+}
+
+/** An offer's alerts count on the bell only while it is pending. Call this before `patchOffers`. */
+export function recountOfferAlerts({ offer, offerAlerts = 0 }: ShiftNews): AppThunk {
+  return (dispatch, getState) => {
+    if (offerAlerts === 0) return
+    const pages = offersApi.endpoints.offerPages.select({})(getState()).data?.pages
+    const held = pages?.flatMap(({ items }) => items).find(({ id }) => id === offer.id)
+    const isPending = offer.status === "pending"
+    if (!held && (!pages || pages.at(-1)?.nextCursor)) {
+      const afterMs = someTimeWithin(REREAD_WITHIN_MS)
+      if (!isPending) dispatch(rereadRequested({ topics: ["alerts"], afterMs }))
+    } else if (isPending !== (held?.status === "pending")) {
+      // The alert that says that it has opened is counted when it arrives.
+      dispatch(countAlerts(isPending ? offerAlerts - 1 : -offerAlerts))
     }
   }
 }

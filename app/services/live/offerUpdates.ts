@@ -7,7 +7,7 @@ import { homeApi } from "@/services/api/homeApi"
 import { offersApi } from "@/services/api/offersApi"
 import type { AppDispatch, RootState } from "@/store/types"
 
-import { type OfferNews, patchOffers } from "./offerPatches"
+import { type OfferNews, patchOffers, recountOfferAlerts } from "./offerPatches"
 import { rereadRequested } from "./rereads"
 
 /** The socket asks for the same read, and usually sooner. Then it is made only once. */
@@ -51,6 +51,7 @@ export const offerUpdates: Middleware<object, RootState, AppDispatch> = ({ dispa
   return (next) => (action) => {
     if (offerNewsArrived.match(action)) {
       overtaken.forEach((news) => news.push(action.payload))
+      if (action.payload.type === "shift.changed") dispatch(recountOfferAlerts(action.payload))
       return dispatch(patchOffers(action.payload))
     }
     const result = next(action)

@@ -28,3 +28,7 @@ CREATE TABLE "ClockReading" (
 -- CreateIndex
 CREATE INDEX "SignalLog_transactionId_idx" ON "SignalLog"("transactionId");
 
+
+-- Each frame about a shift counts its recipient's unread alerts about the offer.
+CREATE INDEX "Notification_unread_offers" ON "Notification" ("shiftId", "userId")
+  WHERE NOT "read" AND "type" IN ('offer', 'offerChanged');

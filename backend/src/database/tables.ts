@@ -10,6 +10,7 @@ export const TRANSIENT_TABLES = [
   "ClockReading",
   "PendingUpload",
   "UnusedCode",
+  "MailPace",
 ]
 
 /** Each table, with those of its columns that can be written. */

@@ -1,6 +1,7 @@
 import type { Offer } from "@core/contract/offers"
 
 import { Prisma, type Tx } from "../database/client"
+import { unreadOfferAlerts } from "../services/alerts/alertList.queries"
 import { offersToAnswer } from "../services/home/home.queries"
 import { sessionIsLive } from "../services/signIn/session.queries"
 
@@ -56,6 +57,7 @@ export async function selectRecipientIds(db: Tx, shiftId: string): Promise<strin
 
 export interface Recipient extends Offer {
   offersToAnswer: number
+  offerAlerts: number
 }
 
 /** One JSON text for all, which costs a fraction of a thousand rows through the driver. */
@@ -71,7 +73,8 @@ export async function selectRecipients(
         f."respondedAt",
         (SELECT id FROM "Booking" WHERE "shiftId" = f."shiftId" AND "userId" = f."userId"
           AND "cancelledAt" IS NULL) AS "bookingId",
-        ${offersToAnswer(Prisma.sql`f."userId"`, now)} AS "offersToAnswer"
+        ${offersToAnswer(Prisma.sql`f."userId"`, now)} AS "offersToAnswer",
+        ${unreadOfferAlerts(Prisma.sql`f."userId"`, Prisma.sql`f."shiftId"`)} AS "offerAlerts"
       FROM "Offer" f
       WHERE f."shiftId" = ${shiftId}::uuid AND f."userId" = ANY (${userIds}::uuid[])) recipient`
   return JSON.parse(row?.found ?? "[]") as Recipient[]

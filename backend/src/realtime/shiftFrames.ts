@@ -45,13 +45,13 @@ export async function deliverShift(
 
   const affected = connected.filter((userId) => !isBystander(userId))
   const recipients = affected.length > 0 ? await selectRecipients(db, now, shiftId, affected) : []
-  for (const { offersToAnswer, sentAt, respondedAt, ...rest } of recipients) {
+  for (const { offersToAnswer, offerAlerts, sentAt, respondedAt, ...rest } of recipients) {
     const times = { sentAt: new Date(sentAt), respondedAt: respondedAt && new Date(respondedAt) }
     const offer = offerSchema.parse({ ...rest, ...times })
     // The shift has been through its schema once, which is enough for everyone.
     hub.sendText(
       offer.userId,
-      JSON.stringify({ type: "shift.changed", shift, offer, offersToAnswer }),
+      JSON.stringify({ type: "shift.changed", shift, offer, offersToAnswer, offerAlerts }),
     )
   }
 
