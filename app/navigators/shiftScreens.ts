@@ -1,3 +1,4 @@
+import { BookSomeoneScreen } from "@/screens/Manager/BookSomeone/BookSomeoneScreen"
 import { SendOfferScreen } from "@/screens/Manager/SendOffer/SendOfferScreen"
 import { ShiftFormScreen } from "@/screens/Manager/ShiftForm/ShiftFormScreen"
 import { TrackerScreen } from "@/screens/Manager/Tracker/TrackerScreen"
@@ -7,6 +8,7 @@ import type { ScreenList } from "./screenList"
 export type ShiftParams = {
   ShiftForm: { shiftId?: string } | undefined
   SendOffer: { shiftId: string }
+  BookSomeone: { shiftId: string }
   Tracker: { shiftId: string }
 }
 
@@ -22,6 +24,12 @@ export const SHIFT_SCREENS: ScreenList<ShiftParams> = {
     title: "Send offer",
     audiences: ["manager"],
     component: SendOfferScreen,
+  },
+  BookSomeone: {
+    path: "shifts/book/:shiftId",
+    title: "Book someone",
+    audiences: ["manager"],
+    component: BookSomeoneScreen,
   },
   Tracker: {
     path: "shifts/:shiftId",

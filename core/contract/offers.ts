@@ -1,6 +1,6 @@
 import { z } from "zod"
 
-import { OFFER_CLOSURES, OFFER_STATUSES } from "../rules/offers"
+import { OFFER_CLOSURES, OFFER_STATUSES, REPLY_OUTCOMES } from "../rules/offers"
 import { TIMESHEET_STATUSES } from "../rules/timesheets"
 import { instant, pageOf, pageQuery, recordId, typedLine } from "./common"
 import { MAX_PEOPLE_AT_ONCE } from "./members"
@@ -40,6 +40,8 @@ export const candidate = z.object({
   offerStatus: z.enum(OFFER_STATUSES).nullable(),
   /** Whether shortlisting them would send an offer. */
   canBeOffered: z.boolean(),
+  /** Whether they hold the shift's job role. */
+  inRole: z.boolean(),
 })
 export type Candidate = z.output<typeof candidate>
 
@@ -47,7 +49,17 @@ export const trackedOffer = offer.extend({
   name: z.string(),
   phone: z.string().nullable(),
   availability: availabilityHint,
+  outcome: z.enum(REPLY_OUTCOMES),
+  /** False once they have left or been deactivated. */
+  active: z.boolean(),
+  jobRoles: z.array(z.string()),
+  /** Whether they have seen that they were booked, moved or had their pay cut; null if none happened. */
+  seen: z.boolean().nullable(),
+  cannotAttendAt: instant.nullable(),
+  cannotAttendReason: z.string().nullable(),
   checkInAt: instant.nullable(),
+  /** Why the check-in's time may not be what it seems. */
+  checkInCaveat: z.string().nullable(),
   /** Null while there is no timesheet, or only a draft. */
   timesheet: z.object({ id: z.string(), status: z.enum(TIMESHEET_STATUSES) }).nullable(),
 })
@@ -68,9 +80,12 @@ export const offerRoutes = {
   listCandidates: defineRoute({
     method: "GET",
     path: "/shifts/:id/candidates",
-    summary: "The active members who hold the shift's job role, by name",
+    summary: "The active members who hold the shift's job role, or all of them, by name",
     access: manage,
-    query: pageQuery.extend({ search: typedLine("The search", 100).optional() }),
+    query: pageQuery.extend({
+      search: typedLine("The search", 100).optional(),
+      who: z.enum(["role", "everyone"]).default("role"),
+    }),
     /** `total` is everyone in the role, whatever the search. */
     reply: pageOf(candidate).extend({ total: z.number() }),
   }),
@@ -95,7 +110,10 @@ export const offerRoutes = {
     summary: "Every recipient: booked, available, pending, then the rest, each by name",
     access: manage,
     query: pageQuery,
-    reply: pageOf(trackedOffer).extend({ counts: z.record(z.enum(OFFER_STATUSES), z.number()) }),
+    reply: pageOf(trackedOffer).extend({
+      counts: z.record(z.enum(OFFER_STATUSES), z.number()),
+      outcomes: z.record(z.enum(REPLY_OUTCOMES), z.number()),
+    }),
   }),
   listOwnOffers: defineRoute({
     method: "GET",

@@ -1,10 +1,17 @@
 import { z } from "zod"
 
 import { OCCURRENCES } from "../rules/localTimes"
-import { MAX_PLACES, SHIFT_MODES, SHIFT_STATUSES } from "../rules/shifts"
-import { instant, pageOf, pageQuery, recordId, typedLine, typedText } from "./common"
+import {
+  MAX_PLACES,
+  MAX_SENDS_AT_ONCE,
+  MAX_SHIFTS_AT_ONCE,
+  SHIFT_MODES,
+  SHIFT_STATUSES,
+} from "../rules/shifts"
+import { readStartTime } from "../rules/typedTime"
+import { instant, nothing, pageOf, pageQuery, recordId, typedLine, typedText } from "./common"
 import { defineRoute } from "./route"
-import { hourlyRate, typedDate, typedTime } from "./workFields"
+import { hourlyRate, readWith, typedDate, typedTime } from "./workFields"
 
 const PLACES_RULE = `Places must be a whole number from 1 to ${MAX_PLACES}`
 
@@ -12,7 +19,8 @@ export const shiftFields = z.object({
   title: typedLine("The title", 120).min(1, "Enter a title"),
   address: typedLine("The address", 300).min(1, "Enter the venue's address"),
   date: typedDate,
-  start: typedTime,
+  /** "24:00" is the midnight at the end of `date`, and is stored as 00:00 on the next day. */
+  start: readWith(readStartTime).meta({ examples: ["09:00"] }),
   /** On the next day, when it is not after `start`. */
   end: typedTime,
   /** Needed only for a time that happens twice. */
@@ -29,7 +37,14 @@ export const shiftFields = z.object({
 })
 export type ShiftFields = z.output<typeof shiftFields>
 
-export const cancelReason = typedText("The reason", 500).min(1, "Give a reason")
+export const optionalReason = typedText("The reason", 500)
+export const cancelReason = optionalReason.min(1, "Give a reason")
+
+export const shiftChanges = shiftFields.partial().extend({
+  /** Needed to change the rate or role of a shift that has started. */
+  reason: optionalReason.optional(),
+})
+export type ShiftChanges = z.output<typeof shiftChanges>
 
 /** The same for staff and managers, so it names nobody and has no charge rate. */
 export const shift = z.object({
@@ -66,12 +81,50 @@ export type Shift = z.output<typeof shift>
 const shiftFilter = z.enum(["upcoming", "drafts", "past"])
 export type ShiftFilter = z.output<typeof shiftFilter>
 
+function shiftIds(max: number): z.ZodArray<typeof recordId> {
+  return z
+    .array(recordId)
+    .min(1, "Choose at least one shift")
+    .max(max, `Choose at most ${max} shifts at a time`)
+}
+
+const MAX_DAYS_LATER = 366
+const DAYS_RULE = `days must be a whole number from 0 to ${MAX_DAYS_LATER}`
+
+export const copyRequest = z
+  .object({
+    shiftIds: shiftIds(MAX_SHIFTS_AT_ONCE),
+    /** How many days later each copy is. Give this or `dates`. */
+    days: z.int(DAYS_RULE).min(0, DAYS_RULE).max(MAX_DAYS_LATER, DAYS_RULE).optional(),
+    dates: z.array(typedDate).min(1, "Choose at least one date").max(MAX_SHIFTS_AT_ONCE).optional(),
+    /** Leaves out a copy when its day already has a shift with that title, venue, role and times. */
+    skipExisting: z.boolean().optional(),
+  })
+  .refine(({ days, dates }) => (days === undefined) !== (dates === undefined), {
+    error: "Give either days or dates",
+    path: ["days"],
+  })
+  .refine(
+    (request) => request.shiftIds.length * (request.dates?.length ?? 1) <= MAX_SHIFTS_AT_ONCE,
+    {
+      error: `At most ${MAX_SHIFTS_AT_ONCE} copies can be made at a time`,
+      path: ["dates"],
+    },
+  )
+export type CopyRequest = z.output<typeof copyRequest>
+
+/** A shift that was left out of a copy or a send. The message names it and says why. */
+const skippedShift = z.object({ shiftId: z.string(), message: z.string() })
+export type SkippedShift = z.output<typeof skippedShift>
+
+const manageOrg = { action: "shift.manage", on: "org" } as const
+
 export const shiftRoutes = {
   createShift: defineRoute({
     method: "POST",
     path: "/orgs/:id/shifts",
     summary: "Create a draft shift",
-    access: { action: "shift.manage", on: "org" },
+    access: manageOrg,
     creates: true,
     body: shiftFields,
     reply: shift,
@@ -80,9 +133,42 @@ export const shiftRoutes = {
     method: "GET",
     path: "/orgs/:id/shifts",
     summary: "Upcoming shifts or drafts, soonest first; or ended and cancelled ones, latest first",
-    access: { action: "shift.manage", on: "org" },
+    access: manageOrg,
     query: pageQuery.extend({ show: shiftFilter.default("upcoming") }),
     reply: pageOf(shift),
+  }),
+  listSuggestions: defineRoute({
+    method: "GET",
+    path: "/orgs/:id/shifts/suggestions",
+    summary: "The titles and venues of the latest shifts, each once",
+    access: manageOrg,
+    reply: z.object({ titles: z.array(z.string()), addresses: z.array(z.string()) }),
+  }),
+  copyShifts: defineRoute({
+    method: "POST",
+    path: "/orgs/:id/shifts/copy",
+    summary: "Copy shifts to later days or to chosen dates, as drafts at the same clock times",
+    access: manageOrg,
+    creates: true,
+    body: copyRequest,
+    reply: pageOf(shift).extend({ skipped: z.array(skippedShift) }),
+  }),
+  sendDrafts: defineRoute({
+    method: "POST",
+    path: "/orgs/:id/shifts/send",
+    summary: "Offer each of these drafts to all in its job role",
+    access: manageOrg,
+    body: z.object({ shiftIds: shiftIds(MAX_SENDS_AT_ONCE) }),
+    /** `sent` includes any that had been sent already. */
+    reply: z.object({ sent: z.array(z.string()), skipped: z.array(skippedShift) }),
+  }),
+  deleteDrafts: defineRoute({
+    method: "POST",
+    path: "/orgs/:id/shifts/delete",
+    summary: "Delete these drafts, or none if one of them has been sent",
+    access: manageOrg,
+    body: z.object({ shiftIds: shiftIds(MAX_SHIFTS_AT_ONCE) }),
+    reply: nothing,
   }),
   readShift: defineRoute({
     method: "GET",
@@ -94,9 +180,9 @@ export const shiftRoutes = {
   editShift: defineRoute({
     method: "PATCH",
     path: "/shifts/:id",
-    summary: "Change a shift, alerting the people booked; work already begun keeps its pay rate",
+    summary: "Change a shift, alerting the people booked; a new rate reprices all unapproved hours",
     access: { action: "shift.manage", on: "shift" },
-    body: shiftFields.partial(),
+    body: shiftChanges,
     reply: shift,
   }),
   cancelShift: defineRoute({
@@ -125,7 +211,7 @@ export const shiftRoutes = {
     path: "/shifts/:id/take-off",
     summary: "Take someone off a shift, which reopens their place",
     access: { action: "shift.manage", on: "shift" },
-    body: z.object({ userId: recordId, reason: typedText("The reason", 500).optional() }),
+    body: z.object({ userId: recordId, reason: optionalReason.optional() }),
     reply: shift,
   }),
 }

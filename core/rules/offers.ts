@@ -58,3 +58,38 @@ export function offerActions(
     decline: isOpen && offer.status !== "declined",
   }
 }
+
+/** What became of an offer, as a manager needs to read it. It tells apart the ways of being withdrawn. */
+export const REPLY_OUTCOMES = [
+  "accepted",
+  "confirmed",
+  "available",
+  "pending",
+  "declined",
+  "gaveUp",
+  "takenOff",
+  "didNotWork",
+  "notSelected",
+  "neverReplied",
+  "cancelled",
+  "withdrawn",
+] as const
+export type ReplyOutcome = (typeof REPLY_OUTCOMES)[number]
+
+export interface ReplyFacts extends OfferState {
+  hasReplied: boolean
+  /** They have had a booking on the shift, live or not. */
+  wasBooked: boolean
+  didNotWork: boolean
+}
+
+export function replyOutcome(facts: ReplyFacts): ReplyOutcome {
+  const { status, closedBy, hasReplied, wasBooked, didNotWork } = facts
+  if (didNotWork) return "didNotWork"
+  if (status === "declined" && wasBooked) return "gaveUp"
+  if (status !== "withdrawn") return status
+  if (closedBy === "takenOff") return wasBooked ? "takenOff" : "withdrawn"
+  if (closedBy === "ineligible") return "withdrawn"
+  if (closedBy === "cancelled" && (hasReplied || wasBooked)) return "cancelled"
+  return "neverReplied"
+}

@@ -10,6 +10,10 @@ export type ShiftMode = (typeof SHIFT_MODES)[number]
 export type ShiftStatus = (typeof SHIFT_STATUSES)[number]
 
 export const MAX_PLACES = 50
+/** The most shifts that one request may copy or delete. */
+export const MAX_SHIFTS_AT_ONCE = 1000
+/** The most drafts that one request may send. Each is a fan-out, so the apps send more in parts. */
+export const MAX_SENDS_AT_ONCE = 100
 
 export interface ShiftState extends Span {
   status: ShiftStatus
@@ -36,11 +40,13 @@ export function shiftStatusAt(shift: Omit<ShiftState, "mode">, now: Instant): Sh
 export function managerActions(
   shift: ShiftState,
   now: Instant,
-): Record<"edit" | "cancel" | "send" | "confirm", boolean> {
+): Record<"edit" | "cancel" | "delete" | "send" | "confirm" | "book", boolean> {
   const status = shiftStatusAt(shift, now)
   return {
     edit: status !== "cancelled",
-    cancel: status !== "cancelled",
+    cancel: status !== "cancelled" && status !== "draft",
+    delete: status === "draft",
+    book: status !== "cancelled" && shift.filled < shift.places,
     send: status === "offered" || (status === "draft" && !hasEnded(shift, now)),
     confirm: status === "offered" && shift.mode === "confirm",
   }
@@ -64,4 +70,9 @@ export function shiftObstacle(shift: ShiftState, now: Instant): Obstacle | null 
 
 export function timesDiffer(a: Span, b: Span): boolean {
   return epochMs(a.startsAt) !== epochMs(b.startsAt) || epochMs(a.endsAt) !== epochMs(b.endsAt)
+}
+
+/** Once a shift has started, its rate and role decide wages, so changing either needs a reason. */
+export function needsReasonToReprice(shift: Span & { status: ShiftStatus }, now: Instant): boolean {
+  return shift.status !== "draft" && hasStarted(shift, now)
 }

@@ -8,12 +8,13 @@ import Minus from "lucide-react-native/icons/minus"
 import Pencil from "lucide-react-native/icons/pencil"
 import Send from "lucide-react-native/icons/send"
 import Undo from "lucide-react-native/icons/undo-2"
+import UserMinus from "lucide-react-native/icons/user-minus"
 import X from "lucide-react-native/icons/x"
 
 import type { IconShape } from "@/components/Common/Icon"
 import type { PillTone } from "@/components/Common/Pill"
 import type { AvailabilityHint } from "@core/contract/offers"
-import type { OfferStatus } from "@core/rules/offers"
+import type { OfferStatus, ReplyOutcome } from "@core/rules/offers"
 import {
   type ShiftMode,
   type ShiftState,
@@ -55,6 +56,16 @@ export const OFFER_PILLS: Record<OfferStatus, StatusPill> = {
   confirmed: { label: "Confirmed", tone: "green", icon: Check },
   notSelected: { label: "Not selected", tone: "grey", icon: Minus },
   withdrawn: { label: "Withdrawn", tone: "grey", icon: Minus },
+}
+
+/** An offer as its manager reads it. */
+export const OUTCOME_PILLS: Record<ReplyOutcome, StatusPill> = {
+  ...OFFER_PILLS,
+  gaveUp: { label: "Gave up their place", tone: "red", icon: X },
+  takenOff: { label: "Taken off", tone: "grey", icon: UserMinus },
+  didNotWork: { label: "Did not work", tone: "red", icon: Ban },
+  neverReplied: { label: "Never replied", tone: "grey", icon: Minus },
+  cancelled: { label: "Cancelled", tone: "grey", icon: Ban },
 }
 
 export const TIMESHEET_PILLS: Record<TimesheetStatus, StatusPill> = {

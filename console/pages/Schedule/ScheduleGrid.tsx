@@ -80,9 +80,15 @@ export function ScheduleGrid({
         <tbody>
           {weeksOver(range).map((week) => (
             <tr key={week[0]}>
-              {week.map((date) => (
-                <td key={date}>{date >= range.from && date <= range.to && day(date)}</td>
-              ))}
+              {week.map((date, index) =>
+                date >= range.from && date <= range.to ? (
+                  <td key={date} data-weekday={FROM_MONDAY[index]}>
+                    {day(date)}
+                  </td>
+                ) : (
+                  <td key={date} />
+                ),
+              )}
             </tr>
           ))}
         </tbody>

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from "react"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import Plus from "lucide-react-native/icons/plus"
-import { useLocation } from "react-router"
+import { useLocation, useNavigationType } from "react-router"
 import { XStack, YStack } from "tamagui"
 
 import { Button } from "@/components/Common/Button"
@@ -11,16 +11,23 @@ import { Heading } from "@/components/Common/Heading"
 import { IconButton } from "@/components/Common/IconButton"
 import { Notice } from "@/components/Common/Notice"
 import { QueryView } from "@/components/Common/QueryView"
+import { DraftActions } from "@/screens/Manager/Drafts/DraftActions"
+import { SkippedNotice } from "@/screens/Manager/Drafts/SkippedNotice"
+import { useEveryPage } from "@/services/hooks/useEveryPage"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useOrgClock } from "@/services/hooks/useOrgClock"
+import { rowsOf } from "@/utils/pages"
 import { MAX_PAGE_SIZE, recordId } from "@core/contract/common"
 import type { DateRange } from "@core/contract/payroll"
+import type { Shift, SkippedShift } from "@core/contract/shifts"
 import { type Period, periodAround } from "@core/rules/periods"
+import type { ShiftStatus } from "@core/rules/shifts"
 import { addDays, formatDate, formatDay, isDate, MONTH_NAMES } from "@core/rules/time"
 
 import { type Params, useAddress } from "../../navigation/address"
 import { useSchedulePagesInfiniteQuery } from "../../services/payrollApi"
 import { useRatedRoles } from "../../services/useRatedRoles"
+import { CopyWeekSheet, DAYS_IN_WEEK } from "./CopyWeekSheet"
 import { ScheduleGrid } from "./ScheduleGrid"
 import { ShiftDrawer, type ShiftStep } from "./ShiftDrawer"
 
@@ -32,15 +39,28 @@ function titleOf(period: Period, { from, to }: DateRange): string {
 export function SchedulePage(): ReactElement {
   const { orgId } = useMembership()
   const { today } = useOrgClock()
-  const { page, params, go } = useAddress()
+  const { page, params, go, amend } = useAddress()
   const show = (change: Params): void => go({ page, params: { ...params, ...change } })
   const period: Period = params.view === "month" ? "month" : "week"
   const range = periodAround(period, params.date && isDate(params.date) ? params.date : today)
   const roleId = recordId.safeParse(params.role).data
   const [step, setStep] = useState<ShiftStep>()
+  const [copying, setCopying] = useState<string[]>()
+  const [notCopied, setNotCopied] = useState<{ from: string; skipped: SkippedShift[] }>()
   // Back and Forward close the drawer, which belongs to the dates that were showing.
   const { key } = useLocation()
-  useEffect(() => setStep(undefined), [key])
+  const isAmendment = useNavigationType() === "REPLACE"
+  useEffect(() => {
+    if (isAmendment) return
+    setStep(undefined)
+    setCopying(undefined)
+  }, [key, isAmendment])
+
+  /** Brings a shift that has just been saved into view behind the drawer. */
+  function reveal({ date, jobRoleId }: Shift): void {
+    const isInView = date >= range.from && date <= range.to && (!roleId || roleId === jobRoleId)
+    if (!isInView) amend({ params: { date, role: roleId === jobRoleId ? roleId : undefined } })
+  }
 
   const roles = useRatedRoles().currentData?.items
   const needsRole = roles?.every(({ archived }) => archived)
@@ -51,10 +71,12 @@ export function SchedulePage(): ReactElement {
     params: { id: orgId },
     query: { ...range, jobRoleId: roleId, limit: MAX_PAGE_SIZE },
   })
-  const { hasNextPage, isFetching, isError, fetchNextPage } = schedule
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage()
-  }, [fetchNextPage, hasNextPage, isError, isFetching])
+  useEveryPage(schedule)
+  const { hasNextPage } = schedule
+  const shifts = rowsOf(schedule.currentData)
+  const idsOf = (wanted: (status: ShiftStatus) => boolean): string[] =>
+    hasNextPage ? [] : shifts.filter(({ status }) => wanted(status)).map(({ id }) => id)
+  const toCopy = idsOf((status) => status !== "cancelled")
 
   return (
     <>
@@ -105,6 +127,15 @@ export function SchedulePage(): ReactElement {
             ))}
           </select>
         </YStack>
+        {period === "week" && (
+          <Button
+            compact
+            kind="secondary"
+            label="Copy to next week"
+            disabled={toCopy.length === 0}
+            onPress={() => setCopying(toCopy)}
+          />
+        )}
         <Button compact icon={Plus} label="New shift" onPress={() => add()} />
       </XStack>
       {needsRole && (
@@ -113,33 +144,50 @@ export function SchedulePage(): ReactElement {
           action={{ label: "Add job roles", onPress: openRoles }}
         />
       )}
+      {notCopied?.from === range.from && (
+        <SkippedNotice skipped={notCopied.skipped} onDismiss={() => setNotCopied(undefined)} />
+      )}
+      <DraftActions
+        orgId={orgId}
+        shiftIds={idsOf((status) => status === "draft")}
+        where={`in this ${period}`}
+      />
       <QueryView query={schedule}>
-        {({ pages }) => {
-          const shifts = pages.flatMap(({ items }) => items)
-          return (
-            <>
-              {hasNextPage && (
-                <Notice tone="warning" message={`The rest of this ${period} has not loaded yet.`} />
-              )}
-              {shifts.length === 0 && !needsRole && (
-                <Notice
-                  message={`No shifts ${roleId ? "for that role " : ""}in this ${period}. Add one with New shift, or with the plus on a day.`}
-                />
-              )}
-              <ScheduleGrid
-                caption={`Shifts, ${titleOf(period, range)}`}
-                period={period}
-                range={range}
-                today={today}
-                shifts={shifts}
-                onOpen={({ id }) => setStep({ panel: "tracker", shiftId: id })}
-                onAdd={add}
+        {() => (
+          <>
+            {hasNextPage && (
+              <Notice tone="warning" message={`The rest of this ${period} has not loaded yet.`} />
+            )}
+            {shifts.length === 0 && !needsRole && (
+              <Notice
+                message={`No shifts ${roleId ? "for that role " : ""}in this ${period}. Add one with New shift, or with the plus on a day.`}
               />
-            </>
-          )
-        }}
+            )}
+            <ScheduleGrid
+              caption={`Shifts, ${titleOf(period, range)}`}
+              period={period}
+              range={range}
+              today={today}
+              shifts={shifts}
+              onOpen={({ id }) => setStep({ panel: "tracker", shiftId: id })}
+              onAdd={add}
+            />
+          </>
+        )}
       </QueryView>
-      {step && <ShiftDrawer step={step} onStep={setStep} />}
+      {step && <ShiftDrawer step={step} onStep={setStep} onSaved={reveal} />}
+      {copying && (
+        <CopyWeekSheet
+          from={range.from}
+          shiftIds={copying}
+          onClose={() => setCopying(undefined)}
+          onCopied={(skipped) => {
+            const from = addDays(range.from, DAYS_IN_WEEK)
+            setNotCopied({ from, skipped })
+            show({ date: from })
+          }}
+        />
+      )}
     </>
   )
 }

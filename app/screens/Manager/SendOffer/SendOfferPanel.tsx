@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react"
+import { type ReactElement, useState } from "react"
 import Send from "lucide-react-native/icons/send"
 import Users from "lucide-react-native/icons/users"
 
@@ -33,15 +33,10 @@ const AUDIENCES = [
 
 interface SendOfferPanelProps {
   shiftId: string
-  header?: ReactNode
   onSent: () => void
 }
 
-function Recipients({
-  shift,
-  header,
-  onSent,
-}: SendOfferPanelProps & { shift: Shift }): ReactElement {
+function Recipients({ shift, onSent }: SendOfferPanelProps & { shift: Shift }): ReactElement {
   const offline = useIsOffline()
   const now = useMinute()
   // Send offer lies where the form's Save was, and cannot be undone.
@@ -67,7 +62,7 @@ function Recipients({
       setPicked((ids) => ids.filter((id) => !refused.includes(id)))
       return
     }
-    if (data.sent === 0) showToast("They all have this offer already", "info")
+    if (data.sent === 0) showToast("They have all had this offer already", "info")
     else showToast(`Offer sent to ${counted(data.sent, "person", "people")}`)
     onSent()
   }
@@ -82,7 +77,6 @@ function Recipients({
   return (
     <Page
       scroll={false}
-      header={header}
       footer={
         <>
           <FailureNotice error={sending.error} onDismiss={sending.reset} />
@@ -138,7 +132,7 @@ function Recipients({
 /** Offers a shift to a role or a shortlist. It never navigates, so that the web app can use it too. */
 export function SendOfferPanel(props: SendOfferPanelProps): ReactElement {
   return (
-    <QueryGate query={useManagedShift(props.shiftId)} header={props.header}>
+    <QueryGate query={useManagedShift(props.shiftId)}>
       {(shift) => <Recipients {...props} shift={shift} />}
     </QueryGate>
   )

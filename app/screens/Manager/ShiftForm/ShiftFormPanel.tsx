@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, useState } from "react"
 import Briefcase from "lucide-react-native/icons/briefcase"
 
+import { AppText } from "@/components/Common/AppText"
+import { Button } from "@/components/Common/Button"
 import { Page } from "@/components/Common/Page"
 import { StateMessage } from "@/components/Common/StateMessage"
 import { QueryGate } from "@/components/Forms/QueryGate"
@@ -8,26 +10,28 @@ import { useHandOff } from "@/services/hooks/useHandOff"
 import { useTeamJobRoles } from "@/services/hooks/useTeamJobRoles"
 import { useManagedShift } from "@/services/offline/savedWork"
 import type { Shift } from "@core/contract/shifts"
+import { formatRate } from "@core/rules/money"
 
+import { CorrectApprovedHours } from "../Timesheets/CorrectApprovedHours"
+import type { RateCheck } from "./saveQuestions"
 import { ShiftForm } from "./ShiftForm"
 import { shiftTextsOf } from "./shiftSchema"
+import type { SaveOptions } from "./useSaveShift"
 
 interface ShiftFormPanelProps {
   /** Absent for a new shift. */
   shiftId?: string
   initialDate?: string
-  header?: ReactNode
+  checkRate?: RateCheck
   onSaved: (shift: Shift) => void
 }
 
 function WithRoles({
   shift,
-  initialDate,
-  header,
-  onSaved,
-}: ShiftFormPanelProps & { shift?: Shift }): ReactElement {
+  ...form
+}: Omit<ShiftFormPanelProps, "onSaved"> & Pick<SaveOptions, "shift" | "onSaved">): ReactElement {
   const { openConsole } = useHandOff()
-  const page = { title: shift ? "Edit shift" : "New shift", header }
+  const page = { title: shift ? "Edit shift" : "New shift" }
   return (
     <QueryGate query={useTeamJobRoles()} {...page}>
       {({ items }) => {
@@ -48,16 +52,48 @@ function WithRoles({
         const key = JSON.stringify(
           shift ? shiftTextsOf(shift) : roles.map((role) => role.defaultPayRate),
         )
-        return <ShiftForm key={key} {...{ shift, initialDate, roles, page, onSaved }} />
+        return <ShiftForm key={key} {...page} {...form} shift={shift} roles={roles} />
       }}
     </QueryGate>
   )
 }
 
-function WithShift(props: ShiftFormPanelProps & { shiftId: string }): ReactElement {
+function WithShift({
+  shiftId,
+  onSaved,
+  ...props
+}: ShiftFormPanelProps & { shiftId: string }): ReactElement {
+  const query = useManagedShift(shiftId)
+  const [repriced, setRepriced] = useState<{ shift: Shift; reason: string }>()
+  if (repriced) {
+    const { shift, reason } = repriced
+    const rate = formatRate(shift.payRate, shift.currency)
+    return (
+      <Page
+        title="Approved hours"
+        footer={
+          <Button kind="secondary" label="Leave them as they are" onPress={() => onSaved(shift)} />
+        }
+      >
+        <AppText size="large">
+          {shift.title} now pays {rate} for all hours that were not yet approved. Approved hours
+          change only by a correction.
+        </AppText>
+        <CorrectApprovedHours shiftId={shiftId} reason={reason} onDone={() => onSaved(shift)} />
+      </Page>
+    )
+  }
   return (
-    <QueryGate query={useManagedShift(props.shiftId)} title="Edit shift" header={props.header}>
-      {(shift) => <WithRoles {...props} shift={shift} />}
+    <QueryGate query={query} title="Edit shift">
+      {(shift) => (
+        <WithRoles
+          {...props}
+          shift={shift}
+          onSaved={(saved, reason) =>
+            reason ? setRepriced({ shift: saved, reason }) : onSaved(saved)
+          }
+        />
+      )}
     </QueryGate>
   )
 }

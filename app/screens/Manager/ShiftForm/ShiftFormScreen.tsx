@@ -1,6 +1,8 @@
 import type { ReactElement } from "react"
 
 import type { ScreenProps } from "@/screens/ScreenProps"
+import { serverNow } from "@/services/serverClock"
+import { hasEnded } from "@core/rules/shifts"
 
 import { ShiftFormPanel } from "./ShiftFormPanel"
 
@@ -9,11 +11,14 @@ export function ShiftFormScreen({ navigation, route }: ScreenProps<"ShiftForm">)
   return (
     <ShiftFormPanel
       shiftId={shiftId}
-      onSaved={({ id }) => {
+      onSaved={(shift) => {
         // A slow save can land after the manager has moved on.
         if (!navigation.isFocused()) return
         if (shiftId) navigation.popTo("Tracker", { shiftId })
-        else navigation.replace("SendOffer", { shiftId: id })
+        else
+          navigation.replace(hasEnded(shift, serverNow()) ? "Tracker" : "SendOffer", {
+            shiftId: shift.id,
+          })
       }}
     />
   )

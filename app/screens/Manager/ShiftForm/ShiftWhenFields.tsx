@@ -9,16 +9,15 @@ import { DateField } from "@/components/Forms/DateField"
 import { TimeFields } from "@/components/Forms/TimeFields"
 import { readTimeTexts } from "@/components/Forms/timeTexts"
 import { clockTimes, dayName, zoneNote } from "@/utils/dates"
-import type { ShiftFields } from "@core/contract/shifts"
 import { spanOn } from "@core/rules/localTimes"
 import { hasEnded } from "@core/rules/shifts"
 import { dateIn, formatMinutes, minutesBetween } from "@core/rules/time"
-import { readDate } from "@core/rules/typedTime"
+import { calendarStart, readDate } from "@core/rules/typedTime"
 
-import type { ShiftTexts } from "./shiftSchema"
+import type { ShiftTexts, ShiftValues } from "./shiftSchema"
 
 interface ShiftWhenFieldsProps {
-  form: UseFormReturn<ShiftTexts, unknown, ShiftFields>
+  form: UseFormReturn<ShiftTexts, unknown, ShiftValues>
   texts: ShiftTexts
   zone: string
   now: number
@@ -34,9 +33,12 @@ export function ShiftWhenFields({
   isDraft,
 }: ShiftWhenFieldsProps): ReactElement {
   const today = dateIn(now, zone)
-  const date = readDate(texts.date).value
+  const typedDate = readDate(texts.date).value
   const times = readTimeTexts(texts)
-  const { span, repeated } = date && times ? spanOn(date, times, zone) : {}
+  const when =
+    typedDate && times ? { ...times, ...calendarStart(typedDate, times.start) } : undefined
+  const date = when?.date
+  const { span, repeated } = when ? spanOn(when.date, when, zone) : {}
   const note = zoneNote(span?.startsAt ?? now, zone)
   return (
     <>
@@ -50,7 +52,10 @@ export function ShiftWhenFields({
       ) : null}
       {note ? <AppText tone="quiet">{note}</AppText> : null}
       {isDraft && span && hasEnded(span, now) && (
-        <Notice tone="warning" message="That time has passed, so this shift cannot be offered." />
+        <Notice
+          tone="warning"
+          message="That time has passed, so this shift cannot be offered. You can still book whoever worked it."
+        />
       )}
     </>
   )

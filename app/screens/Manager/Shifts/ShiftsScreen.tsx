@@ -14,16 +14,15 @@ import { PagedList } from "@/components/Common/PagedList"
 import { ShiftRow } from "@/components/Shifts/ShiftRow"
 import { shiftPill } from "@/components/Shifts/statuses"
 import { useShiftPagesInfiniteQuery } from "@/services/api/shiftsApi"
+import { useEveryPage } from "@/services/hooks/useEveryPage"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useMinute } from "@/services/hooks/useMinute"
+import { rowsOf } from "@/utils/pages"
 import type { ShiftFilter } from "@core/contract/shifts"
 import { dateIn } from "@core/rules/time"
 
-const VIEWS = [
-  { value: "upcoming", label: "Upcoming" },
-  { value: "drafts", label: "Drafts" },
-  { value: "past", label: "Past" },
-] as const
+import { DraftActions } from "../Drafts/DraftActions"
+import { SHIFT_VIEWS } from "./shiftViews"
 
 const EMPTY: Record<ShiftFilter, { title: string; hint: string }> = {
   upcoming: { title: "No upcoming shifts", hint: "Create a shift, then offer it to your staff." },
@@ -37,17 +36,22 @@ export function ShiftsScreen(): ReactElement {
   const now = useMinute()
   const [show, setShow] = useState<ShiftFilter>("upcoming")
   const query = useShiftPagesInfiniteQuery({ params: { id: orgId }, query: { show } })
+  // Send all must cover every draft, so their list is read to its end.
+  useEveryPage(query, show === "drafts")
+  const drafts =
+    show === "drafts" && !query.hasNextPage ? rowsOf(query.currentData).map(({ id }) => id) : []
   const create = (): void => navigation.navigate("ShiftForm")
 
   return (
     <Page
       scroll={false}
       action={<IconButton icon={Plus} label="New shift" colour="onBar" onPress={create} />}
-      tabs={<HeaderTabs options={VIEWS} value={show} onChange={setShow} />}
+      tabs={<HeaderTabs options={SHIFT_VIEWS} value={show} onChange={setShow} />}
     >
       <PagedList
         key={show}
         query={query}
+        header={show === "drafts" && <DraftActions orgId={orgId} shiftIds={drafts} />}
         keyOf={(shift) => shift.id}
         renderItem={(shift, index, all) => (
           <DayRow date={shift.date} dateAbove={all[index - 1]?.date} today={dateIn(now, timezone)}>

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import Briefcase from "lucide-react-native/icons/briefcase"
 import MapPin from "lucide-react-native/icons/map-pin"
-import StickyNote from "lucide-react-native/icons/sticky-note"
 import Users from "lucide-react-native/icons/users"
 import { YStack } from "tamagui"
 
@@ -13,13 +12,17 @@ import type { Shift } from "@core/contract/shifts"
 import { formatRate } from "@core/rules/money"
 import { counted } from "@core/rules/text"
 
+import { FoldedNotes } from "./FoldedNotes"
+
 interface CoverCardProps {
   shift: Shift
+  /** Further lines. */
+  children?: ReactNode
   footer?: ReactNode
 }
 
 /** The detail card as a manager reads it, led by how full the shift is. */
-export function CoverCard({ shift, footer }: CoverCardProps): ReactElement {
+export function CoverCard({ shift, children, footer }: CoverCardProps): ReactElement {
   return (
     <Card footer={footer}>
       <AppText bold size="large">
@@ -38,7 +41,8 @@ export function CoverCard({ shift, footer }: CoverCardProps): ReactElement {
         {shift.jobRoleName} · {formatRate(shift.payRate, shift.currency)}
       </IconLine>
       <IconLine icon={Users}>{MODE_NAMES[shift.mode]}</IconLine>
-      {shift.notes ? <IconLine icon={StickyNote}>{shift.notes}</IconLine> : null}
+      {shift.notes ? <FoldedNotes notes={shift.notes} /> : null}
+      {children}
     </Card>
   )
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from "react"
 import { ReasonSheet } from "@/screens/Manager/ReasonSheet"
 import { useCancelShiftMutation, useTakeOffShiftMutation } from "@/services/api/shiftsApi"
 import type { TrackedOffer } from "@core/contract/offers"
-import { cancelReason, shiftRoutes } from "@core/contract/shifts"
+import { cancelReason, optionalReason } from "@core/contract/shifts"
+import { isolate } from "@core/rules/text"
 
 interface CancelShiftSheetProps {
   shiftId: string
@@ -36,12 +37,13 @@ interface TakeOffSheetProps {
 
 export function TakeOffSheet({ offer, onClose }: TakeOffSheetProps): ReactElement {
   const [takeOff] = useTakeOffShiftMutation()
-  const { id, name, shiftId, userId } = offer
+  const { id, shiftId, userId } = offer
+  const name = isolate(offer.name)
   return (
     <ReasonSheet
       danger
       name={`takeOff.${id}`}
-      rule={shiftRoutes.takeOffShift.body.shape.reason.unwrap()}
+      rule={optionalReason}
       title="Take off this shift?"
       message={`${name} will be told, and their place reopens.`}
       hint="Optional. They are told this."

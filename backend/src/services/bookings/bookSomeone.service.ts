@@ -96,7 +96,7 @@ async function placeOnShift(
     await tx.shift.update({ where: { id: shiftId }, data: { status: "offered" } })
   await confirmOffer(tx, now, shift, userId)
   await noteManagerBooking(tx, now, shift, booking, actor.userId)
-  await settleShift(tx, now, shiftId)
+  await settleShift(tx, now, shiftId, { userIds: [userId] })
   return booking.id
 }
 

@@ -1,4 +1,5 @@
 import { canGiveUpBooking, offerObstacle } from "@core/rules/offers"
+import { isolate } from "@core/rules/text"
 
 import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
@@ -9,6 +10,7 @@ import { wrongRole } from "../shared/roleCheck"
 import { transact } from "../shared/transaction"
 import { settleShift } from "../shifts/settleShift"
 import { alertAbout, announceAnswers } from "../shifts/shiftAlerts"
+import { recordOnShift } from "../shifts/shiftHistory"
 import { lockShift, readShift, shiftIdOf, type ShiftRow } from "../shifts/shifts.queries"
 import { shiftLabel } from "../shifts/shiftWording"
 import { cameTooLate, type OfferAnswer, refusalOfClash, refusalOfYes } from "./answerRefusals"
@@ -43,9 +45,17 @@ async function answer(
   return reply
 }
 
+function recordAnswer(
+  { tx, now, shift, offer: { userId } }: Answering,
+  text: string,
+): Promise<void> {
+  return recordOnShift(tx, now, shift, { actorId: userId, aboutUserId: userId, text })
+}
+
 export function markAvailable(ctx: Context, tap: OfferAnswer): Promise<OwnOfferRow> {
   const { userId, shiftVersion } = tap
-  return answer(ctx, tap, async ({ tx, now, member, shift, offer }) => {
+  return answer(ctx, tap, async (answering) => {
+    const { tx, now, member, shift, offer } = answering
     if (offer.bookingId) return undefined
     const refusal =
       refusalOfYes(member, offer, shift, now, { mode: "confirm", shiftVersion }) ??
@@ -55,16 +65,18 @@ export function markAvailable(ctx: Context, tap: OfferAnswer): Promise<OwnOfferR
     await recordAnswers(tx, now, [offer.id], refusal ? "notSelected" : "available")
     await announceAnswers(tx, shift, [userId])
     if (refusal) return refusal
-    const text = `${member.name} is available for ${shiftLabel(shift)}`
+    await recordAnswer(answering, "Said that they are available")
+    const text = `${isolate(member.name)} is available for ${shiftLabel(shift)}`
     return alertAbout(tx, now, shift, { to: "managers", type: "available", text, actorId: userId })
   })
 }
 
 export function declineOffer(ctx: Context, tap: OfferAnswer): Promise<OwnOfferRow> {
-  return answer(ctx, tap, async ({ tx, now, member, shift, offer }) => {
+  return answer(ctx, tap, async (answering) => {
+    const { tx, now, member, shift, offer } = answering
     const { bookingId, userId } = offer
-    const tellManagers = (text: string): Promise<void> =>
-      alertAbout(tx, now, shift, { to: "managers", type: "decline", text, actorId: userId })
+    const tellManagers = (type: "decline" | "dropped", text: string): Promise<void> =>
+      alertAbout(tx, now, shift, { to: "managers", type, text, actorId: userId })
 
     if (bookingId) {
       if (!canGiveUpBooking(shift, now)) {
@@ -75,10 +87,12 @@ export function declineOffer(ctx: Context, tap: OfferAnswer): Promise<OwnOfferRo
       }
       await tx.booking.update({ where: { id: bookingId }, data: { cancelledAt: now } })
       await recordAnswers(tx, now, [offer.id], "declined")
+      await recordAnswer(answering, "Gave up their booking")
       await tellManagers(
-        `${member.name} declined ${shiftLabel(shift)}, and their place is open again`,
+        "dropped",
+        `${isolate(member.name)} gave up ${shiftLabel(shift)}, and their place is open again`,
       )
-      await settleShift(tx, now, shift.id)
+      await settleShift(tx, now, shift.id, { userIds: [userId], placeFreed: true })
       return
     }
 
@@ -87,7 +101,8 @@ export function declineOffer(ctx: Context, tap: OfferAnswer): Promise<OwnOfferRo
     const obstacle = offerObstacle(offer, shift, now)
     if (offer.status === "declined" || (obstacle && obstacle !== "shift_filled")) return
     await recordAnswers(tx, now, [offer.id], "declined")
-    await tellManagers(`${member.name} declined ${shiftLabel(shift)}`)
+    await recordAnswer(answering, "Declined the offer")
+    await tellManagers("decline", `${isolate(member.name)} declined ${shiftLabel(shift)}`)
     await announceAnswers(tx, shift, [userId])
   })
 }

@@ -2,6 +2,7 @@ import { shiftObstacle } from "@core/rules/shifts"
 import { counted } from "@core/rules/text"
 
 import type { Context } from "../../context"
+import type { Tx } from "../../database/client"
 import { conflict, invalid, notFound, Refusal } from "../../refusal"
 import type { Actor } from "../shared/actor"
 import { nameList } from "../shared/names"
@@ -36,6 +37,33 @@ function checkAddressees(people: Addressee[], shift: ShiftRow, shortlist?: strin
   )
 }
 
+/** Makes the offers, and returns how many it made. The shift is locked, and has an open place. */
+async function offerShift(
+  tx: Tx,
+  now: Date,
+  { userId: actorId }: Actor,
+  shift: ShiftRow,
+  { userIds, isShortlist }: { userIds: string[]; isShortlist: boolean },
+): Promise<number> {
+  const to = await insertOffers(tx, now, shift, userIds, isShortlist)
+  await tx.shift.update({
+    where: { id: shift.id },
+    data: { status: "offered", ...(!isShortlist && { offeredToRole: true }) },
+  })
+  if (to.length === 0) return 0
+  const audience = isShortlist ? "a shortlist" : `all in ${shift.jobRoleName}`
+  const text = `Offered it to ${audience}: ${counted(to.length, "person", "people")}`
+  await recordOnShift(tx, now, shift, { actorId, text, managersOnly: true })
+  await alertAbout(tx, now, shift, {
+    to,
+    type: "offer",
+    text: `New offer: ${offerLabel(shift)}`,
+    actorId,
+  })
+  await settleShift(tx, now, shift.id)
+  return to.length
+}
+
 export function sendOffers(
   ctx: Context,
   actor: Actor,
@@ -57,21 +85,21 @@ export function sendOffers(
       throw conflict(obstacle, "This shift is full. Add a place before offering it to more people.")
     }
 
-    const sent = await insertOffers(tx, now, shift, userIds, shortlist !== undefined)
-    if (!shortlist) await tx.shift.update({ where: { id: shiftId }, data: { offeredToRole: true } })
-    if (sent.length > 0) {
-      const audience = shortlist ? "a shortlist" : `all in ${shift.jobRoleName}`
-      const text = `Offered it to ${audience}: ${counted(sent.length, "person", "people")}`
-      await recordOnShift(tx, now, shift, { actorId: actor.userId, text, managersOnly: true })
-      await tx.shift.update({ where: { id: shiftId }, data: { status: "offered" } })
-      await alertAbout(tx, now, shift, {
-        to: sent,
-        type: "offer",
-        text: `New offer: ${offerLabel(shift)}`,
-        actorId: actor.userId,
-      })
-      await settleShift(tx, now, shiftId)
-    }
-    return { items: await offersOn(tx, shiftId, userIds), nextCursor: null, sent: sent.length }
+    const sent = await offerShift(tx, now, actor, shift, { userIds, isShortlist: !!shortlist })
+    return { items: await offersOn(tx, shiftId, userIds), nextCursor: null, sent }
+  })
+}
+
+/** Sends a draft to all in its role. A shift that has been sent meanwhile keeps its own audience. */
+export function sendDraft(ctx: Context, actor: Actor, shiftId: string): Promise<void> {
+  return transact(ctx, async (tx, now) => {
+    const people = await holdAddressees(tx, actor.orgId, shiftId, undefined)
+    const shift = await lockShift(tx, now, shiftId)
+    if (shift.status !== "draft" && shift.status !== "cancelled") return
+    const obstacle = shiftObstacle(shift, now)
+    if (obstacle) throw blocked(obstacle)
+    checkAddressees(people, shift)
+    const userIds = people.map(({ userId }) => userId)
+    await offerShift(tx, now, actor, shift, { userIds, isShortlist: false })
   })
 }

@@ -24,7 +24,7 @@ export function holdAddressees(
         SELECT "jobRoleId" FROM "Shift" WHERE id = ${shiftId}::uuid)`
   // Account deletion also locks the user before the membership, so the two cannot deadlock.
   return tx.$queryRaw`
-    SELECT m."userId", u.name, m.active, m."jobRoles"::text[]
+    SELECT m."userId", m."displayName" AS name, m.active, m."jobRoles"::text[]
     FROM "User" u JOIN "Membership" m ON m."userId" = u.id
     WHERE m."orgId" = ${orgId}::uuid AND ${chosen}
     ORDER BY u.id FOR KEY SHARE OF u FOR SHARE OF m`

@@ -5,12 +5,20 @@ import type { Tx } from "../../database/client"
 import { alertAbout } from "./shiftAlerts"
 import type { ShiftRow } from "./shifts.queries"
 
+interface Cancellation {
+  /** Absent for everyone on the shift. */
+  userId?: string
+  closedBy: OfferClosure
+  text: string
+  actorId: string
+}
+
 /** Cancels live bookings whose hours are not in, of one person or of all, and tells each owner. */
 export async function cancelBookings(
   tx: Tx,
   now: Date,
   shift: ShiftRow,
-  { userId, closedBy, text }: { userId?: string; closedBy: OfferClosure; text: string },
+  { userId, closedBy, text, actorId }: Cancellation,
 ): Promise<void> {
   const bookings = await tx.booking.findMany({
     where: { shiftId: shift.id, userId, cancelledAt: null },
@@ -35,11 +43,8 @@ export async function cancelBookings(
       to: [booking.userId],
       type: "cancelled",
       text: text + aboutHours,
+      actorId,
       bookingId: booking.id,
     })
   }
-}
-
-export function because(reason: string | undefined): string {
-  return reason ? ` Reason: “${reason}”.` : ""
 }

@@ -5,12 +5,15 @@ import type { Context } from "../../context"
 import { conflict, type Refusal } from "../../refusal"
 import { type HeldMember, holdMembers } from "../members/memberLocks.queries"
 import { offersOn } from "../offers/offers.queries"
+import type { Actor } from "../shared/actor"
 import { nameList } from "../shared/names"
 import { transact } from "../shared/transaction"
 import { book } from "./booking.queries"
+import { nameOf } from "./displayNames"
 import { blocked } from "./obstacleRefusal"
 import { settleShift } from "./settleShift"
 import { alertAbout, tellNotSelected } from "./shiftAlerts"
+import { recordOnShift } from "./shiftHistory"
 import { lockShift, type ShiftRow } from "./shifts.queries"
 import { offerLabel } from "./shiftWording"
 
@@ -40,12 +43,12 @@ function checkRoom(shift: ShiftRow, now: Date, wanted: number): void {
 
 export function confirmTeam(
   ctx: Context,
-  orgId: string,
+  actor: Actor,
   shiftId: string,
   userIds: string[],
 ): Promise<ShiftRow> {
   return transact(ctx, async (tx, now) => {
-    const members = await holdMembers(tx, orgId, userIds)
+    const members = await holdMembers(tx, actor.orgId, userIds)
     const shift = await lockShift(tx, now, shiftId)
     const offers = new Map(
       (await offersOn(tx, shiftId, userIds)).map((offer) => [offer.userId, offer]),
@@ -65,10 +68,23 @@ export function confirmTeam(
       where: { shiftId, userId: { in: willing } },
       data: { status: "confirmed" },
     })
-    const text = `You are booked: ${offerLabel(shift)}`
+    const actorId = actor.userId
+    const text = `You are booked: ${offerLabel(shift)}. Confirmed by ${await nameOf(tx, actor)}.`
     for (const { id, userId } of bookings) {
-      await alertAbout(tx, now, shift, { to: [userId], type: "confirmed", text, bookingId: id })
+      await alertAbout(tx, now, shift, {
+        to: [userId],
+        type: "confirmed",
+        text,
+        actorId,
+        bookingId: id,
+      })
     }
+    const entries = willing.map((aboutUserId) => ({
+      actorId,
+      aboutUserId,
+      text: "Confirmed {person}",
+    }))
+    await recordOnShift(tx, now, shift, ...entries)
     if (bookings.length < shift.placesLeft) {
       const passedOver = await tx.offer.updateManyAndReturn({
         where: { shiftId, status: "available" },

@@ -80,7 +80,7 @@ export async function releaseWork(tx: Tx, now: Date, departure: Departure): Prom
   for (const shift of await readShifts(tx, now, freedIds)) {
     await alertAbout(tx, now, shift, {
       to: "managers",
-      type: "decline",
+      type: "dropped",
       text: `${cause}, so a place is open on ${shiftLabel(shift)}`,
       // Account deletion uses this id to find and remove the alerts that name the person.
       actorId: why === "deleted" ? undefined : userId,
@@ -90,6 +90,6 @@ export async function releaseWork(tx: Tx, now: Date, departure: Departure): Prom
       await alertAbout(tx, now, shift, { to: [userId], type: "cancelled", text })
     const freedText = "Freed {person}'s place, as they are no longer a member"
     await recordOnShift(tx, now, shift, { actorId, aboutUserId: userId, text: freedText })
-    await settleShift(tx, now, shift.id, { placeFreed: true })
+    await settleShift(tx, now, shift.id, { userIds: [userId], placeFreed: true })
   }
 }

@@ -1,7 +1,8 @@
 import { counted } from "@core/rules/text"
 
 import type { Tx } from "../../database/client"
-import { announce } from "../../realtime/signals"
+import { announceShift } from "../../realtime/signals"
+import { syncCrewConversation } from "../chat/crew.service"
 import { closeOffers, reopenOffers } from "../offers/offers.queries"
 import { offerToNewHolders } from "../offers/roleOffers.queries"
 import { alertAbout, tellNotSelected } from "./shiftAlerts"
@@ -38,16 +39,22 @@ async function offerOpenPlace(
   await offerToRole(tx, now, shift)
 }
 
+interface ShiftChange {
+  /** The only people whose offers or bookings the caller changed. Absent if the shift itself changed. */
+  userIds?: string[]
+  /** Someone has just come off the shift, so those passed over at Confirm are asked again too. */
+  placeFreed?: boolean
+}
+
 /**
  * Ends every change to a shift: brings its stored status and its offers into line with its times
- * and bookings, and tells open apps. With `placeFreed`, someone has just come off the shift, so
- * the people who were passed over at Confirm are asked again too.
+ * and bookings, and tells open apps.
  */
 export async function settleShift(
   tx: Tx,
   now: Date,
   id: string,
-  { placeFreed = false } = {},
+  { userIds, placeFreed = false }: ShiftChange = {},
 ): Promise<ShiftRow> {
   const shift = await readShift(tx, now, id)
   const { status } = shift
@@ -61,10 +68,7 @@ export async function settleShift(
   if (moved && status === "filled") {
     await tellNotSelected(tx, now, shift, await closeOffers(tx, id, "filled"))
   }
-  await announce(tx, {
-    topics: ["shifts", "offers", "bookings"],
-    managersOf: shift.orgId,
-    offeredShift: id,
-  })
+  await syncCrewConversation(tx, id)
+  await announceShift(tx, id, { userIds, placesOnly: !!userIds && !moved && !placeFreed })
   return shift
 }

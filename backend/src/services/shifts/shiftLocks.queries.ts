@@ -21,6 +21,14 @@ export async function holdJobRole(tx: Tx, orgId: string, id: string): Promise<Jo
   )
 }
 
+/** Locks those of the shifts that exist in the organisation, and returns their ids. */
+export async function lockShifts(tx: Tx, orgId: string, ids: string[]): Promise<string[]> {
+  const locked = await tx.$queryRaw<{ id: string }[]>`
+    SELECT id FROM "Shift" WHERE "orgId" = ${orgId}::uuid AND id = ANY (${ids}::uuid[])
+    ORDER BY id FOR NO KEY UPDATE`
+  return locked.map(({ id }) => id)
+}
+
 /** Locks the shifts still to be worked that were offered to the person, and returns their ids. */
 export async function lockOfferedShifts(
   tx: Tx,

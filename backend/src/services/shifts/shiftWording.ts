@@ -24,6 +24,11 @@ export function withReason(text: string, reason: string | null | undefined): str
   return reason ? `${text}. Reason: “${reason}”` : text
 }
 
+/** "Gala dinner, … has been cancelled by Morgan. Reason: “Rain”." */
+export function doneBy(what: string, actorName: string, reason?: string): string {
+  return `${withReason(`${what} by ${actorName}`, reason)}.`
+}
+
 const MAX_NOTES_QUOTED = 200
 
 function quoted(notes: string): string {
@@ -32,22 +37,41 @@ function quoted(notes: string): string {
   return notes ? `“${characters.slice(0, MAX_NOTES_QUOTED).join("")}${rest}”` : "none"
 }
 
+type Detail = [label: string, read: (shift: ShiftRow) => string, show?: (value: string) => string]
+
+/** What a person who works the shift would mind a change to. */
+const WORKER_DETAILS: Detail[] = [
+  ["Time", whenIs],
+  ["Address", ({ address }) => address],
+  ["Pay", ({ payRate, currency }) => formatRate(payRate, currency)],
+  ["Role", ({ jobRoleName }) => jobRoleName],
+  ["Title", ({ title }) => title],
+  ["Notes", ({ notes }) => notes, quoted],
+]
+
+const STAFFING_DETAILS: Detail[] = [
+  ["Places", ({ places }) => String(places)],
+  ["Mode", ({ mode }) => (mode === "first" ? "first to accept" : "manager confirms")],
+]
+
+function describeChanges(details: Detail[], before: ShiftRow, after: ShiftRow): string[] {
+  // The day alone would read the same after a move of whole years, so the year is named then.
+  const year = (label: string, { date }: ShiftRow): string =>
+    label === "Time" && before.date.slice(0, 4) !== after.date.slice(0, 4)
+      ? ` in ${date.slice(0, 4)}`
+      : ""
+  return details.flatMap(([label, read, show = String]) => {
+    const [was, is] = [read(before) + year(label, before), read(after) + year(label, after)]
+    return was === is ? [] : [`${label}: was ${show(was)}, now ${show(is)}.`]
+  })
+}
+
 /** A sentence, with the old and new values, for each change that a person working it would mind. */
 export function changesBetween(before: ShiftRow, after: ShiftRow): string[] {
-  const change = (
-    label: string,
-    read: (shift: ShiftRow) => string,
-    show: (value: string) => string = String,
-  ): string[] =>
-    read(before) === read(after)
-      ? []
-      : [`${label}: was ${show(read(before))}, now ${show(read(after))}.`]
-  return [
-    ...change("Time", whenIs),
-    ...change("Address", ({ address }) => address),
-    ...change("Pay", ({ payRate, currency }) => formatRate(payRate, currency)),
-    ...change("Role", ({ jobRoleName }) => jobRoleName),
-    ...change("Title", ({ title }) => title),
-    ...change("Notes", ({ notes }) => notes, quoted),
-  ]
+  return describeChanges(WORKER_DETAILS, before, after)
+}
+
+/** The same for every field, as the history lists them. */
+export function allChangesBetween(before: ShiftRow, after: ShiftRow): string[] {
+  return describeChanges([...WORKER_DETAILS, ...STAFFING_DETAILS], before, after)
 }

@@ -2,6 +2,7 @@ import type { Page } from "@core/contract/common"
 import type { ShiftFields, ShiftFilter } from "@core/contract/shifts"
 import { spanOn, type LocalTimes } from "@core/rules/localTimes"
 import type { Span } from "@core/rules/time"
+import { calendarStart } from "@core/rules/typedTime"
 
 import type { Context } from "../../context"
 import type { JobRole } from "../../generated/prisma/client"
@@ -10,6 +11,7 @@ import { invalid } from "../../refusal"
 import type { Actor } from "../shared/actor"
 import { type PageRequest, toPage } from "../shared/paging"
 import { transact } from "../shared/transaction"
+import { recordOnShift } from "./shiftHistory"
 import { holdJobRole, holdOrganisation } from "./shiftLocks.queries"
 import { readShift, selectShiftPage, type ShiftRow } from "./shifts.queries"
 
@@ -28,15 +30,16 @@ export function createShift(
   ctx: Context,
   { orgId, userId }: Actor,
   id: string,
-  fields: ShiftFields,
+  typed: ShiftFields,
 ): Promise<ShiftRow> {
+  const fields = { ...typed, ...calendarStart(typed.date, typed.start) }
   return transact(ctx, async (tx, now) => {
     const timezone = await holdOrganisation(tx, orgId)
     if (await tx.shift.count({ where: { id } })) return readShift(tx, now, id)
     const role = await holdJobRole(tx, orgId, fields.jobRoleId)
     assertRoleInUse(role)
     const { startOccurrence: _start, endOccurrence: _end, ...stored } = fields
-    await tx.shift.createMany({
+    const { count } = await tx.shift.createMany({
       skipDuplicates: true,
       data: {
         ...stored,
@@ -50,6 +53,14 @@ export function createShift(
         createdAt: now,
       },
     })
+    if (count > 0) {
+      await recordOnShift(
+        tx,
+        now,
+        { id, orgId },
+        { actorId: userId, text: "Created the shift", managersOnly: true },
+      )
+    }
     await announce(tx, { topics: ["shifts"], managersOf: orgId })
     return readShift(tx, now, id)
   })
@@ -62,4 +73,22 @@ export async function listShifts(
 ): Promise<Page<ShiftRow>> {
   const rows = await selectShiftPage(db, clock.now(), orgId, query)
   return toPage(rows, query.limit, ({ startsAt, id }) => [startsAt, id])
+}
+
+const SHIFTS_TO_SUGGEST_FROM = 300
+
+export async function listSuggestions(
+  { db }: Context,
+  orgId: string,
+): Promise<{ titles: string[]; addresses: string[] }> {
+  const latest = await db.shift.findMany({
+    where: { orgId },
+    orderBy: [{ startsAt: "desc" }, { id: "desc" }],
+    take: SHIFTS_TO_SUGGEST_FROM,
+    select: { title: true, address: true },
+  })
+  return {
+    titles: [...new Set(latest.map(({ title }) => title))],
+    addresses: [...new Set(latest.map(({ address }) => address))],
+  }
 }

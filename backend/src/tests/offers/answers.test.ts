@@ -223,7 +223,7 @@ describe("when someone goes", () => {
     await ok(deactivate(org, ada))
     expect(await tracked()).toEqual({ Ada: "withdrawn", Bo: "withdrawn", Cy: "pending" })
     expect(await items(ada, "/bookings")).toEqual([])
-    expect((await alerts(org.manager, "decline"))[0]).toMatch(
+    expect((await alerts(org.manager, "dropped"))[0]).toMatch(
       /^Ada was deactivated, so a place is open/,
     )
     expect(await outcome(tap(bo, "accept"))).toBe("403 not_active")

@@ -18,7 +18,7 @@ describe("editing", () => {
     await ok(edit(org, shift, changes))
     expect(await ok(edit(org, shift, changes))).toMatchObject({ version: 2, notes: "Black shoes" })
     expect(await alerts(ada, "changed")).toEqual([
-      "Gala dinner, Tue 2 Mar 09:00–17:00 has changed. " +
+      "Gala dinner, Tue 2 Mar 09:00–17:00 has been changed by Morgan Manager. " +
         "Time: was Tue 2 Mar 09:00–17:00, now Tue 2 Mar 10:00–17:00. " +
         "Address: was 1 Quay Street, Bristol, now 2 Mill Lane. Pay: was £12.50/h, now £14.00/h.",
     ])
@@ -77,30 +77,81 @@ describe("editing", () => {
     expect(await outcome(org.staff[0].post(`/offers/${offerId(org.staff[0])}/accept`))).toBe(
       "409 offer_closed",
     )
-    expect((await world.db.shift.findUnique({ where: { id: shift.id } })).chargeRate).toBe(3000)
+    expect(await alerts(org.staff[0], "offerWithdrawn")).toEqual([
+      expect.stringContaining("now for the Chef role"),
+    ])
+    expect(await world.db.shift.findUnique({ where: { id: shift.id } })).toMatchObject({
+      chargeRate: 3000,
+      payRate: 1250,
+    })
   })
 
-  test("a later rate reprices no work: unsubmitted, recalled, returned or approved", async () => {
+  test("a started shift's new rate needs a reason, and reprices all but approved hours", async () => {
+    const org = await world.org({ staff: 3 })
+    const { shift, offerId } = await org.offer({ places: 3 })
+    const bookingIds = []
+    for (const who of org.staff)
+      bookingIds.push((await ok(who.post(`/offers/${offerId(who)}/accept`))).bookingId)
+    const submit = (n) => ok(org.staff[n].post(`/bookings/${bookingIds[n]}/timesheet`, HOURS))
+    world.clock.set(at("18:00"))
+    const [approved, waiting] = [await submit(0), await submit(1)]
+    await ok(org.manager.post(`/timesheets/${approved.id}/approve`, { version: 1 }))
+
+    for (const reason of [undefined, " "]) {
+      expect((await edit(org, shift, { payRate: 1500, reason })).body.error).toMatchObject({
+        code: "reason_needed",
+        fields: { reason: expect.any(String) },
+      })
+    }
+    await ok(edit(org, shift, { payRate: 1250, notes: "No reason is needed for this" }))
+    for (let repeat = 0; repeat < 2; repeat++)
+      await ok(edit(org, shift, { payRate: 1500, reason: "Typo" }))
+    const payOf = async ({ id }) => (await ok(org.manager.get(`/timesheets/${id}`))).pay
+    expect([await payOf(approved), await payOf(waiting), await payOf(await submit(2))]).toEqual([
+      9375, 11250, 11250,
+    ])
+    expect(await alerts(org.staff[0], "repriced")).toEqual([])
+    expect(await alerts(org.staff[2], "repriced")).toEqual([
+      expect.stringMatching(/Morgan.*12\.50.*15\.00.*Typo/),
+    ])
+  })
+
+  test("a started shift's new role brings its pay rate as well as its charge rate", async () => {
+    const org = await world.org()
+    const { id: jobRoleId } = await world.db.jobRole.create({
+      data: { orgId: org.id, name: "Chef", defaultPayRate: 1800, chargeRate: 3000 },
+    })
+    const { shift, sheet } = await worked(world, org, org.staff[0])
+    expect(await outcome(edit(org, shift, { jobRoleId }))).toBe("422 reason_needed")
+    expect((await ok(edit(org, shift, { jobRoleId, reason: "Cooked" }))).payRate).toBe(1800)
+    expect((await ok(org.manager.get(`/timesheets/${sheet.id}`))).pay).toBe(13500)
+    const back = { jobRoleId: org.jobRoleId, payRate: 1800, reason: "Served, at the agreed rate" }
+    expect((await ok(edit(org, shift, back))).payRate).toBe(1800)
+  })
+
+  test.each([
+    ["a week", { date: "2027-03-09" }, null],
+    ["to the evening", { start: "22:00", end: "23:30" }, null],
+    ["by half an hour", { start: "09:30" }, at("08:50")],
+  ])("a check-in is kept only if it fits, when the shift moves %s", async (_, move, checkInAt) => {
     const org = await world.org()
     const [ada] = org.staff
     const { shift, bookingId } = await org.book(ada)
-    let payRate = 2000
-    async function submitAfterRise() {
-      await ok(edit(org, shift, { payRate: (payRate += 100) }))
-      const sheet = await ok(ada.post(`/bookings/${bookingId}/timesheet`, HOURS))
-      expect(sheet).toMatchObject({ payRate: 1250, pay: 9375 })
-      return sheet
-    }
-    world.clock.set(at("18:00"))
-    const { id } = await submitAfterRise()
-    await ok(ada.post(`/timesheets/${id}/recall`))
-    await submitAfterRise()
-    await ok(org.manager.post(`/timesheets/${id}/return`, { version: 2, reason: "Check" }))
-    await submitAfterRise()
-    await ok(org.manager.post(`/timesheets/${id}/approve`, { version: 3 }))
-    await ok(edit(org, shift, { payRate: 1 }))
-    expect((await ok(ada.get(`/timesheets/${id}`))).pay).toBe(9375)
-    expect(await alerts(ada, "changed")).toEqual([])
+    world.clock.set(at("08:50"))
+    await ok(ada.post(`/bookings/${bookingId}/check-in`, { at: at("08:50") }))
+    await ok(edit(org, shift, move))
+    expect(await items(ada, "/bookings")).toMatchObject([{ checkInAt }])
+    expect(await items(org.manager, `/shifts/${shift.id}/offers`)).toMatchObject([{ checkInAt }])
+    expect((await alerts(ada, "changed"))[0].includes("has been cleared")).toBe(checkInAt === null)
+  })
+
+  test("a move to another year names the years", async () => {
+    const org = await world.org()
+    const { shift } = await org.book(org.staff[0])
+    await ok(edit(org, shift, { date: "2026-03-02" }))
+    expect((await alerts(org.staff[0], "changed"))[0]).toMatch(
+      /in 2027, now Mon 2 Mar 09:00–17:00 in 2026/,
+    )
   })
 
   test("submitted hours pin the date, and keep their own times", async () => {
@@ -129,7 +180,7 @@ describe("cancelling and taking off", () => {
     })
     expect(await statuses(org, shift.id)).toEqual({ Ada: "withdrawn", Bo: "withdrawn" })
     expect(await alerts(ada, "cancelled")).toEqual([
-      "Gala dinner, Tue 2 Mar 09:00–17:00 has been cancelled. Reason: “Rain”.",
+      "Gala dinner, Tue 2 Mar 09:00–17:00 has been cancelled by Morgan Manager. Reason: “Rain”.",
     ])
     expect(await items(ada, "/bookings")).toEqual([])
     expect(await outcome(bo.post(`/offers/${offerId(bo)}/accept`))).toBe("409 shift_cancelled")
