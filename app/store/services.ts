@@ -2,6 +2,7 @@ import { liveShare } from "@/services/chat/liveShare"
 import { sender } from "@/services/chat/sender"
 import { threadUpdates } from "@/services/chat/threads"
 import { liveUpdates } from "@/services/live/liveUpdates"
+import { newReleases } from "@/services/live/newReleases"
 import { pushAlerts } from "@/services/live/pushAlerts"
 import { offlineCache } from "@/services/offline/cache"
 import { checkInQueue } from "@/services/offline/checkInQueue"
@@ -26,4 +27,5 @@ export const SERVICES: Service[] = [
   savedChats,
   sender,
   liveShare,
+  newReleases,
 ]

@@ -13,6 +13,7 @@ import { TapGuard } from "@/components/Common/TapGuard"
 import { OfflineNote } from "@/components/Forms/OfflineNote"
 import { MoreButton } from "@/components/Shifts/MoreButton"
 import { OfferButtons } from "@/components/Shifts/OfferButtons"
+import { PushPrompt } from "@/screens/Account/Alerts/PushPrompt"
 import { Greeting } from "@/screens/Account/Organisations/Greeting"
 import { GreetingHeader } from "@/screens/Account/Organisations/GreetingHeader"
 import { StaffAgenda } from "@/screens/Staff/Home/StaffAgenda"
@@ -113,6 +114,7 @@ export function OffersScreen(): ReactElement {
         footer={
           <TapGuard content={[...open.rows, ...declined.rows].map(({ id }) => id).join()}>
             {stillOpen.length === 0 && open.rows.length > 0 && <StateMessage {...empty} />}
+            <PushPrompt />
             {declined.rows.length > 0 && (
               <YStack paddingTop="$md">
                 <Section title="Changed your mind?">
