@@ -30,7 +30,7 @@ export interface AddressChange {
 export interface AwaitedCodes {
   codes: Partial<Record<CodeFlow, AwaitedCode>>
   addressChange?: AddressChange
-  /** The address from an invitation's link, which sign-in starts with. */
+  /** The address from an invitation's link, which sign-in starts with. It lasts until sign-out. */
   invitedEmail?: string
 }
 
@@ -65,7 +65,6 @@ export const awaitedCodeSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(signedIn, (state) => {
       delete state.codes.signIn
-      delete state.invitedEmail
     })
     builder.addCase(signedOut, () => initialState)
   },

@@ -27,7 +27,9 @@ function unwrapped(text: string): string {
 
 /** The name in `Name <address>`, if there is one. */
 export function displayNameIn(typed: string): string | null {
-  const name = IN_BRACKETS.exec(typed.trim())?.[1]?.replace(/^["'\s]+|["'\s]+$/g, "")
+  const name = IN_BRACKETS.exec(typed.trim())?.[1]
+    ?.trim()
+    .replace(/^(["'])(.*)\1$/, "$2")
   return name && !name.includes("@") ? name : null
 }
 

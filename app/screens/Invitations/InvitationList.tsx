@@ -14,6 +14,7 @@ import {
 } from "@/services/api/invitationsApi"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useRowActions } from "@/services/hooks/useRowActions"
+import { useTeamJobRoles } from "@/services/hooks/useTeamJobRoles"
 import type { Invitation } from "@core/contract/invitations"
 
 import { InvitationRow } from "./InvitationRow"
@@ -63,6 +64,7 @@ export function InvitationList(): ReactElement | null {
     { params: { id: orgId }, query: { limit: PAGE_SIZE } },
     { pollingInterval: isSending ? WHILE_SENDING_MS : 0 },
   )
+  const roles = useTeamJobRoles().currentData?.items ?? []
   const [resend] = useResendInvitationMutation()
   const actions = useRowActions<"resend">()
   const [unfolded, setUnfolded] = useState<boolean>()
@@ -115,6 +117,9 @@ export function InvitationList(): ReactElement | null {
               key={invitation.id}
               invitation={invitation}
               position={position}
+              jobRoleNames={roles.flatMap(({ id, name }) =>
+                invitation.jobRoles.includes(id) ? [name] : [],
+              )}
               resending={actions.busy[invitation.id] !== undefined}
               onResend={() => resendTo(invitation)}
               onWithdraw={() => setToWithdraw(invitation)}

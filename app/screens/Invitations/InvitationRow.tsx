@@ -18,13 +18,14 @@ interface InvitationRowProps {
   invitation: Invitation
   /** Its place in the list. A row that has just moved takes no tap. */
   position: number
+  jobRoleNames: string[]
   resending: boolean
   onResend: () => void
   onWithdraw: () => void
 }
 
 export function InvitationRow(props: InvitationRowProps): ReactElement {
-  const { invitation, position, resending, onResend, onWithdraw } = props
+  const { invitation, position, jobRoleNames, resending, onResend, onWithdraw } = props
   const { name, email, state, inPlaceOf } = invitation
   return (
     <XStack
@@ -44,6 +45,7 @@ export function InvitationRow(props: InvitationRowProps): ReactElement {
           <Pill {...STATES[state]} />
         </XStack>
         {name ? <AppText tone="quiet">{email}</AppText> : null}
+        <AppText tone="quiet">{jobRoleNames.join(", ") || "No job role"}</AppText>
         {inPlaceOf ? <AppText tone="quiet">In place of their old address</AppText> : null}
         {state === "refused" && (
           <AppText tone="danger">

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react"
+import { type ReactElement, useState } from "react"
 import { zodResolver } from "@hookform/resolvers/zod"
 import { Controller, useForm } from "react-hook-form"
 import { YStack } from "tamagui"
@@ -27,11 +27,9 @@ interface InviteSheetProps {
   /** The member who has lost their inbox, and whose place the new address takes. */
   inPlaceOf?: Pick<Member, "userId" | "displayName" | "role">
   onClose: () => void
-  /** Shown under the form, such as another way to invite. */
-  children?: ReactNode
 }
 
-export function InviteSheet({ inPlaceOf, onClose, children }: InviteSheetProps): ReactElement {
+export function InviteSheet({ inPlaceOf, onClose }: InviteSheetProps): ReactElement {
   const { orgId: id } = useMembership()
   const roles = useTeamJobRoles().currentData?.items
   const { openConsole } = useHandOff()
@@ -42,6 +40,7 @@ export function InviteSheet({ inPlaceOf, onClose, children }: InviteSheetProps):
     resolver: zodResolver(invitee),
     defaultValues: { email: "", name: "", phone: "", payrollId: "", jobRoles: [] },
   })
+  const { isDirty, isSubmitting } = formState
 
   /** Gives the words for what happened, or nothing if the form must stay open. */
   async function send(person: Invitee): Promise<string | undefined> {
@@ -70,7 +69,7 @@ export function InviteSheet({ inPlaceOf, onClose, children }: InviteSheetProps):
     <Sheet
       open
       title={name ? `A new address for ${name}` : "Invite by email"}
-      onClose={() => (formState.isDirty && !closing ? setClosing(true) : onClose())}
+      onClose={() => (isDirty && !closing ? setClosing(true) : onClose())}
       footer={
         <>
           {closing && (
@@ -81,11 +80,7 @@ export function InviteSheet({ inPlaceOf, onClose, children }: InviteSheetProps):
             />
           )}
           {!fields?.email && !fields?.payrollId && <FailureNotice error={error} />}
-          <Button
-            label="Send invitation"
-            busy={formState.isSubmitting}
-            onPress={() => void submit()}
-          />
+          <Button label="Send invitation" busy={isSubmitting} onPress={() => void submit()} />
         </>
       }
     >
@@ -148,7 +143,6 @@ export function InviteSheet({ inPlaceOf, onClose, children }: InviteSheetProps):
           />
         </>
       )}
-      {children}
     </Sheet>
   )
 }

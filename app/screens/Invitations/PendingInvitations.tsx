@@ -8,13 +8,15 @@ import { FailureNotice } from "@/components/Common/FailureNotice"
 import { Field } from "@/components/Common/Field"
 import { Heading } from "@/components/Common/Heading"
 import { Initials } from "@/components/Common/Initials"
+import { Notice } from "@/components/Common/Notice"
 import { enterOrganisation } from "@/screens/Account/Join/enterOrganisation"
 import {
   useAcceptInvitationMutation,
   useDismissInvitationMutation,
 } from "@/services/api/invitationsApi"
 import { useMe } from "@/services/hooks/useMe"
-import { useAppDispatch } from "@/store/hooks"
+import { selectInvitedEmail } from "@/store/awaitedCodeSlice"
+import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import type { OwnInvitation } from "@core/contract/invitations"
 import { personName } from "@core/contract/personFields"
 import { isolate } from "@core/rules/text"
@@ -74,10 +76,11 @@ function InvitationCard(props: InvitationCardProps): ReactElement {
   )
 }
 
-/** The invitations to the user's address. It draws nothing when there are none. */
+/** The invitations to the user's address. With none, it draws nothing unless a link promised one. */
 export function PendingInvitations(): ReactElement {
   const dispatch = useAppDispatch()
-  const { user, invitations } = useMe()
+  const { user, memberships, invitations } = useMe()
+  const cameByLink = useAppSelector(selectInvitedEmail) === user.email
   const [accept, accepting] = useAcceptInvitationMutation()
   const [dismiss, dismissing] = useDismissInvitationMutation()
   const [toDismiss, setToDismiss] = useState<OwnInvitation>()
@@ -95,6 +98,12 @@ export function PendingInvitations(): ReactElement {
   return (
     <>
       <FailureNotice error={accepting.error} onDismiss={accepting.reset} />
+      {cameByLink && memberships.length + invitations.length === 0 && !accepting.error && (
+        <Notice
+          title="No invitation is waiting"
+          message="It has expired, or was hidden or withdrawn. Ask your manager to send it again."
+        />
+      )}
       {invitations.map((invitation) => (
         <InvitationCard
           key={invitation.id}

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react"
+import { XStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
@@ -12,7 +13,12 @@ const ROWS_AT_A_TIME = 200
 const ORDER: ListRow["status"][] = ["problem", "ready", "known"]
 
 function Outcome({ status, problem }: ListRow): ReactElement {
-  if (status === "ready") return <Pill tone="green" label="Ready" />
+  if (status === "ready")
+    return (
+      <XStack>
+        <Pill tone="green" label="Ready" />
+      </XStack>
+    )
   return (
     <AppText display="flex" minWidth={200} tone={status === "problem" ? "danger" : "quiet"}>
       {problem}

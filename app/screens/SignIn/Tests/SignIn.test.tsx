@@ -186,6 +186,16 @@ test.each(["offline", "timeout", "server", "lostReply"] as const)(
   },
 )
 
+test("a mail that may have gone leads to the code, and another can be asked for at once", async () => {
+  const { phone } = renderApp()
+  const error = { ...MAIL_DOWN.body.error, codeLiveSeconds: 600 }
+  phone.wire.fail({ status: 503, body: { error } }, /auth\/code/)
+  await type("Email", newAddress())
+  await press("Send code")
+  await see(/the email may not arrive. If it does, its code works/)
+  expect(screen.getByRole("button", { name: "Resend code" })).toBeEnabled()
+})
+
 test("a failed resend leaves the first code usable", async () => {
   const { phone, code } = await atCodeScreen()
   await world.travel(61_000)

@@ -69,13 +69,13 @@ function shareOf({ values }: Column, test: (value: string) => boolean): number {
 
 function looksLikePhone(value: string): boolean {
   const text = asciiDigits(value)
-  return isPhoneNumber(text) && text.replace(/\D/g, "").length >= 9
+  return text.length <= 40 && isPhoneNumber(text) && text.replace(/\D/g, "").length >= 9
 }
 
 function looksLikeId({ values }: Column): boolean {
   const isRowNumbers = values.every((value, at) => value === String(at + 1))
   const isId = (value: string): boolean =>
-    /^[\w/-]*\d[\w/-]*$/.test(value) && !/^\d{1,4}[/-]\d\d?[/-]\d{2,4}$/.test(value)
+    /^[\w/-]+$/.test(value) && /\d/.test(value) && !/^\d{1,4}[/-]\d\d?[/-]\d{2,4}$/.test(value)
   return !isRowNumbers && values.every(isId)
 }
 
@@ -111,7 +111,7 @@ function inferColumns(
   assign("payrollId", ids[0])
 
   const words = unread.filter(
-    (column) => shareOf(column, (value) => /^\D*\p{L}\D*$/u.test(value)) > 0.5,
+    (column) => shareOf(column, (value) => /\p{L}/u.test(value) && !/\d/.test(value)) > 0.5,
   )
   const isFullName = (column: Column): boolean => shareOf(column, (v) => v.includes(" ")) > 0.5
   const [first, second] = words

@@ -11,6 +11,9 @@ const MAX_CELL_POSITIONS = 5_000_000
 
 const CELL_POSITION = /\sr\s*=\s*["']([^"']*)/g
 
+const PADDED_NUMBERS =
+  "Zeros that only a cell's format adds to a number are not read. If payroll IDs or phones have lost theirs, paste the rows instead."
+
 function unreadable(): Refusal {
   const message = "That file could not be read as an Excel workbook. Save it as .xlsx or CSV."
   return invalid("bad_list", message, "file")
@@ -47,15 +50,22 @@ function cellPositionsIn(xml: string): number {
   return rows * columns
 }
 
-async function readSheets(bytes: Uint8Array): Promise<{ sheet: string; data: unknown[][] }[]> {
+interface Workbook {
+  sheets: { sheet: string; data: unknown[][] }[]
+  /** Some cell shows a number with leading zeros that its value does not have. */
+  padsNumbers: boolean
+}
+
+async function openWorkbook(bytes: Uint8Array): Promise<Workbook> {
   try {
     const parts = unpack(bytes)
-    const positions = Object.values(parts).map((part) => cellPositionsIn(strFromU8(part)))
-    if (positions.reduce((sum, count) => sum + count, 0) > MAX_CELL_POSITIONS) {
+    const texts = Object.values(parts).map((part) => strFromU8(part))
+    if (texts.reduce((sum, xml) => sum + cellPositionsIn(xml), 0) > MAX_CELL_POSITIONS) {
       throw workbookTooLarge()
     }
     // The reader gets only the parts that were checked above.
-    return await readWorkbookFile(zipSync(parts, { level: 0 }).buffer as ArrayBuffer)
+    const sheets = await readWorkbookFile(zipSync(parts, { level: 0 }).buffer as ArrayBuffer)
+    return { sheets, padsNumbers: texts.some((xml) => xml.includes('formatCode="00')) }
   } catch (error) {
     throw error instanceof Refusal ? error : unreadable()
   }
@@ -67,7 +77,8 @@ function cellText(value: unknown): string {
 
 /** Reads the first sheet that lists several addresses, or else the last one that has any. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Table> {
-  const sheets = (await readSheets(bytes))
+  const workbook = await openWorkbook(bytes)
+  const sheets = workbook.sheets
     .map(({ sheet, data }) => {
       const rows = data.flatMap((values, index) =>
         values.some((value) => value !== null)
@@ -79,11 +90,9 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Table> {
     .filter(({ people }) => people > 0)
   const chosen = sheets.find(({ people }) => people > 1) ?? sheets.at(-1)
   const others = sheets.filter((sheet) => sheet !== chosen).map(({ name }) => `"${name}"`)
-  return {
-    rows: chosen?.rows ?? [],
-    notes:
-      chosen && others.length > 0
-        ? [`Only the sheet "${chosen.name}" was read, and not ${others.join(", ")}.`]
-        : [],
+  const notes = workbook.padsNumbers ? [PADDED_NUMBERS] : []
+  if (chosen && others.length > 0) {
+    notes.push(`Only the sheet "${chosen.name}" was read, and not ${others.join(", ")}.`)
   }
+  return { rows: chosen?.rows ?? [], notes }
 }

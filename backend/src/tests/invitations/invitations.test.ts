@@ -2,7 +2,7 @@ import { MailError } from "../../gateways/mail.gateway"
 import { newAddress, signInSteps, tablesHolding } from "../signIn/signInSteps"
 import { DAY, HOUR, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
-import { sharedWorld } from "../support/suite"
+import { describeOnPostgres, sharedWorld } from "../support/suite"
 
 const world = sharedWorld({ env: { MAIL_PER_MINUTE: "6000" } })
 
@@ -209,6 +209,29 @@ describe("an invitation in someone's place", () => {
     const invitation = await ok(inPlace(org, org.staff[0], fresh.email))
     await ok(org.staff[0].post(`/orgs/${org.id}/leave`))
     expect((await accept(fresh, invitation)).body.error.code).toBe("invitation_withdrawn")
+  })
+})
+
+describeOnPostgres("at the same moment", () => {
+  it("two managers who import one list invite each person once", async () => {
+    const org = await world.org({ staff: 0 })
+    const second = { ...org, manager: await org.hire({ role: "manager" }) }
+    const people = Array.from({ length: 20 }, () => ({ email: newAddress() }))
+    const replies = await Promise.all([org, second].map((by) => ok(invite(by, ...people))))
+    expect(replies.map(({ mailed }) => mailed).sort()).toEqual([0, 20])
+  })
+
+  it("a join and a withdrawal never both succeed", async () => {
+    const org = await world.org({ staff: 0 })
+    for (let round = 0; round < 10; round++) {
+      const ada = await world.person()
+      const [invitation] = (await ok(invite(org, { email: ada.email }))).items
+      const replies = await Promise.all([
+        accept(ada, invitation),
+        org.manager.delete(`/orgs/${org.id}/invitations/${invitation.id}`),
+      ])
+      expect(replies.map(({ status }) => status).sort()).toEqual([200, 409])
+    }
   })
 })
 

@@ -112,6 +112,13 @@ it("says which sheets and columns it did not read", async () => {
   expect(notes).toEqual(['Only the sheet "Team" was read, and not "Leavers".', "Not read: Born."])
 })
 
+it("warns that zeros added by a number format are not read", async () => {
+  const styles =
+    '<styleSheet><numFmts><numFmt numFmtId="164" formatCode="00000"/></numFmts></styleSheet>'
+  const { notes } = await read(workbook({ Team: CELLS }, { "xl/styles.xml": styles }))
+  expect(notes).toEqual([expect.stringContaining("paste the rows instead")])
+})
+
 const many = (count: number) =>
   `Email\n${Array.from({ length: count }, (_, n) => `p${n}@example.com`).join("\n")}`
 

@@ -21,11 +21,12 @@ function rowsXml(rows: Cell[][]) {
 }
 
 /** An .xlsx file. Each sheet is its rows, or the XML of its rows. */
-export function workbook(sheets: Record<string, Cell[][] | string>) {
+export function workbook(sheets: Record<string, Cell[][] | string>, otherParts = {}) {
   const names = Object.keys(sheets)
   const each = (xml: (name: string, n: number) => string) =>
     names.map((name, index) => xml(name, index + 1)).join("")
   const parts = {
+    ...otherParts,
     "xl/workbook.xml": `<workbook ${MAIN} xmlns:r="${OFFICE}"><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n}" r:id="rId${n}"/>`)}</sheets></workbook>`,
     "xl/_rels/workbook.xml.rels": `<Relationships xmlns="http://schemas.openxmlformats.org/package/2006/relationships">${each((_, n) => `<Relationship Id="rId${n}" Type="${OFFICE}/worksheet" Target="worksheets/sheet${n}.xml"/>`)}</Relationships>`,
   }
