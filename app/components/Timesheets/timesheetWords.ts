@@ -38,7 +38,7 @@ export function approvalOf({
   return `${approval} ${corrections.length > 0 ? "The hours below are as corrected." : "These hours are locked."}`
 }
 
-const DID_NOT_WORK_PILL: StatusPill = { label: "Did not work", tone: "grey", icon: Ban }
+export const DID_NOT_WORK_PILL: StatusPill = { label: "Did not work", tone: "grey", icon: Ban }
 
 export function timesheetPill(timesheet: BareTimesheet): StatusPill {
   const pill = TIMESHEET_PILLS[timesheet.status]

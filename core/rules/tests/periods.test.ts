@@ -1,6 +1,6 @@
 import fc from "fast-check"
 
-import { periodAround, periodBefore, weeksOver } from "../periods"
+import { nextPayPeriod, periodAround, periodBefore, weeksOver } from "../periods"
 import { addDays, weekdayOf } from "../time"
 
 const anyDate = fc.nat(36_000).map((days) => addDays("2000-02-01", days))
@@ -32,4 +32,18 @@ test("a month's weeks start on Mondays, and the first and last hold its ends", (
     expect(weeks.at(-1)).toContain(month.to)
   })
   fc.assert(property, { seed: 7 })
+})
+
+test.each([
+  ["2027-03-01 2027-03-07", "2027-03-08 2027-03-14"],
+  ["2027-03-01 2027-03-14", "2027-03-15 2027-03-28"],
+  ["2027-01-01 2027-01-31", "2027-02-01 2027-02-28"],
+  ["2027-02-01 2027-02-28", "2027-03-01 2027-03-31"],
+  ["2027-02-08 2027-03-07", "2027-03-08 2027-04-04"],
+  ["2027-01-26 2027-02-25", "2027-02-26 2027-03-25"],
+  ["2027-03-01 2027-03-15", "2027-03-16 2027-03-31"],
+  ["2027-02-16 2027-02-28", "2027-03-01 2027-03-15"],
+])("the pay period after %s is %s", (last, next) => {
+  const [from, to] = last.split(" ")
+  expect(Object.values(nextPayPeriod({ from, to })).join(" ")).toBe(next)
 })

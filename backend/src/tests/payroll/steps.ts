@@ -38,8 +38,8 @@ export async function work(world: World, org: TestOrg, who: Person, options: Wor
   return { shift, bookingId, sheet }
 }
 
-/** What the manager of `organisation` reads for a range. */
-export function reports({ id, manager }: TestOrg, range = MARCH) {
+/** What the manager of an organisation reads for a range. */
+export function reports({ id, manager }: Managed, range = MARCH) {
   async function everyPage(list: string, limit: number) {
     const items = []
     let cursor = ""
@@ -55,10 +55,24 @@ export function reports({ id, manager }: TestOrg, range = MARCH) {
   const text = (more = "") => ok(manager.get(`/orgs/${id}/hours.csv?${range}${more}`))
   return {
     text,
-    rows: async (): Promise<any[]> => parse(await text(), { bom: true, columns: true }),
+    rows: async () => csvRows(await text()),
     totals: () => ok(manager.get(`/orgs/${id}/payroll/totals?${range}`)),
     people: (limit = 200) => everyPage("payroll", limit),
     jobs: (limit = 200) => everyPage("profit", limit),
     schedule: (limit = 200) => everyPage("schedule", limit),
   }
+}
+
+type Managed = Pick<TestOrg, "id" | "manager">
+
+export function closeRun({ id, manager }: Managed, dates: { from?: string; to: string }) {
+  return ok(manager.post(`/orgs/${id}/pay-runs`, dates))
+}
+
+export function csvRows(text: string): any[] {
+  return parse(text, { bom: true, columns: true })
+}
+
+export async function rowsOfRun({ manager }: Managed, run: { id: string }, file = "hours") {
+  return csvRows(await ok(manager.get(`/pay-runs/${run.id}/${file}.csv`)))
 }

@@ -7,6 +7,9 @@ import { sharedWorld } from "../support/suite"
 const world = sharedWorld()
 
 const CANCELLED_AT = [null, "08:59", "09:00", "12:00", "16:59", "17:00", "17:01"]
+const MARKS = [null, at("08:50")].flatMap((checkInAt) =>
+  [null, at("18:00")].map((didNotWorkAt) => ({ checkInAt, didNotWorkAt })),
+)
 
 test("SQL and TypeScript agree on whether a booking may have been worked", async () => {
   const org = await world.org({ staff: ["Ada", "Bo"] })
@@ -15,10 +18,10 @@ test("SQL and TypeScript agree on whether a booking may have been worked", async
   const verdicts = new Set()
   for (const { bookingId: id } of [without, withTimesheet]) {
     for (const time of CANCELLED_AT) {
-      for (const checkInAt of [null, at("08:50")]) {
+      for (const marks of MARKS) {
         const booking = await world.db.booking.update({
           where: { id },
-          data: { cancelledAt: time && at(time), checkInAt },
+          data: { cancelledAt: time && at(time), ...marks },
           include: { timesheet: true },
         })
         const found = await world.db.$queryRaw<unknown[]>`
