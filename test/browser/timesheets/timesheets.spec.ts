@@ -1,9 +1,8 @@
-import type { Page } from "@playwright/test"
-
 import { ok } from "../../../backend/src/tests/support/http"
 import { expect, test } from "../support/fixtures"
 import { inspectFully } from "../support/largeText"
 import { button, field, openTab, see } from "../support/steps"
+import { countTaps } from "./steps"
 
 const AFTER_THE_SHIFT = "2027-03-02T17:30:00Z"
 const HOURS = { start: "2027-03-02T09:00:00Z", end: "2027-03-02T17:00:00Z", breakMin: 30 }
@@ -44,7 +43,7 @@ test("check 6: 09:00 to 17:00 with a 30-minute break is 450 paid minutes, and th
   await inspectFully(manager, "review-approved")
 })
 
-test("check 7: a recalled sheet is a draft, and leaves the manager's queue", async ({
+test("check 7: a recalled timesheet is a draft, and leaves the manager's queue", async ({
   world,
   open,
   travel,
@@ -65,11 +64,15 @@ test("check 7: a recalled sheet is a draft, and leaves the manager's queue", asy
 
   await see(phone, /^Draft$/)
   await expect(field(phone, "Unpaid break")).toHaveValue("30")
+  await see(manager, "Recalled, so it is no longer waiting")
+  await expect(button(manager, /^Approve/)).toHaveCount(0)
+  await openTab(manager, "Today")
+  await openTab(manager, "Timesheets")
   await see(manager, "Nothing to review")
   expect(await world.db.timesheet.findMany()).toMatchObject([{ status: "draft" }])
 })
 
-test("check 8: a returned sheet shows its reason, and is corrected and resubmitted", async ({
+test("check 8: a returned timesheet shows its reason, and is corrected and resubmitted", async ({
   world,
   open,
   travel,
@@ -107,7 +110,7 @@ test("check 8: a returned sheet shows its reason, and is corrected and resubmitt
   for (const text of ["Resubmitted", "09:00–16:30", /^7 h$/]) await see(manager, text)
 })
 
-test("check 9: two hours after a shift with no sheet, a reminder opens its form", async ({
+test("check 9: two hours after a shift with no timesheet, a reminder opens its form", async ({
   world,
   open,
   travel,
@@ -157,14 +160,6 @@ test("a night when the clocks go back is paid by elapsed time, on a phone in ano
     { end: new Date("2027-10-31T01:30:00Z"), paidMinutes: 240 },
   ])
 })
-
-/** Counts the taps that the page itself receives. */
-async function countTaps(page: Page) {
-  let taps = 0
-  await page.exposeFunction("tapped", () => void taps++)
-  await page.evaluate("addEventListener('pointerdown', () => tapped(), true)")
-  return () => taps
-}
 
 test("from opening the app: one tap accepts, two submit unchanged hours, two approve them", async ({
   world,

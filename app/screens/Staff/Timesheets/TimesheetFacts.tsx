@@ -28,7 +28,7 @@ export function TimesheetFacts({ timesheet, shift }: TimesheetFactsProps): React
       {drivingMin ? (
         <Fact icon={Car} label="Driving, reported separately" value={`${drivingMin} min`} />
       ) : null}
-      {note ? <Fact icon={StickyNote} label="Note" value={note} /> : null}
+      {note ? <Fact icon={StickyNote} label="Note" value={note} linked /> : null}
       <YStack paddingVertical="$lg">
         <PayPanel
           label="Paid time"

@@ -5,13 +5,14 @@ interface History {
   days: number
   shiftsPerDay: number
   places: number
+  status?: "submitted" | "approved"
 }
 
-/** Adds `days × shiftsPerDay × places` approved sheets straight to the tables, in UTC. */
+/** Adds `days × shiftsPerDay × places` timesheets straight to the tables, in UTC. */
 export async function addHistory(
   db: Db,
   org: { id: string; jobRoleId: string; manager: { id: string } },
-  { firstDate, days, shiftsPerDay, places }: History,
+  { firstDate, days, shiftsPerDay, places, status = "approved" }: History,
 ) {
   const people = await db.$queryRaw<{ id: string }[]>`
     INSERT INTO "User" (id, email, name, "createdAt")
@@ -28,7 +29,7 @@ export async function addHistory(
       shifts AS (
         INSERT INTO "Shift" (id, "orgId", title, address, date, start, "end", timezone, "startsAt",
           "endsAt", "jobRoleId", places, "payRate", "chargeRate", mode, status, "createdBy", "createdAt")
-        SELECT id, ${org.id}::uuid, 'Sample job ' || n, '1 Quay Street', day::text, '09:00', '17:00',
+        SELECT id, ${org.id}::uuid, 'Sample shift ' || n, '1 Quay Street', day::text, '09:00', '17:00',
           'UTC', at, at + interval '8 hours', ${org.jobRoleId}::uuid, ${places}::int, 1250, 2000,
           'first', 'completed', ${org.manager.id}::uuid, at FROM plan),
       bookings AS (
@@ -43,6 +44,7 @@ export async function addHistory(
       INSERT INTO "Timesheet" (id, "orgId", "bookingId", "userId", start, "end", "breakMin",
         "paidMinutes", "payRate", status, "reviewedBy", "reviewedAt")
       SELECT gen_random_uuid(), "orgId", id, "userId", "startsAt", "endsAt", 30, 450, 1250,
-        'approved', ${org.manager.id}::uuid, "endsAt" FROM bookings`
+        ${status}::"TimesheetStatus", ${status === "approved" ? org.manager.id : null}::uuid,
+        CASE WHEN ${status === "approved"} THEN "endsAt" END FROM bookings`
   }
 }

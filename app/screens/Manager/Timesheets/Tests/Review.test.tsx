@@ -61,7 +61,7 @@ test("a manager's own hours are left to another manager", async () => {
   expect(screen.queryByRole("button", { name: /^Approve/ })).toBeNull()
 })
 
-test("the link to a sheet that has been recalled says so", async () => {
+test("the link to a timesheet that has been recalled says so", async () => {
   const { org, id, recall } = await submitted()
   await recall()
   renderApp({ as: org.manager, at: `/review/${id}` })
@@ -74,7 +74,7 @@ test("hours returned to a deleted account can still be approved, and not returne
   const { version } = await sheet()
   await org.manager.post(`/timesheets/${id}/return`, { version, reason: "Wrong end time" })
   renderApp({ as: org.manager, at: `/review/${id}` })
-  await see(/no correction will come/)
+  await see(/they cannot resubmit/)
   expect(screen.queryByRole("button", { name: /^Return/ })).toBeNull()
   await press(/^Approve/)
   await see(/^Approved by/)

@@ -36,7 +36,7 @@ test("hours are read as people type them, submitted, recalled and changed", asyn
 test.each([
   ["Unpaid break", "480", /break must be shorter than the 8 h/],
   ["Driving", "601", /from 0 to 600/],
-  ["End", "5", /could be morning or evening/],
+  ["End", "5", /Morning or evening/],
   ["End", "23:00", /has not come yet/],
 ])("%s of %s is refused beside the field", async (label, text, message) => {
   const { ada, sheet, at } = await worked()
@@ -87,7 +87,7 @@ test("what was typed earlier can be discarded", async () => {
   expect(screen.getByLabelText("End")).toHaveDisplayValue("17:00")
 })
 
-test("a recall that comes after the approval is refused, and the sheet shows as locked", async () => {
+test("a recall that comes after the approval is refused, and the timesheet shows as locked", async () => {
   const { org, ada, sheet, at } = await worked()
   renderApp({ as: ada, at })
   await press("Submit")
