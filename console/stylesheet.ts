@@ -115,7 +115,7 @@ const NARROW_TABLES = `
   .rows tbody tr { padding: ${SPACE.sm}px 0; }
   .rows tbody tr:first-child { border-top: 0; }
   .rows tbody :is(th, td) { display: flex; align-items: center; justify-content: space-between;
-    gap: ${SPACE.lg}px; height: auto; overflow-wrap: anywhere; }
+    gap: ${SPACE.lg}px; height: auto; padding-inline: ${SPACE.lg}px; overflow-wrap: anywhere; }
   .rows tbody td { text-align: right; }
   .rows tbody td::before { content: attr(data-title); flex: none; color: ${COLOURS.quiet}; }
   .rows tbody td:has(> :empty), .calendar td:empty { display: none; }

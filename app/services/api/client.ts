@@ -72,22 +72,32 @@ export function sendRequest<Data>(request: ApiRequest): AppThunk<Promise<Outcome
   }
 }
 
-const ASK_AGAIN_MS = 300
+const ASK_AGAIN_AFTER_MS = 300
+const ASK_AGAIN_WITHIN_MS = 5000
+
+/** For each running app, the write that it began last. */
+const latestWrites = new WeakMap<Gateways, ApiRequest>()
 
 /**
- * Every write is safe to repeat, and a repeat is answered like the first. So when the connection
- * breaks under one, asking once more is the quickest way to learn what became of it.
+ * A repeat of a write is answered like the first. So when the connection breaks under one, asking
+ * once more is the quickest way to learn what became of it. A late repeat could undo what has been
+ * done since, as a second Recall would undo a new Submit, so then it is left to the person.
  */
 function sendWrite<Data>(request: ApiRequest): AppThunk<Promise<Outcome<Data>>> {
-  return async (dispatch, getState, { network }) => {
+  return async (dispatch, getState, gateways) => {
     const { token } = getState().session
-    const hadLink = network.isOnline()
+    const hadLink = gateways.network.isOnline()
+    const began = performance.now()
+    latestWrites.set(gateways, request)
     let outcome = await dispatch(sendRequest<Data>(request))
-    // A repeat of a sign-in call could spend a try or a code, so those wait for the person.
+    // A repeat of a sign-in call could spend a try or a code, so those always wait for the person.
     if (outcome.error?.kind === "offline" && hadLink && request.token === undefined) {
-      await new Promise((resolve) => setTimeout(resolve, ASK_AGAIN_MS))
+      await new Promise((resolve) => setTimeout(resolve, ASK_AGAIN_AFTER_MS))
       if (getState().session.token !== token) return { error: failureOf("stale") }
-      outcome = await dispatch(sendRequest<Data>(request))
+      const isLatest = latestWrites.get(gateways) === request
+      if (isLatest && performance.now() - began < ASK_AGAIN_WITHIN_MS) {
+        outcome = await dispatch(sendRequest<Data>(request))
+      }
     }
     return outcome.error && hadLink ? { error: asWriteFailure(outcome.error) } : outcome
   }

@@ -54,6 +54,9 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
     await ok(manager.post(`/timesheets/${params.id}/approve`, { version: 1 }))
     known.payRate = 1300
   }
+  if (/shifts\/(copy|send|delete)/.test(path)) {
+    Object.assign(known, { shiftIds: [(await org.shift()).id], days: 7, dates: undefined })
+  }
   if (path.startsWith("/pay-runs")) {
     const february = { from: "2027-02-01", to: "2027-02-28" }
     params.id = (await ok(manager.post(`/orgs/${org.id}/pay-runs`, february))).id

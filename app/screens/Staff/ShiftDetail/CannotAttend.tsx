@@ -70,7 +70,7 @@ export function CannotAttendNotice({ booking }: CannotAttendProps): ReactElement
     <>
       <Notice
         tone="warning"
-        title="You told your managers that you can't make it"
+        title="You said that you can't make it"
         message={`“${booking.cannotAttendReason}”. You are still booked until one of them releases you.`}
         action={{ label: "I can come after all", onPress: () => void takeBack() }}
       />

@@ -3,6 +3,7 @@ import { standInWorld } from "@test/app/world"
 
 import { callRoute, sendRequest } from "@/services/api/client"
 import { beginSession, endSession } from "@/store/sessionThunks"
+import { accountRoutes } from "@core/contract/account"
 import { orgRoutes } from "@core/contract/orgs"
 
 const world = standInWorld()
@@ -78,4 +79,18 @@ test("a retry after a lost reply creates once, and a later identical call create
   expect(await orgs()).toBe(1)
   await create()
   expect(await orgs()).toBe(2)
+})
+
+test.each([
+  ["is asked again", false, 2],
+  ["is not asked again after a later write, which it could undo", true, 1],
+])("a write whose connection breaks %s", async (_, writesAgain, times) => {
+  const { store, phone } = startRuntime({ as: await world.person() })
+  const rename = (name) => store.dispatch(callRoute(accountRoutes.editMe, { body: { name } }))
+  phone.wire.fail("offline", /PATCH/)
+  const first = rename("First")
+  const later = writesAgain && rename("Second")
+  expect((await first).error).toMatchObject({ unconfirmed: true })
+  await later
+  expect(phone.wire.requests.filter(({ body }) => body?.name === "First")).toHaveLength(times)
 })
