@@ -20,7 +20,7 @@ test("a manager invites one person, is asked before losing the form, and is told
   await press("Send invitation")
   await see(/already in the team/)
   await type("Email", `Bo Chen <${email}>`)
-  await press("Waiter")
+  await press("Waiter", "checkbox")
   await press("Send invitation")
   await see("Not joined yet (1)")
   const { items } = (await org.manager.get(`/orgs/${org.id}/invitations`)).body
