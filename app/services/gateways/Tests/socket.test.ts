@@ -25,7 +25,22 @@ test("it says hello first, and sends nothing else until the server is ready", ()
   expect(socket.send({ type: "ping" })).toBe(false)
   links[0].accept()
   expect(socket.send({ type: "ping" })).toBe(true)
-  expect(links[0].sent).toEqual([{ type: "hello", token: "token-1" }, { type: "ping" }])
+  expect(links[0].sent).toEqual([
+    { type: "hello", token: "token-1", since: null },
+    { type: "ping" },
+  ])
+})
+
+test("a reconnect resumes from the last cursor, but never from another sign-in's", () => {
+  const { socket, links } = setUp()
+  links[0].accept()
+  links[0].receive({ type: "synced", cursor: "seen" })
+  for (const token of ["token-1", "token-2"]) {
+    socket.connectAs(null)
+    socket.connectAs(token)
+    links.at(-1).accept()
+  }
+  expect(links.map(({ sent }) => sent[0].since)).toEqual([null, "seen", null])
 })
 
 test("the wait between tries doubles up to 20 s, and starts again after a success", () => {
@@ -76,5 +91,5 @@ test("a new token closes the old link, which is heard no more", () => {
   links[1].accept()
   expect(links[0].close).toHaveBeenCalled()
   expect(links[0].onmessage).toBeNull()
-  expect(links[1].sent).toEqual([{ type: "hello", token: "token-2" }])
+  expect(links[1].sent).toEqual([{ type: "hello", token: "token-2", since: null }])
 })

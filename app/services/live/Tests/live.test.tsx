@@ -38,20 +38,28 @@ test("an alert is displayed unless the switch is off, and a tap on it opens the 
 /** How often topics are read again in the minute after `happen`. */
 function readsInAMinute(happen: (phone: Phone) => void) {
   jest.useFakeTimers()
-  const { phone, store, stop } = startRuntime()
-  const dispatch = jest.spyOn(store, "dispatch")
+  const { phone, stop } = startRuntime()
+  const { match } = api.util.invalidateTags
+  const invalidate = Object.assign(jest.spyOn(api.util, "invalidateTags"), { match })
   phone.socket.isReady = () => true
   happen(phone)
   jest.advanceTimersByTime(60_000)
-  const reads = dispatch.mock.calls.filter(([action]) => api.util.invalidateTags.match(action))
+  const reads = [...invalidate.mock.calls]
+  invalidate.mockRestore()
   stop()
   jest.useRealTimers()
   return reads.length
 }
 
-test("a burst of displayed alerts is read together", () => {
+test("a burst of displayed alerts is read together, and not at all if the socket brought them", () => {
   const burst = ({ push }: Phone) => Array.from({ length: 200 }, () => push.receive({} as never))
-  expect(readsInAMinute(burst)).toBe(2)
+  const burstWithoutSocket = (phone: Phone) => {
+    phone.socket.isReady = () => false
+    burst(phone)
+    phone.socket.isReady = () => true
+  }
+  expect(readsInAMinute(burstWithoutSocket)).toBe(2)
+  expect(readsInAMinute(burst)).toBe(0)
 })
 
 test("a blocked socket is made up for by a slow poll, in the foreground only", () => {

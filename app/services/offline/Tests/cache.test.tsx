@@ -5,7 +5,7 @@ import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { appVersion } from "@/config/version"
 import { checkInNow } from "@/services/offline/checkInQueue"
-import { readDraft, saveDraft } from "@/services/offline/savedChats"
+import { draftChanged } from "@/store/draftsSlice"
 import { threadActions } from "@/store/threadsSlice"
 
 jest.mock("@/config/version", () => ({ appVersion: jest.fn(() => "1.0.0") }))
@@ -32,7 +32,7 @@ test("another release drops the saved replies, and keeps what is the user's own"
   act(() => {
     phone.network.set(false)
     store.dispatch(checkInNow("booking"))
-    store.dispatch(saveDraft("chat", "Running late"))
+    store.dispatch(draftChanged({ conversationId: "chat", text: "Running late" }))
     store.dispatch(threadActions.threadOpened({ conversationId: "chat" }))
     store.dispatch(threadActions.latestFetched({ conversationId: "chat", messages: [] }))
   })
@@ -47,7 +47,7 @@ test("another release drops the saved replies, and keeps what is the user's own"
   expect([api.queries, threads, workspace.me]).toEqual([{}, {}, null])
   expect([session.token, workspace.orgId]).toEqual([org.staff[0].token, org.id])
   expect(checkIns.booking?.state).toBe("waiting")
-  expect(updated.dispatch(readDraft("chat"))).toBe("Running late")
+  expect(updated.getState().drafts.chat?.text).toBe("Running late")
 })
 
 test("offline, a list that was invalidated out of sight still opens, and catches up later", async () => {

@@ -78,7 +78,7 @@ async function acceptInOrder(
   await recordAnswers(tx, now, tooLate, "notSelected")
   const entries = booked.map((id) => ({ actorId: id, aboutUserId: id, text: "Accepted the offer" }))
   if (entries.length > 0) await recordOnShift(tx, now, shift, ...entries)
-  const after = accepted.length > 0 ? await settleShift(tx, now, shiftId) : before
+  const after = accepted.length > 0 ? await settleShift(tx, now, shiftId, { userIds }) : before
   if (accepted.length === 0 && tooLate.length > 0) await announceAnswers(tx, shift, userIds)
   return outcomes.map((outcome) =>
     outcome instanceof Refusal ? outcome : { ...outcome, shift: after },

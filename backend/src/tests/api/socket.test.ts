@@ -53,7 +53,7 @@ describe("alerts", () => {
     const { shift, offerId } = await org.offer()
     const { notification } = await hers.next("notification.new")
     expect(notification).toMatchObject({ type: "offer", orgId: org.id, shiftId: shift.id })
-    await hers.next("data.changed", ({ topics }) => topics.includes("offers"))
+    await hers.next("shift.changed", ({ offer }) => offer.id === offerId(ada))
     expect((await ok(ada.get("/notifications"))).items[0]).toEqual(notification)
 
     await ok(ada.post(`/offers/${offerId(ada)}/accept`))
