@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react"
 
-import { DOUBLE_TAP_MS } from "./useSteadyRows"
+const DOUBLE_TAP_MS = 600
 
 /** True for as long as the second half of the double tap that opened a screen could still land. */
 export function useJustOpened(): boolean {
