@@ -7,7 +7,7 @@ import { weekdayOf } from "@core/rules/time"
 
 import { Prisma, type Tx } from "../../database/client"
 import type { Booking } from "../../generated/prisma/client"
-import { nameMatches } from "../members/members.service"
+import { nameMatches } from "../members/members.queries"
 import { BY_NAME, BY_START, nextRows, type PageRequest } from "../shared/paging"
 import { clashWith } from "../shifts/booking.queries"
 import type { ShiftRow } from "../shifts/shifts.queries"
