@@ -11,6 +11,10 @@ export interface RasterImage {
 const LOADERS = ["Jpeg", "Png", "Webp", "Nsgif"].map((format) => `VipsForeignLoad${format}`)
 const INPUT = { limitInputPixels: 64_000_000, animated: true, failOn: "error" } as const
 
+/** A larger image has a queue of its own, and is scaled down to this if it has to be rewritten. */
+const ORDINARY_PIXELS = 16_000_000
+const MAX_DECODER_BYTES = 256_000_000
+
 /**
  * How each kind of metadata that can name a place starts. The whole file is searched, since a
  * decoder does not report what follows the pixels, such as a motion photo's video. A chance match
@@ -31,34 +35,66 @@ function decoder(): Promise<typeof Sharp> {
   }))
 }
 
-async function clean(file: string): Promise<RasterImage | null> {
-  const sharp = await decoder()
-  const header = await sharp(file, INPUT)
-    .metadata()
-    .catch(() => null)
-  if (!header) return null
+/** A progressive or interlaced file is held whole while it is decoded. Any other is streamed. */
+function decoderBytes({
+  isProgressive,
+  format,
+  width,
+  height,
+  channels,
+  depth,
+  chromaSubsampling,
+}: Sharp.Metadata): number {
+  if (!isProgressive) return 0
+  const samples = width * height * (chromaSubsampling === "4:2:0" ? 1.5 : channels)
+  return samples * (format === "jpeg" || depth === "ushort" ? 2 : 1)
+}
 
+async function hasMetadata(file: string): Promise<boolean> {
   const bytes = await readFile(file)
-  const hasMetadata = [...METADATA_MARKS, ...PNG_TEXT_MARKS].some((mark) => bytes.includes(mark))
-  const image = sharp(bytes, INPUT)
+  return [...METADATA_MARKS, ...PNG_TEXT_MARKS].some((mark) => bytes.includes(mark))
+}
+
+async function clean(
+  sharp: typeof Sharp,
+  file: string,
+  header: Sharp.Metadata,
+): Promise<RasterImage | null> {
+  const rewrites = await hasMetadata(file)
+  const scale = Math.sqrt(ORDINARY_PIXELS / (header.width * header.height))
+  const image = sharp(file, INPUT)
+  if (!rewrites) image.resize(8, 8, { fit: "inside" })
+  else if (scale >= 1) image.autoOrient()
+  // Scaling comes first, because turning an image needs all of it in memory.
+  else
+    image.resize({ width: Math.max(1, Math.floor(header.autoOrient.width * scale)) }).autoOrient()
   // Either way every pixel is decoded, which a file that only starts like an image fails.
-  const decoding = hasMetadata ? image.autoOrient() : image.resize(8, 8, { fit: "inside" })
-  const rewritten = await decoding.toBuffer().catch(() => null)
-  if (!rewritten) return null
-  if (hasMetadata) await writeFile(file, rewritten)
+  const output = await image.toBuffer().catch(() => null)
+  if (!output) return null
+  if (rewrites) await writeFile(file, output)
 
   const { format, width, height } = await sharp(file).metadata()
   return { imageType: `image/${format}`, width, height }
 }
 
-let queue: Promise<unknown> = Promise.resolve()
+const queues: Record<"ordinary" | "large", Promise<unknown>> = {
+  ordinary: Promise.resolve(),
+  large: Promise.resolve(),
+}
 
 /**
  * Tells whether the file is a whole JPEG, PNG, WebP or GIF, and rewrites one that has metadata
- * without it. Files are queued, so that memory holds one at a time.
+ * without it. Memory holds one ordinary image and one large one at a time, so that a photo from a
+ * phone never waits behind the large ones.
  */
-export function cleanImage(file: string): Promise<RasterImage | null> {
-  const cleaned = queue.then(() => clean(file))
-  queue = cleaned.catch(() => undefined)
+export async function cleanImage(file: string): Promise<RasterImage | null> {
+  const sharp = await decoder()
+  const header = await sharp(file, INPUT)
+    .metadata()
+    .catch(() => null)
+  if (!header || decoderBytes(header) > MAX_DECODER_BYTES) return null
+  const size = header.width * header.height > ORDINARY_PIXELS ? "large" : "ordinary"
+  const cleaned = queues[size].then(() => clean(sharp, file, header))
+  queues[size] = cleaned.catch(() => undefined)
   return cleaned
 }

@@ -8,26 +8,10 @@ import { say, team } from "../../../backend/src/tests/chat/helpers"
 import { inspect } from "../support/checks"
 import { expect, test } from "../support/fixtures"
 import { button, field } from "../support/steps"
+import { attach, fillThread, thread, write } from "./steps"
 
 const MB = 1024 * 1024
 const BRISTOL = { latitude: 51.4545, longitude: -2.5879 }
-
-/** The list of conversations lies hidden under it, and repeats its last message. */
-const thread = (page: Page) => page.getByTestId("thread")
-
-async function write(page: Page, text: string) {
-  await field(page, "Message").fill(text)
-  await button(page, "Send").click()
-}
-
-async function attach(page: Page, from: string, name: string, mimeType: string, buffer: Buffer) {
-  await button(page, "Attach").click()
-  const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    button(page, from).click(),
-  ])
-  await chooser.setFiles({ name, mimeType, buffer })
-}
 
 /** The messages that match, from the top of the screen to the bottom. */
 function readDown(page: Page, pattern: RegExp) {
@@ -235,11 +219,7 @@ test("a thread of 10,000 pages back, draws a window of it, and holds still for a
   open,
 }) => {
   const { ada, bo, id } = await team(world)
-  await world.db.$executeRaw`
-    INSERT INTO "Message" (id, "conversationId", seq, "senderId", "clientId", text, "sentAt")
-    SELECT gen_random_uuid(), ${id}::uuid, n, ${bo.id}::uuid, n::text, 'No. ' || n, ${world.clock.now()}
-    FROM generate_series(1, 10000) n`
-  await world.db.conversation.update({ where: { id }, data: { lastSeq: 10_000 } })
+  await fillThread(world, id, bo, 10_000, 10_000)
   const page = await open(ada, `/messages/${id}`)
   await expect(thread(page).getByText("No. 10000")).toBeInViewport()
 

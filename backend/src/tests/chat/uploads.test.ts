@@ -1,11 +1,12 @@
 import { randomBytes } from "node:crypto"
-import { existsSync, readdirSync, utimesSync, writeFileSync } from "node:fs"
+import { existsSync, readdirSync, rmSync, utimesSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 
 import sharp from "sharp"
 
 import { MAX_FILE_BYTES } from "@core/rules/chat"
 
+import { cleanImage } from "../../gateways/images.gateway"
 import { DAY } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
@@ -111,6 +112,28 @@ describe("images", () => {
       expect([exif, xmp]).toEqual([undefined, undefined])
     },
   )
+
+  const plain = (width: number, height: number) =>
+    sharp({ create: { width, height, channels: 3, background: "teal" } })
+
+  test("a small photo does not queue behind large ones, which are scaled as they lose their place", async () => {
+    const large = await plain(6000, 4000)
+      .withMetadata({ orientation: 6 })
+      .jpeg({ optimiseCoding: false })
+      .toBuffer()
+    const small = await picture().jpeg().toBuffer()
+    const folder = await world.ctx.files.incoming()
+    const files = [large, large, large, small].map((bytes, index) => {
+      writeFileSync(join(folder, `${index}`), bytes)
+      return join(folder, `${index}`)
+    })
+    const done: unknown[] = []
+    await Promise.all(files.map(async (file) => done.push(await cleanImage(file))))
+    expect((await sharp(files[0]).metadata()).exif).toBeUndefined()
+    files.forEach((file) => rmSync(file))
+    // One queue would finish the small one last.
+    expect(done.at(-1)).toEqual({ imageType: "image/jpeg", width: 3265, height: 4898 })
+  })
 
   test("a video after a photo's pixels is dropped", async () => {
     const video = Buffer.from("\0\0\0\x18ftypmp42 xyz +51.4545-002.5879/")
