@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 
 import type { LocalFile } from "@/services/gateways/mediaTypes"
 
+import type { Outgoing } from "./outboxSlice"
 import { signedOut } from "./sessionSlice"
 
 /** What has been typed or attached in a conversation, before Send. */
@@ -43,10 +44,24 @@ export function selectHasUnsentText({
   outbox,
 }: {
   drafts: Drafts
-  outbox: unknown[]
+  outbox: Outgoing[]
 }): boolean {
   return (
     outbox.length > 0 ||
     Object.values(drafts).some(({ text, files }) => text.trim() || files.length > 0)
+  )
+}
+
+/** Whether a chosen file has yet to be uploaded. A browser loses it when the page closes. */
+export function selectHoldsLocalFile({
+  drafts,
+  outbox,
+}: {
+  drafts: Drafts
+  outbox: Outgoing[]
+}): boolean {
+  return (
+    outbox.some(({ file, uploaded }) => file && !uploaded) ||
+    Object.values(drafts).some(({ files }) => files.length > 0)
   )
 }

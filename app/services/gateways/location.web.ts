@@ -4,7 +4,12 @@ import { createListeners } from "./listeners"
 import { type LocationGateway, type LocationTrouble, pointOf } from "./locationTypes"
 
 const PERMISSION_DENIED = 1
-const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 5000, timeout: 15_000 }
+const FRESH_FOR_MS = 5000
+const OPTIONS: PositionOptions = {
+  enableHighAccuracy: true,
+  maximumAge: FRESH_FOR_MS,
+  timeout: 15_000,
+}
 
 function current(): Promise<Point> {
   return new Promise<GeolocationPosition>((found, failed) =>
@@ -18,14 +23,23 @@ export function createLocation(): LocationGateway {
   const troubles = createListeners<LocationTrouble>()
   let watching: number | undefined
   let permission: PermissionStatus | undefined
+  /** A browser may wait for a new fix before it answers again, so the one from `ask` is used. */
+  let justRead: { point: Point; at: number } | undefined
   return {
     // Reading the position is a browser's only way to ask.
     ask: () =>
       current().then(
-        () => true,
+        (point) => {
+          justRead = { point, at: performance.now() }
+          return true
+        },
         (error: GeolocationPositionError) => error.code !== PERMISSION_DENIED,
       ),
-    current,
+    current: async () => {
+      const read = justRead
+      justRead = undefined
+      return read && performance.now() - read.at < FRESH_FOR_MS ? read.point : current()
+    },
     follow: async () => {
       watching ??= navigator.geolocation.watchPosition(
         (at) => moves.emit(pointOf(at)),

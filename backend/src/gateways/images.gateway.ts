@@ -2,6 +2,8 @@ import { readFile, writeFile } from "node:fs/promises"
 
 import type Sharp from "sharp"
 
+import { tooLarge } from "../refusal"
+
 export interface RasterImage {
   imageType: string
   width: number
@@ -13,7 +15,7 @@ const INPUT = { limitInputPixels: 64_000_000, animated: true, failOn: "error" } 
 
 /** A larger image has a queue of its own, and is scaled down to this if it has to be rewritten. */
 const ORDINARY_PIXELS = 16_000_000
-const MAX_DECODER_BYTES = 256_000_000
+const MAX_DECODER_BYTES = 100_000_000
 
 /**
  * How each kind of metadata that can name a place starts. The whole file is searched, since a
@@ -55,19 +57,27 @@ async function hasMetadata(file: string): Promise<boolean> {
   return [...METADATA_MARKS, ...PNG_TEXT_MARKS].some((mark) => bytes.includes(mark))
 }
 
+function fitUpright(image: Sharp.Sharp, { width, height, autoOrient }: Sharp.Metadata): void {
+  const scale = Math.sqrt(ORDINARY_PIXELS / (width * height))
+  // Turning an image needs all of it in memory, so scaling comes first. JPEG's optimised coding
+  // would hold it all again, in pieces too small for the allocator to give back.
+  if (scale < 1) {
+    image
+      .resize({ width: Math.max(1, Math.floor(autoOrient.width * scale)) })
+      .jpeg({ optimiseCoding: false, force: false })
+  }
+  image.autoOrient()
+}
+
 async function clean(
   sharp: typeof Sharp,
   file: string,
   header: Sharp.Metadata,
 ): Promise<RasterImage | null> {
   const rewrites = await hasMetadata(file)
-  const scale = Math.sqrt(ORDINARY_PIXELS / (header.width * header.height))
   const image = sharp(file, INPUT)
-  if (!rewrites) image.resize(8, 8, { fit: "inside" })
-  else if (scale >= 1) image.autoOrient()
-  // Scaling comes first, because turning an image needs all of it in memory.
-  else
-    image.resize({ width: Math.max(1, Math.floor(header.autoOrient.width * scale)) }).autoOrient()
+  if (rewrites) fitUpright(image, header)
+  else image.resize(8, 8, { fit: "inside" })
   // Either way every pixel is decoded, which a file that only starts like an image fails.
   const output = await image.toBuffer().catch(() => null)
   if (!output) return null
@@ -92,7 +102,11 @@ export async function cleanImage(file: string): Promise<RasterImage | null> {
   const header = await sharp(file, INPUT)
     .metadata()
     .catch(() => null)
-  if (!header || decoderBytes(header) > MAX_DECODER_BYTES) return null
+  if (!header) return null
+  if (decoderBytes(header) > MAX_DECODER_BYTES) {
+    if (!(await hasMetadata(file))) return null
+    throw tooLarge("That image is too large to have its location removed. Send a smaller copy.")
+  }
   const size = header.width * header.height > ORDINARY_PIXELS ? "large" : "ordinary"
   const cleaned = queues[size].then(() => clean(sharp, file, header))
   queues[size] = cleaned.catch(() => undefined)

@@ -89,7 +89,7 @@ test("a file keeps its name and bytes, survives a failed upload, and is refused 
   await adas.route("**/api/uploads", (route) => route.fulfill({ status: 502 }), { times: 1 })
   await attach(adas, "File", name, "application/pdf", bytes)
   await button(adas, "Send").click()
-  await expect(adas.getByText(/^Not sent/)).toBeVisible()
+  await expect(thread(adas).getByText(/^Not sent/)).toBeVisible()
   await button(adas, "Attach").click()
   await inspect(adas, "chat-upload-failed")
   await button(adas, "Retry").click()

@@ -26,8 +26,6 @@ import {
   findUnmanagedPage,
 } from "./chat.queries"
 
-export { CURRENT_MEMBERS } from "./chat.queries"
-
 export const MANAGERS_TITLE = "Managers"
 
 /** A person's conversation with the managers has that person's name in the managers' lists. */

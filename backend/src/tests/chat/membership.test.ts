@@ -8,9 +8,11 @@ import {
   messagesOf,
   say,
   team,
+  textsOf,
 } from "./helpers"
 
 const world = sharedWorld()
+const idsOf = (...people: { id: string }[]) => people.map(({ id }) => id).sort()
 
 test("anyone can leave a team conversation, but not their own with the managers", async () => {
   const { org, manager, ada, bo, id } = await team(world)
@@ -104,4 +106,45 @@ test("a right-to-left name is isolated from the text of its alert", async () => 
   expect(await messageAlerts(manager)).toMatchObject([
     { text: "\u2068ليلى\u2069: 10 minutes late" },
   ])
+})
+
+describe("a crew conversation", () => {
+  async function crew() {
+    const made = await team(world)
+    const { shift, offerId } = await made.org.offer({ places: 3, date: "2027-03-20" })
+    await ok(made.ada.post(`/offers/${offerId(made.ada)}/accept`))
+    const open = (who = made.manager) => ok(who.post(`/shifts/${shift.id}/conversation`))
+    const { id } = await open()
+    const members = async () =>
+      (await ok(made.manager.get(`/conversations/${id}`))).memberIds.sort()
+    return { ...made, shift, offerId, open, id, members }
+  }
+
+  test("is one for the shift, and follows its bookings and its title", async () => {
+    const { manager, ada, bo, shift, offerId, open, id, members } = await crew()
+    expect(await open()).toMatchObject({ id, title: "Gala dinner, Sat 20 Mar", shiftId: shift.id })
+    expect(await members()).toEqual(idsOf(manager, ada))
+    await say(manager, id, "Use the north door")
+
+    await ok(bo.post(`/offers/${offerId(bo)}/accept`))
+    expect(await textsOf(bo, id)).toEqual(["Use the north door"])
+    await ok(ada.post(`/offers/${offerId(ada)}/decline`))
+    expect(await members()).toEqual(idsOf(manager, bo))
+    expect(await messageAlerts(ada)).toEqual([])
+    await ok(manager.patch(`/shifts/${shift.id}`, { title: "Wedding" }))
+    expect((await ok(bo.get(`/conversations/${id}`))).title).toBe("Wedding, Sat 20 Mar")
+    await ok(manager.post(`/shifts/${shift.id}/take-off`, { userId: bo.id }))
+    expect(await members()).toEqual([manager.id])
+  })
+
+  test("cannot be edited or left by the crew, and holds a manager only while they manage", async () => {
+    const { org, manager, ada, cy, change, open, id, members } = await crew()
+    expect((await manager.patch(`/conversations/${id}`, { add: [cy.id] })).status).toBe(409)
+    expect((await ada.post(`/conversations/${id}/leave`)).status).toBe(409)
+    const nia = await org.hire({ role: "manager" })
+    await open(nia)
+    expect(await members()).toEqual(idsOf(manager, ada, nia))
+    await change(nia, { role: "staff" })
+    expect(await members()).toEqual(idsOf(manager, ada))
+  })
 })

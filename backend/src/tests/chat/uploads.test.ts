@@ -135,6 +135,17 @@ describe("images", () => {
     expect(done.at(-1)).toEqual({ imageType: "image/jpeg", width: 3265, height: 4898 })
   })
 
+  test("one that would take too much memory to decode is a download, or is refused if it has a place", async () => {
+    const progressive = () =>
+      plain(4200, 4200).jpeg({ progressive: true, chromaSubsampling: "4:4:4" })
+    expect((await roundTrip(await progressive().toBuffer(), "plan.jpg")).upload.kind).toBe("file")
+    const placed = await progressive()
+      .withExif({ IFD3: { GPSLatitudeRef: "N" } })
+      .toBuffer()
+    expect((await (await member()).post("/uploads", formWith(placed, "plan.jpg"))).status).toBe(413)
+    expect(leftovers()).toEqual([])
+  })
+
   test("a video after a photo's pixels is dropped", async () => {
     const video = Buffer.from("\0\0\0\x18ftypmp42 xyz +51.4545-002.5879/")
     const sent = Buffer.concat([await picture().jpeg().toBuffer(), video])
