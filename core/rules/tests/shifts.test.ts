@@ -50,9 +50,9 @@ test.each([
 })
 
 test.each([
-  [{ status: "draft" }, -1, "edit cancel send"],
-  [{ status: "draft" }, 8, "edit cancel"],
-  [{ mode: "confirm" }, -1, "edit cancel send confirm"],
+  [{ status: "draft" }, -1, "edit delete book send"],
+  [{ status: "draft" }, 8, "edit delete book"],
+  [{ mode: "confirm" }, -1, "edit cancel book send confirm"],
   [{ mode: "confirm", filled: 2 }, -1, "edit cancel"],
   [{ status: "cancelled" }, -1, ""],
 ])("a shift %j at %d h allows its manager %j", (changes, hours, expected) => {

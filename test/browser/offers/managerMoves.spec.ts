@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test"
 
 import { ok } from "../../../backend/src/tests/support/http"
+import { inspect } from "../support/checks"
 import { expect, test } from "../support/fixtures"
 import { inspectFully } from "../support/largeText"
 import { button, field, openTab, press, see } from "../support/steps"
@@ -22,6 +23,10 @@ test("a manager books someone who phoned, and sees when they have seen it and it
   const manager = await open(org.manager, `/shifts/${shift.id}`)
   await expect(recipient(manager, cy)).toBeInViewport()
   await expect(button(manager, `Call ${cy.name}`)).toBeVisible()
+
+  await press(manager, "Show notes")
+  await see(manager, "bring a waiter's friend")
+  await press(manager, "Hide notes")
 
   await press(manager, "Book someone")
   await inspectFully(manager, "book-someone")
@@ -163,6 +168,7 @@ test("a shift is copied to chosen dates, a draft is deleted and the rest are sen
 
   await press(manager, "New shift")
   await field(manager, "Title").fill("GALA")
+  await inspect(manager, "suggestions")
   await press(manager, "Use Gala dinner")
   await press(manager, "Use 1 Quay Street, Bristol")
   await expect(field(manager, "Title")).toHaveValue("Gala dinner")

@@ -14,10 +14,10 @@ import { changesPay, type ShiftValues } from "./shiftSchema"
 
 const MAX_NAMED = 8
 
-/** "Ada, Bo and Cy". */
+/** "Ada, Bo and Cy". A long list gives no count, since only the tracker's first page is at hand. */
 function nameList(people: TrackedOffer[]): string {
   const names = people.slice(0, MAX_NAMED).map(({ name }) => isolate(name))
-  if (people.length > MAX_NAMED) names.push(`${people.length - MAX_NAMED} more`)
+  if (people.length > MAX_NAMED) names.push("others")
   const last = names.pop() ?? ""
   return names.length > 0 ? `${names.join(", ")} and ${last}` : last
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import Briefcase from "lucide-react-native/icons/briefcase"
 import MapPin from "lucide-react-native/icons/map-pin"
 import Users from "lucide-react-native/icons/users"
-import { YStack } from "tamagui"
+import { XStack, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { Card } from "@/components/Common/Card"
@@ -37,10 +37,12 @@ export function CoverCard({ shift, children, footer }: CoverCardProps): ReactEle
         />
       </YStack>
       <IconLine icon={MapPin}>{shift.address}</IconLine>
-      <IconLine icon={Briefcase}>
-        {shift.jobRoleName} · {formatRate(shift.payRate, shift.currency)}
-      </IconLine>
-      <IconLine icon={Users}>{MODE_NAMES[shift.mode]}</IconLine>
+      <XStack flexWrap="wrap" columnGap="$lg" rowGap="$sm">
+        <IconLine icon={Briefcase}>
+          {shift.jobRoleName} · {formatRate(shift.payRate, shift.currency)}
+        </IconLine>
+        <IconLine icon={Users}>{MODE_NAMES[shift.mode]}</IconLine>
+      </XStack>
       {shift.notes ? <FoldedNotes notes={shift.notes} /> : null}
       {children}
     </Card>

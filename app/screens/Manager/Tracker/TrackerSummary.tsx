@@ -103,7 +103,7 @@ export function TrackerSummary({
       {isUnoffered && <UnofferedNotice shift={shift} />}
       {replies ? (
         <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$sm">
-          <YStack flexShrink={1} gap={2}>
+          <YStack flexGrow={1} flexShrink={1} flexBasis={140} gap={2}>
             <Heading>Replies</Heading>
             <AppText tone="quiet">{replies}</AppText>
           </YStack>

@@ -77,6 +77,7 @@ export async function listShiftHistory(
   const bookings = await ctx.db.booking.findMany({ where: { shiftId, userId: viewer.userId } })
   const whileBooked = bookings.map(({ createdAt, cancelledAt }) => ({
     aboutUserId: null,
+    timesheetId: null,
     at: { gte: createdAt, lte: cancelledAt ?? undefined },
   }))
   const OR = [{ aboutUserId: viewer.userId }, ...whileBooked]

@@ -12,6 +12,7 @@ import type { JobRole } from "../../generated/prisma/client"
 import { conflict, invalid } from "../../refusal"
 import { holdAnyMembers } from "../members/memberLocks.queries"
 import type { Actor } from "../shared/actor"
+import { only } from "../shared/only"
 import { transact } from "../shared/transaction"
 import { repriceShift } from "../timesheets/repriceShift"
 import { nameOf } from "./displayNames"
@@ -75,10 +76,12 @@ async function checkChanges(
  * another booking of theirs either finish first or see the new times.
  */
 async function holdCrewAndRole(tx: Tx, id: string, jobRoleId?: string): Promise<JobRole | null> {
-  const { orgId, bookings } = await tx.shift.findUniqueOrThrow({
-    where: { id },
-    select: { orgId: true, bookings: { where: { cancelledAt: null }, select: { userId: true } } },
-  })
+  const { orgId, bookings } = only(
+    await tx.shift.findMany({
+      where: { id },
+      select: { orgId: true, bookings: { where: { cancelledAt: null }, select: { userId: true } } },
+    }),
+  )
   await holdAnyMembers(
     tx,
     orgId,

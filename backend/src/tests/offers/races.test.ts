@@ -52,6 +52,43 @@ describeOnPostgres("races across two nodes", () => {
     }
   })
 
+  test("a manager's booking and accepts that race for the last place make one booking", async () => {
+    const org = await world.org({ staff: 4 })
+    const [phoned, ...others] = org.staff
+    for (const date of dates) {
+      const { shift, offerId } = await org.offer({ date })
+      const attempts = await Promise.all([
+        outcome(org.manager.on(node).post(`/shifts/${shift.id}/bookings`, { userId: phoned.id })),
+        ...others.map((who, index) =>
+          outcome(via(who, index).post(`/offers/${offerId(who)}/accept`)),
+        ),
+      ])
+      expect(tally(attempts)).toEqual({ "200": 1, "409 shift_filled": 3 })
+      expect(await live({ shiftId: shift.id })).toBe(1)
+    }
+  })
+
+  test("someone who gains the role as a place is freed is offered it", async () => {
+    const org = await world.org()
+    const [ada] = org.staff
+    for (const date of dates) {
+      const { shift, offerId } = await org.offer({ date })
+      await ok(ada.post(`/offers/${offerId(ada)}/accept`))
+      const { id: userId } = await org.hire({ jobRoles: [] })
+      await Promise.all([
+        ok(ada.post(`/offers/${offerId(ada)}/decline`)),
+        ok(
+          org.manager
+            .on(node)
+            .patch(`/orgs/${org.id}/members/${userId}`, { jobRoles: [org.jobRoleId] }),
+        ),
+      ])
+      expect(
+        await world.db.offer.count({ where: { shiftId: shift.id, userId, status: "pending" } }),
+      ).toBe(1)
+    }
+  })
+
   test("two managers confirming different teams fill the shift once", async () => {
     const org = await world.org({ staff: 4 })
     for (const date of dates) {

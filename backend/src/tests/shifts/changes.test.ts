@@ -145,6 +145,20 @@ describe("editing", () => {
     expect((await alerts(ada, "changed"))[0].includes("has been cleared")).toBe(checkInAt === null)
   })
 
+  test("a start of 24:00 is the night at the end of the date", async () => {
+    const org = await world.org()
+    const shift = await org.shift({ date: "2027-03-05", start: "24:00", end: "06:00" })
+    expect(shift).toMatchObject({
+      date: "2027-03-06",
+      start: "00:00",
+      endsAt: at("06:00", "2027-03-06"),
+    })
+    expect(await outcome(edit(org, shift, { start: "24:00" }))).toBe("422 invalid")
+    expect((await ok(edit(org, shift, { date: "2027-03-12", start: "24:00" }))).date).toBe(
+      "2027-03-13",
+    )
+  })
+
   test("a move to another year names the years", async () => {
     const org = await world.org()
     const { shift } = await org.book(org.staff[0])

@@ -6,7 +6,7 @@ const pairs = (rows) => rows.flatMap((a, index) => rows.slice(index + 1).map((b)
 /** Returns a check, from the rows alone, of what must hold whatever people did and in any order. */
 export function watchInvariants(db: Db, orgIds: string[]) {
   const where = { orgId: { in: orgIds } }
-  const seenTimesheets = new Map()
+  const seenApproved = new Map()
 
   return async function check(now: Date) {
     const [shifts, offers, bookings, timesheets, members] = await Promise.all([
@@ -58,6 +58,13 @@ export function watchInvariants(db: Db, orgIds: string[]) {
     for (const booking of bookings) {
       const timesheet = timesheets.find(({ bookingId }) => bookingId === booking.id)
       must(booking.hoursIn === isIn(timesheet), "hoursIn follows the timesheet", booking)
+      const { payRate } = shifts.find(({ id }) => id === booking.shiftId)
+      const isSettled = timesheet ? timesheet.status === "approved" : booking.cancelledAt
+      must(
+        isSettled || (timesheet ?? booking).payRate === payRate,
+        "the rate shown is the rate paid",
+        booking,
+      )
       const isAhead = !booking.cancelledAt && !booking.hoursIn && booking.startsAt > now
       must(!isAhead || isActive(booking), "future bookings are of active members", booking)
     }
@@ -74,11 +81,11 @@ export function watchInvariants(db: Db, orgIds: string[]) {
       const { shiftId } = bookings.find(({ id }) => id === timesheet.bookingId)
       return { ...timesheet, date: shifts.find(({ id }) => id === shiftId).date }
     })
-    for (const seen of seenTimesheets.values()) {
-      const kept = seen.status === "approved" ? seen : { payRate: seen.payRate }
-      expect(withDates.find(({ id }) => id === seen.id)).toMatchObject(kept)
+    for (const seen of seenApproved.values()) {
+      expect(withDates.find(({ id }) => id === seen.id)).toMatchObject(seen)
     }
-    withDates.forEach((timesheet) => seenTimesheets.set(timesheet.id, timesheet))
+    for (const timesheet of withDates)
+      if (timesheet.status === "approved") seenApproved.set(timesheet.id, timesheet)
     return { shifts, offers, bookings, timesheets }
   }
 }

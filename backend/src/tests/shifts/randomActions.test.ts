@@ -18,6 +18,7 @@ const WEIGHTS = {
   confirm: 4,
   resend: 1,
   edit: 4,
+  book: 3,
   takeOff: 1,
   cancel: 1,
   toggleMember: 1,
@@ -109,6 +110,8 @@ function perform({ kind, a, b }, { orgs, people }, { shifts, offers, bookings, t
     }
     case "resend":
       return manage("offers", { userIds: [people[b % 4].id] })
+    case "book":
+      return manage("bookings", { userId: people[b % 4].id })
     case "takeOff":
       return manage("take-off", { userId: people[b % 4].id })
     case "cancel":
@@ -117,7 +120,7 @@ function perform({ kind, a, b }, { orgs, people }, { shifts, offers, bookings, t
       const changes = [
         timesFrom((b % 40) - 10, 4),
         { places: 1 + (b % 3) },
-        { payRate: b },
+        { payRate: b, reason: "Agreed" },
         { mode: "first" },
       ][b % 4]
       return shift && managerOf(shift).patch(`/shifts/${shift.id}`, changes)
