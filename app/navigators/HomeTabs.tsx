@@ -8,8 +8,10 @@ import { ShareStatus } from "@/screens/Messages/ShareStatus"
 import type { TabName } from "@/screens/ScreenProps"
 import { useHomeCounts } from "@/services/hooks/useHomeCounts"
 import { useWorkForOffline } from "@/services/offline/useWorkForOffline"
+import { selectHoldsLocalFile } from "@/store/draftsSlice"
 import { useAppSelector } from "@/store/hooks"
 import { selectHasStuckMessage } from "@/store/outboxSlice"
+import { useUnloadWarning } from "@/utils/useUnloadWarning"
 import type { EffectiveRole } from "@core/rules/permissions"
 
 import { ScreenChrome, StackedTabsContext } from "./ScreenChrome"
@@ -50,6 +52,8 @@ interface HomeTabsProps {
 
 export function HomeTabs({ side }: HomeTabsProps): ReactElement {
   useWorkForOffline(side)
+  // A browser loses an attached file on a reload.
+  useUnloadWarning(useAppSelector(selectHoldsLocalFile))
   const { key } = useRoute()
   const stacked = useNavigationState((state) => state.routes[0]?.key !== key)
   return (
