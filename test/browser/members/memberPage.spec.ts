@@ -41,7 +41,7 @@ for (const viewport of PHONES) {
     await inspectOnce(manager, "member-top")
     await manager.getByRole("tab", { name: "Hours, last 30 days: 7.5" }).click()
     await see(manager, "Trade fair · 7 h 30 min")
-    await manager.getByRole("tab", { name: "No-shows, last year: 1" }).click()
+    await manager.getByRole("tab", { name: "No-shows, 12 months: 1" }).click()
     await see(manager, "Book launch · Waiter")
     await manager.getByRole("img", { name: "Monday: unavailable" }).scrollIntoViewIfNeeded()
     await see(manager, "Sat 20 Mar, unavailable")
@@ -113,7 +113,6 @@ for (const viewport of PHONES) {
     await expect(button(former, /^Harbour Events, Staff/)).toBeVisible()
 
     await manager.goto("/profile")
-    await manager.waitForResponse(/show=managers/)
     await press(manager, "Leave organisation")
     await see(manager, "You are the only manager")
     await press(manager, "Open Team")

@@ -14,6 +14,7 @@ import { changedOnly } from "@/utils/changedOnly"
 import { type Member, memberName, payrollId } from "@core/contract/members"
 import { isolate } from "@core/rules/text"
 
+import { hasNamesake } from "../Team/memberLines"
 import { useEditMember } from "./useEditMember"
 
 const detailsForm = z.object({ name: memberName, payrollId })
@@ -70,7 +71,11 @@ export function MemberDetailsSheet({ member, onClose }: MemberDetailsSheetProps)
         control={control}
         name="name"
         label="Name"
-        hint="Used in your lists and payroll files. They cannot change it themselves."
+        hint={
+          hasNamesake(member)
+            ? "Another member has this name, so lists add a number. A middle name or initial would tell them apart better."
+            : "Used in your lists and payroll files. Staff cannot change it."
+        }
         autoCapitalize="words"
         autoComplete="off"
         enterKeyHint="next"

@@ -26,7 +26,7 @@ const PAGE_SIZE = 4
 const NOTHING: Record<MemberShiftList, string> = {
   coming: "They are not booked on any coming shift.",
   worked: "They have not worked a shift yet.",
-  missed: "They have missed no shift in the last year.",
+  missed: "They have missed no shift in the last 12 months.",
 }
 
 const TileFrame = styled(TapTarget, {
@@ -100,8 +100,8 @@ export function MemberWork({
       <XStack role="tablist" aria-label="Their shifts" flexWrap="wrap" gap="$sm">
         <FigureTile
           figure={summary.comingShifts}
-          label="Coming"
-          period="shifts"
+          label="Shifts"
+          period="to come"
           {...tab("coming")}
         />
         <FigureTile
@@ -113,7 +113,7 @@ export function MemberWork({
         <FigureTile
           figure={summary.noShows}
           label="No-shows"
-          period="last year"
+          period="12 months"
           {...tab("missed")}
         />
       </XStack>

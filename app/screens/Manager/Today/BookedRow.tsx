@@ -46,19 +46,19 @@ export function BookedRow({ person, timezone, onCall }: BookedRowProps): ReactEl
   const former = FORMER_PILLS[person.membership]
   const caveat = checkInCaveat(person)
   return (
-    <XStack minHeight={48} alignItems="center" gap="$md" paddingVertical={2}>
+    <XStack minHeight={48} alignItems="center" gap="$md" paddingVertical="$xs">
       <Initials name={name} size={32} />
       <YStack flex={1} gap={2}>
-        <AppText bold>{name}</AppText>
         <XStack flexWrap="wrap" alignItems="center" columnGap="$sm" rowGap={2}>
+          <AppText bold>{name}</AppText>
           {state === "late" && <Pill tone="red" label={lateness} />}
           {former && <Pill {...former} />}
-          {status ? (
-            <AppText size="small" color={arrived ? "$greenInk" : "$danger"}>
-              {status}
-            </AppText>
-          ) : null}
         </XStack>
+        {status ? (
+          <AppText size="small" color={arrived ? "$greenInk" : "$danger"}>
+            {status}
+          </AppText>
+        ) : null}
         {caveat && (
           <AppText size="small" tone="quiet">
             {caveat}

@@ -134,7 +134,7 @@ export async function selectManagerHome(
       coalesce(b."cannotAttendReason", '') AS reason
     FROM "Shift" s, LATERAL (
       SELECT * FROM "Booking" WHERE "shiftId" = s.id AND "cancelledAt" IS NULL
-        AND "cannotAttendAt" IS NOT NULL OFFSET 0) b
+        AND "cannotAttendAt" IS NOT NULL AND "checkInAt" IS NULL OFFSET 0) b
     JOIN "Membership" m ON m."orgId" = b."orgId" AND m."userId" = b."userId" AND m."leftAt" IS NULL
     JOIN "User" u ON u.id = b."userId"
     WHERE ${sent} AND s."endsAt" > ${now} AND s."startsAt" <= ${new Date(now.getTime() + DAY_MS)}
