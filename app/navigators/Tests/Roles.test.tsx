@@ -127,7 +127,7 @@ test("a manager with a job role switches to the staff tabs, and the app remember
 })
 
 describe("a manager in one organisation who is staff in another", () => {
-  async function twoFirms() {
+  async function twoOrgs() {
     const own = await world.org({ staff: 0 })
     const other = await world.org({ name: "Summit Bars", staff: 0 })
     const both = own.manager
@@ -144,7 +144,7 @@ describe("a manager in one organisation who is staff in another", () => {
   }
 
   test("switches between them, and the app remembers", async () => {
-    const { phone, kill } = renderApp({ as: (await twoFirms()).both })
+    const { phone, kill } = renderApp({ as: (await twoOrgs()).both })
     await choose("Harbour Events")
     await expectTabs(MANAGER_TABS)
     await choose("Summit Bars")
@@ -156,7 +156,7 @@ describe("a manager in one organisation who is staff in another", () => {
   })
 
   test("opens an alert in the organisation that it came from, and marks it read", async () => {
-    const { other, both } = await twoFirms()
+    const { other, both } = await twoOrgs()
     await other.offer({ title: "Rooftop party", notes: "Use the side door" })
     renderApp({ as: both })
     await choose("Harbour Events")
@@ -164,6 +164,8 @@ describe("a manager in one organisation who is staff in another", () => {
     await press(/^Unread.*Rooftop party.*Summit Bars/)
 
     await see("Use the side door")
+    await press("Back")
+    await see(/^New offer: Rooftop party/)
     await press("Back")
     await screen.findByLabelText(/^Summit Bars, Staff/)
     await waitFor(async () => {
@@ -194,6 +196,8 @@ test("a manager with no job role left can still open their own shift, and get ba
   await press(/^Alerts/)
   await press(/Gala dinner/)
   await see("Use the side door")
+  await press("Back")
+  await see(/^New offer: Gala dinner/)
   await press("Back")
 
   await ada.patch("/me", { name: "Renamed" })

@@ -111,6 +111,8 @@ test("one person manages one organisation and works for another", async ({ world
   await page.getByRole("button", { name: "Rooftop party" }).click()
   await expect(page).toHaveURL(new RegExp(shift.id))
   await button(page, "Back").click()
+  await expect(page).toHaveURL(/alerts/)
+  await button(page, "Back").click()
   await expect(switcher).toContainText("Summit Bars")
   await expectOn(page, "Offers", "/offers")
 })
@@ -190,6 +192,8 @@ test("a team of 2,000 draws a few rows at a time, and can all be given a role", 
       orgId: org.id,
       userId: id,
       role: "staff" as const,
+      name,
+      displayName: name,
       nameKey: name.toLowerCase(),
       joinedAt: createdAt,
     })),

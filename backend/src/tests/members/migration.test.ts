@@ -9,6 +9,7 @@ import { MIGRATIONS_DIR } from "../../paths"
 import { afterTest } from "../support/scratch"
 
 const ORG = "00000000-0000-7000-8000-000000000000"
+const THEN = "2026-06-01T00:00:00Z"
 
 /** As version 0.1.0 stored them: the account's name, the search key, and what became of them. */
 const PEOPLE = [
@@ -31,7 +32,7 @@ test("members from 0.1.0 keep their names, and namesakes are numbered", async ()
   )
   for (const [at, [name, key, state]] of PEOPLE.entries()) {
     const id = `${ORG.slice(0, -1)}${at}`
-    const deletedAt = state === "deleted" ? new Date() : null
+    const deletedAt = state === "deleted" ? THEN : null
     await db.query(
       `INSERT INTO "User" (id, email, name, "createdAt", "deletedAt") VALUES ($1, $2, $3, now(), $4)`,
       [id, deletedAt ? null : `${at}@example.com`, name, deletedAt],
@@ -44,8 +45,8 @@ test("members from 0.1.0 keep their names, and namesakes are numbered", async ()
         id,
         key,
         state === "active",
-        new Date(at * 1000),
-        state === "active" ? null : new Date(),
+        `2026-01-0${at + 1}T00:00:00Z`,
+        state === "active" ? null : THEN,
       ],
     )
   }

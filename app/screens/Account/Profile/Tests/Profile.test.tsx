@@ -42,13 +42,13 @@ test("the notification switch saves, and falls back when it cannot", async () =>
   await waitFor(async () => expect((await ada.get("/me")).body.user.notificationsOn).toBe(false))
 })
 
-test("the last manager is told why they cannot leave", async () => {
-  const org = await world.org()
-  const { body } = await org.manager.post(`/orgs/${org.id}/leave`, {})
+test("the last manager is told why they cannot leave, and is led to Team", async () => {
+  const org = await world.org({ staff: ["Ada"] })
   renderApp({ as: org.manager, at: "/profile" })
   await press("Leave organisation")
-  await press("Leave")
-  expect(await see(body.error.message)).toBeOnTheScreen()
+  await see("You are the only manager")
+  await press("Open Team")
+  expect(await see("Ada")).toBeOnTheScreen()
 })
 
 test("marking all alerts read clears the bell", async () => {
