@@ -10,8 +10,6 @@ export interface AttentionRowProps {
   icon: IconShape
   title: string
   detail?: string
-  /** Cuts a long detail short. */
-  oneLine?: boolean
   /** A word or two before the chevron. */
   note?: string
   urgent?: boolean
@@ -23,7 +21,6 @@ export function AttentionRow({
   icon,
   title,
   detail,
-  oneLine,
   note,
   urgent,
   onPress,
@@ -42,7 +39,7 @@ export function AttentionRow({
       </YStack>
       <YStack flex={1}>
         <AppText bold>{title}</AppText>
-        {detail ? <AppText numberOfLines={oneLine ? 1 : undefined}>{detail}</AppText> : null}
+        {detail ? <AppText numberOfLines={2}>{detail}</AppText> : null}
       </YStack>
       {note ? <AppText size="small">{note}</AppText> : null}
       <Icon of={ChevronRight} colour="bar" />

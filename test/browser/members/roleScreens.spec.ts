@@ -116,6 +116,8 @@ test("the manager screens are accessible and fit", async ({ world, open }) => {
   await press(page, "Cancel")
   await press(page, /^Maria-Fernanda/)
   await check(page, "member", "Bartender")
+  await page.getByRole("heading", { name: "Availability" }).scrollIntoViewIfNeeded()
+  await check(page, "member-figures", "No-shows")
   await press(page, "Deactivate")
   await check(page, "member-deactivate", /Future bookings are freed/)
 })

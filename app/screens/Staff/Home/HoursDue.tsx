@@ -21,7 +21,6 @@ export function HoursDue({ home: { hoursDue, hoursToSend } }: HoursDueProps): Re
   const { bookingId, returned, title, date } = first
   return (
     <AttentionRow
-      oneLine
       icon={returned ? Undo2 : Clock}
       urgent={returned}
       title={returned ? "Correct your returned hours" : "Submit your hours"}

@@ -37,7 +37,7 @@ function ShortLine({ icon, children }: { icon: IconShape; children: string }): R
   return (
     <XStack gap="$sm" alignItems="center">
       <Icon of={icon} size={16} colour="bar" />
-      <AppText flex={1} numberOfLines={1}>
+      <AppText flex={1} numberOfLines={2}>
         {children}
       </AppText>
     </XStack>
