@@ -59,7 +59,8 @@ function fallBehind(thread: Thread): void {
 
 function forget(threads: Threads, id: string): void {
   const thread = threads[id]
-  if (thread?.open) Object.assign(thread, { messages: null, needs: "latest" })
+  if (thread?.open)
+    Object.assign(thread, { messages: null, needs: "latest", firstUnreadSeq: undefined })
   else delete threads[id]
 }
 

@@ -1,6 +1,6 @@
 import { callRoute } from "@/services/api/client"
 import { isRetryable } from "@/services/api/failure"
-import { serverNow } from "@/services/serverClock"
+import { onClockError, serverNow } from "@/services/serverClock"
 import { shareErased, type ShareRef, shareStalled, shareStopped } from "@/store/shareSlice"
 import type { Service } from "@/store/types"
 import { stopAll, watch } from "@/store/watch"
@@ -49,15 +49,19 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
     return switching
   }
 
-  function onShareChange(): void {
+  function scheduleEnd(): void {
     const { running } = store.getState().share
-    unsent = undefined
-    clearTimeout(sendTimer)
     clearTimeout(endTimer)
     if (running) {
       const stop = (): unknown => store.dispatch(shareStopped(running))
       endTimer = setTimeout(stop, running.endsAt - serverNow())
     }
+  }
+
+  function onShareChange(): void {
+    unsent = undefined
+    clearTimeout(sendTimer)
+    scheduleEnd()
     void switchReading()
   }
 
@@ -116,6 +120,7 @@ export const liveShare: Service = (store, { location, lifecycle, socket }) => {
       unsent = undefined
       await switchReading()
     }),
+    onClockError(scheduleEnd),
     location.onTrouble((trouble) =>
       trouble === "denied" ? breakOff() : store.dispatch(shareStalled(true)),
     ),

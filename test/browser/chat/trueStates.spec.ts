@@ -127,7 +127,7 @@ test("a long screenshot stays readable and zooms, and attachments survive Back a
   open,
 }) => {
   const { ada, bo, id } = await team(world)
-  const page = await open(ada, "/messages")
+  const page = await open(ada, "/messages", { hasTouch: true })
   const tall = await sharp(randomBytes(9 * 100 * 3), {
     raw: { width: 9, height: 100, channels: 3 },
   })
@@ -177,6 +177,16 @@ test("a long screenshot stays readable and zooms, and attachments survive Back a
   await inspect(page, "chat-viewer")
   await press(page, "Zoom in")
   await expect.poll(width).toBe(780)
+
+  const touchScreen = await page.context().newCDPSession(page)
+  const fingers = (type: "touchStart" | "touchMove", apart: number) =>
+    touchScreen.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: [-1, 1].map((side) => ({ x: 195 + (side * apart) / 2, y: 400 })),
+    })
+  await fingers("touchStart", 80)
+  for (const apart of [120, 160, 200, 240, 280]) await fingers("touchMove", apart)
+  await expect.poll(width).toBeGreaterThan(1000)
 })
 
 test("a message is reported, hidden and removed, and a sender deletes their own", async ({

@@ -13,7 +13,6 @@ import { useTeamSelection } from "@/screens/Manager/Team/useTeamSelection"
 import { UnsavedGuard } from "@/screens/UnsavedGuard"
 import { useTeamPagesInfiniteQuery } from "@/services/api/membersApi"
 import { useSettledText } from "@/services/hooks/useSettledText"
-import { shownName } from "@core/rules/text"
 
 interface PeoplePickerProps {
   orgId: string
@@ -87,9 +86,9 @@ export function PeoplePicker({
             <SearchField label="Search the team" value={typed} onChangeText={setTyped} />
           </YStack>
         }
-        renderItem={({ userId, name, role }) => (
+        renderItem={({ userId, displayName, role }) => (
           <CheckRow
-            label={shownName(name)}
+            label={displayName}
             hint={role === "manager" ? "Manager" : undefined}
             checked={alreadyIn.has(userId) || selection.ids.has(userId)}
             disabled={alreadyIn.has(userId)}

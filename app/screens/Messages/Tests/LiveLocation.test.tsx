@@ -98,6 +98,14 @@ test("an app that the system restarts for a fix carries on, having saved no posi
   expect(await seenByBo()).toMatchObject(THERE)
 })
 
+test("a phone whose clock is 40 minutes fast shows a share as running, by the server's time", async () => {
+  jest.setSystemTime(Date.now() + 40 * 60_000)
+  const { location, seenByBo } = await sharing()
+  await see("Live location until 08:30")
+  await location.move(THERE)
+  expect(await seenByBo()).toMatchObject(THERE)
+})
+
 test("signing out ends the reading", async () => {
   const { store, location } = await sharing()
   store.dispatch(signOut())

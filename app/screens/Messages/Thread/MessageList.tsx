@@ -152,6 +152,7 @@ export function MessageList({
         onScroll={({ nativeEvent }) =>
           reading.setAtBottom(nativeEvent.contentOffset.y <= NEAR_BOTTOM)
         }
+        onScrollBeginDrag={reading.stayHere}
         onScrollToIndexFailed={() => undefined}
         onViewableItemsChanged={onViewableItemsChanged}
         viewabilityConfig={ANY_PART_SHOWING}

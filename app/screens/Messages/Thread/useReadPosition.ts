@@ -42,6 +42,8 @@ interface Reading {
   setOnScreen(seqs: number[]): void
   goToFirstUnseen(): void
   goToEnd(): void
+  /** For a reader who starts to scroll before the list has reached the first unread message. */
+  stayHere(): void
 }
 
 /** A message counts as read once it, or a later one, has been on the screen. */
@@ -91,6 +93,7 @@ export function useReadPosition(
     setOnScreen,
     goToFirstUnseen: () =>
       position && unseen[0] && moveTo(openAt(unseen[0], news, position.jumps + 1)),
+    stayHere: () => position?.goingTo && moveTo({ ...position, goingTo: null }),
     goToEnd: () =>
       position &&
       moveTo({ ...position, goingTo: null, drawnUpTo: Infinity, seenUpTo: lastSeqOf(thread) }),

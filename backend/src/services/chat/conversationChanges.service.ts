@@ -131,6 +131,11 @@ export function editConversation(
     if ((await findPeople(tx, orgId, remove)).length < new Set(remove).size) throw notFound()
 
     if (title) await tx.conversation.update({ where: { id }, data: { title } })
+    // A leaver's place is kept only while the conversation is between them and managers alone.
+    if (add.length > 0) {
+      const hasLeft = { memberships: { some: { orgId, leftAt: { not: null } } } }
+      await tx.conversationMember.deleteMany({ where: { conversationId: id, user: hasLeft } })
+    }
     const removed = await removeMembers(tx, conversation, remove)
     const members = await addMembers(
       tx,

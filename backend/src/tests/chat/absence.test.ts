@@ -88,3 +88,14 @@ test("a manager's message to a person is that person's one conversation with the
   })
   expect((await open((await world.person()).id)).status).toBe(404)
 })
+
+test("a conversation that others joined while its person was away is no longer theirs", async () => {
+  const { org, manager, ada, bo } = await team(world)
+  const { id } = await ok(
+    manager.post(`/orgs/${org.id}/conversations`, { title: "Keys", memberIds: [ada.id] }),
+  )
+  await ok(ada.post(`/orgs/${org.id}/leave`))
+  await ok(manager.patch(`/conversations/${id}`, { add: [bo.id] }))
+  await ok(ada.post("/join", { joinCode: org.joinCode }))
+  expect((await ada.get(`/conversations/${id}`)).status).toBe(404)
+})

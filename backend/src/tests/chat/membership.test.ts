@@ -1,5 +1,5 @@
 import { ok } from "../support/http"
-import { sharedWorld } from "../support/suite"
+import { describeOnPostgres, sharedWorld } from "../support/suite"
 import {
   alertsOf,
   conversationsOf,
@@ -146,5 +146,31 @@ describe("a crew conversation", () => {
     expect(await members()).toEqual(idsOf(manager, ada, nia))
     await change(nia, { role: "staff" })
     expect(await members()).toEqual(idsOf(manager, ada))
+  })
+})
+
+describeOnPostgres("at the same moment", () => {
+  test("a crew conversation that is opened as people accept holds them all", async () => {
+    const org = await world.org({ staff: 6 })
+    for (const date of ["2027-03-20", "2027-03-21", "2027-03-22"]) {
+      const { shift, offerId } = await org.offer({ places: 6, date })
+      const accepts = org.staff.map((who) => ok(who.post(`/offers/${offerId(who)}/accept`)))
+      const [{ id }] = await Promise.all([
+        ok(org.manager.post(`/shifts/${shift.id}/conversation`)),
+        ...accepts,
+      ])
+      const { memberIds } = await ok(org.manager.get(`/conversations/${id}`))
+      expect(memberIds.sort()).toEqual(idsOf(org.manager, ...org.staff))
+    }
+  })
+
+  test("only one of two managers takes a conversation over", async () => {
+    const { org, manager, id } = await team(world)
+    const others = [await org.hire({ role: "manager" }), await org.hire({ role: "manager" })]
+    await ok(manager.post(`/conversations/${id}/leave`))
+    const replies = await Promise.all(
+      others.map((who) => who.post(`/conversations/${id}/take-over`)),
+    )
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409])
   })
 })
