@@ -24,7 +24,7 @@ export const payrollApi = api.injectEndpoints({
     nextPayRun: queryEndpoint(
       build,
       payrollRoutes.previewPayRun,
-      ["payRuns", "timesheets"],
+      ["payRuns", "timesheets", "bookings"],
       UNSAVED,
     ),
     closePayRun: mutationEndpoint(build, payrollRoutes.closePayRun, ["payRuns"]),

@@ -148,6 +148,8 @@ const nextPayRun = z.object({
   to: z.string(),
   /** Null until the first run has its start date. */
   totals: payRunTotals.nullable(),
+  /** Hours from before its period that are still not approved, and the dates that they span. */
+  earlier: z.object({ from: z.string(), to: z.string(), outstanding }).nullable(),
 })
 export type NextPayRun = z.output<typeof nextPayRun>
 
@@ -219,7 +221,8 @@ export const payrollRoutes = {
   listBookedHours: defineRoute({
     method: "GET",
     path: "/orgs/:id/booked-hours",
-    summary: "Every booking in a date range, with where its hours stand, in date order",
+    summary:
+      "Every booking in a date range, with where its hours stand: by date, or by name if missing",
     access: onOrg,
     query: bookedHoursQuery,
     reply: pageOf(bookedHours),

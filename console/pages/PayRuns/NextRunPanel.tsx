@@ -24,6 +24,7 @@ import {
 } from "../../services/payrollApi"
 import { Figures } from "../Reports/Figures"
 import { Finality } from "../Reports/Finality"
+import { OutstandingLinks } from "../Reports/OutstandingLinks"
 import { contentsOf, periodName } from "./payRunWords"
 
 function PeriodFinality({ range }: { range: DateRange }): ReactElement {
@@ -40,7 +41,7 @@ function RunPreview({ next, totals }: { next: NextPayRun; totals: PayRunTotals }
   const [closePayRun, closing] = useClosePayRunMutation()
   // Set while the question is open, so that trying again after a lost reply closes nothing twice.
   const [idempotencyKey, setIdempotencyKey] = useState<string>()
-  const { isFirst, from, to } = next
+  const { isFirst, from, to, earlier } = next
   const pay = formatMoney(totals.pay, currency)
   const isEmpty = !from && totals.timesheets + totals.corrections === 0
 
@@ -66,6 +67,15 @@ function RunPreview({ next, totals }: { next: NextPayRun; totals: PayRunTotals }
         }}
       />
       {from && <PeriodFinality range={{ from, to }} />}
+      {earlier && (
+        <XStack flexWrap="wrap" alignItems="center" columnGap="$xl">
+          <AppText>Still unsettled from earlier dates, and paid once approved:</AppText>
+          <OutstandingLinks
+            outstanding={earlier.outstanding}
+            filter={{ from: earlier.from, to: earlier.to }}
+          />
+        </XStack>
+      )}
       {isEmpty && <Notice message="Everything approved up to that date is already in a pay run." />}
       <XStack>
         <Button

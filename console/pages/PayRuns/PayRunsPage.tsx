@@ -10,7 +10,12 @@ import { showToast } from "@/components/Common/Toasts"
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useMembership } from "@/services/hooks/useMembership"
 import { rowsOf } from "@/utils/pages"
-import { payrollRoutes, type PayRun, payRunFilename } from "@core/contract/payroll"
+import {
+  type PayrollFile,
+  payrollRoutes,
+  type PayRun,
+  payRunFilename,
+} from "@core/contract/payroll"
 import { fillPath } from "@core/contract/route"
 import { formatMoney } from "@core/rules/money"
 import { isolate } from "@core/rules/text"
@@ -24,9 +29,15 @@ import { NextRunPanel } from "./NextRunPanel"
 import { contentsOf, periodName } from "./payRunWords"
 
 const FILES = [
-  { file: "hours", label: "Hours", route: payrollRoutes.exportPayRunHours },
-  { file: "people", label: "Per person", route: payrollRoutes.exportPayRunPeople },
+  { file: "hours", label: "Hours" },
+  { file: "people", label: "Per person" },
 ] as const
+
+function fileOf(run: PayRun, file: PayrollFile): { path: string; filename: string } {
+  const { path } =
+    file === "hours" ? payrollRoutes.exportPayRunHours : payrollRoutes.exportPayRunPeople
+  return { path: fillPath(path, { id: run.id }), filename: payRunFilename(file, run) }
+}
 
 function ReopenSheet({ run, onClose }: { run: PayRun; onClose: () => void }): ReactElement {
   const offline = useIsOffline()
@@ -64,14 +75,13 @@ export function PayRunsPage(): ReactElement {
   function actionsFor(run: PayRun): ReactElement {
     return (
       <XStack flexWrap="wrap">
-        {FILES.map(({ file, label, route }) => (
+        {FILES.map(({ file, label }) => (
           <XStack key={file}>
             {buttonFor({
               kind: "link",
               label,
               accessibilityLabel: `${label}: download for pay run ${run.number}`,
-              path: fillPath(route.path, { id: run.id }),
-              filename: payRunFilename(file, run),
+              ...fileOf(run, file),
             })}
           </XStack>
         ))}
@@ -101,17 +111,34 @@ export function PayRunsPage(): ReactElement {
         </>
       ),
     },
-    { title: "Holds", cell: (run) => <AppText>{contentsOf(run)}</AppText> },
+    { title: "Holds", cell: (run) => <AppText maxWidth={220}>{contentsOf(run)}</AppText> },
     { title: "Pay", kind: "figure", cell: (run) => formatMoney(run.pay, currency) },
     { title: "Files", cell: actionsFor },
   ]
 
   return (
     <>
+      {latest && (
+        <section aria-label="Latest pay run" className="summary">
+          <Heading>
+            Latest: pay run {latest.number}, {formatMoney(latest.pay, currency)}
+          </Heading>
+          <XStack flexWrap="wrap" alignItems="flex-end" gap="$md">
+            {formatPicker}
+            <XStack flexWrap="wrap" flexShrink={1} gap="$md">
+              {buttonFor({ ...fileOf(latest, "hours"), kind: "primary", label: "Download CSV" })}
+              {buttonFor({
+                ...fileOf(latest, "people"),
+                kind: "secondary",
+                label: "One row per person",
+              })}
+            </XStack>
+          </XStack>
+        </section>
+      )}
+      {failureNotice}
       {query.currentData && <NextRunPanel key={latest?.id} isFirst={!latest} />}
       <Heading>Closed pay runs</Heading>
-      {latest && <XStack>{formatPicker}</XStack>}
-      {failureNotice}
       <PagedTable
         caption="Closed pay runs"
         query={query}

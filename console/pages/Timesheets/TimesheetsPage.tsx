@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react"
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check"
-import { YStack } from "tamagui"
+import { XStack, YStack } from "tamagui"
 
 import { AppText } from "@/components/Common/AppText"
 import { Button } from "@/components/Common/Button"
@@ -19,6 +19,7 @@ import { useMissingActions } from "@/screens/Manager/Timesheets/useMissingAction
 import { callRoute } from "@/services/api/client"
 import { useMembership } from "@/services/hooks/useMembership"
 import { useAppDispatch } from "@/store/hooks"
+import { SPACE } from "@/tamagui.config"
 import { localTimes } from "@/utils/dates"
 import { rowsOf } from "@/utils/pages"
 import { MAX_PAGE_SIZE, type Page } from "@core/contract/common"
@@ -124,15 +125,18 @@ function TimesheetTable({ range }: { range: DateRange }): ReactElement {
     const timesheetId = liveTimesheet(row)?.id
     const label = row.timesheet?.canReview ? "Review" : "Open"
     return (
-      <TapGuard content={place} gap="$sm">
+      <TapGuard content={place}>
         {timesheetId && (
-          <Button
-            compact
-            kind="secondary"
-            label={label}
-            accessibilityLabel={`${label}: ${whoseHours(row)}`}
-            onPress={() => setOpen({ row, timesheetId })}
-          />
+          <XStack marginHorizontal={-SPACE.md}>
+            {" "}
+            <Button
+              compact
+              kind="link"
+              label={label}
+              accessibilityLabel={`${label}: ${whoseHours(row)}`}
+              onPress={() => setOpen({ row, timesheetId })}
+            />
+          </XStack>
         )}
         {["missing", "returned", "didNotWork"].includes(row.state) && buttonsFor(row)}
       </TapGuard>

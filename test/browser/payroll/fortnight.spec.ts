@@ -184,7 +184,7 @@ test("a fortnight with every usual mistake ends Final, and pays what was worked"
     await field(desk, "Pay rate").fill("12.50")
     await field(desk, "Reason").fill("Slipped decimal point")
     await press(desk, "Save changes")
-    await see(desk, "Ada: £1,000.00 at £125.00/h becomes £100.00")
+    await see(desk, "£1,000.00 at £125.00/h becomes £100.00")
     await look(desk, "correct-approved")
     await press(desk, "Correct to £12.50/h")
     for (const text of ["Original", "Reason: Slipped decimal point", "at £12.50/h: £100.00"])

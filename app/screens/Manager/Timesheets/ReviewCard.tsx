@@ -3,12 +3,12 @@ import Banknote from "lucide-react-native/icons/banknote"
 import Car from "lucide-react-native/icons/car"
 import Coffee from "lucide-react-native/icons/coffee"
 import Flag from "lucide-react-native/icons/flag"
-import StickyNote from "lucide-react-native/icons/sticky-note"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { YStack } from "tamagui"
 
 import { Card } from "@/components/Common/Card"
 import { IconLine } from "@/components/Common/IconLine"
+import { LinkedText } from "@/components/Common/LinkedText"
 import { Columns } from "@/components/Forms/Columns"
 import { CheckInLine } from "@/components/Timesheets/CheckInLine"
 import { FigureBox } from "@/components/Timesheets/FigureBox"
@@ -59,12 +59,18 @@ export function ReviewCard({ timesheet, now, footer }: ReviewCardProps): ReactEl
         />
       </Columns>
       <YStack gap="$xs" marginTop="$xs">
-        {flagPhrases(timesheet).map((phrase) => (
-          <IconLine key={phrase} icon={Flag}>
-            {phrase}
+        {flagPhrases({ ...timesheet, flags: flags.filter((flag) => flag !== "note") }).map(
+          (phrase) => (
+            <IconLine key={phrase} icon={Flag}>
+              {phrase}
+            </IconLine>
+          ),
+        )}
+        {note ? (
+          <IconLine icon={Flag}>
+            <LinkedText>{`Note: ${note}`}</LinkedText>
           </IconLine>
-        ))}
-        {note ? <IconLine icon={StickyNote}>{note}</IconLine> : null}
+        ) : null}
         <IconLine icon={Coffee}>{breakMin ? `${breakMin} min unpaid break` : "No break"}</IconLine>
         <IconLine icon={Banknote}>{paySum(paidMinutes, payRate, shift.currency)}</IconLine>
         {payRate !== shift.payRate && (

@@ -7,7 +7,7 @@ import { ReviewedList } from "./ReviewedList"
 import { ReviewQueue } from "./ReviewQueue"
 
 const VIEWS = [
-  { value: "submitted", label: "To review" },
+  { value: "submitted", label: "Review" },
   { value: "missing", label: "Missing" },
   { value: "returned", label: "Returned" },
   { value: "approved", label: "Approved" },

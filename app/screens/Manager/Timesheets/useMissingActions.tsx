@@ -16,6 +16,7 @@ import {
 import { useIsOffline } from "@/services/hooks/useIsOffline"
 import { useMinute } from "@/services/hooks/useMinute"
 import { useRowActions } from "@/services/hooks/useRowActions"
+import { SPACE } from "@/tamagui.config"
 import type { BookedHours } from "@core/contract/timesheets"
 import { isolate } from "@core/rules/text"
 import { formatDay } from "@core/rules/time"
@@ -89,7 +90,7 @@ export function useMissingActions({ onEnter, onMoved }: MissingCallbacks): Missi
     ): ReactElement => (
       <Button
         compact
-        kind="secondary"
+        kind="link"
         label={label}
         accessibilityLabel={`${label}: ${whoseHours(row)}`}
         busy={kind !== undefined && busy[row.bookingId] === kind}
@@ -100,7 +101,7 @@ export function useMissingActions({ onEnter, onMoved }: MissingCallbacks): Missi
     const reminded = wasJustReminded(row, now)
     return (
       <TapGuard content={row.state}>
-        <XStack flexWrap="wrap" gap="$sm">
+        <XStack flexWrap="wrap" marginHorizontal={-SPACE.md}>
           {row.state === "didNotWork" ? (
             button("Undo", () => take("reopen", row), "reopen")
           ) : (

@@ -14,15 +14,13 @@ import { publicName } from "../shared/names"
 import { type PageRequest, toPage } from "../shared/paging"
 import { transact } from "../shared/transaction"
 import {
-  findPayRun,
   freezeRows,
-  lockPayRuns,
-  type NamedPayRun,
   type PayPeriod,
   requeueRows,
-  selectPayRunPage,
+  selectUnsettledBefore,
   sumPayableRows,
-} from "./payRuns.queries"
+} from "./payableRows.queries"
+import { findPayRun, lockPayRuns, type NamedPayRun, selectPayRunPage } from "./payRuns.queries"
 
 type PayRunReply = z.input<typeof payRun>
 
@@ -95,13 +93,14 @@ export async function previewPayRun(
     ? nextPayPeriod(latest)
     : periodBefore("week", dateIn(clock.now(), timezone))
   to ??= from && from > proposed.to ? addDays(from, 6) : proposed.to
-  if (!latest && !from) return { isFirst: true, from: null, to, totals: null }
+  if (!latest && !from) return { isFirst: true, from: null, to, totals: null, earlier: null }
   const period = await periodFor(db, orgId, { from: latest ? undefined : from, to })
   return {
     isFirst: !latest,
     from: newDatesFrom(period),
     to,
     totals: await sumPayableRows(db, period),
+    earlier: await selectUnsettledBefore(db, clock.now(), period),
   }
 }
 

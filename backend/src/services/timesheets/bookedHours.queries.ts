@@ -41,6 +41,21 @@ function columns(now: Date): Prisma.Sql {
 const WITH_TIMESHEET = Prisma.sql`"Booking" b LEFT JOIN LATERAL (
   SELECT id, status FROM "Timesheet" WHERE "bookingId" = b.id OFFSET 0) t ON true`
 
+const BY_SHIFT = {
+  "s.date": "text",
+  's."startsAt"': "instant",
+  "s.id": "id",
+  'h."nameKey"': "text",
+  "h.id": "id",
+} as const
+const BY_PERSON = {
+  'h."nameKey"': "text",
+  'h."userId"': "id",
+  'h."startsAt"': "instant",
+  "h.id": "id",
+} as const
+
+/** Missing hours are chased person by person, so they go by name. The rest go by date. */
 export function selectBookedInRange(
   db: Tx,
   now: Date,
@@ -60,7 +75,7 @@ export function selectBookedInRange(
       SELECT ${columns(now)} FROM ${BOOKINGS_OF_SHIFT}
         AND ${Prisma.join(bookingTests, " AND ")} OFFSET 0) h
     WHERE ${Prisma.join(shiftTests, " AND ")}
-    ${nextRows(page, { "s.date": "text", 's."startsAt"': "instant", "s.id": "id", 'h."nameKey"': "text", "h.id": "id" })}`
+    ${nextRows(page, state === "missing" ? BY_PERSON : BY_SHIFT)}`
 }
 
 /** Sorts every open claim of the organisation, which its index holds apart from settled history. */
@@ -74,7 +89,7 @@ export function selectMissing(
     SELECT * FROM (
       SELECT ${columns(now)} FROM ${WITH_TIMESHEET}
       WHERE b."orgId" = ${orgId}::uuid AND ${OPEN_CLAIM} AND ${hoursAreDue(now)}) h
-    WHERE true ${nextRows(page, { '"nameKey"': "text", '"userId"': "id", '"startsAt"': "instant", id: "id" })}`
+    WHERE true ${nextRows(page, BY_PERSON)}`
 }
 
 export function selectDidNotWork(

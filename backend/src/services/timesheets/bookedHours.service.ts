@@ -22,6 +22,10 @@ import { decidesFor, selectTimesheetsById, timesheetsFor } from "./timesheets.qu
 
 type BookedPage = Page<z.input<typeof bookedHours>>
 
+function personKey({ nameKey, userId, startsAt, id }: BookedRow): (string | Date)[] {
+  return [nameKey, userId, startsAt, id]
+}
+
 async function withDetails(
   { db, clock }: Context,
   viewer: Viewer,
@@ -59,13 +63,11 @@ export async function listBookedHours(
   query: BookedHoursQuery,
 ): Promise<BookedPage> {
   const rows = await selectBookedInRange(ctx.db, ctx.clock.now(), viewer.orgId, query)
-  const page = toPage(rows, query.limit, (row) => [
-    row.date,
-    row.shiftStartsAt,
-    row.shiftId,
-    row.nameKey,
-    row.id,
-  ])
+  const page = toPage(rows, query.limit, (row) =>
+    query.state === "missing"
+      ? personKey(row)
+      : [row.date, row.shiftStartsAt, row.shiftId, row.nameKey, row.id],
+  )
   return withDetails(ctx, viewer, page)
 }
 
@@ -75,7 +77,7 @@ export async function listMissingHours(
   query: PageRequest,
 ): Promise<BookedPage> {
   const rows = await selectMissing(ctx.db, ctx.clock.now(), viewer.orgId, query)
-  const page = toPage(rows, query.limit, (row) => [row.nameKey, row.userId, row.startsAt, row.id])
+  const page = toPage(rows, query.limit, personKey)
   return withDetails(ctx, viewer, page)
 }
 

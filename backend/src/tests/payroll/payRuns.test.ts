@@ -33,6 +33,11 @@ test("the next run takes late approvals, and the difference of each correction t
   const { org, manager, paid, next, approveLate, correct, lines } = await scene()
   const first = await closeRun(org, WEEK_1)
   expect(first).toMatchObject({ ...WEEK_1, number: 1, pay: 9375, closedByName: "Morgan Manager" })
+  expect((await ok(manager.get(`/orgs/${org.id}/pay-runs/next`))).earlier).toEqual({
+    from: "2027-03-03",
+    to: "2027-03-03",
+    outstanding: { upcoming: 0, missing: 0, submitted: 1, returned: 0 },
+  })
   await approveLate()
   await correct(paid, { breakMin: 60, drivingMin: 15 })
   await correct(paid, { payRate: 1500 })
@@ -44,6 +49,7 @@ test("the next run takes late approvals, and the difference of each correction t
     from: "2027-03-08",
     ...WEEK_2,
     totals,
+    earlier: null,
   })
   const second = await closeRun(org, WEEK_2)
   expect(second).toMatchObject(totals)

@@ -54,6 +54,9 @@ test("missing, recalled and returned hours are listed by name, and no draft is s
     "bo upcoming",
     "Émile returned +",
   ])
+  world.clock.set(at("18:00", "2027-03-09"))
+  expect(await inMarch("state=missing")).toEqual(["bo missing", "bo missing", "Zoë missing"])
+  world.clock.set(at("18:00"))
   expect(await inMarch("name=EMI")).toEqual(["Émile returned +"])
   expect(await inMarch("title=award")).toEqual(["bo upcoming"])
   expect(await inMarch("title=%25")).toEqual([])
