@@ -42,11 +42,14 @@ export function TimeFields<Values extends TimeTexts, Output>({
   const { control, setValue, clearErrors } = form as unknown as UseFormReturn<TimeTexts>
   const [start, end] = useWatch({ control, name: ["start", "end"] })
   const choices = possibleTimes({ start, end }, scheduled).map((times) => ({
-    value: times,
+    value: `${times.start} ${times.end}`,
+    times,
     label: `${times.start}–${times.end} (${formatMinutes(clockMinutes(times))})`,
   }))
 
-  function choose(times: ClockTimes): void {
+  function choose(value: string): void {
+    const times = choices.find((choice) => choice.value === value)?.times
+    if (!times) return
     for (const { name } of TIMES) setValue(name, clearTimeText(times[name]), { shouldDirty: true })
     clearErrors(["start", "end"])
   }

@@ -29,7 +29,7 @@ test("hours are read as people type them, submitted, recalled and changed", asyn
   await press("Recall")
   await type("Driving", "")
   await press("Submit")
-  await see("Submitted")
+  await see("Resubmitted")
   expect(await sheet()).toMatchObject({ paidMinutes: 450, drivingMin: null, version: 2 })
 })
 
