@@ -32,7 +32,7 @@ function batchOf(table: string, rows: { to_jsonb: string }[]): DumpPart {
   return { kind: "rows", table, count: rows.length, json }
 }
 
-/** For a server with connections to spare: one long transaction, which sees one instant. */
+/** One long transaction, which sees one instant and holds its connection throughout. */
 export function dumpInTransaction(engine: Sessions, read: DumpReader): Promise<void> {
   return inTransaction(engine, async (client) => {
     await client.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY")
