@@ -1,4 +1,5 @@
 import { Agent, type AgentOptions, request } from "node:https"
+import { createSecureContext } from "node:tls"
 
 import type { Config } from "../config"
 import { endpointProblem, isListedRelay } from "./pushEndpoint"
@@ -82,9 +83,17 @@ function post(
 /** Web Push (RFC 8030, 8291 and 8292). Its libraries are loaded only if it is used. */
 export function createPushSender(
   { pushContact = "", pushAllowHosts }: Pick<Config, "pushContact" | "pushAllowHosts">,
-  connection: AgentOptions = {},
+  { ca, lookup }: Pick<AgentOptions, "ca" | "lookup"> = {},
 ): PushSender {
-  const options = { keepAlive: true, maxSockets: 50, timeout: 30_000, ...connection }
+  // One TLS context for all connections, since making one costs more than a handshake.
+  const secureContext = pushContact ? createSecureContext({ ca }) : undefined
+  const options = {
+    keepAlive: true,
+    maxSockets: 50,
+    timeout: 30_000,
+    secureContext,
+    ...(lookup && { lookup }),
+  }
   const listedAgent = new Agent(options)
   let publicAgent: Agent | undefined
   let webPush: typeof import("web-push") | undefined

@@ -13,7 +13,7 @@ import type { Hub } from "./hub"
 import type { Signal } from "./signals"
 
 const RECEIPT_BATCH_MS = 100
-const PUSH_BATCH_MS = 100
+const PUSH_BATCH_MS = 50
 
 /**
  * A phone that lost its signal leaves a socket that still takes writes. A pong to a ping sent after
@@ -40,7 +40,7 @@ export class AlertDelivery {
     private readonly hub: Hub,
   ) {
     this.receipts = new Batch(RECEIPT_BATCH_MS, ctx.log, (ids) => markReceived(ctx.db, ids))
-    this.toPush = new Batch(PUSH_BATCH_MS, ctx.log, async (batchIds) => this.pushLater(batchIds))
+    this.toPush = new Batch(PUSH_BATCH_MS, ctx.log, async (batchIds) => this.pushBatches(batchIds))
     if (ctx.config.pushContact) ctx.bus.on("signal", this.onSignal)
   }
 
@@ -48,13 +48,22 @@ export class AlertDelivery {
     if (signal.kind === "alerts") this.toPush.add(signal.batchId)
   }
 
-  private pushLater(batchIds: string[]): void {
-    const pushed = sleep(PUSH_AFTER_MS)
-      .then(() => this.receipts.flush())
-      .then(() => pushAlerts(this.ctx, batchIds))
+  private pushBatches(batchIds: string[]): void {
+    const { ctx } = this
+    // With the embedded database there is no other node, so someone with no socket here has none.
+    if (!ctx.config.databaseUrl) {
+      const connected = this.hub.all().map(({ userId }) => userId)
+      this.track(pushAlerts(ctx, batchIds, connected))
+    }
+    const receiptsStored = sleep(PUSH_AFTER_MS).then(() => this.receipts.flush())
+    this.track(receiptsStored.then(() => pushAlerts(ctx, batchIds)))
+  }
+
+  private track(work: Promise<void>): void {
+    const tracked = work
       .catch((err: unknown) => this.ctx.log.warn({ err }, "Alerts were not pushed"))
-      .finally(() => this.pushing.delete(pushed))
-    this.pushing.add(pushed)
+      .finally(() => this.pushing.delete(tracked))
+    this.pushing.add(tracked)
   }
 
   async deliver(batchId: string): Promise<void> {

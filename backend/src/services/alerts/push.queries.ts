@@ -32,11 +32,12 @@ export interface DuePush extends Omit<AlertRow, "read"> {
 export function claimPushes(
   db: Tx,
   now: Date,
-  which: { batchIds: string[] } | { dueBy: Date },
+  which: { batchIds: string[]; exceptUserIds: string[] } | { dueBy: Date },
 ): Promise<DuePush[]> {
   const chosen =
     "batchIds" in which
-      ? Prisma.sql`"batchId" = ANY (${which.batchIds}::uuid[])`
+      ? Prisma.sql`"batchId" = ANY (${which.batchIds}::uuid[])
+          AND "userId" NOT IN (SELECT unnest(${which.exceptUserIds}::uuid[]))`
       : Prisma.sql`"pushDueAt" <= ${which.dueBy}`
   return db.$queryRaw`
     WITH claimed AS (

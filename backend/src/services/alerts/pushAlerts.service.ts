@@ -24,7 +24,8 @@ const RETRY = { afterMs: 20_000, forMs: MINUTE_MS }
 /** The node that hears of an alert pushes it well within this. */
 const OVERDUE_MS = 2000
 const ENCRYPTED_AT_ONCE = 25
-const RECORD_EVERY_MS = 500
+/** Sooner than any mail is due, and late enough not to compete with the sending. */
+const RECORD_EVERY_MS = 2000
 
 /** News of a shift expires when the shift ends. */
 function lifeMs({ type, shiftEndsAt, createdAt }: DuePush, now: Date): number {
@@ -117,8 +118,12 @@ async function pushAll(ctx: Context, due: DuePush[]): Promise<void> {
 }
 
 /** Pushes the alerts of these writes that no open app has received. */
-export async function pushAlerts(ctx: Context, batchIds: string[]): Promise<void> {
-  await pushAll(ctx, await claimPushes(ctx.db, ctx.clock.now(), { batchIds }))
+export async function pushAlerts(
+  ctx: Context,
+  batchIds: string[],
+  exceptUserIds: string[] = [],
+): Promise<void> {
+  await pushAll(ctx, await claimPushes(ctx.db, ctx.clock.now(), { batchIds, exceptUserIds }))
 }
 
 /** Pushes what a restart interrupted, and what a busy relay turned away. */
