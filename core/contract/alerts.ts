@@ -15,6 +15,8 @@ export const alert = z.object({
   bookingId: z.string().nullable(),
   text: z.string(),
   read: z.boolean(),
+  /** True of a row that sums up several replies to a shift. */
+  standsForSeveral: z.boolean().optional(),
   createdAt: instant,
 })
 export type Alert = z.output<typeof alert>

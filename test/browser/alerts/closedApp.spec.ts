@@ -98,12 +98,11 @@ test("offline and with every tab closed, the app opens, checks in, and syncs the
   await see(first, "This web app is for managers")
   await first.close()
 
-  let page: Page
-  let tappedAt: Date
+  const tappedAt = new Date("2027-03-02T08:55:12.345Z")
   await world.restart(async () => {
     await context.setOffline(true)
     await travel("2027-03-02T08:55:00Z")
-    page = await context.newPage()
+    const page = await context.newPage()
     await page.goto("/")
     await see(page, /^Offline$/)
     await openTab(page, "Rota")
@@ -111,10 +110,10 @@ test("offline and with every tab closed, the app opens, checks in, and syncs the
       .last()
       .click()
     await see(page, "Use the side door")
+    await page.clock.setFixedTime(tappedAt)
     await button(page, "Check in").filter({ visible: true }).click()
-    await see(page, /Checked in at 08:5[4-7]/)
+    await see(page, "Checked in at 08:55")
     await see(page, "Saved on this device")
-    tappedAt = world.clock.now()
     await page.close()
   })
 
@@ -122,9 +121,7 @@ test("offline and with every tab closed, the app opens, checks in, and syncs the
   await context.setOffline(false)
   await (await context.newPage()).goto("/")
   const checkInAt = async () => (await world.db.booking.findFirstOrThrow()).checkInAt
-  await expect.poll(checkInAt).not.toBeNull()
-  expect(+(await checkInAt())).toBeGreaterThan(Date.parse("2027-03-02T08:54:50Z"))
-  expect(+(await checkInAt())).toBeLessThan(+tappedAt + 10_000)
+  await expect.poll(checkInAt).toEqual(tappedAt)
 })
 
 test("a push wakes a stopped service worker, shows, and opens the offer in its organisation", async ({

@@ -43,6 +43,8 @@ const PILLS: Record<AlertType, { label: string; tone: PillTone }> = {
   newDevice: { label: "Sign-in", tone: "grey" },
 }
 
+const REPLIES = { label: "Replies", tone: "blue" } as const
+
 interface AlertRowProps {
   alert: Alert
   /** When it came, and from which organisation if they have several. */
@@ -66,7 +68,7 @@ export function AlertRow({ alert, caption, onPress }: AlertRowProps): ReactEleme
       <YStack flex={1} gap="$sm">
         <AppText bold={!alert.read}>{alert.text}</AppText>
         <XStack flexWrap="wrap" alignItems="center" gap="$sm">
-          <Pill {...PILLS[alert.type]} />
+          <Pill {...(alert.standsForSeveral ? REPLIES : PILLS[alert.type])} />
           <AppText size="small" tone="quiet">
             {caption}
           </AppText>

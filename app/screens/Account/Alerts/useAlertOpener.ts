@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from "react"
+import { useCallback, useEffect, useRef, useState } from "react"
 import { CommonActions, StackActions } from "@react-navigation/native"
 
 import { showToast } from "@/components/Common/Toasts"
@@ -43,21 +43,33 @@ export function useAlertOpener({
   )
 
   const followed = useRef<string>(undefined)
+  const [arrival, setArrival] = useState<{ link: AlertLink; news?: string }>()
   useEffect(() => {
     const link = readAlertLink(route.params)
     if (!link) return
     const { switched } = route.params ?? {}
     navigation.setParams(NO_LINK)
-    // The browser's Back brings the address back with its link, which must not open again.
+    // The browser's Back can bring the address back with its link, which must not open again.
     if (followed.current === alertPath(link)) return
     followed.current = alertPath(link)
     if (!switched) dispatch(markOpened(link))
-    follow(link, Boolean(switched))
-    if (switched) {
-      const sideName = side === "manager" ? "the manager's tabs" : "My work"
-      showToast(`Switched to ${switched === "side" ? sideName : orgName}`, "info")
-    }
-  }, [dispatch, follow, navigation, orgName, route.params, side])
+    const sideName = side === "manager" ? "the manager's tabs" : "My work"
+    setArrival({
+      link,
+      news: switched && `Switched to ${switched === "side" ? sideName : orgName}`,
+    })
+  }, [dispatch, navigation, orgName, route.params, side])
+
+  // A browser makes one history entry of steps that are taken together, and its Back would skip the list.
+  useEffect(() => {
+    if (!arrival) return undefined
+    const nextStep = setTimeout(() => {
+      setArrival(undefined)
+      follow(arrival.link, Boolean(arrival.news))
+      if (arrival.news) showToast(arrival.news, "info")
+    })
+    return () => clearTimeout(nextStep)
+  }, [arrival, follow])
 
   return (alert) => {
     dispatch(markOpened(alert))

@@ -71,6 +71,8 @@ export function stillMatters(now: Date): Prisma.Sql {
     WHEN n.type = 'cancelled' THEN NOT EXISTS (${ownBooking} AND id IS DISTINCT FROM n."bookingId")
     WHEN n.type = 'reminder' THEN EXISTS (${namedBooking} AND NOT "hoursIn" AND "didNotWorkAt" IS NULL
       AND ("cancelledAt" IS NULL OR "cancelledAt" < n."createdAt") AND "endsAt" <= n."createdAt")
+      AND NOT EXISTS (
+        SELECT FROM "Timesheet" WHERE "bookingId" = n."refId" AND "submittedAt" >= n."createdAt")
     WHEN n.type = 'didNotWork' THEN EXISTS (${namedBooking} AND "didNotWorkAt" IS NOT NULL)
     WHEN n.type = 'return'
       THEN EXISTS (${timesheet} AND status = 'returned' AND "reviewedAt" <= n."createdAt")

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 
 import { MailError } from "../../gateways/mail.gateway"
 import { cancelMail, mailStatesOf, queueMail } from "../../services/alerts/mailQueue.service"
-import { say } from "../chat/helpers"
+import { messageAlerts, say } from "../chat/helpers"
 import { DAY, HOUR, MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
 import { sharedWorld } from "../support/suite"
@@ -135,7 +135,7 @@ test("unread messages are mailed after a few minutes however lively the talk, un
   await say(org.manager, id, "One more")
   expect(await mailsAfter(10 * MINUTE, ada)).toEqual([])
   expect(await mailsAfter(5 * MINUTE, ada)).toHaveLength(1)
-  expect((await ok(muted.get("/notifications"))).items).toEqual([])
+  expect(await messageAlerts(muted)).toEqual([])
 })
 
 test("the same people are not always last", async () => {
