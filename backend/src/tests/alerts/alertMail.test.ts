@@ -146,7 +146,7 @@ test("the same people are not always last", async () => {
     await mailsAfter(15 * MINUTE)
     world.mail.sent.slice(-2).forEach(({ to }) => lastOnes.add(to))
   }
-  // A fair draw fails this about once in a hundred million runs.
+  // A fair draw fails this less than once in a billion runs.
   expect(lastOnes.size).toBeGreaterThan(3)
 })
 
