@@ -135,7 +135,8 @@ export const orgRoutes = {
     method: "POST",
     path: "/orgs/:id/leave",
     summary: "Leave, freeing future bookings",
-    access: { action: "org.leave", on: "org" },
+    // The service checks "org.leave", so that a repeat by someone who has just left succeeds.
+    access: { action: "org.view", on: "org" },
     reply: nothing,
   }),
 }

@@ -31,6 +31,7 @@ export function GreetingPanel({ greeting, date, aside }: GreetingPanelProps): Re
       marginTop={-SPACE.lg}
       marginHorizontal={-toEdge}
       paddingHorizontal={toEdge}
+      paddingTop="$xs"
       paddingBottom={roomy ? "$lg" : "$sm"}
       flexWrap="wrap"
       alignItems="center"

@@ -61,6 +61,10 @@ for (const viewport of PHONES) {
     await expect(absent.getByTestId("next-shift")).toContainText("Can't make it")
     await inspectOnce(manager, "today-cannot-attend")
     await press(manager, "Release Kit Sample")
+    await ok(kit.delete(`/bookings/${tonight.bookingId}/cannot-attend`))
+    await expect(manager.getByRole("dialog")).toHaveCount(0)
+    await ok(kit.put(`/bookings/${tonight.bookingId}/cannot-attend`, { reason: "No taxi either" }))
+    await press(manager, "Release Kit Sample")
     await dialog(manager).getByRole("button", { name: "Release" }).click()
     await expect(absent.getByTestId("next-shift")).toHaveCount(0)
 

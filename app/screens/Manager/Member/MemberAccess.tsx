@@ -103,11 +103,17 @@ export function MemberAccess({
   const [returnAs, setReturnAs] = useState<Role>("staff")
   const name = isolate(member.displayName)
   const wasManager = !member.active && member.role === "manager"
+  // Another manager got there first, so the question no longer fits.
+  if (asked && !asked.from.includes(effectiveRoleOf(member))) setAsked(undefined)
+
+  function ask(change: Change): void {
+    reset()
+    setReturnAs("staff")
+    setAsked(change)
+  }
 
   function close(): void {
     setAsked(undefined)
-    setReturnAs("staff")
-    reset()
   }
 
   async function confirm({ body, done }: Change): Promise<void> {
@@ -126,7 +132,7 @@ export function MemberAccess({
             icon={change.icon}
             label={change.label}
             danger={change.danger}
-            onPress={() => setAsked(change)}
+            onPress={() => ask(change)}
           />
         ))}
         {member.active && !isMe && (

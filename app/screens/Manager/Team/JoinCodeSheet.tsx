@@ -1,6 +1,4 @@
 import { type ReactElement, useState } from "react"
-import CopyIcon from "lucide-react-native/icons/copy"
-import Link from "lucide-react-native/icons/link"
 import Printer from "lucide-react-native/icons/printer"
 import Share from "lucide-react-native/icons/share"
 import { XStack, YStack } from "tamagui"
@@ -115,10 +113,9 @@ export function JoinCodeSheet({ onPrint, onClose }: JoinCodeSheetProps): ReactEl
                     label="Share invitation"
                     onPress={() => void share(invitation(organisation))}
                   />
-                  <Columns gap={SPACE.sm} narrowest={136}>
+                  <Columns gap={SPACE.sm}>
                     <Button
                       kind="secondary"
-                      icon={Link}
                       label="Copy link"
                       onPress={() =>
                         void copy(joinLink(SERVER_URL, organisation.joinCode), "Link copied.")
@@ -126,7 +123,6 @@ export function JoinCodeSheet({ onPrint, onClose }: JoinCodeSheetProps): ReactEl
                     />
                     <Button
                       kind="secondary"
-                      icon={CopyIcon}
                       label="Copy code"
                       onPress={() => void copy(organisation.joinCode, "Code copied.")}
                     />

@@ -29,15 +29,17 @@ export function CannotAttendList({ absences }: CannotAttendListProps): ReactElem
   const { today } = useOrgClock()
   const [takeOff, releasing] = useTakeOffShiftMutation()
   const [asked, setAsked] = useState<Absence>()
-
-  function close(): void {
+  // If they can come after all, or another manager has released them, the question no longer stands.
+  if (
+    asked &&
+    !absences.some(({ shiftId, userId }) => shiftId === asked.shiftId && userId === asked.userId)
+  ) {
     setAsked(undefined)
-    releasing.reset()
   }
 
   async function release({ shiftId, userId, name, title }: Absence): Promise<void> {
     if ((await takeOff({ params: { id: shiftId }, body: { userId } })).error) return
-    close()
+    setAsked(undefined)
     showToast(`${isolate(name)} released from ${title}`)
   }
 
@@ -58,7 +60,10 @@ export function CannotAttendList({ absences }: CannotAttendListProps): ReactElem
                   kind="accept"
                   label="Release"
                   accessibilityLabel={`Release ${name}`}
-                  onPress={() => setAsked(absence)}
+                  onPress={() => {
+                    releasing.reset()
+                    setAsked(absence)
+                  }}
                 />
                 {phone && (
                   <Button
@@ -98,7 +103,7 @@ export function CannotAttendList({ absences }: CannotAttendListProps): ReactElem
           busy={releasing.isLoading}
           error={releasing.error}
           onConfirm={() => void release(asked)}
-          onClose={close}
+          onClose={() => setAsked(undefined)}
         >
           <AppText tone="quiet">“{asked.reason}”</AppText>
         </ConfirmSheet>

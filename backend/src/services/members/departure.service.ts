@@ -1,5 +1,6 @@
 import type { Membership } from "@core/contract/members"
 import { TOPICS } from "@core/contract/socket"
+import { can } from "@core/rules/permissions"
 import { isolate } from "@core/rules/text"
 
 import type { Context } from "../../context"
@@ -10,6 +11,7 @@ import { raiseAlerts } from "../alerts/alerts.service"
 import { closeChats } from "../chat/chatRelease.service"
 import { recordHistory } from "../history/history.service"
 import type { Caller } from "../shared/caller.service"
+import { wrongRole } from "../shared/roleCheck"
 import { transact } from "../shared/transaction"
 import { type Departure, releaseWork } from "../shifts/release.service"
 import { hasManager } from "./managers.queries"
@@ -47,9 +49,12 @@ async function depart(tx: Tx, now: Date, departure: Departure): Promise<void> {
 export function leave(ctx: Context, { userId }: Caller, orgId: string): Promise<void> {
   return transact(ctx, async (tx, now) => {
     await lockTeam(tx, orgId)
-    // Someone deactivated a moment ago must not become a leaver, who may rejoin by code.
-    const held = await tx.membership.findFirst({ where: { orgId, userId, active: true } })
-    if (!held) return
+    const held = await tx.membership.findUniqueOrThrow({
+      where: { orgId_userId: { orgId, userId } },
+    })
+    if (held.leftAt) return
+    // Someone who was deactivated must not become a leaver, who may rejoin by code.
+    if (!can(held, "org.leave")) throw wrongRole(held)
     const text = "Left the organisation"
     await recordHistory(tx, now, [{ orgId, actorId: userId, aboutUserId: userId, text }])
     await depart(tx, now, { orgId, userId, why: "left" })

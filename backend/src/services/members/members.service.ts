@@ -6,8 +6,6 @@ import type { Actor } from "../shared/actor"
 import { toPage } from "../shared/paging"
 import { type MemberRow, type MemberSearch, selectMembers } from "./members.queries"
 
-export { nameMatches } from "./members.queries"
-
 export async function listMembers(
   db: Tx,
   orgId: string,

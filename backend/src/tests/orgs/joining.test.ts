@@ -116,6 +116,8 @@ describe("joining", () => {
     const org = await world.org({ staff: 0 })
     const bo = await org.hire({ role: "manager" })
     await ok(bo.post(`/orgs/${org.id}/leave`))
+    // The app repeats a request whose reply was lost.
+    await ok(bo.post(`/orgs/${org.id}/leave`))
     expect((await ok(bo.get("/me"))).memberships).toEqual([])
     expect(await ok(bo.post("/join", { joinCode: org.joinCode }))).toMatchObject({
       role: "staff",
