@@ -24,6 +24,7 @@ function phoneProject(platform) {
     testMatch: ["**/*.test.ts?(x)"],
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join("|")}))`],
     moduleNameMapper: {
+      "^tamagui$": "<rootDir>/app/config/tamaguiParts.ts",
       "^@/(.*)$": "<rootDir>/app/$1",
       "^@core/(.*)$": "<rootDir>/core/$1",
       "^@assets/(.*)$": "<rootDir>/assets/$1",

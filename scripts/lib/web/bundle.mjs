@@ -53,7 +53,7 @@ export async function bundle({ entry, basePath }, folder, version) {
     jsx: "automatic",
     // By default one `require` of a package makes esbuild take its CommonJS build, all of it.
     mainFields: ["browser", "module", "main"],
-    alias: { "react-native": "react-native-web" },
+    alias: { "react-native": "react-native-web", tamagui: "./app/config/tamaguiParts.ts" },
     resolveExtensions: [...EXTENSIONS.map((end) => `.web${end}`), ...EXTENSIONS, ".json"],
     // React Native's libraries publish JSX in .js files.
     loader: { ".js": "jsx", ".png": "file" },
