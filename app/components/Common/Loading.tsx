@@ -1,13 +1,21 @@
 import type { ReactElement } from "react"
-import { ActivityIndicator } from "react-native"
+import { ActivityIndicator, Platform } from "react-native"
 import { YStack } from "tamagui"
 
 import { COLOURS } from "@/tamagui.config"
 
+/** The label is on the box, since Android ignores one on the spinner itself. */
 export function Loading(): ReactElement {
   return (
-    <YStack flexGrow={1} justifyContent="center" padding="$xxl">
-      <ActivityIndicator aria-label="Loading" size="large" color={COLOURS.primary} />
+    <YStack
+      accessible={Platform.OS === "web" ? undefined : true}
+      role="progressbar"
+      aria-label="Loading"
+      flexGrow={1}
+      justifyContent="center"
+      padding="$xxl"
+    >
+      <ActivityIndicator aria-hidden size="large" color={COLOURS.primary} />
     </YStack>
   )
 }
