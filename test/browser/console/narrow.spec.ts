@@ -4,7 +4,7 @@ import { expect, test } from "../support/fixtures"
 import { button } from "../support/steps"
 import { look } from "./steps"
 
-for (const width of [1024, 390]) {
+for (const width of [1024, 320]) {
   test(`no page of the web app scrolls sideways at ${width} px`, async ({ world, open }) => {
     const org = await world.org({ staff: ["Alexandra Sample-Featherstonehaugh"] })
     const { sheet: timesheet } = await worked(world, org, org.staff[0], {
