@@ -95,6 +95,18 @@ export function SchedulePage(): ReactElement {
           <Heading aria-live="polite">{titleOf(period, range)}</Heading>
           <Button compact kind="link" label="Today" onPress={() => show({ date: undefined })} />
         </XStack>
+        {period === "week" && (
+          <Button
+            compact
+            kind="secondary"
+            label="Copy to next week"
+            disabled={toCopy.length === 0}
+            onPress={() => setCopying(toCopy)}
+          />
+        )}
+        <Button compact icon={Plus} label="New shift" onPress={() => add()} />
+      </XStack>
+      <XStack flexWrap="wrap" alignItems="center" gap="$md">
         <XStack role="radiogroup" aria-label="View" gap="$xs">
           <Chip
             role="radio"
@@ -127,16 +139,6 @@ export function SchedulePage(): ReactElement {
             ))}
           </select>
         </YStack>
-        {period === "week" && (
-          <Button
-            compact
-            kind="secondary"
-            label="Copy to next week"
-            disabled={toCopy.length === 0}
-            onPress={() => setCopying(toCopy)}
-          />
-        )}
-        <Button compact icon={Plus} label="New shift" onPress={() => add()} />
       </XStack>
       {needsRole && (
         <Notice

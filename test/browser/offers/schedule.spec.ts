@@ -1,4 +1,6 @@
+import { ok } from "../../../backend/src/tests/support/http"
 import { look } from "../console/steps"
+import { inspect, screenshot } from "../support/checks"
 import { DESK, expect, test } from "../support/fixtures"
 import { button, field, press, see } from "../support/steps"
 
@@ -71,4 +73,41 @@ test("Schedule follows a saved shift, shows its charge and asks when pay exceeds
   const opened = desk.context().waitForEvent("page")
   await press(desk, "Message this crew")
   await expect(await opened).toHaveURL(/\/messages\/./)
+})
+
+test("on a phone's width, a lost reply doubles no copy, and Send all names what it left", async ({
+  world,
+  open,
+}) => {
+  const org = await world.org()
+  const chef = await ok(
+    org.manager.post(`/orgs/${org.id}/job-roles`, { name: "Chef", defaultPayRate: 1800 }),
+  )
+  await org.offer()
+  await org.shift({ title: "Kitchen", jobRoleId: chef.id })
+  const page = await open(org.manager, SCHEDULE)
+  await see(page, "Kitchen")
+  await page.route("**/shifts/copy", async (route) => {
+    await route.fetch()
+    await route.abort()
+  })
+  await press(page, "Copy to next week")
+  await press(page, "Copy 2 shifts")
+  await expect(page.getByRole("dialog").getByRole("alert")).toBeVisible()
+  await screenshot(page, "copy-week-unconfirmed")
+  await page.unroute("**/shifts/copy")
+  await press(page, "Copy 2 shifts")
+  await see(page, "2 drafts in this week")
+  expect(await world.db.shift.count()).toBe(4)
+  await inspect(page, "schedule-narrow")
+
+  await press(page, "Send all")
+  await press(page, "Send 2 shifts")
+  await see(page, "Kitchen, Tue 9 Mar 09:00–17:00 was not sent. Nobody has the Chef role yet.")
+  await inspect(page, "send-all-skipped")
+  await press(page, "Leave them as drafts")
+  await press(page, "Delete all")
+  await press(page, "Delete 1 draft")
+  await expect(button(page, /Kitchen/)).toHaveCount(0)
+  expect(await world.db.shift.count()).toBe(3)
 })

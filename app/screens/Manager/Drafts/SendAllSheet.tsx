@@ -20,6 +20,8 @@ export function SendAllSheet({ orgId, shiftIds, onClose }: SendAllSheetProps): R
   const justOpened = useJustOpened()
   const { sendAll, busy, error, skipped } = useSendAll(orgId)
   const hasLeftovers = skipped.length > 0
+  // After a failed request some were never tried, so the whole list goes again.
+  const toSend = hasLeftovers && !error ? skipped.map(({ shiftId }) => shiftId) : shiftIds
   return (
     <ConfirmSheet
       open
@@ -30,7 +32,7 @@ export function SendAllSheet({ orgId, shiftIds, onClose }: SendAllSheetProps): R
       busy={busy}
       disabled={offline || justOpened}
       error={error}
-      onConfirm={() => void sendAll(shiftIds).then((isDone) => isDone && onClose())}
+      onConfirm={() => void sendAll(toSend).then((isDone) => isDone && onClose())}
       onClose={onClose}
     >
       <SkippedNotice skipped={skipped} />
