@@ -58,7 +58,7 @@ for (const viewport of PHONES) {
     const [absence, running] = await topsOf(manager, ["Kit Sample can't make it", "On now"])
     expect(absence).toBeLessThan(running!)
     const absent = await open(kit, "/", { viewport })
-    await expect(absent.getByTestId("next-shift")).toContainText("Can't make it")
+    await expect(absent.getByTestId("next-booking")).toContainText("Can't make it")
     await inspectOnce(manager, "today-cannot-attend")
     await press(manager, "Release Kit Sample")
     await ok(kit.delete(`/bookings/${tonight.bookingId}/cannot-attend`))
@@ -66,7 +66,7 @@ for (const viewport of PHONES) {
     await ok(kit.put(`/bookings/${tonight.bookingId}/cannot-attend`, { reason: "No taxi either" }))
     await press(manager, "Release Kit Sample")
     await dialog(manager).getByRole("button", { name: "Release" }).click()
-    await expect(absent.getByTestId("next-shift")).toHaveCount(0)
+    await expect(absent.getByTestId("next-booking")).toHaveCount(0)
 
     await press(manager, "Send to all in Waiter")
     await expect(button(manager, "Send to all in Waiter")).toHaveCount(0)

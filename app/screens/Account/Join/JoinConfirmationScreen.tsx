@@ -9,6 +9,7 @@ import { Initials } from "@/components/Common/Initials"
 import { Page } from "@/components/Common/Page"
 import { QueryView } from "@/components/Common/QueryView"
 import { StateMessage } from "@/components/Common/StateMessage"
+import type { OwnDetails } from "@/screens/Account/Details/useOwnDetailsForm"
 import type { ScreenProps } from "@/screens/ScreenProps"
 import { asFailure } from "@/services/api/failure"
 import { useJoinOrgMutation, useJoinPreviewQuery } from "@/services/api/orgsApi"
@@ -17,7 +18,7 @@ import { useAppDispatch } from "@/store/hooks"
 import { moved } from "@/store/workspaceSlice"
 
 import { enterOrganisation } from "./enterOrganisation"
-import { type JoinDetails, JoinForm } from "./JoinForm"
+import { JoinForm } from "./JoinForm"
 import { isAboutTheCode } from "./joinRefusal"
 
 /** The second step of joining, and where a join link or QR code leads. */
@@ -32,13 +33,9 @@ export function JoinConfirmationScreen({
   const [join, joining] = useJoinOrgMutation()
   const typeACode = (): void => navigation.popTo("Join")
 
-  async function confirm({ name, phone }: JoinDetails): Promise<void> {
-    const changed = {
-      ...(name !== user.name && { name }),
-      ...(phone !== (user.phone ?? "") && { phone }),
-    }
+  async function confirm(changed: Partial<OwnDetails>): Promise<void> {
     const { data } = await join({ body: { joinCode, ...changed } })
-    if (data) dispatch(enterOrganisation(data, name))
+    if (data) dispatch(enterOrganisation(data, changed.name ?? user.name))
   }
 
   const failure = preview.error && asFailure(preview.error)

@@ -42,15 +42,17 @@ const TileFrame = styled(TapTarget, {
 })
 
 interface FigureTileProps {
-  figure: string | number
-  label: string
+  figure: number
+  /** In the singular. */
+  noun: string
   period: string
   selected: boolean
   onPress: () => void
 }
 
 /** A figure, which is also the tab that lists the shifts behind it. */
-function FigureTile({ figure, label, period, selected, onPress }: FigureTileProps): ReactElement {
+function FigureTile({ figure, noun, period, selected, onPress }: FigureTileProps): ReactElement {
+  const label = figure === 1 ? noun : `${noun}s`
   const press = usePress({ role: "tab", label: `${label}, ${period}: ${figure}`, onPress })
   const tone = selected ? "inverse" : "ink"
   return (
@@ -100,22 +102,17 @@ export function MemberWork({
       <XStack role="tablist" aria-label="Their shifts" flexWrap="wrap" gap="$sm">
         <FigureTile
           figure={summary.comingShifts}
-          label="Shifts"
+          noun="Shift"
           period="to come"
           {...tab("coming")}
         />
         <FigureTile
           figure={hours}
-          label="Hours"
+          noun="Hour"
           period={`last ${RECENT_HOURS_DAYS} days`}
           {...tab("worked")}
         />
-        <FigureTile
-          figure={summary.noShows}
-          label="No-shows"
-          period="12 months"
-          {...tab("missed")}
-        />
+        <FigureTile figure={summary.noShows} noun="No-show" period="12 months" {...tab("missed")} />
       </XStack>
       <QueryView query={shifts}>
         {(data) => {

@@ -84,7 +84,7 @@ export function NextShiftCard({ shift, now, onPress }: NextShiftCardProps): Reac
   )
 
   return (
-    <Card onPress={onPress} footer={controls} testID="next-shift">
+    <Card onPress={onPress} footer={controls} testID="next-booking">
       <YStack gap="$xs" marginBottom={-4}>
         <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$xs">
           <AppText bold size="large">
