@@ -5,10 +5,7 @@ import { Prisma } from "../../database/client"
 
 // A deleted account keeps its name on its timesheets only. All other lists name people with these.
 
-/** The name of the user `u`, or null for a deleted account. `publicName` words it. */
-export const NAME_UNLESS_DELETED = Prisma.sql`CASE WHEN u."deletedAt" IS NULL THEN u.name END`
-
-/** The same for the membership `m` of the user `u`: the name to show inside an organisation. */
+/** The name of the membership `m` of the user `u`, or null for a deleted account. */
 export const MEMBER_NAME_UNLESS_DELETED = Prisma.sql`
   CASE WHEN u."deletedAt" IS NULL THEN m."displayName" END`
 
