@@ -50,7 +50,7 @@ function NewOrganisationForm(): ReactElement {
       const { id } = await createOrg({ body }).unwrap()
       const { data: me } = await dispatch(callRoute(accountRoutes.readMe, {}))
       if (me) dispatch(meReceived(me))
-      amend({ page: "", params: { org: id } })
+      amend({ page: "organisation", params: { org: id } })
     } catch (error) {
       showRefusal(form, error)
     }
