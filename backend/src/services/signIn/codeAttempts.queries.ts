@@ -1,4 +1,5 @@
-import { Prisma, type Tx } from "../../database/client"
+import { type Db, Prisma, queryDirectly } from "../../database/client"
+import { only } from "../shared/only"
 
 /**
  * Extra `WITH` entries for the statement that saves the attempts. They select `FROM written`, so
@@ -25,7 +26,7 @@ interface SaveResult {
 }
 
 /** Saves the attempts only if nobody else has changed them, in one round trip. */
-export async function saveIfUnchanged(db: Tx, update: AttemptsUpdate): Promise<SaveResult> {
+export async function saveIfUnchanged(db: Db, update: AttemptsUpdate): Promise<SaveResult> {
   const { addressKey, expected, state, emptyAfter, effect } = update
   const write =
     expected === null
@@ -35,10 +36,13 @@ export async function saveIfUnchanged(db: Tx, update: AttemptsUpdate): Promise<S
       : Prisma.sql`
           UPDATE "CodeLedger" SET state = ${state}, "emptyAfter" = ${emptyAfter}
           WHERE "addressKey" = ${addressKey} AND state = ${expected} RETURNING 1`
-  const [saved] = await db.$queryRaw<[SaveResult]>`
+  const rows = await queryDirectly<SaveResult>(
+    db,
+    Prisma.sql`
     WITH written AS (${write}), ${effect ?? NO_EFFECT}
     SELECT EXISTS (SELECT FROM written) AS written, (SELECT result FROM effect) AS result,
       (SELECT state FROM "CodeLedger"
-       WHERE "addressKey" = ${addressKey} AND NOT EXISTS (SELECT FROM written)) AS stored`
-  return saved
+       WHERE "addressKey" = ${addressKey} AND NOT EXISTS (SELECT FROM written)) AS stored`,
+  )
+  return only(rows)
 }
