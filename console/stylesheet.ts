@@ -79,6 +79,7 @@ const TABLES = `
   min-height: ${TOUCH_TARGET}px; color: ${COLOURS.bar}; }
 .figure .count-link { justify-content: flex-end; }
 .aside { display: block; color: ${COLOURS.quiet}; font: 0.75rem/1rem ${FONTS.body}; }
+.totals .count-link { margin: -${SPACE.sm}px 0; }
 .summary { display: grid; gap: ${SPACE.md}px; }
 .totals { display: flex; flex-wrap: wrap; gap: ${SPACE.md}px; margin: 0; }
 .totals > div { flex: 1 1 6rem; padding: ${SPACE.md}px ${SPACE.lg}px;

@@ -27,9 +27,15 @@ export async function sceneFor(world: World, { method, path }: Pick<Route, "meth
     ...{ email: `${randomUUID()}@example.com`, code: "123456", confirm: "DELETE" },
     people: [{ email: `${randomUUID()}@example.com` }],
     ...{ token: "a.b", refId: randomUUID(), year: 2027, sheets: [] },
+    ...{ addJobRoles: [org.jobRoleId], removeJobRoles: [] },
+    // A garbled device key is ignored and not refused, so that it can never keep its owner out.
+    deviceKey: undefined,
     tokenDigest: "0".repeat(64),
   }
 
+  if (path === "/time-zones") known.name = "Europe/London"
+  if (path.endsWith("alert-settings")) known.email = true
+  if (path.endsWith("booked-hours")) known.shiftId = (await org.shift()).id
   if (path.startsWith("/job-roles")) params.id = org.jobRoleId
   if (/^\/(shifts|offers)/.test(path)) {
     const mode = /confirm|available/.test(path) ? "confirm" : "first"
