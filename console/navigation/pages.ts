@@ -32,8 +32,6 @@ const RANGE = ["from", "to"]
 
 /** In the menu's order. The first is home. */
 export const PAGES: [PageEntry, ...PageEntry[]] = [
-  { path: "organisation", title: "Organisation", icon: Building, component: OrganisationPage },
-  { path: "roles", title: "Roles and rates", icon: Tags, component: RolesPage },
   { path: "schedule", title: "Schedule", icon: CalendarDays, component: SchedulePage },
   { path: "team", title: "Team", icon: Users, component: TeamPage },
   {
@@ -52,4 +50,6 @@ export const PAGES: [PageEntry, ...PageEntry[]] = [
   },
   { path: "export", title: "Export", icon: Download, component: ExportPage, keeps: RANGE },
   { path: "pay-runs", title: "Pay runs", icon: Banknote, component: PayRunsPage },
+  { path: "roles", title: "Roles and rates", icon: Tags, component: RolesPage },
+  { path: "organisation", title: "Organisation", icon: Building, component: OrganisationPage },
 ]
