@@ -56,7 +56,7 @@ test("settings and roles are edited by keyboard, and a refusal loses nothing", a
   open,
 }) => {
   const org = await world.org({ staff: 0 })
-  const page = await open(org.manager, "/console", desk)
+  const page = await open(org.manager, "/console/organisation", desk)
   await page.getByLabel("Currency").selectOption("JPY")
   await page.getByLabel("Organisation name").fill("Quay Events")
   await page.keyboard.press("Enter")
