@@ -295,3 +295,29 @@ test("with no service worker, a page that meets another release of the server lo
   expect(loads).toBe(1)
   await page.unrouteAll({ behavior: "ignoreErrors" })
 })
+
+test("Profile says why a device cannot be pushed to, and what to do", async ({ world, open }) => {
+  const [ada] = (await world.org()).staff
+  const userAgent =
+    "Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 Safari/604.1"
+  const page = await open(ada, "/api/health", { userAgent })
+  // Safari has no push until the app is on the home screen.
+  await page.addInitScript(() => {
+    if (!localStorage.getItem("blocked")) delete (window as any).PushManager
+    else Object.defineProperty(Notification, "permission", { value: "denied" })
+  })
+  await page.goto("/")
+  await see(page, /Install the app to get alerts while it is closed. Tap Share/)
+  await inspect(page, "install-hint")
+  await button(page, "Dismiss").click()
+  await page.reload()
+  await see(page, "No offers right now")
+  await expect(page.getByText("Hear of offers first")).toHaveCount(0)
+  await openTab(page, "Profile")
+  await see(page, "until you install it on your home screen")
+
+  await page.evaluate(() => localStorage.setItem("blocked", "yes"))
+  await page.reload()
+  await see(page, /^Blocked/)
+  await expect(button(page, "Send a test")).toHaveCount(0)
+})
