@@ -14,8 +14,6 @@ import {
 } from "./alertConditions.queries"
 import { MAIL_TIMINGS, PUSH_AFTER_MS, SAME_CONVERSATION_GAP_MS } from "./alertTimings"
 
-export { VISIBLE_ALERTS }
-
 export interface AlertDraft {
   orgId: string
   /** The people to tell, or the organisation's active managers other than `actorId`. */
