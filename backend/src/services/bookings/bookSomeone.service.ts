@@ -1,6 +1,4 @@
-import { checkInFits } from "@core/rules/checkIn"
 import { isolate } from "@core/rules/text"
-import { mayHaveWorked } from "@core/rules/timesheets"
 
 import type { Context } from "../../context"
 import type { Tx } from "../../database/client"
@@ -44,39 +42,6 @@ async function checkBookable(
   if (clash) throw clashRefusal(member, shift, await readShift(tx, now, clash.shiftId))
 }
 
-/**
- * Brings back the booking of someone who was taken off part-way, or who came all the same. A second
- * booking would lose their check-in, and ask them for the same hours twice.
- */
-async function restoreBooking(
-  tx: Tx,
-  shift: ShiftRow,
-  userId: string,
-): Promise<{ id: string; userId: string } | undefined> {
-  const earlier = await tx.booking.findMany({
-    where: { shiftId: shift.id, userId },
-    include: { timesheet: { select: { status: true } } },
-    orderBy: { cancelledAt: "desc" },
-  })
-  const claim = earlier.find(
-    (booking) => booking.didNotWorkAt || mayHaveWorked(booking) || checkInFits(booking, shift),
-  )
-  if (!claim) return undefined
-  const { startsAt, endsAt, payRate } = shift
-  return tx.booking.update({
-    where: { id: claim.id },
-    data: {
-      startsAt,
-      endsAt,
-      payRate,
-      cancelledAt: null,
-      didNotWorkAt: null,
-      cannotAttendAt: null,
-      cannotAttendReason: null,
-    },
-  })
-}
-
 async function placeOnShift(
   tx: Tx,
   now: Date,
@@ -89,8 +54,7 @@ async function placeOnShift(
   const live = await tx.booking.findFirst({ where: { shiftId, userId, cancelledAt: null } })
   if (live) return live.id
   await checkBookable(tx, now, shift, member)
-  const booking =
-    (await restoreBooking(tx, shift, userId)) ?? (await book(tx, now, shift, [userId]))[0]
+  const [booking] = await book(tx, now, shift, [userId])
   if (!booking) throw clashRefusal(member, shift)
   if (shift.status === "draft")
     await tx.shift.update({ where: { id: shiftId }, data: { status: "offered" } })

@@ -1,4 +1,7 @@
-import { epochMs, MAX_SHIFT_MS, type Span } from "@core/rules/time"
+import { CHECK_IN_OPENS_MS } from "@core/rules/bookings"
+import { checkInFits } from "@core/rules/checkIn"
+import { epochMs, MAX_SHIFT_MS, overlaps, type Span } from "@core/rules/time"
+import { mayHaveWorked } from "@core/rules/timesheets"
 
 import { Prisma, type Tx } from "../../database/client"
 import type { ShiftRow } from "./shifts.queries"
@@ -25,18 +28,65 @@ export function findClashes(
       SELECT "shiftId" FROM "Booking" clash WHERE ${clashWith(Prisma.sql`person.id`, shift)} LIMIT 1) found`
 }
 
-/** Books each person who is free at that time, in any organisation, and returns those booked. */
-export function book(
+interface Booked {
+  id: string
+  userId: string
+}
+
+/**
+ * Brings back the bookings of people who were taken off part-way, or who came all the same. A
+ * second booking would lose their check-in, and ask them for the same hours twice.
+ */
+async function restoreBookings(tx: Tx, shift: ShiftRow, userIds: string[]): Promise<Booked[]> {
+  const earlier = await tx.booking.findMany({
+    where: { shiftId: shift.id, userId: { in: userIds }, cancelledAt: { not: null } },
+    include: { timesheet: { select: { status: true } } },
+    orderBy: { cancelledAt: "desc" },
+  })
+  const claims = earlier.filter(
+    (old) =>
+      overlaps(old, shift) && (old.didNotWorkAt || mayHaveWorked(old) || checkInFits(old, shift)),
+  )
+  const { startsAt, endsAt, payRate } = shift
+  const cleared = {
+    cancelledAt: null,
+    didNotWorkAt: null,
+    cannotAttendAt: null,
+    cannotAttendReason: null,
+  }
+  const restored: Booked[] = []
+  for (const userId of userIds) {
+    const claim = claims.find((old) => old.userId === userId)
+    if (!claim || (await findClashes(tx, shift, [userId])).length > 0) continue
+    await tx.booking.update({
+      where: { id: claim.id },
+      data: { startsAt, endsAt, payRate, ...cleared },
+    })
+    restored.push({ id: claim.id, userId })
+  }
+  return restored
+}
+
+/**
+ * Books each person who is free at that time, in any organisation, and returns those booked. The
+ * caller holds these people and the shift.
+ */
+export async function book(
   tx: Tx,
   now: Date,
   shift: ShiftRow,
   userIds: string[],
-): Promise<{ id: string; userId: string }[]> {
-  // DO NOTHING also covers the exclusion constraint, so a clash does not abort the transaction.
-  return tx.$queryRaw`
+): Promise<Booked[]> {
+  // Nobody can have come before check-in opens, so most accepts skip this look-up.
+  const isNear = epochMs(shift.startsAt) - epochMs(now) <= CHECK_IN_OPENS_MS
+  const restored = isNear ? await restoreBookings(tx, shift, userIds) : []
+  // DO NOTHING skips anyone just restored. It also covers the exclusion constraint, so a clash
+  // does not abort the transaction.
+  const made = await tx.$queryRaw<Booked[]>`
     INSERT INTO "Booking" (id, "orgId", "shiftId", "userId", "startsAt", "endsAt", "payRate", "createdAt")
     SELECT gen_random_uuid(), "orgId", id, unnest(${userIds}::uuid[]), "startsAt", "endsAt",
       "payRate", ${now}::timestamptz
     FROM "Shift" WHERE id = ${shift.id}::uuid
     ON CONFLICT DO NOTHING RETURNING id, "userId"`
+  return [...restored, ...made]
 }

@@ -88,21 +88,27 @@ describe("booking someone", () => {
     expect((await ok(walkIn.post(`/bookings/${id}/timesheet`, HOURS))).pay).toBe(9375)
   })
 
-  test("someone taken off part-way and put back is asked for their hours once", async () => {
-    const org = await world.org()
-    const [ada] = org.staff
-    const { shift, bookingId } = await org.book(ada)
-    world.clock.set(at("09:05"))
-    await ok(ada.post(`/bookings/${bookingId}/check-in`, { at: at("09:05") }))
-    await takeOff(org, shift, ada)
-    expect(await ok(book(org, shift, ada))).toMatchObject({
-      id: bookingId,
-      checkInAt: at("09:05"),
-      cancelledAt: null,
-    })
-    world.clock.set(at("18:00"))
-    expect(await items(ada, `/orgs/${org.id}/hours-due`)).toHaveLength(1)
-  })
+  test.each(["is booked", "accepts"])(
+    "someone taken off part-way who %s again owes their hours once",
+    async (how) => {
+      const org = await world.org()
+      const [ada] = org.staff
+      const { shift, bookingId, offerId } = await org.book(ada)
+      world.clock.set(at("09:05"))
+      await ok(ada.post(`/bookings/${bookingId}/check-in`, { at: at("09:05") }))
+      await takeOff(org, shift, ada)
+      if (how === "is booked") await ok(book(org, shift, ada))
+      else {
+        await ok(org.manager.post(`/shifts/${shift.id}/offers`, { userIds: [ada.id] }))
+        await ok(ada.post(`/offers/${offerId}/accept`))
+      }
+      expect(await items(ada, "/bookings")).toMatchObject([
+        { id: bookingId, checkInAt: at("09:05") },
+      ])
+      world.clock.set(at("18:00"))
+      expect(await items(ada, `/orgs/${org.id}/hours-due`)).toHaveLength(1)
+    },
+  )
 })
 
 describe("the tracker", () => {
