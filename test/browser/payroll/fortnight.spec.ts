@@ -5,6 +5,7 @@ import type { Page } from "@playwright/test"
 import { csvRows } from "../../../backend/src/tests/payroll/steps"
 import { ok } from "../../../backend/src/tests/support/http"
 import { cellsOf, look, openPage, totalsOf } from "../console/steps"
+import { inspect } from "../support/checks"
 import { DESK, expect, test } from "../support/fixtures"
 import { button, field, openTab, press, see } from "../support/steps"
 
@@ -201,7 +202,7 @@ test("a fortnight with every usual mistake ends Final, and pays what was worked"
   await test.step("the fortnight is settled", async () => {
     await desk.goto("/console/timesheets?from=2027-03-01&to=2027-03-14")
     await expect(desk.getByRole("rowheader")).toHaveCount(8)
-    await look(desk, "timesheets")
+    await inspect(desk, "console-timesheets")
     await press(desk, "Approve all")
     await press(desk, "Approve 3 timesheets")
     await see(desk, "Bo, Fete, Tue 9 Mar: The shift was cancelled")
@@ -273,7 +274,7 @@ test("a fortnight with every usual mistake ends Final, and pays what was worked"
       await press(desk, "Reopen pay run 2")
       await press(desk, "Reopen it")
     }
-    await look(desk, "pay-runs")
+    await inspect(desk, "console-pay-runs")
     const run = (number) =>
       download(desk, `Hours: download for pay run ${number}`, "Name", "Paid minutes", "Pay")
     expect(await run(1)).toEqual(["Ada 480 1000.00", "Cy 150 31.25"])

@@ -128,10 +128,11 @@ export async function* csvFile<Line>(
       // Spreadsheets may split at either separator, which would start a cell in a name's middle.
       quoted_match: /[,;\t]/,
       cast: {
-        object: ({ digits }) => ({
-          value: String(digits).replace(".", decimalMark),
-          escape_formulas: false,
-        }),
+        object: ({ digits }) => {
+          const value = String(digits).replace(".", decimalMark)
+          // The library reads a cell's own options afresh each time, so only negatives get any.
+          return value.startsWith("-") ? { value, escape_formulas: false } : value
+        },
       },
     })
     isFirst = false
