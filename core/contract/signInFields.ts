@@ -3,6 +3,7 @@ import { z } from "zod"
 import { MAX_DEVICE_KEYS } from "../rules/account"
 import { addressFault, tidyAddress } from "../rules/emailAddress"
 import { bareCode } from "../rules/text"
+import { typedText } from "./common"
 
 export const emailAddress = z
   .string("Enter your email address")
@@ -29,10 +30,7 @@ export const addressForm = z.object({ email: emailAddress })
  * commas, so that it need not store which address each is for. An unknown key is ignored.
  */
 export const codeRequest = addressForm.extend({
-  deviceKey: z
-    .string()
-    .max(MAX_DEVICE_KEYS * 50)
-    .nullish(),
+  deviceKey: typedText("The device key", MAX_DEVICE_KEYS * 50).nullish(),
 })
 
 export const codeSent = z.object({ resendInSeconds: z.number(), expiresInSeconds: z.number() })
