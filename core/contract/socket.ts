@@ -35,7 +35,11 @@ const helloFrame = z.object({
   type: z.literal("hello"),
   token: z.string().max(256),
   /** The last `synced` frame's cursor, or null to start receiving those frames. */
-  since: z.string().max(64).nullable().optional(),
+  since: z
+    .string()
+    .regex(/^[\w-]{0,64}$/)
+    .nullable()
+    .optional(),
 })
 
 export const clientFrame = z.discriminatedUnion("type", [

@@ -14,15 +14,16 @@ import { offerNewsArrived } from "./offerUpdates"
 import { rereadRequested, rereadsStopped, someTimeWithin } from "./rereads"
 
 const PROBE_EVERY_MS = 3000
-/** Some proxies let requests through and block sockets. */
-const WITHOUT_SOCKET_EVERY_MS = 30_000
+/** Some proxies let requests through and block sockets, and a busy server can fail a read. */
+const POLL_EVERY_MS = 30_000
 /** Once the server can be reached again, the socket has this long to say what was missed. */
 const AWAIT_SOCKET_MS = 5000
 
-/** The topics of the reads that failed for want of a server, and so show old replies or none. */
-function failedTopics({ api: { queries, provided } }: RootState): Topic[] {
+/** The topics of the reads in use that failed for want of a server, and so show old replies or none. */
+function failedTopics({ api: { queries, provided, subscriptions } }: RootState): Topic[] {
   return Object.entries(queries)
     .filter(([, entry]) => entry?.error && isRetryable(asFailure(entry.error)))
+    .filter(([key]) => Object.keys(subscriptions[key] ?? {}).length > 0)
     .flatMap(([key]) => provided.keys[key as never] ?? [])
     .map(({ type }) => type as Topic)
 }
@@ -47,8 +48,8 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
 
   const polling = setInterval(() => {
     const isReachable = lifecycle.isActive() && !selectIsOffline(store.getState())
-    if (isReachable && !socket.isReady()) refresh(TOPICS)
-  }, WITHOUT_SOCKET_EVERY_MS)
+    if (isReachable) refresh(socket.isReady() ? failedTopics(store.getState()) : TOPICS)
+  }, POLL_EVERY_MS)
 
   function onReady(hasResumed: boolean): void {
     if (selectIsOffline(store.getState())) store.dispatch(serverReached())

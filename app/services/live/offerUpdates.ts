@@ -11,7 +11,7 @@ import { type OfferNews, patchOffers, recountOfferAlerts } from "./offerPatches"
 import { rereadRequested } from "./rereads"
 
 /** The socket asks for the same read, and usually sooner. Then it is made only once. */
-const AFTER_OWN_ACCEPT_MS = 600
+const AFTER_OWN_ACCEPT_MS = 3000
 
 export const offerNewsArrived = createAction<OfferNews>("live/offerNewsArrived")
 

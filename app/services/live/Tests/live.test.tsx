@@ -6,6 +6,7 @@ import { standInWorld } from "@test/app/world"
 import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { api } from "@/services/api/api"
+import { offersApi } from "@/services/api/offersApi"
 
 const world = standInWorld()
 
@@ -67,6 +68,21 @@ test("a blocked socket is made up for by a slow poll, in the foreground only", (
   expect(readsInAMinute(() => {})).toBe(0)
   expect(readsInAMinute(block)).toBe(2)
   expect(readsInAMinute((phone) => [block(phone), phone.lifecycle.set(false)])).toBe(0)
+})
+
+test("a read that the server failed is made again by the same poll, until it succeeds", async () => {
+  const intervals = jest.spyOn(globalThis, "setInterval")
+  const { phone, store } = startRuntime({ as: await world.person() })
+  const polls = intervals.mock.calls.filter(([, ms]) => ms === 30_000)
+  intervals.mockRestore()
+  await waitFor(() => expect(phone.socket.isReady()).toBe(true))
+  const { offerPages } = offersApi.endpoints
+  const mend = phone.wire.fail("server")
+  await store.dispatch(offerPages.initiate({}))
+  await waitFor(() => expect(Object.keys(store.getState().api.subscriptions)).not.toEqual([]))
+  mend()
+  polls.forEach(([poll]) => poll())
+  await waitFor(() => expect(offerPages.select({})(store.getState()).isSuccess).toBe(true))
 })
 
 test("the socket closes in the background, and what changed meanwhile shows on return", async () => {

@@ -146,7 +146,7 @@ describe("a reconnect", () => {
     const swept = await cursorOf(ada)
     await world.db.$executeRaw`UPDATE "SyncCursor" SET "loggedAt" = now() - interval '61 minutes'`
     await sweepSignalLog(world.db)
-    for (const cursor of [swept, "'; made up"]) {
+    for (const cursor of [swept, "made-up"]) {
       const socket = await connect(ada, cursor)
       expect((await socket.next("data.changed")).topics).toEqual(TOPICS)
     }
