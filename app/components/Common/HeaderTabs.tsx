@@ -30,7 +30,7 @@ export function HeaderTabs<Value extends string>({
             flexGrow={1}
             alignItems="center"
             justifyContent="center"
-            paddingHorizontal="$sm"
+            paddingHorizontal="$xs"
             borderBottomWidth={3}
             borderBottomColor={selected ? "$onBarActive" : "transparent"}
           >
