@@ -27,13 +27,14 @@ const CAN_BE_OPENED = Prisma.sql`CASE
     SELECT FROM "Timesheet" WHERE id = n."refId" AND status <> 'draft')
   ELSE true END`
 
-/** Alerts `n`, of organisations `o`, that their recipient may see and open as what they now are. */
+/** Whether `m` is its recipient's membership, and lets them see and open it as what they now are. */
+export const IS_VISIBLE = Prisma.sql`m."orgId" = n."orgId" AND m."userId" = n."userId"
+  AND (n.type NOT IN ${typeList(MANAGER_ALERT_TYPES)} OR m.active AND m.role = 'manager')
+  AND ${CAN_BE_OPENED}`
+
+/** The visible alerts `n`, each with its organisation `o` and its recipient's membership `m`. */
 export const VISIBLE_ALERTS = Prisma.sql`
-  "Notification" n
-  JOIN "Organisation" o ON o.id = n."orgId"
-  JOIN "Membership" m ON m."orgId" = n."orgId" AND m."userId" = n."userId"
-    AND (n.type NOT IN ${typeList(MANAGER_ALERT_TYPES)} OR m.active AND m.role = 'manager')
-    AND ${CAN_BE_OPENED}`
+  "Notification" n JOIN "Organisation" o ON o.id = n."orgId" JOIN "Membership" m ON ${IS_VISIBLE}`
 
 /** Whether the user `u`, whose settings `prefs` may be absent, wants to be told of this type. */
 export function wantsType(type: Prisma.Sql): Prisma.Sql {

@@ -3,12 +3,16 @@ import { REPLY_TYPES } from "@core/rules/alertKinds"
 import { Prisma, type Tx } from "../../database/client"
 import { isListed } from "../shared/caller.queries"
 import { nextRows, type PageRequest } from "../shared/paging"
-import { IS_REPLY, stillMatters, typeList, VISIBLE_ALERTS } from "./alertConditions.queries"
+import { IS_REPLY, IS_VISIBLE, stillMatters, typeList } from "./alertConditions.queries"
 import { ALERT_COLUMNS, type AlertRow } from "./alerts.queries"
 
-/** An alert from an organisation that the person's app no longer lists could not be opened. */
+/**
+ * An alert from an organisation that the person's app no longer lists could not be opened. With a
+ * join in place of this look-up, the planner sorts all of a manager's alerts to find one page.
+ */
 function alertsOf(userId: string, now: Date): Prisma.Sql {
-  return Prisma.sql`${VISIBLE_ALERTS} WHERE n."userId" = ${userId}::uuid AND ${isListed(now)}`
+  return Prisma.sql`"Notification" n WHERE n."userId" = ${userId}::uuid
+    AND (SELECT true FROM "Membership" m WHERE ${IS_VISIBLE} AND ${isListed(now)})`
 }
 
 const SAME_SHIFTS_REPLIES = Prisma.sql`
@@ -28,8 +32,11 @@ export function selectAlertPage(
   return db.$queryRaw`
     SELECT ${ALERT_COLUMNS}, n.seq, n.read OR NOT ${stillMatters(now)} AS read,
       ${grouped} AND ${IS_REPLY} AND EXISTS (${SAME_SHIFTS_REPLIES} AND seq < n.seq) AS "standsForSeveral"
-    FROM ${alertsOf(userId, now)} AND ${grouped ? HEADS_A_ROW : Prisma.sql`true`}
-    ${nextRows(page, { "n.seq": "bigint" }, "DESC")}`
+    FROM (
+      SELECT * FROM ${alertsOf(userId, now)} AND ${grouped ? HEADS_A_ROW : Prisma.sql`true`}
+      ${nextRows(page, { "n.seq": "bigint" }, "DESC")}) n
+    JOIN "Organisation" o ON o.id = n."orgId"
+    ORDER BY n.seq DESC`
 }
 
 /** The number of unread rows under the bell, as a value to select. */

@@ -64,6 +64,8 @@ const RANK = `CASE f.status
   WHEN 'accepted' THEN 0 WHEN 'confirmed' THEN 0 WHEN 'available' THEN 1 WHEN 'pending' THEN 2
   WHEN 'declined' THEN 3 WHEN 'notSelected' THEN 4 ELSE 5 END`
 
+const RECIPIENT = Prisma.sql`JOIN "Membership" m ON m."orgId" = f."orgId" AND m."userId" = f."userId"`
+
 /** Joins to each offer `f` its owner's live booking, or else their latest cancelled one. */
 const LAST_BOOKING = Prisma.sql`
   LEFT JOIN LATERAL (
@@ -79,7 +81,12 @@ export function selectRecipients(
   shift: ShiftRow,
   page: PageRequest,
 ): Promise<RecipientRow[]> {
+  const order = { [RANK]: "number", 'm."nameKey"': "text", "f.id": "id" } as const
+  // The page is cut first, so that nothing is looked up for the people beyond it.
   return db.$queryRaw`
+    WITH page AS (
+      SELECT f.id FROM "Offer" f ${RECIPIENT}
+      WHERE f."shiftId" = ${shift.id}::uuid ${nextRows(page, order)})
     SELECT ${OFFER_COLUMNS}, ${REPLY_FACTS}, ${Prisma.raw(RANK)} AS rank, m."nameKey",
       m."displayName" AS name, m.active, m."jobRoles"::text[],
       last."checkInAt", last."checkInReceivedAt", last."checkInClockErrorSec",
@@ -94,10 +101,9 @@ export function selectRecipients(
         FROM "Booking" worked JOIN "Timesheet" t ON t."bookingId" = worked.id
         WHERE worked."shiftId" = f."shiftId" AND worked."userId" = f."userId" AND t.status <> 'draft'
         ORDER BY t."submittedAt" DESC LIMIT 1) AS timesheet
-    FROM ${OFFERS} JOIN "Membership" m ON m."orgId" = f."orgId" AND m."userId" = f."userId"
-    ${LAST_BOOKING}
-    WHERE f."shiftId" = ${shift.id}::uuid
-      ${nextRows(page, { [RANK]: "number", 'm."nameKey"': "text", "f.id": "id" })}`
+    FROM ${OFFERS} ${RECIPIENT} ${LAST_BOOKING}
+    WHERE f.id = ANY (ARRAY(SELECT id FROM page))
+    ORDER BY rank, m."nameKey", f.id`
 }
 
 /** How many of a shift's offers share each combination of facts. */
