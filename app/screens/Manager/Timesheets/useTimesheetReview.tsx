@@ -4,7 +4,7 @@ import { FailureNotice } from "@/components/Common/FailureNotice"
 import { TapGuard } from "@/components/Common/TapGuard"
 import { showToast } from "@/components/Common/Toasts"
 import { claimedTimes, whoseHours } from "@/components/Timesheets/timesheetWords"
-import { ReasonSheet } from "@/screens/Manager/ReasonSheet"
+import { ReasonSheet } from "@/screens/ReasonSheet"
 import {
   timesheetsApi,
   useApproveTimesheetMutation,

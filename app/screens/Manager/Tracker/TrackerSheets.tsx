@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { ReasonSheet } from "@/screens/Manager/ReasonSheet"
+import { ReasonSheet } from "@/screens/ReasonSheet"
 import { useCancelShiftMutation, useTakeOffShiftMutation } from "@/services/api/shiftsApi"
 import type { TrackedOffer } from "@core/contract/offers"
 import { cancelReason, optionalReason } from "@core/contract/shifts"

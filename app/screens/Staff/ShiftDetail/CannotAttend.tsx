@@ -6,7 +6,7 @@ import { FailureNotice } from "@/components/Common/FailureNotice"
 import { Notice } from "@/components/Common/Notice"
 import { showToast } from "@/components/Common/Toasts"
 import { OfflineNote } from "@/components/Forms/OfflineNote"
-import { ReasonSheet } from "@/screens/Manager/ReasonSheet"
+import { ReasonSheet } from "@/screens/ReasonSheet"
 import { shiftName } from "@/screens/Staff/Offers/useOfferAnswers"
 import {
   useReportCannotAttendMutation,
