@@ -13,6 +13,8 @@ import { startWorld } from "../support/world"
 const FIXTURES = join(PACKAGE_ROOT, "test", "fixtures")
 /** By table, the models whose name differs from it. */
 const RENAMED_MODELS: Record<string, string> = { CodeLedger: "CodeAttempts" }
+/** By table, columns that held only the server's own working state. Mail now counts tries per person. */
+const DROPPED_COLUMNS: Record<string, string[]> = { Notification: ["emailTries"] }
 const names = readdirSync(FIXTURES).filter((name) => name.endsWith(".tar.br"))
 
 describe.each(names)("what %s holds", (name) => {
@@ -30,11 +32,19 @@ describe.each(names)("what %s holds", (name) => {
       const stored = await world.db.$queryRawUnsafe<any[]>(
         `SELECT to_jsonb(t.*) AS row FROM "${table}" t`,
       )
-      const before = rows.map((row) => ({ row: expect.objectContaining(JSON.parse(row)) }))
+      const before = rows.map((text) => {
+        const row = JSON.parse(text)
+        for (const column of DROPPED_COLUMNS[table] ?? []) delete row[column]
+        return { row: expect.objectContaining(row) }
+      })
       expect(stored).toEqual(expect.arrayContaining(before))
       const modelName = RENAMED_MODELS[table] ?? table
       const model = (world.db as any)[modelName[0].toLowerCase() + modelName.slice(1)]
       expect(await model.findMany()).toHaveLength(rows.length)
+    }
+
+    for (const [path, file] of Object.entries(sample.frozenFiles ?? {})) {
+      expect(await ok(world.withToken(sample.managerToken).get(path))).toBe(file)
     }
 
     const zoe = world.withToken(sample.token)
