@@ -26,7 +26,7 @@ test.each(["Pacific/Kiritimati", "America/Los_Angeles", "Europe/London"])(
   (TZ) => {
     const contents = `
     import { dayBounds, formatDate } from "./time"
-    import { formatSpan, spanOn } from "./wallSpan"
+    import { formatSpan, spanOn } from "./localTimes"
     const span = (date, start) => spanOn(date, { start, end: "06:00" }, "Europe/London").span
     const spans = [span("2027-03-27", "22:00"), span("2027-10-30", "22:00"), span("2027-03-14", "02:30")]
     console.log(JSON.stringify([

@@ -54,7 +54,10 @@ describe("alerts", () => {
     const { notification } = await hers.next("notification.new")
     expect(notification).toMatchObject({ type: "offer", orgId: org.id, shiftId: shift.id })
     await hers.next("shift.changed", ({ offer }) => offer.id === offerId(ada))
-    expect((await ok(ada.get("/notifications"))).items[0]).toEqual(notification)
+    expect((await ok(ada.get("/notifications"))).items[0]).toEqual({
+      ...notification,
+      standsForSeveral: false,
+    })
 
     await ok(ada.post(`/offers/${offerId(ada)}/accept`))
     expect((await managers.next("notification.new")).notification.type).toBe("accept")
