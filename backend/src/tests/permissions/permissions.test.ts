@@ -39,9 +39,11 @@ function secretsFrom(caller, scene: Scene) {
   ]
 }
 
+// Any write gives a row a new `ctid`, which is far cheaper to read than the row.
 const TABLES = ["User", "Organisation", "Membership", "JobRole", "Shift", "Offer", "Booking"]
   .concat("Timesheet", "Availability", "Conversation", "ConversationMember", "LiveShare", "Upload")
-  .map((table) => `(SELECT sum(hashtext(t::text))::text FROM "${table}" t) AS "${table}"`)
+  .concat("TimesheetRevision", "PayRun", "Invitation", "Message", "MessageReport", "HiddenSender")
+  .map((table) => `(SELECT sum(hashtid(ctid))::text FROM "${table}") AS "${table}"`)
 const fingerprint = () => world.db.$queryRawUnsafe(`SELECT ${TABLES.join(", ")}`)
 
 it("has an expectation for every route, and for no other", () => {
