@@ -1,1 +1,0 @@
-export { ROW_LAYOUT as ROW } from "./Tappable"
