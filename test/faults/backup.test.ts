@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
+import { isDeepStrictEqual } from "node:util"
 
 import { create, extract } from "tar"
 
@@ -18,6 +19,14 @@ async function backUp(env: Env) {
   const file = join(scratchFolder(), "backup.tar.gz")
   expect(await command(["backup", file], env)).toMatchObject({ code: 0 })
   return file
+}
+
+/** A backup with the rows that it must hold. A running server's jobs may change those meanwhile. */
+async function backUpUnchanged(env: Env) {
+  const original = await lookInto(env, everyRow)
+  const file = await backUp(env)
+  const isUnchanged = isDeepStrictEqual(await lookInto(env, everyRow), original)
+  return isUnchanged ? { file, original } : backUpUnchanged(env)
 }
 
 async function restore(env: Env, ...args: string[]) {
@@ -56,9 +65,8 @@ test.each(STORES.flatMap((from) => STORES.map((to) => [from, to] as const)))(
     })
     const [zoe] = org.staff
     const running = await serve(from)
-    const file = await backUp(from)
+    const { file, original } = await backUpUnchanged(from)
     expect(statSync(file).mode & 0o777).toBe(0o600)
-    const original = await lookInto(from, everyRow)
     await ok(zoe.on(running).get("/me"))
 
     await restore(to, file)
