@@ -6,6 +6,7 @@ import { ROOT } from "../run.mjs"
 import { joinFirstModules } from "./classicScript.mjs"
 import { deferredScreens } from "./deferredScreens.mjs"
 import { plainContract } from "./plainContract.mjs"
+import { reactAsModule } from "./reactAsModule.mjs"
 
 const OUTPUT = {
   target: ["chrome100", "firefox110", "safari16.4"],
@@ -21,6 +22,20 @@ const withoutZodLocales = {
     bundler.onLoad({ filter: /zod[\\/]v4[\\/]locales[\\/]index\.js$/ }, () => ({
       contents: "export {}",
     }))
+  },
+}
+
+/**
+ * The tab bar tries to `require` the native screens, which are off in a browser. That one call would
+ * keep all of React Native for Web in the first script.
+ */
+const withoutNativeScreens = {
+  name: "without-native-screens",
+  setup(bundler) {
+    bundler.onResolve({ filter: /^react-native-screens$/ }, ({ path, kind }) =>
+      kind === "require-call" ? { path, namespace: "absent" } : undefined,
+    )
+    bundler.onLoad({ filter: /./, namespace: "absent" }, () => ({ contents: "" }))
   },
 }
 
@@ -66,7 +81,14 @@ export async function bundle({ entry, basePath }, folder, version) {
       "process.env.TAMAGUI_TARGET": '"web"',
       "process.env.APP_MANIFEST": JSON.stringify(JSON.stringify({ version })),
     },
-    plugins: [withoutZodLocales, browserIcons, deferredScreens, plainContract],
+    plugins: [
+      withoutZodLocales,
+      withoutNativeScreens,
+      reactAsModule,
+      browserIcons,
+      deferredScreens,
+      plainContract,
+    ],
   })
   const script = await joinFirstModules(join(folder, "static"), metafile, entry, OUTPUT)
   return `${basePath}/static/${script}`
