@@ -38,7 +38,7 @@ export async function deliverRereads(db: Tx, hub: Hub, rereads: Reread[]): Promi
   const frames = new Map<string, Gathered>()
   for (const [index, { topics, shiftId }] of rereads.entries()) {
     const audience = audiences[index]?.filter((userId) => hub.has(userId)) ?? []
-    const isSpread = spreadFor(audience.length) !== undefined
+    const isSpread = spreadFor(audience.length, topics) !== undefined
     for (const userId of audience) {
       const key = `${userId} ${isSpread} ${shiftId !== undefined}`
       const frame = frames.get(key) ?? {
@@ -54,13 +54,13 @@ export async function deliverRereads(db: Tx, hub: Hub, rereads: Reread[]): Promi
   }
 
   // A long list of people arrives as several signals, so the spread is set by all of them together.
-  const spread = spreadFor([...frames.values()].filter(({ isSpread }) => isSpread).length)
+  const crowd = [...frames.values()].filter(({ isSpread }) => isSpread).length
   for (const { userId, topics, shiftIds, isSpread } of frames.values()) {
     hub.send([userId], {
       type: "data.changed",
       topics: [...topics],
       shiftIds: shiftIds && [...shiftIds],
-      withinMs: isSpread ? spread : undefined,
+      withinMs: isSpread ? spreadFor(crowd, [...topics]) : undefined,
     })
   }
 }

@@ -34,12 +34,17 @@ export function write(socket: WebSocket, text: string): void {
 const SMALL_AUDIENCE = 25
 /** Beyond that, reads are spread so that about forty apps a second make them. */
 const SPREAD_MS_EACH = 25
+/** News of alerts or messages makes most apps read only their counts, which is one cheap request. */
+const COUNTED_TOPICS: Topic[] = ["alerts", "conversations"]
+const COUNTS_SPREAD_MS_EACH = 8
 const LONGEST_SPREAD_MS = 60_000
 
 /** The `withinMs` of a `data.changed` frame that goes to this many people. */
-export function spreadFor(audience: number): number | undefined {
+export function spreadFor(audience: number, topics: Topic[]): number | undefined {
   if (audience <= SMALL_AUDIENCE) return undefined
-  return Math.min(audience * SPREAD_MS_EACH, LONGEST_SPREAD_MS)
+  const isCountsOnly = topics.every((topic) => COUNTED_TOPICS.includes(topic))
+  const each = isCountsOnly ? COUNTS_SPREAD_MS_EACH : SPREAD_MS_EACH
+  return Math.min(audience * each, LONGEST_SPREAD_MS)
 }
 
 /** This node's signed-in sockets, by user. */
@@ -92,6 +97,10 @@ export class Hub {
   /** Has these people read the topics again, spread in time if they are many. */
   sendChange(userIds: string[], topics: Topic[]): void {
     const reached = userIds.filter((userId) => this.has(userId))
-    this.send(reached, { type: "data.changed", topics, withinMs: spreadFor(reached.length) })
+    this.send(reached, {
+      type: "data.changed",
+      topics,
+      withinMs: spreadFor(reached.length, topics),
+    })
   }
 }

@@ -35,7 +35,7 @@ export async function replay(
     hub.send(userIds, {
       type: "data.changed",
       topics: [...TOPICS],
-      withinMs: spreadFor(crowd.size),
+      withinMs: spreadFor(crowd.size, [...TOPICS]),
     })
     return
   }

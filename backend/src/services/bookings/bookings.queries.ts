@@ -9,6 +9,7 @@ import { selectOffers } from "../offers/offers.queries"
 import type { Actor } from "../shared/actor"
 import { only } from "../shared/only"
 import { nextRows, type PageRequest } from "../shared/paging"
+import { anyOf } from "../shared/stablePlans"
 import { withShifts } from "../shifts/shifts.queries"
 import { hoursAreDue } from "../timesheets/hoursDue.queries"
 import { selectTimesheets } from "../timesheets/timesheets.queries"
@@ -24,6 +25,7 @@ async function selectBookings(
 ): Promise<BookingRow[]> {
   const rows = await db.$queryRaw<Booking[]>`
     SELECT b.* FROM "Booking" b WHERE b."userId" = ${userId}::uuid AND ${clauses}`
+  if (rows.length === 0) return []
   const offers = await selectOffers(
     db,
     Prisma.sql`WHERE f."userId" = ${userId}::uuid
@@ -31,7 +33,7 @@ async function selectBookings(
   )
   const timesheets = await selectTimesheets(
     db,
-    Prisma.sql`WHERE t."bookingId" = ANY (${rows.map(({ id }) => id)}::uuid[])`,
+    Prisma.sql`WHERE t."bookingId" = ${anyOf(rows.map(({ id }) => id))}`,
   )
   return (await withShifts(db, now, rows)).map((row) => ({
     ...row,

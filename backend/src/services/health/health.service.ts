@@ -1,12 +1,22 @@
 import type { Context } from "../../context"
 import { diskFull, hasRoom } from "../../disk"
+import { perNode } from "../../perNode"
 import { mailProblem } from "../alerts/mailHealth"
 import { clockIsInDoubt } from "../shared/clockWatch"
+import { KeyedBatcher } from "../shared/keyedBatcher"
 import { troublesOf } from "../shared/troubles"
 import { reachDatabase } from "./health.queries"
 
 /** A PostgreSQL server's disk cannot be measured from here, so its last refusal counts this long. */
 const DISK_FULL_FOR_MS = 30_000
+
+/** After an outage every open app asks at once, so the checks that are waiting share one query. */
+const checksOf = perNode(
+  ({ db }: Context) =>
+    new KeyedBatcher<null, null>({ size: Infinity }, (_, checks) =>
+      reachDatabase(db).then(() => checks),
+    ),
+)
 
 /** Refuses while nothing can be saved. Otherwise it lists the lesser problems, which anyone may see. */
 export async function checkHealth(ctx: Context): Promise<{ problems: string[] }> {
@@ -14,7 +24,7 @@ export async function checkHealth(ctx: Context): Promise<{ problems: string[] }>
   const { databaseUrl, dataDir } = ctx.config
   const lacksRoom = !databaseUrl && !(await hasRoom(dataDir))
   if (lacksRoom || performance.now() - diskFullAt < DISK_FULL_FOR_MS) throw diskFull()
-  await reachDatabase(ctx.db)
+  await checksOf(ctx).take("database", null)
 
   const problems = [
     mailProblem(ctx),

@@ -2,6 +2,7 @@ import { shownName } from "@core/rules/text"
 
 import type { Tx } from "../../database/client"
 import { notFound } from "../../refusal"
+import { anyOf } from "../shared/stablePlans"
 
 /** Makes changes to one organisation's team run one at a time, so that each sees the one before. */
 export async function lockTeam(tx: Tx, orgId: string): Promise<void> {
@@ -29,7 +30,7 @@ export async function holdAnyMembers(
   const members = await tx.$queryRaw<HeldMember[]>`
     SELECT m."userId", m."displayName" AS name, m.active, m."jobRoles"::text[], u."deletedAt" IS NOT NULL AS deleted
     FROM "User" u JOIN "Membership" m ON m."userId" = u.id
-    WHERE m."orgId" = ${orgId}::uuid AND u.id = ANY (${userIds}::uuid[])
+    WHERE m."orgId" = ${orgId}::uuid AND u.id = ${anyOf(userIds)}
     ORDER BY u.id FOR NO KEY UPDATE OF u FOR SHARE OF m`
   return members.map((member) => ({ ...member, name: shownName(member.name) }))
 }

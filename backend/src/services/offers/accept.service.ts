@@ -97,11 +97,14 @@ interface AcceptBatchers {
  * under way share the next one, so a rush costs a few commits and one connection.
  */
 const batchersOf = perNode((ctx: Context): AcceptBatchers => ({
-  lookups: new KeyedBatcher(MAX_ACCEPTS_AT_ONCE, (_orgId, offerIds) =>
+  lookups: new KeyedBatcher({ size: MAX_ACCEPTS_AT_ONCE }, (_orgId, offerIds) =>
     shiftIdsOf(ctx.db, offerIds),
   ),
-  accepts: new KeyedBatcher(MAX_ACCEPTS_AT_ONCE, (shiftId, taps) =>
-    transact(ctx, (tx, now) => acceptInOrder(tx, now, shiftId, taps)),
+  // The embedded database runs one transaction at a time. Waiting here for a turn lets a batch
+  // grow until it starts, and keeps other requests from queueing behind every shift's batch.
+  accepts: new KeyedBatcher(
+    { size: MAX_ACCEPTS_AT_ONCE, atOnce: ctx.config.databaseUrl ? Infinity : 1 },
+    (shiftId, taps) => transact(ctx, (tx, now) => acceptInOrder(tx, now, shiftId, taps)),
   ),
 }))
 

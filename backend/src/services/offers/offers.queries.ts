@@ -5,6 +5,7 @@ import type { OfferClosure } from "@core/rules/offers"
 
 import { Prisma, type Tx } from "../../database/client"
 import { only } from "../shared/only"
+import { anyOf } from "../shared/stablePlans"
 
 export type OfferRow = z.input<typeof offer>
 export type OwnOfferRow = z.input<typeof ownOffer>
@@ -44,7 +45,7 @@ export async function recordAnswers(
   await tx.$executeRaw`
     UPDATE "Offer" SET status = ${status}::"OfferStatus", "respondedAt" = ${now}, outdated = false,
       "closedBy" = ${status === "notSelected" ? "filled" : null}::"OfferClosure"
-    WHERE id = ANY (${offerIds}::uuid[])`
+    WHERE id = ${anyOf(offerIds)}`
 }
 
 /** Closes a shift's open offers, and returns the people who had said that they were available. */

@@ -6,6 +6,7 @@ import { DAY_MS } from "@core/rules/time"
 import { Prisma, type Tx } from "../../database/client"
 import { sessionIsLive } from "../signIn/session.queries"
 import { mayHaveHours } from "../timesheets/hoursDue.queries"
+import { anyOf } from "./stablePlans"
 
 /** How long a shift that was called off part way, and has no timesheet, counts as unsettled. */
 const CLAIM_WITHIN_MS = 90 * DAY_MS
@@ -42,10 +43,7 @@ export interface FoundSession {
   invitations: OwnInvitation[]
 }
 
-/**
- * Reads each session with its user, memberships and invitations. The hashes are wrapped in a
- * sub-select, because PostgreSQL would otherwise plan the query again for each number of them.
- */
+/** Reads each session with its user, memberships and invitations. */
 export async function findSessions(
   db: Tx,
   now: Date,
@@ -77,7 +75,7 @@ export async function findSessions(
         WHERE m."userId" = u.id ORDER BY m."joinedAt", o.id)
     )::text AS found
     FROM "Session" s JOIN "User" u ON u.id = s."userId"
-    WHERE s."tokenHash" = ANY ((SELECT ${hashes}::text[])::text[]) AND u."deletedAt" IS NULL
+    WHERE s."tokenHash" = ${anyOf(hashes, "text")} AND u."deletedAt" IS NULL
       AND ${sessionIsLive(now)}`
   const byHash = new Map(
     rows.map(({ tokenHash, found }) => [tokenHash, JSON.parse(found) as FoundSession]),
@@ -89,5 +87,5 @@ export async function findSessions(
 export async function touchSessions(db: Tx, now: Date, ids: string[]): Promise<void> {
   await db.$executeRaw`
     UPDATE "Session" SET "lastUsedAt" = ${now} WHERE id IN (
-      SELECT id FROM "Session" WHERE id = ANY (${ids}::uuid[]) FOR NO KEY UPDATE SKIP LOCKED)`
+      SELECT id FROM "Session" WHERE id = ${anyOf(ids)} FOR NO KEY UPDATE SKIP LOCKED)`
 }

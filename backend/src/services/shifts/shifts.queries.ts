@@ -6,6 +6,7 @@ import { shiftStatusAt } from "@core/rules/shifts"
 import { Prisma, type Tx } from "../../database/client"
 import { only } from "../shared/only"
 import { BY_START, nextRows, type PageRequest } from "../shared/paging"
+import { anyOf } from "../shared/stablePlans"
 
 export type ShiftRow = z.input<typeof shift>
 
@@ -32,12 +33,9 @@ export async function readShift(db: Tx, now: Date, id: string): Promise<ShiftRow
   return only(await selectShifts(db, now, Prisma.sql`WHERE s.id = ${id}::uuid`))
 }
 
-export function readShifts(db: Tx, now: Date, ids: string[]): Promise<ShiftRow[]> {
-  return selectShifts(
-    db,
-    now,
-    Prisma.sql`WHERE s.id = ANY (${ids}::uuid[]) ORDER BY s."startsAt", s.id`,
-  )
+export async function readShifts(db: Tx, now: Date, ids: string[]): Promise<ShiftRow[]> {
+  if (ids.length === 0) return []
+  return selectShifts(db, now, Prisma.sql`WHERE s.id = ${anyOf(ids)} ORDER BY s."startsAt", s.id`)
 }
 
 export function selectShiftPage(

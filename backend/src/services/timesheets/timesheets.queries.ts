@@ -15,6 +15,7 @@ import type { Viewer } from "../shared/actor"
 import { publicName } from "../shared/names"
 import { only } from "../shared/only"
 import { nextRows, type PageRequest } from "../shared/paging"
+import { anyOf } from "../shared/stablePlans"
 import { withShifts } from "../shifts/shifts.queries"
 import { managerName, workerName } from "./personNames.queries"
 
@@ -43,7 +44,7 @@ async function selectRevisions(db: Tx, timesheets: Timesheet[]): Promise<Revisio
   const rows = await db.$queryRaw<(TimesheetRevision & { actorName: string | null })[]>`
     SELECT r.*, ${managerName('t."orgId"', 'r."createdBy"')} AS "actorName"
     FROM "Timesheet" t JOIN "TimesheetRevision" r ON r."timesheetId" = t.id
-    WHERE t.id = ANY (${ids}::uuid[]) ORDER BY r.number`
+    WHERE t.id = ${anyOf(ids)} ORDER BY r.number`
   return rows.map((row) => ({
     ...row,
     at: row.createdAt,
@@ -80,7 +81,7 @@ export async function selectTimesheets(db: Tx, clauses: Prisma.Sql): Promise<Bar
 }
 
 export function selectTimesheetsById(db: Tx, ids: string[]): Promise<BareTimesheetRow[]> {
-  return selectTimesheets(db, Prisma.sql`WHERE t.id = ANY (${ids}::uuid[])`)
+  return selectTimesheets(db, Prisma.sql`WHERE t.id = ${anyOf(ids)}`)
 }
 
 export function selectShiftTimesheets(
