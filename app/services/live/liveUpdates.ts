@@ -18,6 +18,8 @@ const PROBE_EVERY_MS = 3000
 const POLL_EVERY_MS = 30_000
 /** Once the server can be reached again, the socket has this long to say what was missed. */
 const AWAIT_SOCKET_MS = 5000
+/** And up to this much longer, since a crowd's sockets are slow together and must not all give up at once. */
+const AWAIT_SOCKET_SPREAD_MS = 10_000
 
 /** The topics of the reads in use that failed for want of a server, and so show old replies or none. */
 function failedTopics({ api: { queries, provided, subscriptions } }: RootState): Topic[] {
@@ -73,7 +75,10 @@ export const liveUpdates: Service = (store, { socket, network, lifecycle, push }
   function onBackOnline(): void {
     connect()
     if (socket.isReady()) refresh(failedTopics(store.getState()))
-    else awaitingSocket = setTimeout(() => refresh(TOPICS), AWAIT_SOCKET_MS)
+    else {
+      const wait = AWAIT_SOCKET_MS + someTimeWithin(AWAIT_SOCKET_SPREAD_MS)
+      awaitingSocket = setTimeout(() => refresh(TOPICS), wait)
+    }
   }
 
   const stop = stopAll(
