@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises"
+
 import { CLOSE_SIGNED_OUT } from "@core/contract/socket"
 
 import type { Context } from "../context"
@@ -16,6 +18,12 @@ import type { Signal } from "./signals"
 
 /** A burst of writes inside this time reaches each app as one frame. */
 const CHANGE_BATCH_MS = 100
+/**
+ * Telling a crowd of every place that is taken would leave no time for the accepts themselves. So a
+ * batch that may have sent many such frames is followed by a rest, in which the next one gathers.
+ */
+const REST_MS_PER_FRAME = 0.5
+const LONGEST_REST_MS = 700
 
 /** Closes those of `connections` whose session has ended. */
 export async function dropEnded(ctx: Context, hub: Hub, connections: Connection[]): Promise<void> {
@@ -64,7 +72,8 @@ export function startDelivery(ctx: Context, hub: Hub): Delivery {
   // Replays share this queue, so an older state of a shift never follows a newer one.
   const changes = new Batch<Signal | Resumption>(CHANGE_BATCH_MS, ctx.log, async (batch) => {
     const rereads: Reread[] = batch.filter((item) => item.kind === "changed")
-    for (const change of mergeShiftChanges(batch.filter((item) => item.kind === "shift"))) {
+    const shifts = mergeShiftChanges(batch.filter((item) => item.kind === "shift"))
+    for (const change of shifts) {
       await deliverShift(ctx, hub, change).then(
         (more) => rereads.push(...more),
         (error: unknown) => redelivery.add(error, { kind: "shift", ...change }),
@@ -76,6 +85,8 @@ export function startDelivery(ctx: Context, hub: Hub): Delivery {
     const latest = batch.filter((item) => item.kind === "cursor").at(-1)
     if (latest && redelivery.isEmpty) cursors.handOut(latest.cursor)
     await resumeAll(batch.filter((item) => item.kind === "resume"))
+    const placesFrames = shifts.filter(({ placesOnly }) => placesOnly).length * hub.size
+    await sleep(Math.min(placesFrames * REST_MS_PER_FRAME, LONGEST_REST_MS))
   })
 
   async function deliver(signal: Signal): Promise<void> {

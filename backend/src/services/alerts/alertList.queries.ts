@@ -10,8 +10,8 @@ import { ALERT_COLUMNS, type AlertRow } from "./alerts.queries"
  * An alert from an organisation that the person's app no longer lists could not be opened. With a
  * join in place of this look-up, the planner sorts all of a manager's alerts to find one page.
  */
-function alertsOf(userId: Prisma.Sql, now: Date): Prisma.Sql {
-  return Prisma.sql`"Notification" n WHERE n."userId" = ${userId}
+function alertsOf(userId: string, now: Date): Prisma.Sql {
+  return Prisma.sql`"Notification" n WHERE n."userId" = ${userId}::uuid
     AND (SELECT true FROM "Membership" m WHERE ${IS_VISIBLE} AND ${isListed(now)})`
 }
 
@@ -33,15 +33,14 @@ export function selectAlertPage(
     SELECT ${ALERT_COLUMNS}, n.seq, n.read OR NOT ${stillMatters(now)} AS read,
       ${grouped} AND ${IS_REPLY} AND EXISTS (${SAME_SHIFTS_REPLIES} AND seq < n.seq) AS "standsForSeveral"
     FROM (
-      SELECT * FROM ${alertsOf(Prisma.sql`${userId}::uuid`, now)}
-        AND ${grouped ? HEADS_A_ROW : Prisma.sql`true`}
+      SELECT * FROM ${alertsOf(userId, now)} AND ${grouped ? HEADS_A_ROW : Prisma.sql`true`}
       ${nextRows(page, { "n.seq": "bigint" }, "DESC")}) n
     JOIN "Organisation" o ON o.id = n."orgId"
     ORDER BY n.seq DESC`
 }
 
 /** The number of unread rows under the bell, as a value to select. */
-export function unreadAlertCount(now: Date, userId: Prisma.Sql): Prisma.Sql {
+export function unreadAlertCount(now: Date, userId: string): Prisma.Sql {
   return Prisma.sql`(
     SELECT count(*)::int FROM ${alertsOf(userId, now)}
       AND NOT n.read AND ${HEADS_A_ROW} AND ${stillMatters(now)})`

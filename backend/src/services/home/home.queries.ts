@@ -10,7 +10,7 @@ import { noOtherManager } from "../members/managers.queries"
 import { IS_NEWCOMER } from "../members/members.queries"
 import { UNOFFERED } from "../offers/roleOffers.queries"
 import type { Actor } from "../shared/actor"
-import { oneId } from "../shared/stablePlans"
+import { plannedOnce } from "../shared/stablePlans"
 import { hoursAreDue } from "../timesheets/hoursDue.queries"
 
 // Every open app reads its home after each change, so the counts share one statement.
@@ -42,7 +42,7 @@ export function offersToAnswer(userId: Prisma.Sql, now: Date): Prisma.Sql {
 
 function owingHours({ orgId, userId }: Actor, now: Date): Prisma.Sql {
   return Prisma.sql`"Booking" b JOIN "Shift" s ON s.id = b."shiftId"
-    WHERE b."userId" = ${oneId(userId)} AND b."orgId" = ${orgId}::uuid AND ${hoursAreDue(now)}`
+    WHERE b."userId" = ${userId}::uuid AND b."orgId" = ${orgId}::uuid AND ${hoursAreDue(now)}`
 }
 
 function unreadCounts({ orgId, userId }: Actor, now: Date): Prisma.Sql {
@@ -50,11 +50,11 @@ function unreadCounts({ orgId, userId }: Actor, now: Date): Prisma.Sql {
     (SELECT coalesce(sum(c."lastSeq" - cm."readSeq"), 0)::int
       FROM ${CURRENT_MEMBERS}
       WHERE cm."userId" = ${userId}::uuid AND c."orgId" = ${orgId}::uuid) AS "unreadMessages",
-    LEAST(${unreadAlertCount(now, oneId(userId))}, ${MAX_UNREAD_ALERTS}::int) AS "unreadAlerts"`
+    LEAST(${unreadAlertCount(now, userId)}, ${MAX_UNREAD_ALERTS}::int) AS "unreadAlerts"`
 }
 
 async function selectOne<Row>(db: Tx, columns: Prisma.Sql): Promise<Row> {
-  const [row] = await db.$queryRaw<[Row]>`SELECT ${columns}`
+  const [row] = await db.$queryRaw<[Row]>(plannedOnce(Prisma.sql`SELECT ${columns}`))
   return row
 }
 
@@ -69,7 +69,7 @@ function withDates<Shift extends Span>(shift: Shift): Shift & Span<Date> {
 }
 
 export async function selectStaffHome(db: Tx, now: Date, viewer: Actor): Promise<StaffHome> {
-  const userId = oneId(viewer.userId)
+  const userId = Prisma.sql`${viewer.userId}::uuid`
   const hoursDue = Prisma.sql`
     SELECT ${SHIFT_BRIEF}, b.id AS "bookingId",
       (SELECT status = 'returned' FROM "Timesheet" WHERE "bookingId" = b.id) IS TRUE AS returned

@@ -45,14 +45,22 @@ async function findAndTouch(
 }
 
 /** Requests that arrive together share one query. Nothing is cached, so every answer is current. */
-const sessionsOf = perNode(
-  (ctx: Context) =>
-    new DataLoader((hashes: readonly string[]) => findAndTouch(ctx, hashes), {
+const sessionsOf = perNode((ctx: Context) => {
+  let underWay: Promise<unknown> = Promise.resolve()
+  return new DataLoader(
+    (hashes: readonly string[]) => {
+      const found = findAndTouch(ctx, hashes)
+      // The embedded database could not start another meanwhile, so the next one goes on gathering.
+      if (!ctx.config.databaseUrl) underWay = found.catch(() => {})
+      return found
+    },
+    {
       cache: false,
       maxBatchSize: 200,
-      batchScheduleFn: setImmediate,
-    }),
-)
+      batchScheduleFn: (dispatch) => void underWay.then(() => setImmediate(dispatch)),
+    },
+  )
+})
 
 async function whySignedOut({ db }: Context, tokenHash: string): Promise<Refusal> {
   const deleted = await db.deletedSession.findUnique({ where: { tokenHash } })

@@ -4,8 +4,14 @@ import { Prisma } from "../../database/client"
 // planning can cost several times the run. It cannot see a value inside a sub-select, so a
 // statement on a hot path that takes its values this way is planned once.
 
-export function oneId(id: string): Prisma.Sql {
-  return Prisma.sql`(SELECT ${id}::uuid)`
+/** The same statement, with each of its instants and ids in a sub-select. */
+export function plannedOnce({ strings, values }: Prisma.Sql): Prisma.Sql {
+  const hidden = values.map((value, at) => {
+    if (value instanceof Date) return Prisma.sql`(SELECT ${value}::timestamptz)`
+    const isId = /^::uuid(?!\[)/.test(strings[at + 1] ?? "")
+    return isId ? Prisma.sql`(SELECT ${value}::uuid)` : value
+  })
+  return new Prisma.Sql(strings, hidden)
 }
 
 /** Follows `=`. For look-ups by an index, since the list is not hashed for use as a filter. */
