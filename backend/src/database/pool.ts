@@ -16,7 +16,7 @@ import { CONNECTION_LOST } from "./errors"
 
 const MAX_STATEMENTS = 400
 /** A longer list of values is a bulk write or an `IN` list, whose text seldom comes again. */
-const MAX_STATEMENT_VALUES = 40
+const MAX_STATEMENT_VALUES = 64
 
 const forget = (): void => {}
 

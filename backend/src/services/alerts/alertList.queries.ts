@@ -3,6 +3,7 @@ import { REPLY_TYPES } from "@core/rules/alertKinds"
 import { Prisma, type Tx } from "../../database/client"
 import { isListed } from "../shared/caller.queries"
 import { nextRows, type PageRequest } from "../shared/paging"
+import { plannedOnce } from "../shared/stablePlans"
 import { IS_REPLY, IS_VISIBLE, stillMatters, typeList } from "./alertConditions.queries"
 import { ALERT_COLUMNS, type AlertRow } from "./alerts.queries"
 
@@ -29,7 +30,7 @@ export function selectAlertPage(
   page: PageRequest,
   grouped: boolean,
 ): Promise<(AlertRow & { seq: bigint; standsForSeveral: boolean })[]> {
-  return db.$queryRaw`
+  const statement = Prisma.sql`
     SELECT ${ALERT_COLUMNS}, n.seq, n.read OR NOT ${stillMatters(now)} AS read,
       ${grouped} AND ${IS_REPLY} AND EXISTS (${SAME_SHIFTS_REPLIES} AND seq < n.seq) AS "standsForSeveral"
     FROM (
@@ -37,6 +38,7 @@ export function selectAlertPage(
       ${nextRows(page, { "n.seq": "bigint" }, "DESC")}) n
     JOIN "Organisation" o ON o.id = n."orgId"
     ORDER BY n.seq DESC`
+  return db.$queryRaw(plannedOnce(statement))
 }
 
 /** The number of unread rows under the bell, as a value to select. */

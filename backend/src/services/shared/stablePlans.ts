@@ -4,10 +4,11 @@ import { Prisma } from "../../database/client"
 // planning can cost several times the run. It cannot see a value inside a sub-select, so a
 // statement on a hot path that takes its values this way is planned once.
 
-/** The same statement, with each of its instants and ids in a sub-select. */
+/** The same statement, with each of its instants, ids and limits in a sub-select. */
 export function plannedOnce({ strings, values }: Prisma.Sql): Prisma.Sql {
   const hidden = values.map((value, at) => {
     if (value instanceof Date) return Prisma.sql`(SELECT ${value}::timestamptz)`
+    if (strings[at]?.endsWith("LIMIT ")) return Prisma.sql`(SELECT ${value}::int)`
     const isId = /^::uuid(?!\[)/.test(strings[at + 1] ?? "")
     return isId ? Prisma.sql`(SELECT ${value}::uuid)` : value
   })
