@@ -46,18 +46,21 @@ async function findAndTouch(
 
 /** Requests that arrive together share one query. Nothing is cached, so every answer is current. */
 const sessionsOf = perNode((ctx: Context) => {
-  let underWay: Promise<unknown> = Promise.resolve()
+  let [lastButOne, last]: [Promise<unknown>, Promise<unknown>] = [
+    Promise.resolve(),
+    Promise.resolve(),
+  ]
   return new DataLoader(
     (hashes: readonly string[]) => {
       const found = findAndTouch(ctx, hashes)
-      // The embedded database could not start another meanwhile, so the next one goes on gathering.
-      if (!ctx.config.databaseUrl) underWay = found.catch(() => {})
+      // With two already queued for the embedded database, the next one goes on gathering.
+      if (!ctx.config.databaseUrl) [lastButOne, last] = [last, found.catch(() => {})]
       return found
     },
     {
       cache: false,
       maxBatchSize: 200,
-      batchScheduleFn: (dispatch) => void underWay.then(() => setImmediate(dispatch)),
+      batchScheduleFn: (dispatch) => void lastButOne.then(() => setImmediate(dispatch)),
     },
   )
 })
