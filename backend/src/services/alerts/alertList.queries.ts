@@ -23,6 +23,8 @@ const SAME_SHIFTS_REPLIES = Prisma.sql`
 /** The latest reply to a shift stands for them all. */
 const HEADS_A_ROW = Prisma.sql`NOT (${IS_REPLY} AND EXISTS (${SAME_SHIFTS_REPLIES} AND seq > n.seq))`
 
+const STANDS_FOR_SEVERAL = Prisma.sql`${IS_REPLY} AND EXISTS (${SAME_SHIFTS_REPLIES} AND seq < n.seq)`
+
 export function selectAlertPage(
   db: Tx,
   now: Date,
@@ -32,7 +34,7 @@ export function selectAlertPage(
 ): Promise<(AlertRow & { seq: bigint; standsForSeveral: boolean })[]> {
   const statement = Prisma.sql`
     SELECT ${ALERT_COLUMNS}, n.seq, n.read OR NOT ${stillMatters(now)} AS read,
-      ${grouped} AND ${IS_REPLY} AND EXISTS (${SAME_SHIFTS_REPLIES} AND seq < n.seq) AS "standsForSeveral"
+      ${grouped ? STANDS_FOR_SEVERAL : Prisma.sql`false`} AS "standsForSeveral"
     FROM (
       SELECT * FROM ${alertsOf(userId, now)} AND ${grouped ? HEADS_A_ROW : Prisma.sql`true`}
       ${nextRows(page, { "n.seq": "bigint" }, "DESC")}) n
