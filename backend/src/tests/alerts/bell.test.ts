@@ -2,6 +2,7 @@ import { ALERT_KINDS } from "@core/rules/alertKinds"
 
 import { MINUTE } from "../support/fakes"
 import { ok } from "../support/http"
+import { isNewsSinceSetUp } from "../support/socket"
 import { sharedWorld } from "../support/suite"
 
 const world = sharedWorld()
@@ -126,7 +127,9 @@ test("a switch that is off leaves the alert under the bell, and two devices' cha
   const socket = await ada.socket()
   const { shift } = await org.book(ada)
   await ok(org.manager.post(`/shifts/${shift.id}/cancel`, { reason: "Rain" }))
-  expect((await socket.next("notification.new")).notification.type).toBe("cancelled")
+  expect((await socket.next("notification.new", isNewsSinceSetUp)).notification.type).toBe(
+    "cancelled",
+  )
   await socket.close()
   expect((await rows(ada)).slice(0, 2).map(({ type }) => type)).toEqual(["cancelled", "offer"])
   expect(await ok(ada.get("/push/key"))).toEqual({ publicKey: null })

@@ -3,6 +3,7 @@ import { CLOSE_SIGNED_OUT } from "@core/contract/socket"
 import { raiseAlerts } from "../../services/alerts/alerts.service"
 import { transact } from "../../services/shared/transaction"
 import { ok } from "../support/http"
+import { isNewsSinceSetUp } from "../support/socket"
 import { sharedWorld } from "../support/suite"
 import { until } from "../support/until"
 
@@ -51,7 +52,7 @@ describe("alerts", () => {
     const [ada] = org.staff
     const [hers, managers] = [await ada.socket(), await org.manager.socket()]
     const { shift, offerId } = await org.offer()
-    const { notification } = await hers.next("notification.new")
+    const { notification } = await hers.next("notification.new", isNewsSinceSetUp)
     expect(notification).toMatchObject({ type: "offer", orgId: org.id, shiftId: shift.id })
     await hers.next("shift.changed", ({ offer }) => offer.id === offerId(ada))
     expect((await ok(ada.get("/notifications"))).items[0]).toEqual({
@@ -60,7 +61,9 @@ describe("alerts", () => {
     })
 
     await ok(ada.post(`/offers/${offerId(ada)}/accept`))
-    expect((await managers.next("notification.new")).notification.type).toBe("accept")
+    expect((await managers.next("notification.new", isNewsSinceSetUp)).notification.type).toBe(
+      "accept",
+    )
   })
 
   it("are neither stored nor sent when their transaction fails", async () => {
@@ -75,7 +78,7 @@ describe("alerts", () => {
     })
     await expect(failing).rejects.toThrow("rolled back")
     await transact(world.ctx, (tx, now) => raise(tx, now, "kept"))
-    expect((await socket.next("notification.new")).notification.text).toBe("kept")
+    expect((await socket.next("notification.new", isNewsSinceSetUp)).notification.text).toBe("kept")
     expect(await offerAlerts(ada)).toHaveLength(1)
   })
 
@@ -98,7 +101,7 @@ describe("alerts", () => {
     const socket = await ada.socket()
     await org.offer()
     await socket.next("data.changed", ({ topics }) => topics.join() === "alerts")
-    expect(socket.frames.map(({ type }) => type)).not.toContain("notification.new")
+    expect(socket.frames.filter(isNewsSinceSetUp)).toEqual([])
     expect(await offerAlerts(ada)).toMatchObject([{ emailDueAt: null, read: false }])
   })
 

@@ -1,5 +1,6 @@
 import { appointManager } from "../../services/members/successor.service"
 import { ok } from "../support/http"
+import { isNewsSinceSetUp } from "../support/socket"
 import { describeOnPostgres, sharedWorld } from "../support/suite"
 
 const world = sharedWorld()
@@ -16,7 +17,7 @@ describe("a change of role", () => {
 
     await ok(change(org, org.manager, ada, { role: "manager" }))
     await socket.next("data.changed", ({ topics }) => topics.includes("me"))
-    const { notification } = await socket.next("notification.new")
+    const { notification } = await socket.next("notification.new", isNewsSinceSetUp)
     expect(notification.text).toBe(
       "You have been made a manager at Harbour Events by Morgan Manager",
     )

@@ -4,6 +4,11 @@ import { WebSocket } from "ws"
 
 import { until } from "./until"
 
+/** The alerts of setting a team up can still be on their way when a test opens its socket. */
+export function isNewsSinceSetUp({ type, notification }) {
+  return type === "notification.new" && !/^You can now be offered| joined/.test(notification.text)
+}
+
 /** Opens the socket. With a token it also says hello and waits for `ready`. */
 export async function socketClient(url: string, token?: string) {
   const ws = new WebSocket(`${url.replace(/^http/, "ws")}/api/socket`)
