@@ -1,6 +1,6 @@
 import { inspect } from "../support/checks"
 import { expect, test } from "../support/fixtures"
-import { button, emailField, openTab, press, see } from "../support/steps"
+import { emailField, openTab, press, see } from "../support/steps"
 
 const LATER_SCREENS = "**/static/screens-*.js"
 
@@ -19,7 +19,7 @@ test("home needs only the first script, and a screen whose script is lost can be
   await inspect(page, "screen-not-loaded")
   await page.unrouteAll()
   await press(page, "Try again")
-  await expect(button(page, /managers/i)).toBeVisible()
+  await see(page, "No conversations yet")
 })
 
 test("signing in needs none of the later screens, and links to the privacy page", async ({
